@@ -1,0 +1,2 @@
+class FakeRouter:
+    """Connects points with straight lines."""

@@ -1,0 +1,61 @@
+"""The dev entry: prepares the database and serves the API with fakes for external services."""
+
+import argparse
+import sys
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from sqlalchemy import make_url
+from sqlalchemy.exc import OperationalError
+
+from dev.database import add_database_suffix, drop_database, prepare_database
+from dev.fake_geocoder import FakeGeocoder
+from dev.fake_router import FakeRouter
+from dev.settings import DevSettings
+from pinroute.app import create_app
+from pinroute.geocoding.nominatim import NominatimGeocoder
+from pinroute.routing.osrm import OsrmRouter
+
+
+def create_dev_app(settings: DevSettings) -> FastAPI:
+    geocoder = NominatimGeocoder(settings.geocoder_url) if settings.geocoder_url else FakeGeocoder()
+    router = OsrmRouter(settings.router_url) if settings.router_url else FakeRouter()
+    app = create_app(settings, geocoder, router)
+    # Only the browser preview needs CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After"],
+    )
+    return app
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--scratch-database",
+        metavar="SUFFIX",
+        help="serve an empty database, named like the one in DATABASE_URL plus _SUFFIX",
+    )
+    suffix = parser.parse_args().scratch_database
+    settings = DevSettings()
+    try:
+        if suffix:
+            settings.database_url = add_database_suffix(settings.database_url, suffix)
+            drop_database(settings.database_url)
+        prepare_database(settings.database_url)
+    except OperationalError:
+        sys.exit(
+            f"Cannot connect to {make_url(settings.database_url)}: start PostgreSQL, "
+            "or set DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/DATABASE."
+        )
+    uvicorn.run(
+        create_dev_app(settings), host=settings.host, port=settings.port, log_level="warning"
+    )
+
+
+if __name__ == "__main__":
+    main()

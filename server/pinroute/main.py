@@ -1,0 +1,17 @@
+"""The production entry: `uvicorn --factory pinroute.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from pinroute.app import create_app
+from pinroute.geocoding.nominatim import NominatimGeocoder
+from pinroute.routing.osrm import OsrmRouter
+from pinroute.settings import ProductionSettings
+
+
+def create_production_app() -> FastAPI:
+    settings = ProductionSettings()
+    return create_app(
+        settings,
+        geocoder=NominatimGeocoder(settings.geocoder_url),
+        router=OsrmRouter(settings.router_url),
+    )
