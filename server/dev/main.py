@@ -9,6 +9,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import make_url
 from sqlalchemy.exc import OperationalError
 
+from dev.console_mailer import ConsoleMailer
 from dev.database import add_database_suffix, drop_database, prepare_database
 from dev.fake_geocoder import FakeGeocoder
 from dev.fake_router import FakeRouter
@@ -21,7 +22,7 @@ from pinroute.routing.osrm import OsrmRouter
 def create_dev_app(settings: DevSettings) -> FastAPI:
     geocoder = NominatimGeocoder(settings.geocoder_url) if settings.geocoder_url else FakeGeocoder()
     router = OsrmRouter(settings.router_url) if settings.router_url else FakeRouter()
-    app = create_app(settings, geocoder, router)
+    app = create_app(settings, geocoder, router, ConsoleMailer())
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,

@@ -13,15 +13,17 @@ from pinroute.database import create_database_engine
 from pinroute.error_handlers import register_error_handlers
 from pinroute.geocoding import endpoints as geocoding_endpoints
 from pinroute.geocoding.geocoder import Geocoder
+from pinroute.mail.mailer import Mailer
 from pinroute.rate_limiter import RateLimiter
 from pinroute.routing import endpoints as routing_endpoints
 from pinroute.routing.router import Router
 from pinroute.schemas import ErrorBody
 from pinroute.settings import Settings
 from pinroute.sync import endpoints as sync_endpoints
+from pinroute.workspaces import endpoints as workspace_endpoints
 
 
-def create_app(settings: Settings, geocoder: Geocoder, router: Router) -> FastAPI:
+def create_app(settings: Settings, geocoder: Geocoder, router: Router, mailer: Mailer) -> FastAPI:
     app = FastAPI(
         title="Pinroute API",
         version="1.0.0",
@@ -34,11 +36,13 @@ def create_app(settings: Settings, geocoder: Geocoder, router: Router) -> FastAP
     app.state.rate_limiter = RateLimiter(settings.redis_url)
     app.state.geocoder = geocoder
     app.state.router = router
+    app.state.mailer = mailer
 
     app.add_middleware(BodyLimitMiddleware, max_body_bytes=settings.max_body_bytes)
     register_error_handlers(app)
 
     app.include_router(health.router)
+    app.include_router(workspace_endpoints.router)
     app.include_router(geocoding_endpoints.router)
     app.include_router(routing_endpoints.router)
     app.include_router(sync_endpoints.router)

@@ -4,8 +4,9 @@ from fastapi import FastAPI
 
 from pinroute.app import create_app
 from pinroute.geocoding.nominatim import NominatimGeocoder
+from pinroute.mail.smtp import SmtpMailer
 from pinroute.routing.osrm import OsrmRouter
-from pinroute.settings import ProductionSettings
+from pinroute.settings import ProductionSettings, SmtpSettings
 
 
 def create_production_app() -> FastAPI:
@@ -14,4 +15,5 @@ def create_production_app() -> FastAPI:
         settings,
         geocoder=NominatimGeocoder(settings.geocoder_url),
         router=OsrmRouter(settings.router_url),
+        mailer=SmtpMailer(SmtpSettings()),
     )

@@ -1,14 +1,21 @@
+"""Tests share one database and stay independent by creating their own users and workspaces."""
+
 import os
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlmodel import Session
 
+from dev.console_mailer import ConsoleMailer
 from dev.database import add_database_suffix, drop_database, prepare_database
 from dev.fake_geocoder import FakeGeocoder
 from dev.fake_router import FakeRouter
 from dev.settings import DevSettings
 from pinroute.app import create_app
+from pinroute.database import create_database_engine
 from pinroute.settings import Settings
+from pinroute.workspaces.models import EndedMembership
+from tests.factories import add_member, create_account, create_workspace
 
 
 @pytest.fixture(scope="session")
@@ -20,14 +27,34 @@ def database_url():
     drop_database(url)
 
 
+@pytest.fixture(scope="session")
+def engine(database_url):
+    database_engine = create_database_engine(database_url)
+    yield database_engine
+    database_engine.dispose()
+
+
+@pytest.fixture
+def session(engine):
+    with Session(engine, expire_on_commit=False) as database_session:
+        yield database_session
+
+
 @pytest.fixture
 def settings(database_url):
-    return Settings(database_url=database_url, redis_url="memory://")
+    return Settings(
+        database_url=database_url, redis_url="memory://", jwt_secret="s" * 32, bcrypt_rounds=4
+    )
 
 
 @pytest.fixture
-def app(settings):
-    return create_app(settings, FakeGeocoder(), FakeRouter())
+def mailer():
+    return ConsoleMailer()
+
+
+@pytest.fixture
+def app(settings, mailer):
+    return create_app(settings, FakeGeocoder(), FakeRouter(), mailer)
 
 
 @pytest.fixture
@@ -39,3 +66,42 @@ def client(app):
 @pytest.fixture
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture
+def owner(session, settings):
+    return create_account(session, settings, "Olivia Owner")
+
+
+@pytest.fixture
+def workspace(session, owner):
+    return create_workspace(session, owner)
+
+
+@pytest.fixture
+def member(session, settings, workspace):
+    account = create_account(session, settings, "Max Member")
+    add_member(session, workspace, account)
+    return account
+
+
+@pytest.fixture
+def removed_member(session, settings, workspace):
+    account = create_account(session, settings, "Rita Removed")
+    session.add(
+        EndedMembership(
+            workspace_id=workspace.id, user_id=account.id, user_name=account.name, reason="removed"
+        )
+    )
+    session.commit()
+    return account
+
+
+@pytest.fixture
+def outsider(session, settings):
+    return create_account(session, settings, "Oscar Outsider")
+
+
+@pytest.fixture
+def other_workspace(session, outsider):
+    return create_workspace(session, outsider)

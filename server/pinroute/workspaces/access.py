@@ -1,0 +1,46 @@
+"""Authorization of a user in a workspace."""
+
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from pinroute.workspaces.errors import MembershipEndedError, NotAMemberError, OwnerRequiredError
+from pinroute.workspaces.models import EndedMembership, Member, Workspace
+
+
+def require_membership(
+    session: Session, workspace_id: UUID, user_id: UUID, *, lock: bool = False
+) -> Workspace:
+    """Return the workspace if `user_id` is a member of it.
+
+    A caller that writes passes `lock=True`: the workspace row is then locked before the check, so
+    neither the membership nor the owner can change until the transaction ends.
+    """
+    if lock:
+        lock_workspace(session, workspace_id)
+    workspace = session.exec(
+        select(Workspace)
+        .join(Member)
+        .where(Workspace.id == workspace_id, Member.user_id == user_id)
+        .execution_options(populate_existing=True)
+    ).first()
+    if workspace is not None:
+        return workspace
+    if ended_membership := session.get(EndedMembership, (workspace_id, user_id)):
+        raise MembershipEndedError(
+            f"membership of workspace {workspace_id} ended: {ended_membership.reason}"
+        )
+    raise NotAMemberError(f"workspace {workspace_id} is unknown or the user is not a member")
+
+
+def require_owner(
+    session: Session, workspace_id: UUID, user_id: UUID, *, lock: bool = False
+) -> Workspace:
+    workspace = require_membership(session, workspace_id, user_id, lock=lock)
+    if workspace.owner_id != user_id:
+        raise OwnerRequiredError(f"the user is not the owner of workspace {workspace_id}")
+    return workspace
+
+
+def lock_workspace(session: Session, workspace_id: UUID) -> None:
+    session.exec(select(Workspace.id).where(Workspace.id == workspace_id).with_for_update())

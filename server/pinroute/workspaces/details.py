@@ -1,0 +1,48 @@
+"""Builds the representation of a workspace that its members receive."""
+
+from sqlmodel import Session, col, select
+
+from pinroute.auth.models import User
+from pinroute.workspaces.models import EndedMembership, Member, Workspace
+from pinroute.workspaces.schemas import FormerMember, WorkspaceDetails, WorkspaceMember
+
+
+def load_workspace_details(session: Session, workspace: Workspace) -> WorkspaceDetails:
+    return WorkspaceDetails(
+        id=workspace.id,
+        name=workspace.name,
+        owner_id=workspace.owner_id,
+        currency=workspace.currency,
+        created_at=workspace.created_at,
+        members=list_members(session, workspace),
+        former_members=list_former_members(session, workspace),
+    )
+
+
+def list_members(session: Session, workspace: Workspace) -> list[WorkspaceMember]:
+    rows = session.exec(
+        select(User, Member.joined_at)
+        .join(Member)
+        .where(Member.workspace_id == workspace.id)
+        .order_by(col(Member.joined_at))
+    )
+    return [
+        WorkspaceMember(
+            workspace_id=workspace.id,
+            user_id=user.id,
+            email=user.email,
+            name=user.name,
+            role="owner" if user.id == workspace.owner_id else "member",
+            joined_at=joined_at,
+        )
+        for user, joined_at in rows
+    ]
+
+
+def list_former_members(session: Session, workspace: Workspace) -> list[FormerMember]:
+    rows = session.exec(
+        select(EndedMembership.user_id, EndedMembership.user_name)
+        .where(EndedMembership.workspace_id == workspace.id)
+        .order_by(col(EndedMembership.ended_at))
+    )
+    return [FormerMember(user_id=user_id, name=name) for user_id, name in rows]

@@ -1,0 +1,48 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlmodel import AutoString, BigInteger, Field, SQLModel
+
+from pinroute.clock import get_current_time
+
+MembershipEndReason = Literal["removed", "left", "workspace_deleted"]
+
+
+class Workspace(SQLModel, table=True):
+    __tablename__ = "workspaces"
+
+    # Chosen by the client, so a workspace created offline keeps its id when it is uploaded.
+    id: UUID = Field(primary_key=True)
+    name: str
+    owner_id: UUID = Field(foreign_key="users.id", index=True)
+    currency: str
+    created_at: datetime = Field(default_factory=get_current_time)
+    # Incremented under the row lock by every change to the workspace, its members or its records.
+    revision: int = Field(default=0, sa_type=BigInteger)
+    # The highest revision among the purged tombstones.
+    purged_revision: int = Field(default=0, sa_type=BigInteger)
+
+
+class Member(SQLModel, table=True):
+    """A current membership. The owner has one too; the role follows from `Workspace.owner_id`."""
+
+    __tablename__ = "members"
+
+    workspace_id: UUID = Field(primary_key=True, foreign_key="workspaces.id", ondelete="CASCADE")
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id", index=True)
+    joined_at: datetime = Field(default_factory=get_current_time)
+
+
+class EndedMembership(SQLModel, table=True):
+    """The only evidence on which a device is told to wipe its copy of a workspace."""
+
+    __tablename__ = "ended_memberships"
+
+    # Not a foreign key, because the row outlives a deleted workspace.
+    workspace_id: UUID = Field(primary_key=True)
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id", ondelete="CASCADE", index=True)
+    # The name that the team last saw, shown as the author of the user's activities.
+    user_name: str
+    reason: MembershipEndReason = Field(sa_type=AutoString)
+    ended_at: datetime = Field(default_factory=get_current_time)
