@@ -27,3 +27,9 @@ def enforce_route_limit(
     rate_limiter: RateLimiterDep, settings: SettingsDep, client_address: ClientAddressDep
 ) -> None:
     rate_limiter.enforce_limit(settings.route_rate_limit, "route", client_address)
+
+
+def enforce_week_plan_limit(
+    rate_limiter: RateLimiterDep, settings: SettingsDep, client_address: ClientAddressDep
+) -> None:
+    rate_limiter.enforce_limit(settings.week_plan_rate_limit, "week_plan", client_address)

@@ -6,8 +6,15 @@ from fastapi import APIRouter, Depends
 
 from pinroute.routing.day import service as day_service
 from pinroute.routing.day.schemas import RouteRequest, RouteResponse
-from pinroute.routing.dependencies import RouterDep, SolverPoolDep, enforce_route_limit
+from pinroute.routing.dependencies import (
+    RouterDep,
+    SolverPoolDep,
+    enforce_route_limit,
+    enforce_week_plan_limit,
+)
 from pinroute.routing.errors import RoutingTimeoutError
+from pinroute.routing.week import service as week_service
+from pinroute.routing.week.schemas import WeekRequest, WeekResponse
 
 # The error response must arrive within the app's 15 s request timeout.
 TOTAL_TIMEOUT_SECONDS = 13
@@ -34,3 +41,15 @@ async def plan_route(
     """
     async with enforce_total_timeout():
         return await day_service.plan_route(road_router, solver_pool, request)
+
+
+@router.post("/route/week", dependencies=[Depends(enforce_week_plan_limit)])
+async def plan_week(
+    request: WeekRequest, road_router: RouterDep, solver_pool: SolverPoolDep
+) -> WeekResponse:
+    """Propose one route per working day. Needs no token and stores nothing.
+
+    Errors: 422 `start_unreachable`; 503 `router_unavailable`, `solver_busy` or `routing_timeout`.
+    """
+    async with enforce_total_timeout():
+        return await week_service.plan_week(road_router, solver_pool, request)
