@@ -11,8 +11,10 @@ from sqlalchemy.exc import OperationalError
 
 from dev.console_mailer import ConsoleMailer
 from dev.database import add_database_suffix, drop_database, prepare_database
+from dev.demo_team import format_test_logins, seed_demo_team
 from dev.fake_geocoder import FakeGeocoder
 from dev.fake_router import FakeRouter
+from dev.mail_inbox import create_inbox_router
 from dev.settings import DevSettings
 from pinroute.app import create_app
 from pinroute.geocoding.nominatim import NominatimGeocoder
@@ -22,7 +24,10 @@ from pinroute.routing.osrm import OsrmRouter
 def create_dev_app(settings: DevSettings) -> FastAPI:
     geocoder = NominatimGeocoder(settings.geocoder_url) if settings.geocoder_url else FakeGeocoder()
     router = OsrmRouter(settings.router_url) if settings.router_url else FakeRouter()
-    app = create_app(settings, geocoder, router, ConsoleMailer())
+    mailer = ConsoleMailer()
+    app = create_app(settings, geocoder, router, mailer)
+    app.state.celery_app.conf.task_always_eager = True
+    app.include_router(create_inbox_router(mailer))
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,
@@ -39,7 +44,7 @@ def main() -> None:
     parser.add_argument(
         "--scratch-database",
         metavar="SUFFIX",
-        help="serve an empty database, named like the one in DATABASE_URL plus _SUFFIX",
+        help="serve a fresh database, named like the one in DATABASE_URL plus _SUFFIX",
     )
     suffix = parser.parse_args().scratch_database
     settings = DevSettings()
@@ -53,9 +58,10 @@ def main() -> None:
             f"Cannot connect to {make_url(settings.database_url)}: start PostgreSQL, "
             "or set DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/DATABASE."
         )
-    uvicorn.run(
-        create_dev_app(settings), host=settings.host, port=settings.port, log_level="warning"
-    )
+    app = create_dev_app(settings)
+    seed_demo_team(app.state.engine, settings)
+    print(format_test_logins(), flush=True)
+    uvicorn.run(app, host=settings.host, port=settings.port, log_level="warning")
 
 
 if __name__ == "__main__":

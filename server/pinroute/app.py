@@ -1,5 +1,6 @@
 """The application factory."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -8,8 +9,11 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from pinroute import health
+from pinroute.auth import account_endpoints
+from pinroute.auth import endpoints as auth_endpoints
 from pinroute.body_limit import BodyLimitMiddleware
-from pinroute.database import create_database_engine
+from pinroute.celery_app import create_celery_app
+from pinroute.database import POOL_SIZE, create_database_engine
 from pinroute.error_handlers import register_error_handlers
 from pinroute.geocoding import endpoints as geocoding_endpoints
 from pinroute.geocoding.geocoder import Geocoder
@@ -21,28 +25,36 @@ from pinroute.schemas import ErrorBody
 from pinroute.settings import Settings
 from pinroute.sync import endpoints as sync_endpoints
 from pinroute.workspaces import endpoints as workspace_endpoints
+from pinroute.workspaces import invite_endpoints
 
 
 def create_app(settings: Settings, geocoder: Geocoder, router: Router, mailer: Mailer) -> FastAPI:
     app = FastAPI(
         title="Pinroute API",
         version="1.0.0",
+        # The documentation pages load their scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
         lifespan=manage_lifespan,
         generate_unique_id_function=get_operation_id,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_semaphore = asyncio.Semaphore(POOL_SIZE)
     app.state.rate_limiter = RateLimiter(settings.redis_url)
     app.state.geocoder = geocoder
     app.state.router = router
-    app.state.mailer = mailer
+    app.state.celery_app = create_celery_app(settings, app.state.engine, mailer)
 
     app.add_middleware(BodyLimitMiddleware, max_body_bytes=settings.max_body_bytes)
     register_error_handlers(app)
 
     app.include_router(health.router)
+    app.include_router(auth_endpoints.router)
+    app.include_router(account_endpoints.router)
     app.include_router(workspace_endpoints.router)
+    app.include_router(invite_endpoints.router)
     app.include_router(geocoding_endpoints.router)
     app.include_router(routing_endpoints.router)
     app.include_router(sync_endpoints.router)

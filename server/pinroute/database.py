@@ -1,6 +1,7 @@
 """The PostgreSQL engine and the per-request session."""
 
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator, Iterator
 from typing import Annotated
 
 from fastapi import Depends
@@ -8,7 +9,13 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy import URL, Engine, make_url
 from sqlmodel import Session, create_engine
 
+from pinroute.errors import ServiceUnavailableError
+
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+POOL_SIZE = 15
+# For work outside a request's session, such as a WebSocket's membership check.
+POOL_OVERFLOW = 5
 
 
 def create_database_engine(database_url: str | URL) -> Engine:
@@ -16,14 +23,41 @@ def create_database_engine(database_url: str | URL) -> Engine:
         make_url(database_url).set(drivername="postgresql+psycopg"),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         pool_pre_ping=True,
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters hold addresses and notes, which must stay out of logs.
         hide_parameters=True,
     )
 
 
-def get_session(connection: HTTPConnection) -> Iterator[Session]:
+async def reserve_connection(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait for pool capacity on the event loop.
+
+    Requests that waited in worker threads could occupy them all, and deadlock the requests that
+    hold a connection and need a thread to finish.
+    """
+    semaphore: asyncio.Semaphore = connection.app.state.session_semaphore
+    try:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError:
+        raise ServiceUnavailableError(
+            f"no database connection within {POOL_TIMEOUT_SECONDS} s"
+        ) from None
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+def get_session(
+    connection: HTTPConnection,
+    _reservation: Annotated[None, Depends(reserve_connection, scope="function")],
+) -> Iterator[Session]:
     with Session(connection.app.state.engine, expire_on_commit=False) as session:
         yield session
 
 
-SessionDep = Annotated[Session, Depends(get_session)]
+# The function scope releases the connection and its locks before the response is sent.
+SessionDep = Annotated[Session, Depends(get_session, scope="function")]

@@ -7,11 +7,11 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from pinroute.errors import ApiError, InvalidRequestError, ServiceUnavailableError
+from pinroute.errors import ApiError, ConflictError, InvalidRequestError, ServiceUnavailableError
 
 MAX_REPORTED_VALIDATION_ERRORS = 5
 HTTP_ERROR_CODES: dict[int, str] = {
@@ -54,6 +54,12 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
         logger.error("database unavailable: %s", type(error).__name__)
         return await handle_api_error(request, ServiceUnavailableError("database unavailable"))
+
+    @app.exception_handler(IntegrityError)
+    async def handle_integrity_error(request: Request, error: IntegrityError) -> JSONResponse:
+        # PostgreSQL's message quotes the row's values, so only the type is logged.
+        logger.error("%s %s: %s", request.method, request.url.path, type(error.orig).__name__)
+        return await handle_api_error(request, ConflictError("conflict with a concurrent request"))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -29,6 +29,8 @@ class Settings(DatabaseSettings):
     """The configuration of `create_app` and `create_celery_app`."""
 
     redis_url: str
+    task_queue_name: str = "pinroute"
+    mail_outbox_poll_seconds: int = 60
     max_body_bytes: int = 10 * 1024 * 1024
 
     jwt_secret: JwtSecret

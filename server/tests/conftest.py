@@ -1,6 +1,7 @@
 """Tests share one database and stay independent by creating their own users and workspaces."""
 
 import os
+import socket
 
 import pytest
 from fastapi.testclient import TestClient
@@ -54,7 +55,9 @@ def mailer():
 
 @pytest.fixture
 def app(settings, mailer):
-    return create_app(settings, FakeGeocoder(), FakeRouter(), mailer)
+    test_app = create_app(settings, FakeGeocoder(), FakeRouter(), mailer)
+    test_app.state.celery_app.conf.task_always_eager = True
+    return test_app
 
 
 @pytest.fixture
@@ -66,6 +69,13 @@ def client(app):
 @pytest.fixture
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture
+def unresponsive_port():
+    """A loopback port that accepts connections and never answers."""
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        yield server.getsockname()[1]
 
 
 @pytest.fixture

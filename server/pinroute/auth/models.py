@@ -29,3 +29,21 @@ class DeviceSession(SQLModel, table=True):
     refresh_token_hash: str = Field(unique=True)
     previous_refresh_token_hash: str | None = Field(default=None, unique=True)
     expires_at: datetime
+
+
+class PasswordReset(SQLModel, table=True):
+    """The latest reset request for an address.
+
+    An address without an account gets a row too, with no `user_id`, so that requests for known
+    and unknown addresses run the same statements and take the same time.
+    """
+
+    __tablename__ = "password_resets"
+
+    email_hash: str = Field(primary_key=True)
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    mail_job_id: UUID = Field(foreign_key="mail_jobs.id", ondelete="CASCADE", unique=True)
+    # Null until the worker composes the mail.
+    code_hash: str | None
+    failed_attempt_count: int
+    expires_at: datetime

@@ -1,10 +1,11 @@
 from datetime import datetime
 from typing import Literal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import AutoString, BigInteger, Field, SQLModel
 
 from pinroute.clock import get_current_time
+from pinroute.languages import Language
 
 MembershipEndReason = Literal["removed", "left", "workspace_deleted"]
 
@@ -46,3 +47,19 @@ class EndedMembership(SQLModel, table=True):
     user_name: str
     reason: MembershipEndReason = Field(sa_type=AutoString)
     ended_at: datetime = Field(default_factory=get_current_time)
+
+
+class Invite(SQLModel, table=True):
+    __tablename__ = "invites"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    workspace_id: UUID = Field(foreign_key="workspaces.id", ondelete="CASCADE", index=True)
+    email: str
+    # The language of the mail, unless the recipient has an account.
+    language: Language = Field(sa_type=AutoString)
+    mail_job_id: UUID = Field(foreign_key="mail_jobs.id", ondelete="CASCADE", unique=True)
+    # Null until the worker composes the mail.
+    code_hash: str | None = Field(default=None, unique=True)
+    created_at: datetime = Field(default_factory=get_current_time)
+    expires_at: datetime
+    accepted_by: UUID | None = Field(default=None, foreign_key="users.id", ondelete="CASCADE")

@@ -2,11 +2,19 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import PlainSerializer, StringConstraints, WithJsonSchema
 
-from pinroute.auth.fields import DisplayName
+from pinroute.auth.fields import Credential, DisplayName, Email
+from pinroute.languages import Language
+from pinroute.mail.models import MailStatus
 from pinroute.schemas import ApiModel
+from pinroute.sync.field_types import format_instant
 
+Instant = Annotated[
+    datetime,
+    PlainSerializer(format_instant),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
 CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 
 
@@ -31,7 +39,7 @@ class WorkspaceMember(ApiModel):
     email: str
     name: str
     role: Literal["owner", "member"]
-    joined_at: datetime
+    joined_at: Instant
 
 
 class FormerMember(ApiModel):
@@ -46,6 +54,27 @@ class WorkspaceDetails(ApiModel):
     name: str
     owner_id: UUID
     currency: str
-    created_at: datetime
+    created_at: Instant
     members: list[WorkspaceMember]
     former_members: list[FormerMember]
+
+
+class InviteCreate(ApiModel):
+    """`language` defaults to the inviter's. A recipient who has an account gets their own."""
+
+    email: Email
+    language: Language | None = None
+
+
+class InviteAcceptance(ApiModel):
+    code: Credential
+
+
+class WorkspaceInvite(ApiModel):
+    """An invite that has not been accepted. It may have expired."""
+
+    id: UUID
+    email: str
+    mail_status: MailStatus
+    created_at: Instant
+    expires_at: Instant
