@@ -1,4 +1,3 @@
-
 from pinroute.errors import RateLimitedError
 from pinroute.rate_limiter import RateLimiter
 
