@@ -1,0 +1,45 @@
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  /** A `boxShadow`, for floating elements only. */
+  shadow: string;
+}
+
+function buildTheme(isDark: boolean, colors: Colors): Theme {
+  return { isDark, colors, shadow: `0px 4px 14px ${colors.shadow}` };
+}
+
+export const LIGHT_THEME = buildTheme(false, LIGHT_COLORS);
+export const DARK_THEME = buildTheme(true, DARK_COLORS);
+
+export const RADIUS = { badge: 6, button: 10, input: 12, card: 14, panel: 20, round: 999 } as const;
+export const TOUCH_TARGET = 44;
+
+export const FONTS = {
+  medium: 'Inter_500Medium',
+  semiBold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  extraBold: 'Inter_800ExtraBold',
+} as const;
+
+export const TYPOGRAPHY = {
+  metric: { fontFamily: FONTS.extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
+  largeTitle: { fontFamily: FONTS.extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
+  title: { fontFamily: FONTS.extraBold, fontSize: 19, lineHeight: 24, letterSpacing: -0.3 },
+  bodyStrong: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 20, letterSpacing: -0.1 },
+  body: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 21 },
+  secondaryStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+  secondary: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: FONTS.bold, fontSize: 12, lineHeight: 16 },
+  sectionLabel: {
+    fontFamily: FONTS.bold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
+} as const;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;

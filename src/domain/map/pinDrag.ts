@@ -1,0 +1,19 @@
+import type { Coordinates } from '../geo/coordinates';
+import { containsPoint, type Region } from '../geo/region';
+
+/** A finger that is held still drifts by less than this many points. */
+const TOUCH_SLOP = 12;
+
+/** True when a drag ended where it started, which makes the gesture a long press. */
+export function isStationaryDrag(
+  { start, end }: { start: Coordinates; end: Coordinates },
+  viewport: Region,
+  mapSize: { width: number; height: number },
+): boolean {
+  const slopRegion = {
+    ...start,
+    latDelta: (2 * TOUCH_SLOP * viewport.latDelta) / mapSize.height,
+    lngDelta: (2 * TOUCH_SLOP * viewport.lngDelta) / mapSize.width,
+  };
+  return containsPoint(slopRegion, end);
+}

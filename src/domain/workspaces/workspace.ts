@@ -1,0 +1,22 @@
+import type { Instant } from '../records';
+
+export interface Workspace {
+  id: string;
+  name: string;
+  ownerId: string;
+  currency: string;
+  createdAt: Instant;
+  /** A solo workspace exists only on this device, and `ownerId` is its local user id. */
+  isSolo: boolean;
+}
+
+export type MemberRole = 'owner' | 'member';
+
+export interface Member {
+  workspaceId: string;
+  userId: string;
+  email: string;
+  name: string;
+  role: MemberRole;
+  joinedAt: Instant;
+}

@@ -1,0 +1,13 @@
+import { errors } from './locales/en/errors';
+import type { Translate } from './messages';
+import { ApiError } from '@/services/api/apiError';
+
+function isKnownCode(code: string): code is keyof typeof errors.codes {
+  return code in errors.codes;
+}
+
+export function translateError(t: Translate, error: unknown): string {
+  return error instanceof ApiError && isKnownCode(error.code)
+    ? t(`errors.codes.${error.code}`)
+    : t('errors.unexpected');
+}

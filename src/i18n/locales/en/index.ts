@@ -1,0 +1,43 @@
+import { account } from './account';
+import { activities } from './activities';
+import { assistant } from './assistant';
+import { common } from './common';
+import { contacts } from './contacts';
+import { deals } from './deals';
+import { deviceContacts } from './deviceContacts';
+import { errors } from './errors';
+import { fileImport } from './fileImport';
+import { map } from './map';
+import { navigation } from './navigation';
+import { pipeline } from './pipeline';
+import { routes } from './routes';
+import { settings } from './settings';
+import { signIn } from './signIn';
+import { stages } from './stages';
+import { sync } from './sync';
+import { tags } from './tags';
+import { today } from './today';
+import { workspaces } from './workspaces';
+
+export const en = {
+  account,
+  activities,
+  assistant,
+  common,
+  contacts,
+  deals,
+  deviceContacts,
+  errors,
+  fileImport,
+  map,
+  navigation,
+  pipeline,
+  routes,
+  settings,
+  signIn,
+  stages,
+  sync,
+  tags,
+  today,
+  workspaces,
+} as const;

@@ -1,0 +1,55 @@
+import { eq } from 'drizzle-orm';
+import { v7 as createUuid } from 'uuid';
+import { storeRecords } from './entityTables';
+import { replaceRows } from './replaceRows';
+import { syncOps } from './schema/syncOps';
+import { workspaces } from './schema/workspaces';
+import { runTransaction, type WorkspaceStore } from './workspaceStore';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import type { SyncOp } from '@/domain/sync/syncOp';
+
+export interface RecordChange<Name extends EntityName> extends Pick<SyncOp, 'op' | 'payload'> {
+  /** The whole record after the change. */
+  record: EntityRecord<Name>;
+}
+
+/** The single write path: stores each record and its SyncOp in one transaction. */
+export async function commitChanges<Name extends EntityName>(
+  store: WorkspaceStore,
+  entity: Name,
+  changes: RecordChange<Name>[],
+): Promise<void> {
+  if (changes.length === 0) {
+    return;
+  }
+  const records = changes.map((change) => change.record);
+  const ops = changes.map(({ op, payload, record }): SyncOp => ({
+    id: createUuid(),
+    workspaceId: store.workspaceId,
+    userId: store.userId,
+    entity,
+    entityId: record.id,
+    op,
+    payload,
+    createdAt: record.updatedAt,
+    attempts: 0,
+  }));
+  await runTransaction(store, async ({ database }) => {
+    await storeRecords(database, entity, records);
+    await replaceRows(database, syncOps, ops);
+    database.publishChange('syncOp');
+  });
+}
+
+/** Returns the device time, corrected by its offset from the server at the last sync. */
+export async function getCorrectedTime(store: WorkspaceStore): Promise<number> {
+  const workspace = await store.database.orm
+    .select({ clockOffsetMs: workspaces.clockOffsetMs })
+    .from(workspaces)
+    .where(eq(workspaces.id, store.workspaceId))
+    .get();
+  if (!workspace) {
+    throw new Error(`workspace ${store.workspaceId} does not exist on this device`);
+  }
+  return store.getDeviceTime() + workspace.clockOffsetMs;
+}

@@ -1,0 +1,29 @@
+import { and, eq, inArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { WorkspaceStore } from './workspaceStore';
+import { parseSearchQuery } from '@/domain/contacts/search';
+
+export function isInWorkspace(store: WorkspaceStore, table: { workspaceId: SQLiteColumn }): SQL {
+  return eq(table.workspaceId, store.workspaceId);
+}
+
+/** Matches the workspace's records that are not deleted. */
+export function isActiveRecord(
+  store: WorkspaceStore,
+  table: { workspaceId: SQLiteColumn; deleted: SQLiteColumn },
+): SQL {
+  return sql`(${isInWorkspace(store, table)} AND ${table.deleted} = 0)`;
+}
+
+/** Matches normalized `searchText` against what the user typed. An empty query matches all. */
+export function matchesSearch(searchText: SQLWrapper, query: string): SQL | undefined {
+  const containsTerm = (term: string): SQL => sql`instr(${searchText}, ${term}) > 0`;
+  return or(...parseSearchQuery(query).map((terms) => and(...terms.map(containsTerm))));
+}
+
+/** Matches records with at least one of `tagIds`. An empty list matches all. */
+export function hasAnyTag(tagIdsColumn: SQLiteColumn, tagIds: string[]): SQL | undefined {
+  return tagIds.length === 0
+    ? undefined
+    : sql`EXISTS (SELECT 1 FROM json_each(${tagIdsColumn}) WHERE ${inArray(sql`value`, tagIds)})`;
+}

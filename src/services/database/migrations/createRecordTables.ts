@@ -1,0 +1,102 @@
+export function buildRecordTableSql(name: string, columns: string): string {
+  return `CREATE TABLE ${name} (
+    workspace_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL,
+    updated_by TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    deleted_at TEXT,
+    ${columns},
+    PRIMARY KEY (workspace_id, id)
+  )`;
+}
+
+export const CREATE_RECORD_TABLES: string[] = [
+  buildRecordTableSql(
+    'contacts',
+    `first_name TEXT NOT NULL,
+    last_name TEXT NOT NULL,
+    company TEXT,
+    address TEXT,
+    phones TEXT NOT NULL,
+    emails TEXT NOT NULL,
+    tag_ids TEXT NOT NULL,
+    owner_id TEXT NOT NULL,
+    lat REAL,
+    lng REAL,
+    geocode_status TEXT,
+    geocode_precision TEXT,
+    position_address TEXT,
+    search_text TEXT NOT NULL,
+    name_sort_key TEXT NOT NULL,
+    company_sort_key TEXT,
+    city_sort_key TEXT`,
+  ),
+  'CREATE INDEX contacts_by_name ON contacts (workspace_id, deleted, name_sort_key)',
+  `CREATE INDEX contacts_without_coordinates
+    ON contacts (workspace_id, deleted, geocode_status, updated_at) WHERE lat IS NULL`,
+
+  buildRecordTableSql(
+    'stages',
+    `name TEXT NOT NULL,
+    sort_order INTEGER NOT NULL,
+    default_probability INTEGER NOT NULL,
+    color TEXT NOT NULL`,
+  ),
+
+  buildRecordTableSql('tags', 'name TEXT NOT NULL, color TEXT NOT NULL'),
+
+  buildRecordTableSql(
+    'deals',
+    `contact_id TEXT NOT NULL,
+    title TEXT NOT NULL,
+    value_cents INTEGER NOT NULL,
+    currency TEXT NOT NULL,
+    stage_id TEXT NOT NULL,
+    probability INTEGER NOT NULL,
+    probability_edited INTEGER NOT NULL,
+    expected_close TEXT,
+    status TEXT NOT NULL,
+    closed_at TEXT,
+    lost_reason TEXT,
+    tag_ids TEXT NOT NULL,
+    owner_id TEXT NOT NULL,
+    search_text TEXT NOT NULL`,
+  ),
+  'CREATE INDEX deals_by_contact ON deals (workspace_id, contact_id, deleted, status, stage_id)',
+
+  buildRecordTableSql(
+    'activities',
+    `contact_id TEXT NOT NULL,
+    deal_id TEXT,
+    type TEXT NOT NULL,
+    at TEXT NOT NULL,
+    note TEXT NOT NULL,
+    follow_up_due TEXT,
+    follow_up_done INTEGER NOT NULL,
+    author_id TEXT NOT NULL`,
+  ),
+  'CREATE INDEX activities_by_contact ON activities (workspace_id, contact_id, deleted, at)',
+
+  buildRecordTableSql(
+    'routes',
+    `owner_id TEXT NOT NULL,
+    date TEXT NOT NULL,
+    start_lat REAL,
+    start_lng REAL,
+    start_label TEXT NOT NULL,
+    start_time TEXT NOT NULL,
+    return_to_start INTEGER NOT NULL,
+    stops TEXT NOT NULL,
+    order_source TEXT NOT NULL,
+    distance_meters INTEGER,
+    duration_seconds INTEGER,
+    polyline TEXT,
+    legs TEXT,
+    path_key TEXT,
+    status TEXT NOT NULL,
+    started_at TEXT`,
+  ),
+  'CREATE INDEX routes_by_date ON routes (workspace_id, deleted, date)',
+];

@@ -1,0 +1,8 @@
+import { CREATE_RECORD_TABLES } from './createRecordTables';
+import { CREATE_WORKSPACE_TABLES } from './createWorkspaceTables';
+
+/**
+ * `PRAGMA user_version` counts the applied entries. Append to this list, and never change an
+ * entry that has been released.
+ */
+export const MIGRATIONS: string[][] = [CREATE_WORKSPACE_TABLES, CREATE_RECORD_TABLES];

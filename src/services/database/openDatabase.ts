@@ -1,0 +1,27 @@
+import { createDatabase, type Database } from './database';
+import { MIGRATIONS } from './migrations';
+import type { SqlConnection } from '@/services/device/sqlite';
+
+export async function openDatabase(
+  connection: SqlConnection,
+  migrations: string[][] = MIGRATIONS,
+): Promise<Database> {
+  const database = createDatabase(connection);
+  await database.execute('PRAGMA journal_mode = WAL');
+  await applyMigrations(database, migrations);
+  return database;
+}
+
+async function applyMigrations(database: Database, migrations: string[][]): Promise<void> {
+  const [versionRow] = await database.execute('PRAGMA user_version');
+  const storedVersion = Number(versionRow?.[0]);
+  if (storedVersion > migrations.length) {
+    throw new Error(`user_version must be at most ${migrations.length}, got ${storedVersion}`);
+  }
+  await database.runTransaction(async (transaction) => {
+    for (const statement of migrations.slice(storedVersion).flat()) {
+      await transaction.execute(statement);
+    }
+    await transaction.execute(`PRAGMA user_version = ${migrations.length}`);
+  });
+}

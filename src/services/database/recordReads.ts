@@ -1,0 +1,56 @@
+import { and, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk, omit } from 'es-toolkit';
+import { isActiveRecord, isInWorkspace } from './conditions';
+import { DERIVED_COLUMNS, ENTITY_TABLES } from './entityTables';
+import { ROWS_PER_STATEMENT } from './replaceRows';
+import type { WorkspaceStore } from './workspaceStore';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+
+/** Returns the workspace's records that match `condition`, deleted ones included. */
+export async function listRecords<Name extends EntityName>(
+  store: WorkspaceStore,
+  entity: Name,
+  condition?: SQL,
+): Promise<EntityRecord<Name>[]> {
+  const table: SQLiteTable = ENTITY_TABLES[entity];
+  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
+  const rows: unknown[] = await store.database.orm
+    .select(omit(columns, DERIVED_COLUMNS))
+    .from(table)
+    .where(and(isInWorkspace(store, ENTITY_TABLES[entity]), condition));
+  // ENTITY_TABLES is checked against EntityRecord, but Drizzle cannot infer a generic table's row.
+  return rows as EntityRecord<Name>[];
+}
+
+export function listActiveRecords<Name extends EntityName>(
+  store: WorkspaceStore,
+  entity: Name,
+  condition?: SQL,
+): Promise<EntityRecord<Name>[]> {
+  return listRecords(store, entity, and(isActiveRecord(store, ENTITY_TABLES[entity]), condition));
+}
+
+/** Returns the stored records among `ids`, deleted ones included. */
+export async function getRecordsById<Name extends EntityName>(
+  store: WorkspaceStore,
+  entity: Name,
+  ids: string[],
+): Promise<Map<string, EntityRecord<Name>>> {
+  const recordsById = new Map<string, EntityRecord<Name>>();
+  for (const batch of chunk(ids, ROWS_PER_STATEMENT)) {
+    const records = await listRecords(store, entity, inArray(ENTITY_TABLES[entity].id, batch));
+    records.forEach((record) => recordsById.set(record.id, record));
+  }
+  return recordsById;
+}
+
+/** Returns null when the record is missing or deleted. */
+export async function findRecord<Name extends EntityName>(
+  store: WorkspaceStore,
+  entity: Name,
+  id: string,
+): Promise<EntityRecord<Name> | null> {
+  const record = (await getRecordsById(store, entity, [id])).get(id);
+  return record && !record.deleted ? record : null;
+}

@@ -1,0 +1,37 @@
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { chunk } from 'es-toolkit';
+import type { Database } from './database';
+import type { SqlValue } from '@/services/device/sqlite';
+
+/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+export const ROWS_PER_STATEMENT = 250;
+
+/**
+ * Inserts `rows`, replacing those with the same key; a missing column becomes NULL. The statement
+ * is built here because Drizzle's insert builder allocates several objects per value.
+ */
+export async function replaceRows(
+  database: Database,
+  table: SQLiteTable,
+  rows: object[],
+): Promise<void> {
+  const columns = Object.entries(getTableColumns(table));
+  const columnNames = columns.map(([, column]) => column.name).join(',');
+  const rowPlaceholders = `(${columns.map(() => '?').join(',')})`;
+
+  for (const batch of chunk(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      for (const [field, column] of columns) {
+        const value = row[field] ?? null;
+        parameters.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
+      }
+    }
+    const placeholders = batch.map(() => rowPlaceholders).join(',');
+    await database.execute(
+      `INSERT OR REPLACE INTO ${getTableName(table)} (${columnNames}) VALUES ${placeholders}`,
+      parameters,
+    );
+  }
+}

@@ -1,0 +1,18 @@
+import type { Connectivity } from './connectivity';
+import type { DateTimePickerAdapter } from './dateTimePicker';
+import type { Links } from './links';
+import type { LocationAdapter } from './location';
+import type { MapAdapter } from './map';
+import type { SecureStorage } from './secureStorage';
+import type { SqlConnection } from './sqlite';
+
+/** The device capabilities that an entry point passes to `<App>`. */
+export interface Adapters {
+  openSqlConnection: () => Promise<SqlConnection>;
+  connectivity: Connectivity;
+  dateTimePicker: DateTimePickerAdapter;
+  links: Links;
+  location: LocationAdapter;
+  map: MapAdapter;
+  secureStorage: SecureStorage;
+}

@@ -1,0 +1,108 @@
+import {
+  createContext,
+  Fragment,
+  type ReactNode,
+  useContext,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import ClusteredMapView from 'react-native-map-clustering';
+import type MapView from 'react-native-maps';
+import { type LatLng, PROVIDER_GOOGLE } from 'react-native-maps';
+import type Supercluster from 'supercluster';
+import { CLUSTER_RADIUS, type MapHandle, type MapViewProps, MAX_CLUSTER_ZOOM } from '../../map';
+import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from './conversions';
+import { buildGoogleMapStyle } from './googleMapStyle';
+import { type Pin, readCluster } from '@/domain/map/pins';
+
+// The clustering library rebuilds its index whenever its children change, so the unclustered
+// overlays reach it through context.
+const OverlayContext = createContext<ReactNode>(null);
+
+function Overlays(): ReactNode {
+  return useContext(OverlayContext);
+}
+
+interface ClusteredPinProps extends Pick<MapViewProps, 'renderPin'> {
+  pin: Pin;
+  /** The library clusters every child that has this prop. */
+  coordinate: LatLng;
+}
+
+function ClusteredPin({ pin, renderPin }: ClusteredPinProps): ReactNode {
+  return renderPin?.(pin);
+}
+
+export function NativeMapView({ ref, pins, renderPin, theme, ...props }: MapViewProps): ReactNode {
+  const mapRef = useRef<MapView | null>(null);
+  const indexRef = useRef<Supercluster<{ pin: Pin }> | null>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  // The native map ignores camera commands until it is ready, so the handle is null until then.
+  useImperativeHandle<MapHandle | null, MapHandle | null>(
+    ref,
+    () =>
+      isReady
+        ? {
+            showRegion: (region) => mapRef.current?.animateToRegion(toNativeRegion(region)),
+            setCenter: (coordinates) =>
+              mapRef.current?.animateCamera({ center: toLatLng(coordinates) }),
+          }
+        : null,
+    [isReady],
+  );
+
+  const mapStyle = useMemo(() => buildGoogleMapStyle(theme), [theme]);
+  const mapChildren = useMemo(
+    () => [
+      ...(pins ?? []).map((pin) => (
+        <ClusteredPin key={pin.id} pin={pin} coordinate={toLatLng(pin)} renderPin={renderPin} />
+      )),
+      <Overlays key="overlays" />,
+    ],
+    [pins, renderPin],
+  );
+
+  return (
+    <OverlayContext value={props.children}>
+      <ClusteredMapView
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        // The library's types declare a ref object, but it passes the MapView instance.
+        mapRef={(map) => (mapRef.current = map as unknown as MapView | null)}
+        superClusterRef={indexRef}
+        initialRegion={toNativeRegion(props.initialRegion)}
+        customMapStyle={mapStyle}
+        mapPadding={{ ...props.padding, left: 0 }}
+        paddingAdjustmentBehavior="never"
+        radius={CLUSTER_RADIUS}
+        maxZoom={MAX_CLUSTER_ZOOM}
+        animationEnabled={false}
+        spiralEnabled={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsMyLocationButton={false}
+        showsUserLocation={Boolean(props.userLocation)}
+        renderCluster={(feature: Supercluster.ClusterFeature<object>) => (
+          <Fragment key={`cluster-${feature.properties.cluster_id}`}>
+            {indexRef.current && props.renderCluster?.(readCluster(indexRef.current, feature))}
+          </Fragment>
+        )}
+        onMapReady={() => setIsReady(true)}
+        onRegionChangeComplete={(region) => props.onRegionChange?.(fromNativeRegion(region))}
+        onPress={({ nativeEvent }) => {
+          if (nativeEvent.action !== 'marker-press') {
+            props.onPress?.(fromLatLng(nativeEvent.coordinate));
+          }
+        }}
+      >
+        {mapChildren}
+      </ClusteredMapView>
+    </OverlayContext>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Adapters } from '../adapters';
+import { NativeMapView } from './map/NativeMapView';
+import { NativeMarker } from './map/NativeMarker';
+import { NativePolyline } from './map/NativePolyline';
+import { createNativeConnectivity } from './nativeConnectivity';
+import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeLinks } from './nativeLinks';
+import { nativeLocation } from './nativeLocation';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { openNativeSqlConnection } from './nativeSqlite';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    openSqlConnection: openNativeSqlConnection,
+    connectivity: createNativeConnectivity(),
+    dateTimePicker: nativeDateTimePicker,
+    links: nativeLinks,
+    location: nativeLocation,
+    map: { MapView: NativeMapView, Marker: NativeMarker, Polyline: NativePolyline },
+    secureStorage: nativeSecureStorage,
+  };
+}
