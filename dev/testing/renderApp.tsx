@@ -1,0 +1,49 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import { createFakeConnectivity } from '../fakes/fakeConnectivity';
+import { openMemoryConnection } from '../fakes/nodeSqlite';
+import { createTestStore } from './testStore';
+import { App } from '@/App';
+import { openDatabase } from '@/services/database/openDatabase';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import type { Adapters } from '@/services/device/adapters';
+import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
+
+interface RenderOptions {
+  /** Adds records before the app starts. */
+  seedRecords?: (store: WorkspaceStore) => Promise<unknown>;
+  adapters?: Partial<Adapters>;
+  /** Without it the device is offline, so the app sends no request. */
+  apiUrl?: string;
+}
+
+/** Renders the whole app with the native adapters, on the Map of a new solo workspace. */
+export async function renderApp({
+  seedRecords,
+  adapters,
+  apiUrl = '',
+}: RenderOptions = {}): Promise<WorkspaceStore> {
+  const connection = openMemoryConnection();
+  const store = await createTestStore(await openDatabase(connection));
+  await seedRecords?.(store);
+  await AsyncStorage.mergeItem(
+    'preferences',
+    JSON.stringify({ activeWorkspaceId: store.workspaceId }),
+  );
+  const connectivity = createFakeConnectivity();
+  connectivity.setOnline(apiUrl !== '');
+
+  render(
+    <App
+      apiUrl={apiUrl}
+      adapters={{
+        ...createNativeAdapters(),
+        openSqlConnection: async () => connection,
+        connectivity,
+        ...adapters,
+      }}
+    />,
+  );
+  await screen.findByRole('tab', { name: 'Map' });
+  return store;
+}

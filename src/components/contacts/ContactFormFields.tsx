@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { ChannelFields } from './ChannelFields';
+import { CountryField } from './CountryField';
+import { FormTextField } from '@/components/ui/Form';
+import { Section } from '@/components/ui/Section';
+import { Column, Row } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+
+// Autofill would offer the user's own name and address, not the contact's.
+const PROPER_NOUN_INPUT = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+export function ContactFormFields(): ReactNode {
+  const { t } = useI18n();
+  return (
+    <>
+      <Column gap={8}>
+        <Row align="flex-start">
+          <FormTextField
+            {...PROPER_NOUN_INPUT}
+            name="firstName"
+            nextName="lastName"
+            label={t('contacts.form.firstName')}
+            fill
+          />
+          <FormTextField
+            {...PROPER_NOUN_INPUT}
+            name="lastName"
+            nextName="company"
+            label={t('contacts.form.lastName')}
+            fill
+          />
+        </Row>
+        <FormTextField
+          {...PROPER_NOUN_INPUT}
+          name="company"
+          nextName="line1"
+          label={t('contacts.form.company')}
+        />
+      </Column>
+      <Section title={t('contacts.form.address')}>
+        <FormTextField
+          {...PROPER_NOUN_INPUT}
+          name="line1"
+          nextName="line2"
+          label={t('contacts.form.line1')}
+        />
+        <FormTextField
+          {...PROPER_NOUN_INPUT}
+          name="line2"
+          nextName="city"
+          label={t('contacts.form.line2')}
+        />
+        <Row align="flex-start">
+          <FormTextField
+            {...PROPER_NOUN_INPUT}
+            name="city"
+            nextName="postalCode"
+            label={t('contacts.form.city')}
+            fill
+          />
+          <FormTextField
+            {...PROPER_NOUN_INPUT}
+            autoCapitalize="characters"
+            name="postalCode"
+            nextName="region"
+            label={t('contacts.form.postalCode')}
+            fill
+          />
+        </Row>
+        <FormTextField
+          {...PROPER_NOUN_INPUT}
+          name="region"
+          nextName="phones.0"
+          label={t('contacts.form.region')}
+        />
+        <CountryField name="countryCode" />
+      </Section>
+      <Section title={t('contacts.form.channels')}>
+        <ChannelFields name="phones" />
+        <ChannelFields name="emails" />
+      </Section>
+    </>
+  );
+}

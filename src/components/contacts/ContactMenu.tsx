@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { OverflowMenu } from '@/components/ui/OverflowMenu';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import type { Contact } from '@/domain/contacts/contact';
+import { getCoordinates } from '@/domain/geo/coordinates';
+import { useContactDeletion } from '@/hooks/useContactDeletion';
+import { useMapNavigation } from '@/hooks/useMapNavigation';
+
+export function ContactMenu({ contact }: { contact: Contact }): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  const deleteWithConfirmation = useContactDeletion();
+  const { showOnMap, startPinPlacement } = useMapNavigation();
+  const coordinates = getCoordinates(contact);
+  return (
+    <OverflowMenu
+      items={[
+        coordinates && {
+          label: t('contacts.actions.showOnMap'),
+          icon: 'map-outline',
+          onPress: () => showOnMap(coordinates),
+        },
+        {
+          label: t(coordinates ? 'contacts.actions.movePin' : 'contacts.position.placeOnMap'),
+          icon: 'move-outline',
+          onPress: () => startPinPlacement({ contactId: contact.id, coordinates }),
+        },
+        {
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: () => deleteWithConfirmation(contact, inspector.popPanel),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+
+export function NoContactsState(): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  return (
+    <EmptyState
+      icon="person-add-outline"
+      title={t('contacts.emptyTitle')}
+      message={t('contacts.emptyMessage')}
+      action={{
+        label: t('contacts.add'),
+        icon: 'add',
+        onPress: () => inspector.openPanel('ContactForm', {}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { type Action, Button } from './Button';
+import { createStyles } from './createStyles';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { RADIUS } from '@/constants/theme';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  action: Action;
+  dismissAction: Action;
+}
+
+/** The dark floating bar of a task that is in progress on the map. */
+export function ActionBar({ title, subtitle, action, dismissAction }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row style={styles.bar}>
+      <IconButton icon="close" {...dismissAction} color="onNavigation" background={null} />
+      <Column fill>
+        <Text variant="bodyStrong" color="onNavigation" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="navigationInactive" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Button {...action} variant="inverse" style={styles.action} />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadow }) => ({
+  bar: {
+    width: '100%',
+    maxWidth: 470,
+    alignSelf: 'center',
+    padding: 8,
+    borderRadius: TAB_BAR_HEIGHT / 2,
+    backgroundColor: colors.navigation,
+    boxShadow: shadow,
+  },
+  action: { maxWidth: '45%', borderRadius: RADIUS.round },
+}));

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { createStyles } from './createStyles';
+import { Touchable } from './Touchable';
+import { RADIUS } from '@/constants/theme';
+
+interface Props {
+  isSelected?: boolean;
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function Card({ isSelected, isFloating, style, children, ...handlers }: Props): ReactNode {
+  const styles = useStyles();
+  const cardStyle = [
+    styles.card,
+    isSelected && styles.selected,
+    isFloating && styles.floating,
+    style,
+  ];
+  return handlers.onPress ? (
+    <Touchable {...handlers} style={cardStyle}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={cardStyle}>{children}</View>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadow }) => ({
+  card: {
+    padding: 12,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  floating: { boxShadow: shadow },
+}));

@@ -1,0 +1,49 @@
+import { Formik, type FormikConfig, type FormikValues, useField } from 'formik';
+import { type ReactNode, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { TextField, type TextFieldProps } from './TextField';
+import { createRequiredContext } from '@/context/createRequiredContext';
+
+type InputsByName = Map<string, TextInput | null>;
+
+const [InputsContext, useInputs] = createRequiredContext<InputsByName>('InputsContext');
+
+/** Formik, plus the registry with which the return key moves between `FormTextField`s. */
+export function Form<Values extends FormikValues>(props: FormikConfig<Values>): ReactNode {
+  const [inputs] = useState<InputsByName>(() => new Map());
+  return (
+    <InputsContext value={inputs}>
+      <Formik {...props} />
+    </InputsContext>
+  );
+}
+
+interface FormTextFieldProps extends Omit<TextFieldProps, 'ref'> {
+  name: string;
+  /** The field that the return key focuses. */
+  nextName?: string;
+}
+
+export function FormTextField({ name, nextName, ...props }: FormTextFieldProps): ReactNode {
+  const inputs = useInputs();
+  const [{ value }, { touched, error }, { setValue, setTouched }] = useField<string>(name);
+  const returnKeyProps: Partial<TextFieldProps> = nextName
+    ? {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => inputs.get(nextName)?.focus(),
+      }
+    : {};
+  return (
+    <TextField
+      ref={(input) => void inputs.set(name, input)}
+      value={value}
+      error={touched ? error : undefined}
+      onChangeText={setValue}
+      // Passing through an empty field is no mistake yet; submitting validates it.
+      onBlur={() => value !== '' && setTouched(true)}
+      {...returnKeyProps}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { IconButton } from './IconButton';
+import { Menu } from './Menu';
+import { useI18n } from '@/context/I18nContext';
+
+export function OverflowMenu({ items }: Pick<ComponentProps<typeof Menu>, 'items'>): ReactNode {
+  const { t } = useI18n();
+  return (
+    <Menu
+      items={items}
+      renderAnchor={(openMenu) => (
+        <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={openMenu} />
+      )}
+    />
+  );
+}

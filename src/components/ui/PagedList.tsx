@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { QueryView } from './QueryView';
+import type { PagedQueryResult } from '@/hooks/useStoreQuery';
+
+interface Props<Item> {
+  query: PagedQueryResult<Item>;
+  emptyState: ReactNode;
+  contentStyle?: ViewStyle;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A virtualized list of cards that loads the next page near its end. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  emptyState,
+  contentStyle,
+  renderItem,
+}: Props<Item>): ReactNode {
+  return (
+    <QueryView query={query}>
+      {(items) =>
+        items.length === 0 ? (
+          emptyState
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item }) => <View style={{ paddingBottom: 8 }}>{renderItem(item)}</View>}
+            contentContainerStyle={contentStyle}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={2}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

@@ -1,0 +1,116 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyState } from './EmptyState';
+import { IconButton } from './IconButton';
+import { QueryView } from './QueryView';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector, usePanelInfo } from '@/context/InspectorContext';
+
+export const PANEL_PADDING = 20;
+
+interface Props {
+  title?: string;
+  subtitle?: string | null;
+  /** Shown before the title unless a back button takes its place. */
+  leading?: ReactNode;
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  /** A list, or other content inside `PanelBody`. */
+  children: ReactNode;
+}
+
+/** The frame of everything that the inspector shows. */
+export function Panel({
+  title,
+  subtitle,
+  leading,
+  headerActions,
+  footer,
+  children,
+}: Props): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  const { hasPanelBelow, presentation } = usePanelInfo();
+  const hasBackButton = hasPanelBelow || presentation === 'screen';
+  return (
+    <Column fill>
+      <Row gap={12} style={styles.header}>
+        {hasBackButton ? (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={inspector.closeTopPanel}
+          />
+        ) : (
+          leading
+        )}
+        <Column fill>
+          {title ? (
+            <Text role="heading" variant="title" numberOfLines={4}>
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        <Row gap={6}>
+          {headerActions}
+          {!hasBackButton && (
+            <IconButton icon="close" label={t('common.close')} onPress={inspector.closeAllPanels} />
+          )}
+        </Row>
+      </Row>
+      <Column fill>{children}</Column>
+      {footer && (
+        <Row align="stretch" style={styles.footer}>
+          {footer}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+export function PanelBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+interface PanelLoaderProps<Data> {
+  query: UseQueryResult<Data | null>;
+  notFoundTitle: string;
+  /** Renders the `Panel` for the loaded record. */
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a closable panel while a record is loading, has failed to load or no longer exists. */
+export function PanelLoader<Data>({
+  query,
+  notFoundTitle,
+  children,
+}: PanelLoaderProps<Data>): ReactNode {
+  if (query.data) {
+    return children(query.data);
+  }
+  return (
+    <Panel>
+      <QueryView query={query}>
+        {() => <EmptyState icon="trash-outline" tone="neutral" title={notFoundTitle} />}
+      </QueryView>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: PANEL_PADDING, paddingTop: PANEL_PADDING, paddingBottom: 12 },
+  body: { gap: 16, paddingHorizontal: PANEL_PADDING, paddingTop: 4, paddingBottom: 16 },
+  footer: { paddingHorizontal: PANEL_PADDING, paddingTop: 8, paddingBottom: PANEL_PADDING },
+});

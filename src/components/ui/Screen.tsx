@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { READABLE_WIDTH } from '@/constants/layout';
+import { useI18n } from '@/context/I18nContext';
+import { useLayout } from '@/hooks/useLayout';
+
+interface Props {
+  /**
+   * `tab` is in the phone's tab bar. `more` is in its More menu, so it has a back button on a
+   * phone only. `detail` is pushed on the stack and always has one.
+   */
+  kind: 'tab' | 'more' | 'detail';
+  title: string;
+  subtitle?: string;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ kind, title, subtitle, headerActions, children }: Props): ReactNode {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const { isPhone, gutter } = useLayout();
+  const insets = useSafeAreaInsets();
+  const hasBackButton = kind === 'detail' || (kind === 'more' && isPhone);
+  // On a tablet the shell applies the insets; on a phone the tab bar applies the bottom one.
+  const safeArea = isPhone && {
+    paddingTop: insets.top + 8,
+    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+  };
+
+  return (
+    <Column fill style={safeArea}>
+      <Row gap={12} style={[styles.header, { paddingHorizontal: gutter }]}>
+        {hasBackButton && (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            background="surface"
+            onPress={navigation.goBack}
+          />
+        )}
+        <Column fill style={!hasBackButton && styles.subtitleAboveTitle}>
+          <Text role="heading" variant={hasBackButton ? 'title' : 'largeTitle'} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {headerActions}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+/** The scrolling content of a screen that is not a virtualized list. */
+export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
+  const { gutter } = useLayout();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, { paddingHorizontal: gutter }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 68, paddingVertical: 8 },
+  subtitleAboveTitle: { flexDirection: 'column-reverse' },
+  body: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+    gap: 16,
+    paddingTop: 4,
+    paddingBottom: 24,
+  },
+});

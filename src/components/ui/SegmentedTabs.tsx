@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './createStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+
+interface Props<Value> {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedTabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="secondaryStrong"
+                color={isSelected ? 'primary' : 'textMuted'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+  tab: {
+    minHeight: TOUCH_TARGET,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 2,
+    paddingVertical: 4,
+    borderRadius: RADIUS.input,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.button,
+  },
+  selected: { backgroundColor: colors.surface },
+}));

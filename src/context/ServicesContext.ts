@@ -1,0 +1,9 @@
+import { createRequiredContext } from './createRequiredContext';
+import type { Adapters } from '@/services/device/adapters';
+import type { Services } from '@/services/services';
+
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');
+
+export function useAdapters(): Adapters {
+  return useServices().adapters;
+}

@@ -1,0 +1,9 @@
+import { createRequiredContext } from './createRequiredContext';
+import type { Workspace } from '@/domain/workspaces/workspace';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
+
+export const [WorkspaceContext, useWorkspace] =
+  createRequiredContext<Workspace>('WorkspaceContext');
+
+export const [WorkspaceStoreContext, useWorkspaceStore] =
+  createRequiredContext<WorkspaceStore>('WorkspaceStoreContext');

@@ -1,0 +1,34 @@
+import { type ReactNode, useMemo } from 'react';
+import { Portal } from 'react-native-paper';
+import { InspectorProvider } from './InspectorContext';
+import { MapStateProvider } from './MapStateContext';
+import { useServices } from './ServicesContext';
+import { WorkspaceContext, WorkspaceStoreContext } from './WorkspaceContext';
+import type { Workspace } from '@/domain/workspaces/workspace';
+import { createWorkspaceStore } from '@/services/database/workspaceStore';
+
+interface Props {
+  workspace: Workspace;
+  userId: string;
+  children: ReactNode;
+}
+
+export function WorkspaceProvider({ workspace, userId, children }: Props): ReactNode {
+  const { database } = useServices();
+  const store = useMemo(
+    () => createWorkspaceStore(database, workspace.id, userId),
+    [database, workspace.id, userId],
+  );
+  return (
+    <WorkspaceContext value={workspace}>
+      <WorkspaceStoreContext value={store}>
+        <InspectorProvider>
+          <MapStateProvider>
+            {/* Sheets and menus render here, where they can read the workspace. */}
+            <Portal.Host>{children}</Portal.Host>
+          </MapStateProvider>
+        </InspectorProvider>
+      </WorkspaceStoreContext>
+    </WorkspaceContext>
+  );
+}

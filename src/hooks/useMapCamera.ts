@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useLayout } from './useLayout';
+import { useWorkspacePreference } from './useWorkspacePreference';
+import { useMapState, useSetMapState } from '@/context/MapStateContext';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import {
+  containsPoint,
+  fitRegion,
+  type Region,
+  scaleRegion,
+  WORLD_REGION,
+} from '@/domain/geo/region';
+import { updatePinWindow } from '@/domain/map/pinWindow';
+import type { MapHandle } from '@/services/device/map';
+
+const NEIGHBORHOOD_DELTA = 0.03;
+const MAX_REGIONAL_DELTA = 3;
+/** The central part of the viewport that stays visible when the inspector column opens. */
+const CENTRAL_SCALE = 0.6;
+
+export interface MapCamera {
+  attachMap: (map: MapHandle | null) => void;
+  viewport: Region;
+  /** The area around the viewport whose pins are clustered. */
+  pinWindow: Region;
+  setViewport: (region: Region) => void;
+  fitPoints: (points: Coordinates[]) => void;
+  zoomToPoint: (point: Coordinates) => void;
+  /** Moves the camera only as much as is needed to see `point` beside the inspector. */
+  revealPoint: (point: Coordinates) => void;
+}
+
+/** Restores the last viewport, or fits `points` when the workspace has none yet. */
+export function useMapCamera(points: Coordinates[]): MapCamera {
+  const isFocused = useIsFocused();
+  const { hasInspectorColumn } = useLayout();
+  const cameraTarget = useMapState('cameraTarget');
+  const setMapState = useSetMapState();
+  const [map, attachMap] = useState<MapHandle | null>(null);
+  const [storedViewport, storeViewport] = useWorkspacePreference<Region>('mapViewport');
+  const [viewport, setCurrentViewport] = useState(storedViewport ?? WORLD_REGION);
+  const [pinWindow, setPinWindow] = useState(() => updatePinWindow(null, viewport));
+
+  const zoomToPoint = (point: Coordinates): void =>
+    map?.showRegion(fitRegion([point], NEIGHBORHOOD_DELTA));
+
+  const fitFirstPoints = useEffectEvent(() => {
+    const region = fitRegion(points, NEIGHBORHOOD_DELTA);
+    storeViewport(region);
+    map?.showRegion(region);
+  });
+  const canMoveCamera = map !== null && isFocused;
+  const needsFirstFit = storedViewport === null && points.length > 0;
+
+  useEffect(() => {
+    if (canMoveCamera && needsFirstFit) {
+      fitFirstPoints();
+    }
+  }, [canMoveCamera, needsFirstFit]);
+
+  const showCameraTarget = useEffectEvent(zoomToPoint);
+  useEffect(() => {
+    if (canMoveCamera && cameraTarget) {
+      showCameraTarget(cameraTarget);
+      setMapState({ cameraTarget: null });
+    }
+  }, [canMoveCamera, cameraTarget, setMapState]);
+
+  return {
+    attachMap,
+    viewport,
+    pinWindow,
+    zoomToPoint,
+    fitPoints: (targetPoints) => map?.showRegion(fitRegion(targetPoints)),
+    setViewport(region) {
+      setCurrentViewport(region);
+      setPinWindow((currentWindow) => updatePinWindow(currentWindow, region));
+      if (storedViewport) {
+        storeViewport(region);
+      }
+    },
+    revealPoint(point) {
+      if (!canMoveCamera) {
+        return;
+      }
+      if (viewport.latDelta > MAX_REGIONAL_DELTA) {
+        zoomToPoint(point);
+      } else if (
+        !hasInspectorColumn ||
+        !containsPoint(scaleRegion(viewport, CENTRAL_SCALE), point)
+      ) {
+        map.setCenter(point);
+      }
+    },
+  };
+}

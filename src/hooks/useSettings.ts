@@ -1,0 +1,26 @@
+import { useLocales } from 'expo-localization';
+import { usePreference } from './usePreference';
+import type { Appearance } from '@/context/ThemeContext';
+import type { DistanceUnit } from '@/domain/geo/coordinates';
+import type { Language } from '@/i18n/languages';
+
+export interface Settings {
+  /** Null follows the device. */
+  language: Language | null;
+  units: DistanceUnit;
+  appearance: Appearance;
+  writeBackDefault: boolean;
+}
+
+export function useSettings(): [Settings, (changes: Partial<Settings>) => void] {
+  const [overrides, setOverrides] = usePreference<Partial<Settings>>('settings');
+  const [{ measurementSystem }] = useLocales();
+  const settings: Settings = {
+    language: null,
+    units: measurementSystem === 'us' || measurementSystem === 'uk' ? 'mi' : 'km',
+    appearance: 'system',
+    writeBackDefault: false,
+    ...overrides,
+  };
+  return [settings, (changes): void => setOverrides({ ...overrides, ...changes })];
+}

@@ -1,0 +1,7 @@
+import { useGeocodeQueue } from '@/hooks/useGeocodeQueue';
+
+/** The work that runs while a workspace is open, on whichever screen. */
+export function BackgroundTasks(): null {
+  useGeocodeQueue();
+  return null;
+}

@@ -1,0 +1,30 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { BackgroundTasks } from './BackgroundTasks';
+import { Shell } from './Shell';
+import { TabNavigator } from './TabNavigator';
+import type { AppParamList } from './types';
+import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+
+const Stack = createNativeStackNavigator<AppParamList>();
+
+export function WorkspaceNavigator(): ReactNode {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      layout={({ state: { routes, index }, children }) => (
+        <Shell
+          activeTab={(routes[0] && getFocusedRouteNameFromRoute(routes[0])) ?? 'Map'}
+          isTabCovered={index > 0}
+        >
+          <BackgroundTasks />
+          {children}
+        </Shell>
+      )}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+    </Stack.Navigator>
+  );
+}

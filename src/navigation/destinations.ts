@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { TabParamList } from './types';
+import type { IconName } from '@/components/ui/Icon';
+import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+export interface Destination {
+  name: keyof TabParamList;
+  component: ComponentType;
+  icon: IconName;
+  activeIcon: IconName;
+}
+
+/** The destinations in the phone's tab bar. */
+export const PRIMARY_DESTINATIONS: Destination[] = [
+  { name: 'Map', component: MapScreen, icon: 'map-outline', activeIcon: 'map' },
+  { name: 'Contacts', component: ContactsScreen, icon: 'people-outline', activeIcon: 'people' },
+];
+
+/** The destinations in the phone's More menu. */
+export const SECONDARY_DESTINATIONS: Destination[] = [
+  { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
+];
+
+export const DESTINATIONS = [...PRIMARY_DESTINATIONS, ...SECONDARY_DESTINATIONS];

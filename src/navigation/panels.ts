@@ -1,0 +1,22 @@
+import type { ComponentProps } from 'react';
+import { ContactFormPanel } from '@/screens/contacts/ContactFormPanel';
+import { ContactPanel } from '@/screens/contacts/ContactPanel';
+import { PinListPanel } from '@/screens/map/PinListPanel';
+import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
+
+/** On a phone these open as a bottom sheet over the map, and full screen elsewhere. */
+const DETAIL_PANELS = {
+  Contact: ContactPanel,
+  PinList: PinListPanel,
+  Unplaced: UnplacedPanel,
+};
+
+/** On a phone these always open full screen. */
+export const FORM_PANELS = {
+  ContactForm: ContactFormPanel,
+};
+
+export const PANELS = { ...DETAIL_PANELS, ...FORM_PANELS };
+
+export type PanelName = keyof typeof PANELS;
+export type PanelProps<Name extends PanelName> = ComponentProps<(typeof PANELS)[Name]> & object;

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { ContactActionTiles } from '@/components/contacts/ContactActionTiles';
+import { ContactDetailRows } from '@/components/contacts/ContactDetailRows';
+import { ContactMenu } from '@/components/contacts/ContactMenu';
+import { PositionBanner } from '@/components/contacts/PositionBanner';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Panel, PanelBody, PanelLoader } from '@/components/ui/Panel';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
+import { useContact } from '@/hooks/useContacts';
+
+export function ContactPanel({ contactId }: { contactId: string }): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  const contactQuery = useContact(contactId);
+  return (
+    <PanelLoader query={contactQuery} notFoundTitle={t('contacts.notFound')}>
+      {(contact) => (
+        <Panel
+          title={formatContactName(contact)}
+          subtitle={getSecondaryName(contact)}
+          leading={<Avatar name={formatContactName(contact)} size={52} />}
+          headerActions={<ContactMenu contact={contact} />}
+          footer={
+            <Button
+              label={t('common.edit')}
+              icon="create-outline"
+              variant="outlined"
+              fill
+              onPress={() => inspector.pushPanel('ContactForm', { contact })}
+            />
+          }
+        >
+          <PanelBody>
+            <ContactActionTiles contact={contact} />
+            <PositionBanner contact={contact} />
+            <ContactDetailRows contact={contact} />
+          </PanelBody>
+        </Panel>
+      )}
+    </PanelLoader>
+  );
+}
