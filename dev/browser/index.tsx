@@ -1,0 +1,14 @@
+import '@expo/metro-runtime';
+import { App } from '@/App';
+import { registerRootComponent } from 'expo';
+import { DemoOptions } from '../demo/DemoOptions';
+import { getDevApiUrl } from '../devApiUrl';
+import { createBrowserAdapters } from './browserAdapters';
+
+// End-to-end tests point the preview at their own server through localStorage.
+const apiUrl = localStorage.getItem('apiUrl') ?? getDevApiUrl(location.hostname);
+const adapters = createBrowserAdapters();
+
+registerRootComponent(() => (
+  <App adapters={adapters} apiUrl={apiUrl} signInFooter={<DemoOptions />} />
+));

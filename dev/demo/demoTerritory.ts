@@ -1,0 +1,78 @@
+import { faker } from '@faker-js/faker/locale/en';
+import { range } from 'es-toolkit';
+import { buildDemoActivity } from './demoActivities';
+import { buildDemoContact } from './demoContacts';
+import { buildDemoDeal } from './demoDeals';
+import { RECORD_COLORS } from '@/constants/colors';
+import { buildDefaultStages } from '@/domain/stages/defaultStages';
+import { en } from '@/i18n/locales/en';
+import type { Database } from '@/services/database/database';
+import { createRecords } from '@/services/database/recordWrites';
+import { buildContactFields } from '@/services/database/repositories/contacts';
+import { listStages } from '@/services/database/repositories/stages';
+import { createSoloWorkspace } from '@/services/database/repositories/workspaces';
+import { runTransaction, type WorkspaceStore } from '@/services/database/workspaceStore';
+
+export interface TerritoryOptions {
+  contactCount: number;
+  dealCount: number;
+  activityCount: number;
+  seed?: number;
+  ownerIds?: string[];
+}
+
+export const DEMO_TERRITORY: TerritoryOptions = {
+  contactCount: 248,
+  dealCount: 60,
+  activityCount: 420,
+};
+
+const DEMO_TAGS = [
+  { name: 'Key account', color: RECORD_COLORS.green },
+  { name: 'Logistics', color: RECORD_COLORS.blue },
+  { name: 'Retail', color: RECORD_COLORS.violet },
+  { name: 'Referral', color: RECORD_COLORS.pink },
+];
+
+export async function createDemoWorkspace(
+  database: Database,
+  options = DEMO_TERRITORY,
+): Promise<WorkspaceStore> {
+  const store = await createSoloWorkspace(database, {
+    name: 'Bay Area',
+    currency: 'USD',
+    stages: buildDefaultStages((key) => en.common.defaultStages[key]),
+  });
+  await addDemoTerritory(store, options);
+  return store;
+}
+
+/** Fills a workspace with generated customers around the San Francisco Bay. */
+export function addDemoTerritory(store: WorkspaceStore, options = DEMO_TERRITORY): Promise<void> {
+  const { seed = 1, ownerIds = [store.userId] } = options;
+  faker.seed(seed);
+  return runTransaction(store, async (transaction) => {
+    const stages = await listStages(transaction);
+    const tagIds = (await createRecords(transaction, 'tag', DEMO_TAGS)).map((tag) => tag.id);
+    const contacts = await createRecords(
+      transaction,
+      'contact',
+      range(options.contactCount).map((index) =>
+        buildContactFields(store, {
+          ...buildDemoContact(faker, index, tagIds),
+          ownerId: faker.helpers.arrayElement(ownerIds),
+        }),
+      ),
+    );
+    const deals = await createRecords(
+      transaction,
+      'deal',
+      range(options.dealCount).map(() => buildDemoDeal(faker, contacts, stages)),
+    );
+    await createRecords(
+      transaction,
+      'activity',
+      range(options.activityCount).map(() => buildDemoActivity(faker, contacts, deals)),
+    );
+  });
+}
