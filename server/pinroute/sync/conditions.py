@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, any_, cast, literal
+from sqlalchemy import ColumnElement, Text, any_, cast, literal
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, JSONB
 from sqlmodel import col
 
@@ -11,13 +11,10 @@ from pinroute.sync.models import StoredRecord
 IS_NOT_DELETED = col(StoredRecord.tombstoned_at).is_(None)
 
 
-def is_any_of(expression: SQLColumnExpression[str], values: Iterable[str]) -> ColumnElement[bool]:
-    """Like `IN`, with one array parameter however many values there are."""
-    return expression == any_(literal(list(values), ARRAY(Text)))
-
-
 def has_field_value(field_name: str, values: Iterable[str]) -> ColumnElement[bool]:
-    return is_any_of(cast(col(StoredRecord.document), JSON)[field_name].astext, values)
+    field_value: ColumnElement[str] = cast(col(StoredRecord.document), JSON)[field_name].astext
+    # Unlike `IN`, `ANY` takes one parameter however many values there are.
+    return field_value == any_(literal(list(values), ARRAY(Text)))
 
 
 def has_tag(tag_id: str) -> ColumnElement[bool]:

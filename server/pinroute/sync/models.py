@@ -1,14 +1,26 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import AutoString, BigInteger, Field, Index, SQLModel
+from sqlmodel import AutoString, BigInteger, Field, Index, SQLModel, String
 
 from pinroute.sync.entities import EntityName
+
+# Sorts by code point, as Python does, whatever the database's locale.
+BINARY_STRING = String(collation="C")
 
 
 class StoredRecord(SQLModel, table=True):
     __tablename__ = "records"
-    __table_args__ = (Index("ix_records_revision", "workspace_id", "revision"),)
+    __table_args__ = (
+        # Every row matches the predicate. It reserves the index for the page query: the planner
+        # would otherwise use it for lookups by id in a workspace that its statistics do not know.
+        Index("ix_records_revision", "workspace_id", "revision", postgresql_where="revision > 0"),
+        Index(
+            "ix_records_tombstoned_at",
+            "tombstoned_at",
+            postgresql_where="tombstoned_at IS NOT NULL",
+        ),
+    )
 
     workspace_id: UUID = Field(primary_key=True, foreign_key="workspaces.id", ondelete="CASCADE")
     entity: EntityName = Field(primary_key=True, sa_type=AutoString)
@@ -22,7 +34,7 @@ class StoredRecord(SQLModel, table=True):
     # The JSON of a `MergeState`.
     merge_state: str
     # When the delete reached the server, which can be long after the document's `deletedAt`.
-    tombstoned_at: datetime | None = Field(index=True)
+    tombstoned_at: datetime | None
 
 
 class PurgedRecord(SQLModel, table=True):
@@ -35,16 +47,19 @@ class PurgedRecord(SQLModel, table=True):
     id: str = Field(primary_key=True)
 
 
-class OpReceipt(SQLModel, table=True):
-    """The result of an op, which a replay receives instead of being applied again."""
+class PushReceipt(SQLModel, table=True):
+    """The results of one push, which a replayed op receives instead of being applied again."""
 
-    __tablename__ = "op_receipts"
+    __tablename__ = "push_receipts"
+    __table_args__ = (Index("ix_push_receipts_device", "workspace_id", "device_id", "max_op_id"),)
 
-    workspace_id: UUID = Field(primary_key=True, foreign_key="workspaces.id", ondelete="CASCADE")
-    device_id: str = Field(primary_key=True)
-    op_id: str = Field(primary_key=True)
-    # The JSON of a `SyncOpResult`.
-    result: str
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    workspace_id: UUID = Field(foreign_key="workspaces.id", ondelete="CASCADE")
+    device_id: str
+    min_op_id: str = Field(sa_type=BINARY_STRING)
+    max_op_id: str = Field(sa_type=BINARY_STRING)
+    # The JSON of a list of `SyncOpResult`.
+    results: str
     received_at: datetime
 
 

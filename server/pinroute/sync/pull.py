@@ -4,13 +4,12 @@ from dataclasses import dataclass, replace
 from uuid import UUID
 
 from sqlalchemy import text
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
-from pinroute.sync.conditions import is_any_of
 from pinroute.sync.cursor import Cursor
 from pinroute.sync.entities import ENTITIES, EntityName, RecordKey
 from pinroute.sync.epochs import get_current_epoch
-from pinroute.sync.models import StoredRecord
+from pinroute.sync.lookups import RECORDS_QUERY, fetch_rows
 from pinroute.sync.schemas import ResetReason
 from pinroute.workspaces.models import Workspace
 
@@ -25,6 +24,7 @@ PAGE_QUERY = text("""
             OVER (ORDER BY revision ROWS UNBOUNDED PRECEDING) AS page_bytes
         FROM records
         WHERE workspace_id = :workspace_id AND revision > :revision
+            AND revision > 0  -- the predicate of ix_records_revision
         ORDER BY revision
         LIMIT :max_record_count
     ) AS candidates
@@ -74,7 +74,8 @@ def read_page(session: Session, workspace: Workspace, cursor: Cursor) -> Page:
         "max_record_count": MAX_PAGE_RECORD_COUNT,
         "max_bytes": MAX_PAGE_BYTES,
     }
-    rows = session.connection().execute(PAGE_QUERY, parameters).all()
+    is_current = cursor.revision == workspace.revision
+    rows = [] if is_current else session.connection().execute(PAGE_QUERY, parameters).all()
     documents = create_documents()
     for entity, record_id, document, schema_checksum, _revision, _page_bytes in rows:
         documents[entity][record_id] = ENTITIES[entity].upgrade_document(document, schema_checksum)
@@ -99,10 +100,6 @@ def add_documents(
         missing_ids = {key.id for key in keys if key.entity == entity} - entity_documents.keys()
         if not missing_ids:
             continue
-        rows = session.exec(
-            select(StoredRecord.id, StoredRecord.document, StoredRecord.schema_checksum)
-            .filter_by(workspace_id=workspace_id, entity=entity)
-            .where(is_any_of(col(StoredRecord.id), missing_ids))
-        )
-        for record_id, document, checksum in rows:
-            entity_documents[record_id] = ENTITIES[entity].upgrade_document(document, checksum)
+        for row in fetch_rows(session, RECORDS_QUERY, workspace_id, entity, missing_ids):
+            document = ENTITIES[entity].upgrade_document(row.document, row.schema_checksum)
+            entity_documents[row.id] = document

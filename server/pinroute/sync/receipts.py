@@ -3,33 +3,32 @@
 Times alone cannot: a replay would win a tie, and a future time would be clamped to a later value.
 """
 
-from collections.abc import Iterable
+from collections.abc import Set
 from datetime import timedelta
 from uuid import UUID
 
 import orjson
 from sqlalchemy import text
-from sqlmodel import Session, col, select
+from sqlmodel import Session, insert
 
 from pinroute.clock import get_current_time
-from pinroute.sync.conditions import is_any_of
-from pinroute.sync.models import OpReceipt
+from pinroute.sync.models import PushReceipt
 from pinroute.sync.schemas import SyncOpResult
 
 RECEIPT_RETENTION = timedelta(days=30)
 
-UPSERT_STATEMENT = text("""
-    INSERT INTO op_receipts (workspace_id, device_id, op_id, result, received_at)
-    SELECT :workspace_id, :device_id, result ->> 'id', result, :received_at
-    FROM json_array_elements(CAST(:results AS json)) AS result
-    ON CONFLICT (workspace_id, device_id, op_id) DO UPDATE SET received_at = excluded.received_at
+# The app's op ids ascend (UUID v7), so only a replay overlaps the range of an earlier push.
+OVERLAPPING_RESULTS_QUERY = text("""
+    SELECT results FROM push_receipts
+    WHERE workspace_id = :workspace_id AND device_id = :device_id
+        AND max_op_id >= :min_op_id AND min_op_id <= :max_op_id
 """)
 
-DELETE_STATEMENT = text("""
-    DELETE FROM op_receipts AS receipt
+DELETE_SUPERSEDED_STATEMENT = text("""
+    DELETE FROM push_receipts AS receipt
     USING (
         SELECT workspace_id, device_id, max(received_at) AS received_at
-        FROM op_receipts GROUP BY workspace_id, device_id
+        FROM push_receipts GROUP BY workspace_id, device_id
     ) AS last_push
     WHERE receipt.workspace_id = last_push.workspace_id
         AND receipt.device_id = last_push.device_id
@@ -38,28 +37,35 @@ DELETE_STATEMENT = text("""
 
 
 def load_results(
-    session: Session, workspace_id: UUID, device_id: str, op_ids: Iterable[str]
+    session: Session, workspace_id: UUID, device_id: str, op_ids: Set[str]
 ) -> dict[str, SyncOpResult]:
-    rows = session.exec(
-        select(OpReceipt.op_id, OpReceipt.result)
-        .filter_by(workspace_id=workspace_id, device_id=device_id)
-        .where(is_any_of(col(OpReceipt.op_id), op_ids))
-    )
-    return {op_id: orjson.loads(result) for op_id, result in rows}
+    """Return the results of those of `op_ids` that the device has pushed before."""
+    parameters = {
+        "workspace_id": workspace_id,
+        "device_id": device_id,
+        "min_op_id": min(op_ids),
+        "max_op_id": max(op_ids),
+    }
+    results: dict[str, SyncOpResult] = {}
+    for receipt in session.connection().scalars(OVERLAPPING_RESULTS_QUERY, parameters):
+        results |= {item["id"]: item for item in orjson.loads(receipt) if item["id"] in op_ids}
+    return results
 
 
 def save_results(
-    session: Session, workspace_id: UUID, device_id: str, results: Iterable[SyncOpResult]
+    session: Session, workspace_id: UUID, device_id: str, results: dict[str, SyncOpResult]
 ) -> None:
     parameters = {
         "workspace_id": workspace_id,
         "device_id": device_id,
-        "results": orjson.dumps(list(results)).decode(),
+        "min_op_id": min(results),
+        "max_op_id": max(results),
+        "results": orjson.dumps(list(results.values())).decode(),
         "received_at": get_current_time(),
     }
-    session.connection().execute(UPSERT_STATEMENT, parameters)
+    session.connection().execute(insert(PushReceipt), parameters)
 
 
 def delete_superseded_receipts(session: Session) -> None:
     """Age counts from the device's last push, which it may replay after any time offline."""
-    session.connection().execute(DELETE_STATEMENT, {"retention": RECEIPT_RETENTION})
+    session.connection().execute(DELETE_SUPERSEDED_STATEMENT, {"retention": RECEIPT_RETENTION})

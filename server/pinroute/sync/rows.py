@@ -1,7 +1,7 @@
 """Reads and writes the rows of the `records` table in bulk."""
 
-from collections.abc import Collection
-from dataclasses import replace
+from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
 import orjson
@@ -11,6 +11,7 @@ from sqlmodel import Session, col
 
 from pinroute.clock import get_current_time
 from pinroute.sync.entities import ENTITIES, EntityName
+from pinroute.sync.lookups import RECORDS_QUERY, fetch_rows
 from pinroute.sync.merge.invariants import apply_invariants
 from pinroute.sync.merge.state import HistoryVersion, MergeState, Record, Recovery
 from pinroute.sync.models import StoredRecord
@@ -33,7 +34,14 @@ UPSERT_STATEMENT = text("""
 """)
 
 
-def read_records(
+def read_records_by_id(
+    session: Session, workspace_id: UUID, epoch: int, entity: EntityName, ids: Collection[str]
+) -> list[Record]:
+    rows = fetch_rows(session, RECORDS_QUERY, workspace_id, entity, ids)
+    return [parse_row(entity, row, epoch) for row in rows]
+
+
+def read_matching_records(
     session: Session,
     workspace_id: UUID,
     epoch: int,
@@ -49,16 +57,17 @@ def read_records(
         col(StoredRecord.merge_state),
     ).filter_by(workspace_id=workspace_id, entity=entity)
     rows = session.connection().execute(query.where(*conditions)).all()
+    return [parse_row(entity, row, epoch) for row in rows]
 
-    records = []
-    for record_id, stored_epoch, revision, document, schema_checksum, merge_state in rows:
-        state = MERGE_STATE_ADAPTER.validate_json(merge_state)
-        values = orjson.loads(ENTITIES[entity].upgrade_document(document, schema_checksum))
-        values |= state.overridden_values
-        if stored_epoch != epoch:
-            state.recovery = Recovery(HistoryVersion(stored_epoch, revision), dict(values))
-        records.append(Record(entity, record_id, values, state))
-    return records
+
+def parse_row(entity: EntityName, row: Sequence[Any], current_epoch: int) -> Record:
+    record_id, epoch, revision, document, schema_checksum, merge_state = row
+    state = MERGE_STATE_ADAPTER.validate_json(merge_state)
+    values = orjson.loads(ENTITIES[entity].upgrade_document(document, schema_checksum))
+    values |= state.overridden_values
+    if epoch != current_epoch:
+        state.recovery = Recovery(HistoryVersion(epoch, revision), backup_values=dict(values))
+    return Record(entity, record_id, values, state)
 
 
 def write_records(
@@ -70,8 +79,9 @@ def write_records(
     rows = []
     for record, revision in zip(records, revisions, strict=True):
         values = apply_invariants(record)
-        overridden = {name: value for name, value in record.values.items() if values[name] != value}
-        state = replace(record.state, overridden_values=overridden)
+        record.state.overridden_values = {
+            name: value for name, value in record.values.items() if values[name] != value
+        }
         rows.append(
             {
                 "workspace_id": workspace_id,
@@ -81,7 +91,7 @@ def write_records(
                 "revision": revision,
                 "document": values | {"id": record.id, "workspaceId": workspace_id},
                 "schema_checksum": ENTITIES[record.entity].schema_checksum,
-                "merge_state": orjson.Fragment(MERGE_STATE_ADAPTER.dump_json(state)),
+                "merge_state": orjson.Fragment(MERGE_STATE_ADAPTER.dump_json(record.state)),
                 "tombstoned_at": now if record.is_deleted else None,
             }
         )

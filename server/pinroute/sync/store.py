@@ -5,13 +5,12 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import Session, col, select
+from sqlmodel import Session
 
-from pinroute.sync.conditions import is_any_of
 from pinroute.sync.entities import EntityName, RecordKey
+from pinroute.sync.lookups import PURGED_IDS_QUERY, fetch_rows
 from pinroute.sync.merge.state import Record
-from pinroute.sync.models import PurgedRecord, StoredRecord
-from pinroute.sync.rows import read_records, write_records
+from pinroute.sync.rows import read_matching_records, read_records_by_id, write_records
 
 
 class RecordStore:
@@ -32,7 +31,8 @@ class RecordStore:
                 self._records[key] = None
                 ids_by_entity[key.entity].add(key.id)
         for entity, ids in ids_by_entity.items():
-            records = self._read_records(entity, is_any_of(col(StoredRecord.id), ids))
+            records = read_records_by_id(self.session, self.workspace_id, self.epoch, entity, ids)
+            self._records.update((record.key, record) for record in records)
             if missing_ids := ids - {record.id for record in records}:
                 self._read_purged_keys(entity, missing_ids)
 
@@ -46,7 +46,9 @@ class RecordStore:
 
     def find_records(self, entity: EntityName, *conditions: ColumnElement[bool]) -> list[Record]:
         self.flush()
-        return self._read_records(entity, *conditions)
+        return read_matching_records(
+            self.session, self.workspace_id, self.epoch, entity, *conditions
+        )
 
     def save_record(self, record: Record) -> None:
         self._records[record.key] = self._unwritten_records[record.key] = record
@@ -57,15 +59,6 @@ class RecordStore:
             write_records(self.session, self.workspace_id, self.epoch, records)
             self._unwritten_records.clear()
 
-    def _read_records(self, entity: EntityName, *conditions: ColumnElement[bool]) -> list[Record]:
-        records = read_records(self.session, self.workspace_id, self.epoch, entity, *conditions)
-        self._records.update((record.key, record) for record in records)
-        return records
-
     def _read_purged_keys(self, entity: EntityName, ids: set[str]) -> None:
-        purged_ids = self.session.exec(
-            select(PurgedRecord.id)
-            .filter_by(workspace_id=self.workspace_id, entity=entity)
-            .where(is_any_of(col(PurgedRecord.id), ids))
-        )
-        self._purged_keys.update(RecordKey(entity, record_id) for record_id in purged_ids)
+        rows = fetch_rows(self.session, PURGED_IDS_QUERY, self.workspace_id, entity, ids)
+        self._purged_keys.update(RecordKey(entity, row.id) for row in rows)

@@ -1,7 +1,7 @@
 """The inputs of a merge. Every time is a string from `format_instant`, compared as text."""
 
-from dataclasses import dataclass, field, replace
-from typing import Any, NamedTuple, Self
+from dataclasses import dataclass, field
+from typing import Any, NamedTuple
 
 from pinroute.sync.entities import EntityName, RecordKey
 
@@ -92,12 +92,15 @@ class Record:
     def is_deleted(self) -> bool:
         return self.values["deletedAt"] is not None
 
-    def copy(self) -> Self:
+    def copy(self) -> "Record":
         """Return a copy to merge into. Values are shared, so replace them instead of mutating."""
-        state = replace(
-            self.state,
+        state = MergeState(
+            initial_time=self.state.initial_time,
             field_times=dict(self.state.field_times),
             tag_additions=dict(self.state.tag_additions),
             tag_removals=dict(self.state.tag_removals),
+            manual_position=self.state.manual_position,
+            overridden_values=self.state.overridden_values,
+            recovery=self.state.recovery,
         )
-        return replace(self, values=dict(self.values), state=state)
+        return Record(self.entity, self.id, dict(self.values), state)
