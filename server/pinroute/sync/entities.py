@@ -3,7 +3,9 @@
 import zlib
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Literal, NamedTuple
+from typing import Any, Literal, NamedTuple
+
+from pydantic import create_model
 
 from pinroute.sync import records
 
@@ -20,6 +22,15 @@ class Entity:
     plural_name: str
     fields_model: type[records.SyncModel]
     record_model: type[records.RecordMetadata]
+
+    @cached_property
+    def partial_model(self) -> type[records.SyncModel]:
+        """`fields_model` with every field optional, for the payload of an edit."""
+        fields: dict[str, Any] = {
+            name: (field.rebuild_annotation(), None)
+            for name, field in self.fields_model.model_fields.items()
+        }
+        return create_model("PartialFields", __base__=records.SyncModel, **fields)
 
     @cached_property
     def schema_checksum(self) -> int:

@@ -7,11 +7,17 @@ ascending order. PostgreSQL delivers the notification only if the transaction co
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlmodel import Session, col, func, select, update
-
-from pinroute.workspaces.models import Workspace
+from sqlalchemy import text
+from sqlmodel import Session
 
 REVISION_CHANNEL = "workspace_revisions"
+
+ADVANCE_STATEMENT = text("""
+    UPDATE workspaces SET revision = revision + :increment WHERE id = :workspace_id
+    RETURNING revision, pg_notify(:channel, CAST(json_build_object(
+        'workspace_id', id, 'revision', revision, 'may_affect_access', :may_affect_access
+    ) AS text))
+""")
 
 
 class RevisionEvent(BaseModel):
@@ -33,14 +39,11 @@ def reserve_record_revisions(session: Session, workspace_id: UUID, record_count:
 def advance_revision(
     session: Session, workspace_id: UUID, increment: int, *, may_affect_access: bool
 ) -> int:
-    revision: int = session.exec(
-        update(Workspace)
-        .where(col(Workspace.id) == workspace_id)
-        .values(revision=Workspace.revision + increment)
-        .returning(col(Workspace.revision))
-    ).scalar_one()
-    event = RevisionEvent(
-        workspace_id=workspace_id, revision=revision, may_affect_access=may_affect_access
-    )
-    session.exec(select(func.pg_notify(REVISION_CHANNEL, event.model_dump_json())))
+    parameters = {
+        "workspace_id": workspace_id,
+        "increment": increment,
+        "channel": REVISION_CHANNEL,
+        "may_affect_access": may_affect_access,
+    }
+    revision: int = session.scalars(ADVANCE_STATEMENT, parameters).one()
     return revision

@@ -6,7 +6,7 @@ from uuid import UUID
 
 import orjson
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, select, text
+from sqlalchemy import ColumnElement, select
 from sqlmodel import Session, col
 
 from pinroute.clock import get_current_time
@@ -19,10 +19,16 @@ from pinroute.sync.revisions import reserve_record_revisions
 
 MERGE_STATE_ADAPTER = TypeAdapter(MergeState)
 
-# One JSON parameter is several times faster to bind than a parameter per column and row.
-UPSERT_STATEMENT = text("""
-    INSERT INTO records
-    SELECT * FROM json_populate_recordset(NULL::records, CAST(:rows AS json))
+# One binary array per column (the `b` placeholders) binds far faster than a parameter per value.
+UPSERT_SQL = """
+    INSERT INTO records (
+        workspace_id, epoch, entity, id, revision, document, schema_checksum, merge_state,
+        tombstoned_at
+    )
+    SELECT %(workspace_id)s, %(epoch)s, * FROM unnest(
+        %(entities)b::text[], %(ids)b::text[], %(revisions)b::bigint[], %(documents)b::text[],
+        %(schema_checksums)b::bigint[], %(merge_states)b::text[], %(tombstone_times)s::timestamptz[]
+    )
     ON CONFLICT (workspace_id, entity, id) DO UPDATE SET
         epoch = excluded.epoch,
         revision = excluded.revision,
@@ -31,7 +37,7 @@ UPSERT_STATEMENT = text("""
         merge_state = excluded.merge_state,
         tombstoned_at = CASE WHEN excluded.tombstoned_at IS NOT NULL
             THEN coalesce(records.tombstoned_at, excluded.tombstoned_at) END
-""")
+"""
 
 
 def read_records_by_id(
@@ -76,23 +82,28 @@ def write_records(
     """Store each record at a new revision of its own."""
     revisions = reserve_record_revisions(session, workspace_id, len(records))
     now = get_current_time()
-    rows = []
-    for record, revision in zip(records, revisions, strict=True):
-        values = apply_invariants(record)
-        record.state.overridden_values = {
-            name: value for name, value in record.values.items() if values[name] != value
-        }
-        rows.append(
-            {
-                "workspace_id": workspace_id,
-                "entity": record.entity,
-                "id": record.id,
-                "epoch": epoch,
-                "revision": revision,
-                "document": values | {"id": record.id, "workspaceId": workspace_id},
-                "schema_checksum": ENTITIES[record.entity].schema_checksum,
-                "merge_state": orjson.Fragment(MERGE_STATE_ADAPTER.dump_json(record.state)),
-                "tombstoned_at": now if record.is_deleted else None,
-            }
-        )
-    session.connection().execute(UPSERT_STATEMENT, {"rows": orjson.dumps(rows).decode()})
+    documents, merge_states = zip(
+        *(serialize_record(workspace_id, record) for record in records), strict=True
+    )
+    parameters = {
+        "workspace_id": workspace_id,
+        "epoch": epoch,
+        "entities": [record.entity for record in records],
+        "ids": [record.id for record in records],
+        "revisions": list(revisions),
+        "documents": list(documents),
+        "schema_checksums": [ENTITIES[record.entity].schema_checksum for record in records],
+        "merge_states": list(merge_states),
+        "tombstone_times": [now if record.is_deleted else None for record in records],
+    }
+    session.connection().exec_driver_sql(UPSERT_SQL, parameters)
+
+
+def serialize_record(workspace_id: UUID, record: Record) -> tuple[str, str]:
+    """Return the `document` and `merge_state` columns, from which `parse_row` rebuilds `record`."""
+    values = apply_invariants(record)
+    record.state.overridden_values = {
+        name: value for name, value in record.values.items() if values[name] != value
+    }
+    document = orjson.dumps(values | {"id": record.id, "workspaceId": workspace_id})
+    return document.decode(), MERGE_STATE_ADAPTER.dump_json(record.state).decode()

@@ -26,11 +26,12 @@ def apply_sync_op(context: PushContext, op: SyncOp) -> None:
             raise OpRejectedError("record_purged", f"{op.entity} {op.entity_id} was purged")
 
     time = payloads.clamp_time(context, op, previous)
-    fields = payloads.parse_fields(context, op, previous)
-    edit = payloads.build_edit(context, op, fields, options, time)
-    base = previous or create_record(
-        op.entity, op.entity_id, fields | {"createdAt": min(options.created_at or time, time)}, time
-    )
+    edit = payloads.build_edit(context, op, options, time)
+    base = previous
+    if base is None:
+        values = payloads.parse_initial_fields(op, context.user_id)
+        values["createdAt"] = min(options.created_at or time, time)
+        base = create_record(op.entity, op.entity_id, values, time)
     if copy_version is None:
         apply_edit(context, previous, base, edit)
     else:

@@ -30,25 +30,31 @@ class PayloadOptions(ApiModel):
 def parse_options(op: SyncOp) -> PayloadOptions:
     if op.op == "delete":
         return PayloadOptions(deleted=True)
-    return validate_payload(op, PayloadOptions, op.payload)
+    return validate_payload(PayloadOptions, op.payload)
 
 
-def parse_fields(context: PushContext, op: SyncOp, record: Record | None) -> Values:
-    """Return every field of the entity: from the payload, else from `record`, else its default."""
-    values = record.values if record else {"ownerId": context.user_id, "authorId": context.user_id}
-    if op.op == "upsert":
-        values = values | op.payload
-    return validate_payload(op, ENTITIES[op.entity].fields_model, values).model_dump(by_alias=True)
+def parse_changed_fields(op: SyncOp) -> Values:
+    """Return the entity's fields that the payload names."""
+    if op.op == "delete":
+        return {}
+    fields = validate_payload(ENTITIES[op.entity].partial_model, op.payload)
+    return fields.model_dump(by_alias=True, include=fields.model_fields_set)
 
 
-def validate_payload(op: SyncOp, model: type[ModelT], values: Values) -> ModelT:
+def parse_initial_fields(op: SyncOp, user_id: str) -> Values:
+    """Return every field of a new record, with defaults for those that the payload omits."""
+    payload = {"ownerId": user_id, "authorId": user_id} | op.payload
+    return validate_payload(ENTITIES[op.entity].fields_model, payload).model_dump(by_alias=True)
+
+
+def validate_payload(model: type[ModelT], payload: Values) -> ModelT:
     try:
-        return model.model_validate(values, strict=True, by_name=False)
+        return model.model_validate(payload, strict=True, by_name=False)
     except ValidationError as error:
         lacks_field = any(
             detail["type"] == "missing" and len(detail["loc"]) == 1 for detail in error.errors()
         )
-        is_edit_of_unknown_record = lacks_field and "createdAt" not in op.payload
+        is_edit_of_unknown_record = lacks_field and "createdAt" not in payload
         raise OpRejectedError(
             "record_not_found" if is_edit_of_unknown_record else "invalid_payload",
             describe_validation_error(error),
@@ -63,13 +69,11 @@ def clamp_time(context: PushContext, op: SyncOp, record: Record | None) -> str:
     return min(op.updated_at, max(context.server_time, record_time))
 
 
-def build_edit(
-    context: PushContext, op: SyncOp, fields: Values, options: PayloadOptions, time: str
-) -> Edit:
-    values = {name: fields[name] for name in op.payload if name in fields and op.op == "upsert"}
+def build_edit(context: PushContext, op: SyncOp, options: PayloadOptions, time: str) -> Edit:
+    values = parse_changed_fields(op)
     if options.deleted is not None:
         values["deletedAt"] = min(options.deleted_at or time, time) if options.deleted else None
-    has_tags = "tagIds" in fields
+    has_tags = "tag_ids" in ENTITIES[op.entity].fields_model.model_fields
     return Edit(
         stamp=Stamp(time, context.next_revision, context.device_id),
         user_id=context.user_id,
