@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { createRequiredContext } from './createRequiredContext';
+import { EMPTY_FILTER, type RecordFilter } from '@/domain/filters/recordFilter';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import type { MapLayer } from '@/domain/map/pins';
 
 export interface PinPlacement {
   contactId: string;
@@ -14,9 +16,16 @@ export interface MapState {
   /** A position that the camera has yet to move to. */
   cameraTarget: Coordinates | null;
   placement: PinPlacement | null;
+  layer: MapLayer;
+  filter: RecordFilter;
 }
 
-const INITIAL_STATE: MapState = { cameraTarget: null, placement: null };
+const INITIAL_STATE: MapState = {
+  cameraTarget: null,
+  placement: null,
+  layer: 'contacts',
+  filter: EMPTY_FILTER,
+};
 
 const [MapStateContext, useMapStore] = createRequiredContext<StoreApi<MapState>>('MapStateContext');
 

@@ -1,6 +1,9 @@
 import type Supercluster from 'supercluster';
 import type { Coordinates } from '../geo/coordinates';
 
+export const MAP_LAYERS = ['contacts', 'deals'] as const;
+export type MapLayer = (typeof MAP_LAYERS)[number];
+
 /** A record that the map shows. */
 export interface PinRecord extends Coordinates {
   contactId: string;
