@@ -1,22 +1,26 @@
-import { useDeleteContacts, useRestoreContacts } from './useContacts';
 import { showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
-import type { Contact } from '@/domain/contacts/contact';
-import { formatContactName } from '@/domain/contacts/names';
 import { countDependentRecords } from '@/services/database/repositories/contacts';
+import { useDeleteContacts, useRestoreContacts } from './useContacts';
 
-/** Returns a function that asks for confirmation, deletes a contact and offers Undo. */
-export function useContactDeletion(): (contact: Contact, onDeleted: () => void) => Promise<void> {
+interface DeletionRequest {
+  ids: string[];
+  title: string;
+  onDeleted: () => void;
+}
+
+/** Returns a function that asks for confirmation, deletes contacts and offers Undo. */
+export function useContactDeletion(): (request: DeletionRequest) => Promise<void> {
   const { t } = useI18n();
   const store = useWorkspaceStore();
   const requestConfirmation = useConfirmation();
   const deleteContacts = useDeleteContacts();
   const restoreContacts = useRestoreContacts();
 
-  async function buildMessage(contactId: string): Promise<string> {
-    const { dealCount, activityCount } = await countDependentRecords(store, contactId);
+  async function buildMessage(ids: string[]): Promise<string> {
+    const { dealCount, activityCount } = await countDependentRecords(store, ids);
     if (dealCount + activityCount === 0) {
       return t('contacts.deletion.message');
     }
@@ -26,22 +30,24 @@ export function useContactDeletion(): (contact: Contact, onDeleted: () => void) 
     });
   }
 
-  return async (contact, onDeleted) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('contacts.deletion.title', { name: formatContactName(contact) }),
-      message: await buildMessage(contact.id),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
+  return async ({ ids, title, onDeleted }) => {
+    const message = await buildMessage(ids);
+    if (
+      !(await requestConfirmation({
+        title,
+        message,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      }))
+    ) {
       return;
     }
-    deleteContacts.mutate([contact.id], {
+    deleteContacts.mutate(ids, {
       onSuccess: () => {
         onDeleted();
-        showToast(t('contacts.deletion.done'), {
+        showToast(t('contacts.deletion.done', { count: ids.length }), {
           label: t('common.undo'),
-          onPress: () => restoreContacts.mutate([contact.id]),
+          onPress: () => restoreContacts.mutate(ids),
         });
       },
     });

@@ -16,8 +16,10 @@ import {
   setManualPosition,
 } from '@/services/database/repositories/contactPositions';
 import {
+  assignContacts,
   createContact,
   deleteContacts,
+  listSharedTagIds,
   type NewContact,
   restoreContacts,
   updateContact,
@@ -27,6 +29,7 @@ const contactQueryKeys = {
   list: (query: ContactQuery) => ['contacts', 'list', query],
   count: (query: ContactQuery) => ['contacts', 'count', query],
   withoutCoordinates: ['contacts', 'withoutCoordinates'],
+  sharedTags: (ids: string[]) => ['contacts', 'sharedTags', ids],
   detail: (id: string | null) => ['contacts', 'detail', id],
 };
 
@@ -60,6 +63,18 @@ export function useContact(id: string | null): UseQueryResult<Contact | null> {
     topics: ['contact'],
     queryFn: async (store) => (id === null ? null : findRecord(store, 'contact', id)),
   });
+}
+
+export function useSharedTagIds(ids: string[]): UseQueryResult<string[]> {
+  return useStoreQuery({
+    queryKey: contactQueryKeys.sharedTags(ids),
+    topics: ['contact'],
+    queryFn: (store) => listSharedTagIds(store, ids),
+  });
+}
+
+export function useAssignContacts(): StoreMutation<{ ids: string[]; ownerId: string }> {
+  return useStoreMutation(assignContacts);
 }
 
 export function useCreateContact(): StoreMutation<NewContact, Contact> {

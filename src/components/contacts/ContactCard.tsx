@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StagePill } from '@/components/stages/StagePill';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
@@ -11,6 +12,8 @@ import type { ContactSummary } from '@/services/database/repositories/contactLis
 interface Props {
   contact: ContactSummary;
   isSelected?: boolean;
+  /** Set it to true or false to show a checkbox. */
+  isChecked?: boolean;
   /** Replaces the stage pill. */
   trailing?: ReactNode;
   onPress: (contact: ContactSummary) => void;
@@ -20,6 +23,7 @@ interface Props {
 export const ContactCard = memo(function ContactCard({
   contact,
   isSelected,
+  isChecked,
   trailing,
   onPress,
   onLongPress,
@@ -29,10 +33,12 @@ export const ContactCard = memo(function ContactCard({
   return (
     <Card
       isSelected={isSelected}
+      isChecked={isChecked}
       onPress={() => onPress(contact)}
       onLongPress={onLongPress && (() => onLongPress(contact))}
     >
       <Row gap={12}>
+        {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
         <Avatar name={name} />
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={1}>

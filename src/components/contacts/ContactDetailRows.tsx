@@ -10,6 +10,7 @@ import { useContactChannels } from '@/hooks/useContactChannels';
 import { useMapNavigation } from '@/hooks/useMapNavigation';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import type { Translate } from '@/i18n/messages';
+import { ContactOwnerRow } from './ContactOwnerRow';
 
 export function ContactDetailRows({ contact }: { contact: Contact }): ReactNode {
   const { t, formatDistance } = useI18n();
@@ -40,6 +41,7 @@ export function ContactDetailRows({ contact }: { contact: Contact }): ReactNode 
       {emails.map((email, index) => (
         <DetailRow key={index} icon="mail-outline" {...email} />
       ))}
+      <ContactOwnerRow contact={contact} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import type { Contact } from '@/domain/contacts/contact';
+import { formatContactName } from '@/domain/contacts/names';
 import { getCoordinates } from '@/domain/geo/coordinates';
 import { useContactDeletion } from '@/hooks/useContactDeletion';
 import { useMapNavigation } from '@/hooks/useMapNavigation';
@@ -30,7 +31,12 @@ export function ContactMenu({ contact }: { contact: Contact }): ReactNode {
           label: t('common.delete'),
           icon: 'trash-outline',
           isDestructive: true,
-          onPress: () => deleteWithConfirmation(contact, inspector.popPanel),
+          onPress: () =>
+            deleteWithConfirmation({
+              ids: [contact.id],
+              title: t('contacts.deletion.title', { name: formatContactName(contact) }),
+              onDeleted: inspector.popPanel,
+            }),
         },
       ]}
     />

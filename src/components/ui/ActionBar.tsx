@@ -1,21 +1,34 @@
 import type { ReactNode } from 'react';
+import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { RADIUS } from '@/constants/theme';
 import { type Action, Button } from './Button';
 import { createStyles } from './createStyles';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { TAB_BAR_HEIGHT } from '@/constants/layout';
-import { RADIUS } from '@/constants/theme';
 
 interface Props {
   title: string;
   subtitle?: string;
-  action: Action;
   dismissAction: Action;
 }
 
-/** The dark floating bar of a task that is in progress on the map. */
-export function ActionBar({ title, subtitle, action, dismissAction }: Props): ReactNode {
+/** The dark floating bar of a task that is in progress, with one main action. */
+export function ActionBar({ action, ...props }: Props & { action: Action }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ActionBarFrame {...props}>
+      <Button {...action} variant="inverse" style={styles.action} />
+    </ActionBarFrame>
+  );
+}
+
+export function ActionBarFrame({
+  title,
+  subtitle,
+  dismissAction,
+  children,
+}: Props & { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <Row style={styles.bar}>
@@ -30,7 +43,7 @@ export function ActionBar({ title, subtitle, action, dismissAction }: Props): Re
           </Text>
         ) : null}
       </Column>
-      <Button {...action} variant="inverse" style={styles.action} />
+      {children}
     </Row>
   );
 }

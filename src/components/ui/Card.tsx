@@ -6,6 +6,8 @@ import { RADIUS } from '@/constants/theme';
 
 interface Props {
   isSelected?: boolean;
+  /** Set it to true or false to make the card a checkbox. */
+  isChecked?: boolean;
   isFloating?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -13,16 +15,28 @@ interface Props {
   onLongPress?: () => void;
 }
 
-export function Card({ isSelected, isFloating, style, children, ...handlers }: Props): ReactNode {
+export function Card({
+  isSelected,
+  isChecked,
+  isFloating,
+  style,
+  children,
+  ...handlers
+}: Props): ReactNode {
   const styles = useStyles();
   const cardStyle = [
     styles.card,
-    isSelected && styles.selected,
+    (isChecked ?? isSelected) && styles.selected,
     isFloating && styles.floating,
     style,
   ];
   return handlers.onPress ? (
-    <Touchable {...handlers} style={cardStyle}>
+    <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      {...handlers}
+      style={cardStyle}
+    >
       {children}
     </Touchable>
   ) : (

@@ -1,4 +1,11 @@
-import { Formik, type FormikConfig, type FormikValues, useField } from 'formik';
+import {
+  type FormikConfig,
+  type FormikContextType,
+  FormikProvider,
+  type FormikValues,
+  useField,
+  useFormik,
+} from 'formik';
 import { type ReactNode, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from './TextField';
@@ -8,12 +15,29 @@ type InputsByName = Map<string, TextInput | null>;
 
 const [InputsContext, useInputs] = createRequiredContext<InputsByName>('InputsContext');
 
-/** Formik, plus the registry with which the return key moves between `FormTextField`s. */
-export function Form<Values extends FormikValues>(props: FormikConfig<Values>): ReactNode {
+export function Form<Values extends FormikValues>({
+  children,
+  ...config
+}: FormikConfig<Values>): ReactNode {
+  const form = useFormik(config);
+  return (
+    <FormProvider form={form}>
+      {typeof children === 'function' ? children(form) : children}
+    </FormProvider>
+  );
+}
+
+interface FormProviderProps<Values> {
+  form: FormikContextType<Values>;
+  children: ReactNode;
+}
+
+/** Provides `form`, and the registry with which the return key moves between its fields. */
+export function FormProvider<Values>({ form, children }: FormProviderProps<Values>): ReactNode {
   const [inputs] = useState<InputsByName>(() => new Map());
   return (
     <InputsContext value={inputs}>
-      <Formik {...props} />
+      <FormikProvider value={form}>{children}</FormikProvider>
     </InputsContext>
   );
 }

@@ -1,22 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { CheckMark } from './CheckMark';
-import { NoResults } from './EmptyState';
-import { ListRow } from './ListRow';
-import { ColorDot } from './Pill';
-import { SearchField } from './SearchField';
-import { Sheet } from './Sheet';
+import { View } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { normalizeText } from '@/domain/text';
+import { NoResults } from './EmptyState';
+import { type Option, OptionList } from './OptionList';
+import { SearchField } from './SearchField';
+import { Sheet } from './Sheet';
+
+export type { Option };
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  description?: string;
-  color?: string;
-}
 
 interface Props<Value> {
   title: string;
@@ -45,37 +38,20 @@ export function OptionSheet<Value extends string | number>({
   return (
     <Sheet title={title} isTall={isSearchable} onClose={onClose}>
       {isSearchable && (
-        <View style={styles.search}>
+        <View style={{ paddingHorizontal: 20, paddingBottom: 8 }}>
           <SearchField label={t('common.search')} value={search} onChange={setSearch} />
         </View>
       )}
-      <FlatList
-        data={matchingOptions}
-        initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH}
-        keyExtractor={(option) => String(option.value)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={<NoResults onClear={() => setSearch('')} />}
-        renderItem={({ item: option }) => (
-          <ListRow
-            role="radio"
-            aria-checked={option.value === value}
-            title={option.label}
-            subtitle={option.description}
-            leading={option.color && <ColorDot color={option.color} size={10} />}
-            trailing={option.value === value && <CheckMark isChecked />}
-            onPress={() => {
-              onClose();
-              onSelect(option.value);
-            }}
-          />
-        )}
+      <OptionList
+        role="radio"
+        options={matchingOptions}
+        selectedValues={[value]}
+        emptyState={<NoResults onClear={() => setSearch('')} />}
+        onPress={(pressedValue) => {
+          onClose();
+          onSelect(pressedValue);
+        }}
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: 20, paddingBottom: 8 },
-  list: { paddingHorizontal: 4, paddingBottom: 12 },
-});

@@ -74,6 +74,16 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** Gives a virtualized list the width and margins of `ScreenBody`. */
+export function ReadableColumn({ children }: { children: ReactNode }): ReactNode {
+  const { gutter } = useLayout();
+  return (
+    <Column fill style={[styles.body, { paddingHorizontal: gutter, paddingBottom: 0 }]}>
+      {children}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   header: { minHeight: 68, paddingVertical: 8 },
   subtitleAboveTitle: { flexDirection: 'column-reverse' },

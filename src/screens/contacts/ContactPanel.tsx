@@ -3,6 +3,7 @@ import { ContactActionTiles } from '@/components/contacts/ContactActionTiles';
 import { ContactDetailRows } from '@/components/contacts/ContactDetailRows';
 import { ContactMenu } from '@/components/contacts/ContactMenu';
 import { PositionBanner } from '@/components/contacts/PositionBanner';
+import { RecordTags } from '@/components/tags/RecordTags';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Panel, PanelBody, PanelLoader } from '@/components/ui/Panel';
@@ -34,6 +35,7 @@ export function ContactPanel({ contactId }: { contactId: string }): ReactNode {
           }
         >
           <PanelBody>
+            <RecordTags entity="contact" record={contact} />
             <ContactActionTiles contact={contact} />
             <PositionBanner contact={contact} />
             <ContactDetailRows contact={contact} />

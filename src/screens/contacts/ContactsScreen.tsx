@@ -1,79 +1,109 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { xor } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { ContactCard } from '@/components/contacts/ContactCard';
-import { ContactSortMenu } from '@/components/contacts/ContactSortMenu';
+import { ContactListActions } from '@/components/contacts/ContactListActions';
+import { ContactSelectionBar } from '@/components/contacts/ContactSelectionBar';
 import { NoContactsState } from '@/components/contacts/NoContactsState';
+import { TagFilterChips } from '@/components/tags/TagFilterChips';
 import { ADD_BUTTON_SIZE, AddButton } from '@/components/ui/AddButton';
 import { NoResults } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useInspectedId, useInspector } from '@/context/InspectorContext';
+import { useContactListQuery } from '@/hooks/useContactListQuery';
 import { useContactCount, useContactList } from '@/hooks/useContacts';
 import { useLayout } from '@/hooks/useLayout';
-import { usePreference } from '@/hooks/usePreference';
-import type {
-  ContactSortOrder,
-  ContactSummary,
-} from '@/services/database/repositories/contactList';
+import type { ContactSummary } from '@/services/database/repositories/contactList';
+import { playSelectionHaptic } from '@/services/device/haptics';
 
 export function ContactsScreen(): ReactNode {
   const { t } = useI18n();
   const { gutter } = useLayout();
   const inspector = useInspector();
   const inspectedId = useInspectedId('contactId');
-  const [search, setSearch] = useState('');
-  const [storedSortOrder, setSortOrder] = usePreference<ContactSortOrder>('contactSortOrder');
-  const sortOrder = storedSortOrder ?? 'name';
-  const contactList = useContactList({ search, sortOrder });
+  const { query, setSearch, setTagIds, setSortOrder, clearFilters } = useContactListQuery();
+  const contactList = useContactList(query);
   const contactCount = useContactCount().data ?? 0;
+  // Null outside the selection mode.
+  const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
 
-  const openContact = useCallback(
-    ({ id }: ContactSummary) => inspector.openPanel('Contact', { contactId: id }),
-    [inspector],
+  const toggleContact = useLatestCallback(({ id }: ContactSummary) => {
+    playSelectionHaptic();
+    setCheckedIds(xor(checkedIds ?? [], [id]));
+  });
+  const handlePress = useLatestCallback((contact: ContactSummary) =>
+    checkedIds ? toggleContact(contact) : inspector.openPanel('Contact', { contactId: contact.id }),
   );
 
   return (
     <Screen
       kind="tab"
       title={t('navigation.Contacts')}
-      headerActions={<ContactSortMenu value={sortOrder} onChange={setSortOrder} />}
-    >
-      <View style={{ paddingHorizontal: gutter, paddingBottom: 12 }}>
-        <SearchField
-          label={t('contacts.search')}
-          placeholder={
-            contactCount > 0 ? t('contacts.searchPlaceholder', { count: contactCount }) : undefined
-          }
-          value={search}
-          onChange={setSearch}
+      headerActions={
+        <ContactListActions
+          query={query}
+          isSelecting={checkedIds !== null}
+          onSelect={setCheckedIds}
+          onSort={setSortOrder}
         />
-      </View>
+      }
+    >
+      <Column gap={6} style={styles.filters}>
+        <View style={{ paddingHorizontal: gutter }}>
+          <SearchField
+            label={t('contacts.search')}
+            placeholder={
+              contactCount > 0
+                ? t('contacts.searchPlaceholder', { count: contactCount })
+                : undefined
+            }
+            value={query.search}
+            onChange={setSearch}
+          />
+        </View>
+        <TagFilterChips value={query.tagIds} onChange={setTagIds} />
+      </Column>
       <PagedList
         query={contactList}
-        contentStyle={{ paddingHorizontal: gutter, paddingBottom: ADD_BUTTON_SIZE + 24 }}
-        emptyState={
-          contactCount > 0 ? <NoResults onClear={() => setSearch('')} /> : <NoContactsState />
-        }
+        contentStyle={{ paddingHorizontal: gutter, paddingBottom: ADD_BUTTON_SIZE + 32 }}
+        emptyState={contactCount > 0 ? <NoResults onClear={clearFilters} /> : <NoContactsState />}
         renderItem={(contact) => (
           <ContactCard
             contact={contact}
             isSelected={contact.id === inspectedId}
-            onPress={openContact}
+            isChecked={checkedIds?.includes(contact.id)}
+            onPress={handlePress}
+            onLongPress={toggleContact}
           />
         )}
       />
-      {contactCount > 0 && (
-        <View style={styles.addButton}>
+      <Column align="flex-end" style={styles.floatingActions}>
+        {checkedIds && (
+          <ContactSelectionBar contactIds={checkedIds} onClear={() => setCheckedIds(null)} />
+        )}
+        {!checkedIds && contactCount > 0 && (
           <AddButton
             label={t('contacts.add')}
             onPress={() => inspector.openPanel('ContactForm', {})}
           />
-        </View>
-      )}
+        )}
+      </Column>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ addButton: { position: 'absolute', right: 16, bottom: 16 } });
+const styles = StyleSheet.create({
+  filters: { paddingBottom: 8 },
+  floatingActions: {
+    position: 'absolute',
+    left: 16,
+    right: 16,
+    bottom: 16,
+    pointerEvents: 'box-none',
+  },
+});

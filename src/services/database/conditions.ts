@@ -15,6 +15,11 @@ export function isActiveRecord(
   return sql`(${isInWorkspace(store, table)} AND ${table.deleted} = 0)`;
 }
 
+/** Like `inArray`, but without SQLite's limit on the number of parameters. */
+export function isOneOf(column: SQLiteColumn, values: string[]): SQL {
+  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
 /** Matches normalized `searchText` against what the user typed. An empty query matches all. */
 export function matchesSearch(searchText: SQLWrapper, query: string): SQL | undefined {
   const containsTerm = (term: string): SQL => sql`instr(${searchText}, ${term}) > 0`;

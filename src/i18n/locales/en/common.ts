@@ -20,6 +20,7 @@ export const common = {
   noResults: 'Nothing matches your search',
   none: 'None',
   openSettings: 'Open settings',
+  owner: 'Owner',
   remove: 'Remove',
   retry: 'Retry',
   save: 'Save',

@@ -14,6 +14,15 @@ export const contacts = {
     newest: 'Recently added',
     updated: 'Recently changed',
   },
+  selection: {
+    start: 'Select contacts',
+    end: 'End selection',
+    selectAll: 'Select all',
+    count: { one: '%{count} selected', other: '%{count} selected' },
+    tag: 'Tag',
+    assign: 'Assign to',
+    assigned: { one: '%{count} contact assigned', other: '%{count} contacts assigned' },
+  },
   actions: {
     call: 'Call',
     email: 'E-mail',
@@ -57,11 +66,12 @@ export const contacts = {
   },
   deletion: {
     title: 'Delete %{name}?',
-    message: 'You can restore this contact for 30 days.',
+    titleWithCount: { one: 'Delete %{count} contact?', other: 'Delete %{count} contacts?' },
+    message: 'Deleted contacts can be restored in Settings for 30 days.',
     messageWithRecords:
       'This also deletes %{deals} and %{activities}. You can restore everything for 30 days.',
     dealCount: { one: '%{count} deal', other: '%{count} deals' },
     activityCount: { one: '%{count} activity', other: '%{count} activities' },
-    done: 'Contact deleted',
+    done: { one: '%{count} contact deleted', other: '%{count} contacts deleted' },
   },
 } as const;

@@ -1,1 +1,21 @@
-export const tags = {} as const;
+export const tags = {
+  title: 'Tags',
+  name: 'Name',
+  add: 'New tag',
+  addShort: '+ Tag',
+  edit: 'Edit tag',
+  saved: 'Tag saved',
+  findOrCreate: 'Find or create a tag',
+  createNamed: 'Create “%{name}”',
+  pickerHint: 'Type a name to create the first one.',
+  nameTaken: 'A tag with this name already exists.',
+  tooMany: 'A contact or deal can have up to %{max} tags.',
+  contactCount: { one: '%{count} contact', other: '%{count} contacts' },
+  emptyTitle: 'No tags yet',
+  emptyMessage: 'Tags group your contacts and deals, so you can filter the map and lists.',
+  deletion: {
+    title: 'Delete the tag “%{name}”?',
+    message: 'It is removed from every contact and deal.',
+    done: 'Tag deleted',
+  },
+} as const;

@@ -1,5 +1,5 @@
 import { and, desc, type SQL, sql } from 'drizzle-orm';
-import { hasAnyTag, isActiveRecord, matchesSearch } from '../conditions';
+import { hasAnyTag, isActiveRecord, isOneOf, matchesSearch } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -67,13 +67,24 @@ export function countContacts(store: WorkspaceStore, query: ContactQuery = {}): 
   return store.database.orm.$count(contacts, matchesContactQuery(store, query));
 }
 
+export async function listContactIds(
+  store: WorkspaceStore,
+  query: ContactQuery,
+): Promise<string[]> {
+  const rows = await store.database.orm
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(matchesContactQuery(store, query));
+  return rows.map((row) => row.id);
+}
+
 function matchesContactQuery(store: WorkspaceStore, query: ContactQuery): SQL | undefined {
   const { search = '', tagIds = [], ids, hasCoordinates } = query;
   return and(
     isActiveRecord(store, contacts),
     matchesSearch(contacts.searchText, search),
     hasAnyTag(contacts.tagIds, tagIds),
-    sql`${contacts.id} IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`.if(ids),
+    ids && isOneOf(contacts.id, ids),
     sql`${contacts.lat} IS NOT NULL`.if(hasCoordinates === true),
     sql`${contacts.lat} IS NULL`.if(hasCoordinates === false),
   );

@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
-import { isActiveRecord } from '../conditions';
+import { and } from 'drizzle-orm';
+import { isActiveRecord, isOneOf } from '../conditions';
+import { getRecordsById } from '../recordReads';
 import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import { activities } from '../schema/activities';
 import { deals } from '../schema/deals';
@@ -51,14 +52,29 @@ export function restoreContacts(store: WorkspaceStore, ids: string[]): Promise<v
   return restoreRecords(store, 'contact', ids);
 }
 
+export function assignContacts(
+  store: WorkspaceStore,
+  { ids, ownerId }: { ids: string[]; ownerId: string },
+): Promise<void> {
+  return updateRecords(store, 'contact', ids, { ownerId });
+}
+
+/** Returns the tags that every one of the contacts has. */
+export async function listSharedTagIds(store: WorkspaceStore, ids: string[]): Promise<string[]> {
+  const [first, ...others] = (await getRecordsById(store, 'contact', ids)).values();
+  return (
+    first?.tagIds.filter((tagId) => others.every(({ tagIds }) => tagIds.includes(tagId))) ?? []
+  );
+}
+
 export async function countDependentRecords(
   store: WorkspaceStore,
-  contactId: string,
+  contactIds: string[],
 ): Promise<DependentRecordCounts> {
   const countRows = (table: typeof deals | typeof activities): Promise<number> =>
     store.database.orm.$count(
       table,
-      and(isActiveRecord(store, table), eq(table.contactId, contactId)),
+      and(isActiveRecord(store, table), isOneOf(table.contactId, contactIds)),
     );
   return { dealCount: await countRows(deals), activityCount: await countRows(activities) };
 }

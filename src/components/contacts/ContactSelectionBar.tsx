@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
+import { ActionBarFrame } from '@/components/ui/ActionBar';
+import { IconButton } from '@/components/ui/IconButton';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Row } from '@/components/ui/Stack';
+import { showToast } from '@/components/ui/toast';
+import { useOwnerOptions } from '@/components/workspaces/OwnerField';
+import { useI18n } from '@/context/I18nContext';
+import { useContactDeletion } from '@/hooks/useContactDeletion';
+import { useAssignContacts, useSharedTagIds } from '@/hooks/useContacts';
+import { useAssignTag } from '@/hooks/useTags';
+
+interface Props {
+  contactIds: string[];
+  onClear: () => void;
+}
+
+/** The actions for several selected contacts. */
+export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactNode {
+  const { t } = useI18n();
+  const ownerOptions = useOwnerOptions();
+  const assignContacts = useAssignContacts();
+  const deleteWithConfirmation = useContactDeletion();
+  const [openSheet, setOpenSheet] = useState<'tags' | 'owner' | null>(null);
+  const count = ids.length;
+  const buttonProps = { color: 'onNavigation', background: null, disabled: count === 0 } as const;
+
+  function assignOwner(ownerId: string): void {
+    assignContacts.mutate(
+      { ids, ownerId },
+      { onSuccess: () => showToast(t('contacts.selection.assigned', { count })) },
+    );
+  }
+
+  return (
+    <ActionBarFrame
+      title={t('contacts.selection.count', { count })}
+      dismissAction={{ label: t('contacts.selection.end'), onPress: onClear }}
+    >
+      <Row gap={0}>
+        <IconButton
+          {...buttonProps}
+          icon="pricetags-outline"
+          label={t('contacts.selection.tag')}
+          onPress={() => setOpenSheet('tags')}
+        />
+        {ownerOptions.length > 0 && (
+          <IconButton
+            {...buttonProps}
+            icon="person-outline"
+            label={t('contacts.selection.assign')}
+            onPress={() => setOpenSheet('owner')}
+          />
+        )}
+        <IconButton
+          {...buttonProps}
+          icon="trash-outline"
+          label={t('common.delete')}
+          onPress={() =>
+            deleteWithConfirmation({
+              ids,
+              title: t('contacts.deletion.titleWithCount', { count }),
+              onDeleted: onClear,
+            })
+          }
+        />
+      </Row>
+      {openSheet === 'tags' && <SharedTagsSheet ids={ids} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'owner' && (
+        <OptionSheet
+          title={t('contacts.selection.assign')}
+          options={ownerOptions}
+          value={null}
+          onSelect={assignOwner}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </ActionBarFrame>
+  );
+}
+
+function SharedTagsSheet({ ids, onClose }: { ids: string[]; onClose: () => void }): ReactNode {
+  const sharedTagIds = useSharedTagIds(ids).data ?? [];
+  const assignTag = useAssignTag();
+  return (
+    <TagPickerSheet
+      selectedIds={sharedTagIds}
+      onToggle={(tagId, isAttached) =>
+        assignTag.mutate({ entity: 'contact', ids, tagId, isAttached })
+      }
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { minBy, union, without } from 'es-toolkit';
+import { type AnyObjectSchema, object } from 'yup';
+import { RECORD_COLORS } from '@/constants/colors';
+import type { Translate } from '@/i18n/messages';
+import { buildTextSchema } from '../validation';
+import { MAX_TAG_NAME_LENGTH, MAX_TAGS_PER_RECORD, type TagFields } from './tag';
+
+/** Ignores case and surrounding spaces. Accents count, because they distinguish words. */
+export function findTagByName<Tag extends TagFields>(tags: Tag[], name: string): Tag | undefined {
+  const foldName = (text: string): string => text.trim().normalize('NFC').toLowerCase();
+  return tags.find((tag) => foldName(tag.name) === foldName(name));
+}
+
+export function pickLeastUsedColor(records: { color: string }[]): string {
+  const countUses = (color: string): number =>
+    records.filter((record) => record.color === color).length;
+  return minBy(Object.values(RECORD_COLORS), countUses) ?? RECORD_COLORS.blue;
+}
+
+/** Adds or removes `tagId`. A record that has the maximum number of tags gets no more. */
+export function setTagId(tagIds: string[], tagId: string, isAttached: boolean): string[] {
+  if (!isAttached) {
+    return without(tagIds, tagId);
+  }
+  return tagIds.length < MAX_TAGS_PER_RECORD ? union(tagIds, [tagId]) : tagIds;
+}
+
+export function buildTagFormSchema(t: Translate, otherTags: TagFields[]): AnyObjectSchema {
+  return object({
+    name: buildTextSchema(t, MAX_TAG_NAME_LENGTH)
+      .required(t('common.validation.required'))
+      .test('unique', t('tags.nameTaken'), (name = '') => !findTagByName(otherTags, name)),
+  });
+}
