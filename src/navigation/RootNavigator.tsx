@@ -11,15 +11,15 @@ import { useActiveWorkspace } from '@/hooks/useSession';
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-  const { data: workspace, isError, refetch } = useActiveWorkspace();
+  const { data: active, isError, refetch } = useActiveWorkspace();
 
-  if (workspace === undefined) {
+  if (active === undefined) {
     return isError && <ErrorState onRetry={refetch} />;
   }
   return (
-    <NavigationContainer key={workspace?.id} theme={navigationTheme}>
-      {workspace ? (
-        <WorkspaceProvider workspace={workspace} userId={workspace.ownerId}>
+    <NavigationContainer key={active?.workspace.id} theme={navigationTheme}>
+      {active ? (
+        <WorkspaceProvider workspace={active.workspace} userId={active.userId}>
           <WorkspaceNavigator />
         </WorkspaceProvider>
       ) : (

@@ -21,10 +21,13 @@ class AccessTokenClaims(BaseModel):
 
 
 def create_access_token(settings: Settings, device_session: DeviceSession) -> str:
+    issued_at = get_current_time()
     claims = {
         "sub": str(device_session.user_id),
         "sid": str(device_session.id),
-        "exp": get_current_time() + timedelta(seconds=settings.access_token_ttl_seconds),
+        # The app derives the lifetime from iat, because its clock may be wrong.
+        "iat": issued_at,
+        "exp": issued_at + timedelta(seconds=settings.access_token_ttl_seconds),
     }
     return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
@@ -32,7 +35,10 @@ def create_access_token(settings: Settings, device_session: DeviceSession) -> st
 def decode_access_token(settings: Settings, access_token: str) -> AccessTokenClaims:
     """Check the signature and the expiry. `get_signed_in_user` checks for revocation."""
     try:
-        claims = jwt.decode(access_token, load_signing_key(settings), [ALGORITHM])
+        # The process that issued the token may have a clock that is ahead of this one.
+        claims = jwt.decode(
+            access_token, load_signing_key(settings), [ALGORITHM], options={"verify_iat": False}
+        )
         return AccessTokenClaims.model_validate(claims)
     except (jwt.InvalidTokenError, ValidationError, UnicodeEncodeError) as error:
         raise InvalidAccessTokenError("access token is invalid or expired") from error

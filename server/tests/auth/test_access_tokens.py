@@ -10,6 +10,12 @@ def get_profile(client, access_token):
     return client.get("/account", headers=build_auth_headers(access_token))
 
 
+def test_token_states_its_lifetime(settings, owner):
+    claims = jwt.decode(owner.access_token, options={"verify_signature": False})
+
+    assert claims["exp"] - claims["iat"] == settings.access_token_ttl_seconds
+
+
 def test_expired_token_is_refused(client, settings, owner):
     settings.access_token_ttl_seconds = -1
     access_token = log_in(client, owner.email).json()["accessToken"]

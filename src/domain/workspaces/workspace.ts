@@ -20,3 +20,5 @@ export interface Member {
   role: MemberRole;
   joinedAt: Instant;
 }
+
+export type FormerMember = Pick<Member, 'userId' | 'name'>;

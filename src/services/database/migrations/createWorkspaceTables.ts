@@ -17,6 +17,17 @@ export const CREATE_WORKSPACE_TABLES: string[] = [
     joined_at TEXT NOT NULL,
     PRIMARY KEY (workspace_id, user_id)
   )`,
+  `CREATE TABLE former_members (
+    workspace_id TEXT NOT NULL,
+    user_id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    PRIMARY KEY (workspace_id, user_id)
+  )`,
+  `CREATE TABLE workspace_access (
+    workspace_id TEXT NOT NULL,
+    user_id TEXT NOT NULL,
+    PRIMARY KEY (workspace_id, user_id)
+  )`,
   `CREATE TABLE sync_ops (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
     id TEXT NOT NULL,

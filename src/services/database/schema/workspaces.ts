@@ -20,3 +20,16 @@ export const members = sqliteTable('members', {
   role: text('role').$type<MemberRole>().notNull(),
   joinedAt: text('joined_at').notNull(),
 });
+
+/** Users who left or were removed. Their activities still show their name. */
+export const formerMembers = sqliteTable('former_members', {
+  workspaceId: text('workspace_id').notNull(),
+  userId: text('user_id').notNull(),
+  name: text('name').notNull(),
+});
+
+/** The accounts that may open this device's copy of a shared workspace. */
+export const workspaceAccess = sqliteTable('workspace_access', {
+  workspaceId: text('workspace_id').notNull(),
+  userId: text('user_id').notNull(),
+});
