@@ -7,6 +7,7 @@ import type { SecureStorage } from '@/services/device/secureStorage';
 import { DEMO_USER_LOCATION } from '../demo/towns';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserFiles } from './browserFiles';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletPolyline } from './map/LeafletPolyline';
@@ -17,6 +18,7 @@ export function createBrowserAdapters(): Adapters {
     openSqlConnection: openNativeSqlConnection,
     connectivity: createBrowserConnectivity(),
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
+    files: browserFiles,
     links: loggingLinks,
     location: createFakeLocation(),
     map: { MapView: LeafletMapView, Marker: LeafletMarker, Polyline: LeafletPolyline },

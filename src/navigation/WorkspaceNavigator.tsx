@@ -6,6 +6,7 @@ import { Shell } from './Shell';
 import { TabNavigator } from './TabNavigator';
 import type { AppParamList } from './types';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 
@@ -25,6 +26,7 @@ export function WorkspaceNavigator(): ReactNode {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ImportExport" component={ImportExportScreen} />
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,7 @@ export type TabParamList = {
 
 export type WorkspaceStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ImportExport: undefined;
 };
 
 export type AccountStackParamList = {

@@ -1,5 +1,6 @@
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerAdapter } from './dateTimePicker';
+import type { Files } from './files';
 import type { Links } from './links';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
@@ -11,6 +12,7 @@ export interface Adapters {
   openSqlConnection: () => Promise<SqlConnection>;
   connectivity: Connectivity;
   dateTimePicker: DateTimePickerAdapter;
+  files: Files;
   links: Links;
   location: LocationAdapter;
   map: MapAdapter;

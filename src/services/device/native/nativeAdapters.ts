@@ -4,6 +4,7 @@ import { NativeMarker } from './map/NativeMarker';
 import { NativePolyline } from './map/NativePolyline';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeFiles } from './nativeFiles';
 import { nativeLinks } from './nativeLinks';
 import { nativeLocation } from './nativeLocation';
 import { nativeSecureStorage } from './nativeSecureStorage';
@@ -14,6 +15,7 @@ export function createNativeAdapters(): Adapters {
     openSqlConnection: openNativeSqlConnection,
     connectivity: createNativeConnectivity(),
     dateTimePicker: nativeDateTimePicker,
+    files: nativeFiles,
     links: nativeLinks,
     location: nativeLocation,
     map: { MapView: NativeMapView, Marker: NativeMarker, Polyline: NativePolyline },
