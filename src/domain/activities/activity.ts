@@ -1,3 +1,5 @@
+import { isFuture } from 'date-fns';
+import type { Contact, ContactDetails } from '../contacts/contact';
 import type { LocalDate } from '../dates';
 import type { Instant, RecordMetadata } from '../records';
 
@@ -18,3 +20,14 @@ export interface ActivityFields {
 }
 
 export type Activity = ActivityFields & RecordMetadata;
+
+/** An activity with what a list shows of its contact and its deal. */
+export interface ActivitySummary extends Activity {
+  contact: ContactDetails & Pick<Contact, 'id' | 'lat' | 'lng'>;
+  /** Null when the activity has no deal, or its deal is deleted. */
+  dealTitle: string | null;
+}
+
+export function isPlanned({ at }: Pick<ActivityFields, 'at'>): boolean {
+  return isFuture(at);
+}

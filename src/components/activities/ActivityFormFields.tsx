@@ -1,0 +1,77 @@
+import { useFormikContext } from 'formik';
+import type { ReactNode } from 'react';
+import { ActivityTypePicker } from './ActivityTypePicker';
+import { FollowUpDateField } from './FollowUpDateField';
+import { ContactPickerField } from '@/components/contacts/ContactPickerField';
+import { DateField, TimeField } from '@/components/ui/DateField';
+import { FormTextField } from '@/components/ui/Form';
+import { Row } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import { MAX_NOTE_LENGTH } from '@/domain/activities/activity';
+import type { ActivityFormValues } from '@/domain/activities/activityForm';
+
+const MIN_LENGTH_FOR_COUNTER = MAX_NOTE_LENGTH * 0.9;
+
+export function ActivityFormFields({ hasContactField }: { hasContactField: boolean }): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  const { values, errors, touched, setValues } = useFormikContext<ActivityFormValues>();
+  const noteLength = values.note.length;
+
+  function changeValues(changes: Partial<ActivityFormValues>): void {
+    void setValues((currentValues) => ({ ...currentValues, ...changes }));
+  }
+
+  function selectContact(contactId: string): void {
+    if (contactId !== values.contactId) {
+      changeValues({ contactId, dealId: null });
+    }
+  }
+
+  return (
+    <>
+      <ActivityTypePicker value={values.type} onChange={(type) => changeValues({ type })} />
+      {hasContactField && (
+        <ContactPickerField
+          label={t('activities.form.contact')}
+          error={touched.contactId ? errors.contactId : undefined}
+          contactId={values.contactId || null}
+          onChange={selectContact}
+          onCreate={() =>
+            inspector.pushPanel('ContactForm', { onCreated: ({ id }) => selectContact(id) })
+          }
+        />
+      )}
+      <FormTextField
+        name="note"
+        label={t('activities.form.note')}
+        placeholder={t('activities.form.notePlaceholder')}
+        hint={
+          noteLength >= MIN_LENGTH_FOR_COUNTER
+            ? t('activities.form.noteLength', { length: noteLength, max: MAX_NOTE_LENGTH })
+            : undefined
+        }
+        multiline
+      />
+      <Row align="flex-start">
+        <DateField
+          label={t('activities.form.date')}
+          value={values.date}
+          fill
+          onChange={(date) => changeValues({ date })}
+        />
+        <TimeField
+          label={t('activities.form.time')}
+          value={values.time}
+          fill
+          onChange={(time) => changeValues({ time })}
+        />
+      </Row>
+      <FollowUpDateField
+        value={values.followUpDue}
+        onChange={(followUpDue) => changeValues({ followUpDue })}
+      />
+    </>
+  );
+}

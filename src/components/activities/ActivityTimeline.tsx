@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { TimelineRow } from './TimelineRow';
+import { Button } from '@/components/ui/Button';
+import { QueryView } from '@/components/ui/QueryView';
+import { SectionHeader } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import { useTimeline } from '@/hooks/useActivities';
+import type { ActivityScope } from '@/services/database/repositories/activityList';
+
+const ROWS_PER_PAGE = 15;
+
+/** A section of a scrolling panel. It cannot be virtualized there, so it grows on request. */
+export function ActivityTimeline(scope: ActivityScope): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
+  // The additional row shows whether earlier activities exist.
+  const timeline = useTimeline(scope, rowLimit + 1);
+
+  return (
+    <Column>
+      <SectionHeader title={t('activities.timeline.title')} />
+      <QueryView query={timeline}>
+        {(activities) => (
+          <>
+            {activities.length === 0 && (
+              <Text variant="secondary" color="textMuted">
+                {t('activities.timeline.empty')}
+              </Text>
+            )}
+            {activities.slice(0, rowLimit).map((activity) => (
+              <TimelineRow
+                key={activity.id}
+                activity={activity}
+                showsDeal={!scope.dealId}
+                onPress={() => inspector.pushPanel('ActivityForm', { activity })}
+              />
+            ))}
+            {activities.length > rowLimit && (
+              <Button
+                label={t('activities.timeline.showEarlier')}
+                variant="text"
+                isCompact
+                onPress={() => setRowLimit(rowLimit + ROWS_PER_PAGE)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Column>
+  );
+}

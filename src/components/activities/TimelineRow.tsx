@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ACTIVITY_ICONS } from './activityIcons';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Pill } from '@/components/ui/Pill';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RECORD_COLORS } from '@/constants/colors';
+import { RADIUS } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
+import { type ActivitySummary, isPlanned } from '@/domain/activities/activity';
+import { joinNonEmpty } from '@/domain/text';
+import { useMemberName } from '@/hooks/useMembers';
+
+interface Props {
+  activity: ActivitySummary;
+  showsDeal: boolean;
+  onPress: () => void;
+}
+
+export function TimelineRow({ activity, showsDeal, onPress }: Props): ReactNode {
+  const { t, formatDateTime } = useI18n();
+  const authorName = useMemberName(activity.authorId);
+  const caption = joinNonEmpty([
+    authorName,
+    showsDeal ? activity.dealTitle : null,
+    activity.followUpDone ? t('activities.followUp.done') : null,
+  ]);
+
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <IconBadge icon={ACTIVITY_ICONS[activity.type]} />
+      <Column fill gap={2}>
+        <Row gap={6} wrap style={styles.header}>
+          <Text variant="bodyStrong">{t(`activities.types.${activity.type}`)}</Text>
+          {isPlanned(activity) && (
+            <Pill label={t('activities.planned')} color={RECORD_COLORS.blue} variant="badge" />
+          )}
+          <Text variant="secondary" color="textMuted" style={styles.time}>
+            {formatDateTime(new Date(activity.at))}
+          </Text>
+        </Row>
+        {activity.note !== '' && (
+          <Text variant="secondary" numberOfLines={6}>
+            {activity.note}
+          </Text>
+        )}
+        {caption !== '' && (
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            {caption}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 12,
+    marginHorizontal: -8,
+    padding: 8,
+    borderRadius: RADIUS.input,
+  },
+  header: { rowGap: 0 },
+  time: { marginLeft: 'auto' },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { AddButton } from '@/components/ui/AddButton';
+import { Menu } from '@/components/ui/Menu';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+
+/** The round add button with a menu of the records that a user can create. */
+export function QuickAddButton(): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+
+  return (
+    <Menu
+      items={[
+        {
+          label: t('contacts.form.newTitle'),
+          icon: 'person-add-outline',
+          onPress: () => inspector.openPanel('ContactForm', {}),
+        },
+        {
+          label: t('activities.log'),
+          icon: 'create-outline',
+          onPress: () => inspector.openPanel('ActivityForm', {}),
+        },
+      ]}
+      renderAnchor={(openMenu) => <AddButton label={t('activities.quickAdd')} onPress={openMenu} />}
+    />
+  );
+}
