@@ -1,0 +1,43 @@
+import {
+  addLocalDays,
+  countDaysBetween,
+  type LocalDate,
+  parseLocalDate,
+  toLocalDate,
+} from '@/domain/dates';
+import type { Instant } from '@/domain/records';
+
+export const IDLE_THRESHOLD_DAYS = 14;
+
+export interface DealActivityDates {
+  /** The earliest due date among the deal's open follow-ups. */
+  nextFollowUpDue: LocalDate | null;
+  /** The deal's latest activity, planned ones included, or its creation if that is later. */
+  lastActivityAt: Instant;
+}
+
+export type FollowUpStatus =
+  | { kind: 'overdue' | 'idle'; dayCount: number }
+  | { kind: 'dueToday' | 'upcoming'; date: LocalDate }
+  | { kind: 'none' };
+
+export function getFollowUpStatus(deal: DealActivityDates, today: LocalDate): FollowUpStatus {
+  const date = deal.nextFollowUpDue;
+  if (date === null) {
+    const dayCount = countIdleDays(deal.lastActivityAt, today);
+    return dayCount >= IDLE_THRESHOLD_DAYS ? { kind: 'idle', dayCount } : { kind: 'none' };
+  }
+  if (date < today) {
+    return { kind: 'overdue', dayCount: countDaysBetween(date, today) };
+  }
+  return { kind: date === today ? 'dueToday' : 'upcoming', date };
+}
+
+export function countIdleDays(lastActivityAt: Instant, today: LocalDate): number {
+  return countDaysBetween(toLocalDate(new Date(lastActivityAt)), today);
+}
+
+/** A deal without an open follow-up is idle when its last activity precedes this instant. */
+export function getIdleCutoff(today: LocalDate): Instant {
+  return parseLocalDate(addLocalDays(today, 1 - IDLE_THRESHOLD_DAYS)).toISOString();
+}
