@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { ActivityFormPanel } from '@/screens/activities/ActivityFormPanel';
 import { ContactFormPanel } from '@/screens/contacts/ContactFormPanel';
 import { ContactPanel } from '@/screens/contacts/ContactPanel';
 import { PinListPanel } from '@/screens/map/PinListPanel';
@@ -13,6 +14,7 @@ const DETAIL_PANELS = {
 
 /** On a phone these always open full screen. */
 export const FORM_PANELS = {
+  ActivityForm: ActivityFormPanel,
   ContactForm: ContactFormPanel,
 };
 

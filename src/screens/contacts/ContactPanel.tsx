@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { ActivityTimeline } from '@/components/activities/ActivityTimeline';
+import { LogActivityButton } from '@/components/activities/LogActivityButton';
+import { OpenFollowUps } from '@/components/activities/OpenFollowUps';
 import { ContactActionTiles } from '@/components/contacts/ContactActionTiles';
 import { ContactDetailRows } from '@/components/contacts/ContactDetailRows';
 import { ContactMenu } from '@/components/contacts/ContactMenu';
@@ -25,20 +28,24 @@ export function ContactPanel({ contactId }: { contactId: string }): ReactNode {
           leading={<Avatar name={formatContactName(contact)} size={52} />}
           headerActions={<ContactMenu contact={contact} />}
           footer={
-            <Button
-              label={t('common.edit')}
-              icon="create-outline"
-              variant="outlined"
-              fill
-              onPress={() => inspector.pushPanel('ContactForm', { contact })}
-            />
+            <>
+              <LogActivityButton contactId={contactId} />
+              <Button
+                label={t('common.edit')}
+                icon="create-outline"
+                variant="outlined"
+                onPress={() => inspector.pushPanel('ContactForm', { contact })}
+              />
+            </>
           }
         >
           <PanelBody>
             <RecordTags entity="contact" record={contact} />
             <ContactActionTiles contact={contact} />
+            <OpenFollowUps contactId={contactId} />
             <PositionBanner contact={contact} />
             <ContactDetailRows contact={contact} />
+            <ActivityTimeline contactId={contactId} />
           </PanelBody>
         </Panel>
       )}

@@ -1,3 +1,4 @@
+import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
 import { CREATE_RECORD_TABLES } from './createRecordTables';
 import { CREATE_WORKSPACE_TABLES } from './createWorkspaceTables';
 
@@ -5,4 +6,8 @@ import { CREATE_WORKSPACE_TABLES } from './createWorkspaceTables';
  * `PRAGMA user_version` counts the applied entries. Append to this list, and never change an
  * entry that has been released.
  */
-export const MIGRATIONS: string[][] = [CREATE_WORKSPACE_TABLES, CREATE_RECORD_TABLES];
+export const MIGRATIONS: string[][] = [
+  CREATE_WORKSPACE_TABLES,
+  CREATE_RECORD_TABLES,
+  CREATE_ACTIVITY_INDEXES,
+];
