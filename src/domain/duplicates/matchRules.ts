@@ -1,0 +1,95 @@
+import type { MatchFields } from './matchFields';
+import { isSameNormalizedPhone } from './phones';
+
+export type MatchReason = 'email' | 'phone' | 'company' | 'address' | 'name';
+
+/** Returns why two contacts are the same person or business, or null if they are not. */
+export function findMatchReason(first: MatchFields, second: MatchFields): MatchReason | null {
+  // Colleagues share a switchboard number or an info@ address, so the names must agree too.
+  const isCompatible = areIdentitiesCompatible(first, second);
+  const identifiesContact = (email: string): boolean =>
+    isCompatible || isPersonalEmail(email, first) || isPersonalEmail(email, second);
+
+  if (first.emails.some((email) => second.emails.includes(email) && identifiesContact(email))) {
+    return 'email';
+  }
+  if (!isCompatible) {
+    return null;
+  }
+  if (haveCommonPhone(first, second)) {
+    return 'phone';
+  }
+  return first.name === second.name ? findNameMatchReason(first, second) : null;
+}
+
+function findNameMatchReason(first: MatchFields, second: MatchFields): MatchReason | null {
+  if (first.company && first.company === second.company) {
+    return 'company';
+  }
+  if (hasAddress(first) && first.street === second.street && isSameLocality(first, second)) {
+    return 'address';
+  }
+  return hasOnlyName(first) || hasOnlyName(second) ? 'name' : null;
+}
+
+function areIdentitiesCompatible(first: MatchFields, second: MatchFields): boolean {
+  if (first.name || second.name) {
+    return areNamesCompatible(first.nameWords, second.nameWords);
+  }
+  // The branches of a chain share its name and its hotline, and differ in their addresses.
+  const areAddressesCompatible =
+    areValuesCompatible(first.street, second.street) &&
+    (areValuesCompatible(first.city, second.city) || isSameLocality(first, second));
+  return first.company === second.company && areAddressesCompatible;
+}
+
+/** "Dana Reyes" is compatible with "Dana", "D. Reyes" and "Dana M. Reyes". */
+function areNamesCompatible(first: string[], second: string[]): boolean {
+  const firstOnly = first.filter((word) => !second.includes(word));
+  const secondOnly = second.filter((word) => !first.includes(word));
+  const hasCommonWord = firstOnly.length < first.length;
+  return (
+    hasCommonWord && (areInitialsOf(firstOnly, secondOnly) || areInitialsOf(secondOnly, firstOnly))
+  );
+}
+
+function areInitialsOf(initials: string[], words: string[]): boolean {
+  return initials.every(
+    (initial) => /^[a-z]$/.test(initial) && words.some((word) => word.startsWith(initial)),
+  );
+}
+
+/** True for dana@, dana.reyes@ and dreyes@; false for info@ and for a family's reyes@. */
+function isPersonalEmail(email: string, { firstName, lastName }: MatchFields): boolean {
+  if (!firstName) {
+    return false;
+  }
+  const words = email.slice(0, email.indexOf('@')).split(/[^a-z]+/);
+  const fullNames = [firstName + lastName, firstName.charAt(0) + lastName];
+  return words.includes(firstName) || fullNames.includes(words.join(''));
+}
+
+function haveCommonPhone(first: MatchFields, second: MatchFields): boolean {
+  return first.phones.some((phone) =>
+    second.phones.some((otherPhone) => isSameNormalizedPhone(phone, otherPhone)),
+  );
+}
+
+function isSameLocality(first: MatchFields, second: MatchFields): boolean {
+  return first.postalCode && second.postalCode
+    ? first.postalCode === second.postalCode
+    : hasAddress(second) && first.city === second.city;
+}
+
+function areValuesCompatible(first: string, second: string): boolean {
+  return !first || !second || first === second;
+}
+
+function hasAddress({ street, city, postalCode }: MatchFields): boolean {
+  return Boolean(street || city || postalCode);
+}
+
+function hasOnlyName(fields: MatchFields): boolean {
+  const { company, phones, emails } = fields;
+  return !company && !hasAddress(fields) && phones.length === 0 && emails.length === 0;
+}
