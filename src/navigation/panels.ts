@@ -2,12 +2,15 @@ import type { ComponentProps } from 'react';
 import { ActivityFormPanel } from '@/screens/activities/ActivityFormPanel';
 import { ContactFormPanel } from '@/screens/contacts/ContactFormPanel';
 import { ContactPanel } from '@/screens/contacts/ContactPanel';
+import { DealFormPanel } from '@/screens/deals/DealFormPanel';
+import { DealPanel } from '@/screens/deals/DealPanel';
 import { PinListPanel } from '@/screens/map/PinListPanel';
 import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
 
 /** On a phone these open as a bottom sheet over the map, and full screen elsewhere. */
 const DETAIL_PANELS = {
   Contact: ContactPanel,
+  Deal: DealPanel,
   PinList: PinListPanel,
   Unplaced: UnplacedPanel,
 };
@@ -16,6 +19,7 @@ const DETAIL_PANELS = {
 export const FORM_PANELS = {
   ActivityForm: ActivityFormPanel,
   ContactForm: ContactFormPanel,
+  DealForm: DealFormPanel,
 };
 
 export const PANELS = { ...DETAIL_PANELS, ...FORM_PANELS };

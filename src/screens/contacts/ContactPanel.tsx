@@ -6,6 +6,7 @@ import { ContactActionTiles } from '@/components/contacts/ContactActionTiles';
 import { ContactDetailRows } from '@/components/contacts/ContactDetailRows';
 import { ContactMenu } from '@/components/contacts/ContactMenu';
 import { PositionBanner } from '@/components/contacts/PositionBanner';
+import { ContactDealsSection } from '@/components/deals/ContactDealsSection';
 import { RecordTags } from '@/components/tags/RecordTags';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -45,6 +46,7 @@ export function ContactPanel({ contactId }: { contactId: string }): ReactNode {
             <OpenFollowUps contactId={contactId} />
             <PositionBanner contact={contact} />
             <ContactDetailRows contact={contact} />
+            <ContactDealsSection contactId={contact.id} />
             <ActivityTimeline contactId={contactId} />
           </PanelBody>
         </Panel>
