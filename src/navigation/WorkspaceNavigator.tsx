@@ -7,6 +7,9 @@ import { TabNavigator } from './TabNavigator';
 import type { AppParamList } from './types';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
+import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
+import { TagsScreen } from '@/screens/tags/TagsScreen';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 
@@ -27,6 +30,9 @@ export function WorkspaceNavigator(): ReactNode {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="Tags" component={TagsScreen} />
+      <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

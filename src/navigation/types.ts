@@ -9,6 +9,9 @@ export type TabParamList = {
 export type WorkspaceStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ImportExport: undefined;
+  Tags: undefined;
+  RecentlyDeleted: undefined;
+  About: undefined;
 };
 
 export type AccountStackParamList = {

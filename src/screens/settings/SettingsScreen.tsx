@@ -1,28 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { DisplaySettings } from '@/components/settings/DisplaySettings';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useI18n } from '@/context/I18nContext';
-import { useSettings } from '@/hooks/useSettings';
-
-const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useI18n();
-  const [settings, updateSettings] = useSettings();
+  const { navigate } = useNavigation();
   return (
     <Screen kind="more" title={t('navigation.Settings')}>
       <ScreenBody>
-        <Section title={t('settings.appearance.title')}>
-          <SegmentedTabs
-            options={APPEARANCES.map((value) => ({
-              value,
-              label: t(`settings.appearance.${value}`),
-            }))}
-            value={settings.appearance}
-            onChange={(appearance) => updateSettings({ appearance })}
-          />
+        <DisplaySettings />
+        <Section title={t('settings.sections.data')}>
+          <ListGroup>
+            <ListRow
+              title={t('tags.title')}
+              icon="pricetags-outline"
+              hasChevron
+              onPress={() => navigate('Tags')}
+            />
+            <ListRow
+              title={t('fileImport.title')}
+              icon="swap-vertical-outline"
+              hasChevron
+              onPress={() => navigate('ImportExport')}
+            />
+            <ListRow
+              title={t('settings.deleted.title')}
+              icon="trash-outline"
+              hasChevron
+              onPress={() => navigate('RecentlyDeleted')}
+            />
+          </ListGroup>
         </Section>
+        <ListGroup>
+          <ListRow
+            title={t('settings.about.title')}
+            icon="information-circle-outline"
+            hasChevron
+            onPress={() => navigate('About')}
+          />
+        </ListGroup>
       </ScreenBody>
     </Screen>
   );

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { type PagedQueryResult, usePagedStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
+import { restoreRecords } from '@/services/database/recordWrites';
+import {
+  type DeletedRecord,
+  listDeletedRecords,
+} from '@/services/database/repositories/deletedRecords';
+import { purgeExpiredRecords } from '@/services/database/repositories/purge';
+
+/** Lets the first screen load before the purge takes the database. */
+const PURGE_DELAY_MS = 20_000;
+
+export function useDeletedRecords(): PagedQueryResult<DeletedRecord> {
+  return usePagedStoreQuery({
+    queryKey: ['deletedRecords', useToday()],
+    topics: ['contact', 'deal', 'activity', 'route'],
+    queryFn: listDeletedRecords,
+  });
+}
+
+export function useRestoreRecord(): StoreMutation<DeletedRecord> {
+  return useStoreMutation((store, { entity, id }) => restoreRecords(store, entity, [id]));
+}
+
+export function useDailyPurge(): void {
+  const today = useToday();
+  const { mutate: purgeRecords } = useStoreMutation<void, void>(purgeExpiredRecords);
+  useEffect(() => {
+    const timer = setTimeout(purgeRecords, PURGE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [purgeRecords, today]);
+}

@@ -1,0 +1,55 @@
+import { and, eq, lt, or } from 'drizzle-orm';
+import { getCorrectedTime } from '../commitChanges';
+import { isInWorkspace, isOneOf } from '../conditions';
+import { ENTITY_NAMES, ENTITY_TABLES } from '../entityTables';
+import { activities } from '../schema/activities';
+import { syncOps } from '../schema/syncOps';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { findWorkspace } from './workspaces';
+import type { EntityName } from '@/domain/entities';
+import { getRetentionCutoff } from '@/domain/retention';
+
+/**
+ * Erases the records that were deleted more than 30 days ago, with everything that belongs to a
+ * purged contact. It queues no op, because the server and every other device do the same.
+ */
+export function purgeExpiredRecords(store: WorkspaceStore): Promise<void> {
+  return runTransaction(store, async (transaction) => {
+    const { database } = transaction;
+    const workspace = await findWorkspace(database, store.workspaceId);
+    const pendingOpCount = await database.orm.$count(syncOps, isInWorkspace(store, syncOps));
+    // An unsent op may be the delete itself. A solo workspace never sends its ops.
+    if (!workspace || (!workspace.isSolo && pendingOpCount > 0)) {
+      return;
+    }
+
+    const cutoff = getRetentionCutoff(await getCorrectedTime(transaction));
+    const purgedIds: Partial<Record<EntityName, string[]>> = {};
+    for (const entity of ENTITY_NAMES) {
+      const table = ENTITY_TABLES[entity];
+      const isExpired = and(eq(table.deleted, true), lt(table.deletedAt, cutoff));
+      const hasPurgedContact =
+        'contactId' in table ? isOneOf(table.contactId, purgedIds.contact ?? []) : undefined;
+      const rows = await database.orm
+        .delete(table)
+        .where(and(isInWorkspace(store, table), or(isExpired, hasPurgedContact)))
+        .returning({ id: table.id });
+      purgedIds[entity] = rows.map((row) => row.id);
+    }
+
+    await database.orm
+      .update(activities)
+      .set({ dealId: null })
+      .where(
+        and(isInWorkspace(store, activities), isOneOf(activities.dealId, purgedIds.deal ?? [])),
+      );
+    await database.orm
+      .delete(syncOps)
+      .where(
+        and(
+          isInWorkspace(store, syncOps),
+          isOneOf(syncOps.entityId, Object.values(purgedIds).flat()),
+        ),
+      );
+  });
+}
