@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { type LocalDate, toLocalDate } from '@/domain/dates';
@@ -16,4 +17,9 @@ function subscribeToClock(listener: () => void): () => void {
 /** The current date. It changes after midnight and when the app returns on a later day. */
 export function useToday(): LocalDate {
   return useSyncExternalStore(subscribeToClock, () => toLocalDate(new Date()));
+}
+
+/** The start of the current minute, in milliseconds since the epoch. */
+export function useCurrentMinute(): number {
+  return useSyncExternalStore(subscribeToClock, () => startOfMinute(new Date()).getTime());
 }
