@@ -1,7 +1,10 @@
 import type { LocalDate, LocalTime } from '../dates';
+import type { Coordinates } from '../geo/coordinates';
 import type { Instant, RecordMetadata } from '../records';
 
 export const MAX_STOP_COUNT = 25;
+export const DEFAULT_DWELL_MINUTES = 30;
+export const DEFAULT_START_TIME: LocalTime = '09:00';
 
 export type RouteStatus = 'draft' | 'planned' | 'done';
 /** Who determined the order of the stops: nobody yet, the user or the optimizer. */
@@ -41,3 +44,53 @@ export interface RouteFields {
 }
 
 export type Route = RouteFields & RecordMetadata;
+
+export type RouteChanges = Partial<RouteFields>;
+
+export interface StartPoint extends Coordinates {
+  /** Empty for a position that has no name, such as a point on the map. */
+  label: string;
+}
+
+export function buildRouteFields(
+  fields: Pick<RouteFields, 'ownerId' | 'date'> & RouteChanges,
+): RouteFields {
+  return {
+    startLat: null,
+    startLng: null,
+    startLabel: '',
+    startTime: DEFAULT_START_TIME,
+    returnToStart: false,
+    stops: [],
+    orderSource: 'added',
+    distanceMeters: null,
+    durationSeconds: null,
+    polyline: null,
+    legs: null,
+    pathKey: null,
+    status: 'planned',
+    startedAt: null,
+    ...fields,
+  };
+}
+
+export function buildStop(contactId: string, appointmentTime: LocalTime | null = null): RouteStop {
+  return {
+    contactId,
+    order: 0,
+    dwellMinutes: DEFAULT_DWELL_MINUTES,
+    appointmentTime,
+    status: 'pending',
+  };
+}
+
+/** Keeps only the stored fields of `stops`, and sets each `order` to the stop's index. */
+export function toStoredStops(stops: RouteStop[]): RouteStop[] {
+  return stops.map(({ contactId, dwellMinutes, appointmentTime, status }, order) => ({
+    contactId,
+    order,
+    dwellMinutes,
+    appointmentTime,
+    status,
+  }));
+}

@@ -1,1 +1,49 @@
-export const routes = {} as const;
+export const routes = {
+  addToRoute: 'Add to route',
+  plan: 'Plan route',
+  deleted: 'Route deleted',
+  stopCount: { one: '%{count} stop', other: '%{count} stops' },
+  tile: { add: 'Route', added: 'In route' },
+  draft: {
+    title: { one: 'Route draft · %{count} stop', other: 'Route draft · %{count} stops' },
+    discard: 'Discard route draft',
+    discarded: 'Route draft discarded',
+  },
+  addition: {
+    added: {
+      named: '%{name} added to the route',
+      counted: {
+        one: '%{count} stop added to the route',
+        other: '%{count} stops added to the route',
+      },
+    },
+    duplicate: {
+      named: '%{name} is already in the route',
+      counted: {
+        one: '%{count} contact is already in the route',
+        other: '%{count} contacts are already in the route',
+      },
+    },
+    noPosition: {
+      named: '%{name} needs a position on the map to be a stop.',
+      counted: {
+        one: '%{count} contact needs a position on the map to be a stop.',
+        other: '%{count} contacts need a position on the map to be stops.',
+      },
+    },
+    partial: { one: '%{count} stop added. %{reason}', other: '%{count} stops added. %{reason}' },
+    limit: 'A route can have up to %{max} stops.',
+    nothingToAdd: 'There are no visits to plan a route for.',
+  },
+  driving: {
+    start: 'Start route',
+    started: 'Route started',
+    startTodayTitle: 'Drive this route today?',
+    startTodayMessage: 'It is planned for %{date}. Starting it moves it to today.',
+    checkIn: 'Check in',
+    skip: 'Skip',
+    skipped: '%{name} skipped',
+    finish: 'Finish route',
+    finished: 'Route done',
+  },
+} as const;

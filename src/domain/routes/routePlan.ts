@@ -1,0 +1,52 @@
+import { sortBy } from 'es-toolkit';
+import type { Contact } from '../contacts/contact';
+import { formatCustomerName } from '../contacts/names';
+import { type Coordinates, getCoordinates } from '../geo/coordinates';
+import type { Route, RouteStop } from './route';
+
+export interface PlanStop extends RouteStop {
+  contact: Contact;
+  name: string;
+  /** Null when the contact lost its position after it was added. */
+  coordinates: Coordinates | null;
+}
+
+export interface RoutableStop extends PlanStop {
+  coordinates: Coordinates;
+}
+
+/** A route whose stops are in order and joined with their contacts. */
+export interface RoutePlan extends Route {
+  stops: PlanStop[];
+}
+
+/** Omits the stops of deleted contacts, except from a route that is done. */
+export function buildRoutePlan(route: Route, contactsById: Map<string, Contact>): RoutePlan {
+  const stops = sortBy(route.stops, ['order']).flatMap((stop): PlanStop[] => {
+    const contact = contactsById.get(stop.contactId);
+    if (!contact || (contact.deleted && route.status !== 'done')) {
+      return [];
+    }
+    return [
+      { ...stop, contact, name: formatCustomerName(contact), coordinates: getCoordinates(contact) },
+    ];
+  });
+  return { ...route, stops };
+}
+
+export function getStartCoordinates(route: Route): Coordinates | null {
+  return getCoordinates({ lat: route.startLat, lng: route.startLng });
+}
+
+export function isRoutable(stop: PlanStop): stop is RoutableStop {
+  return stop.coordinates !== null && stop.status !== 'skipped';
+}
+
+/** Where the path begins: the start point or, until one is chosen, the first stop. */
+export function getOrigin(plan: RoutePlan): Coordinates | null {
+  return getStartCoordinates(plan) ?? plan.stops.find(isRoutable)?.coordinates ?? null;
+}
+
+export function joinStopNames(stops: PlanStop[]): string {
+  return stops.map((stop) => stop.name).join(', ');
+}

@@ -1,0 +1,62 @@
+import { addMinutes, addSeconds, differenceInMinutes, max } from 'date-fns';
+import { sumBy } from 'es-toolkit';
+import { parseLocalDate, toLocalDate } from '../dates';
+import { findNextStop, getRoutePhase } from './driving';
+import type { RouteLeg } from './route';
+import { getCurrentPath } from './routePath';
+import type { RoutePlan } from './routePlan';
+
+export interface StopTiming {
+  /** The drive to the stop. */
+  leg: RouteLeg;
+  /** The arrival, or the appointment after an early arrival. */
+  visitStart: Date;
+  waitMinutes: number;
+  lateMinutes: number;
+}
+
+export interface Schedule {
+  /** Has no entry for a stop that the path omits. */
+  timingsByContactId: Map<string, StopTiming>;
+  end: Date;
+}
+
+/**
+ * Returns null without a current path. On a route that is being driven, the next stop is reached
+ * no earlier than `now`, which delays the stops after it.
+ */
+export function calculateSchedule(plan: RoutePlan, now: Date): Schedule | null {
+  const path = getCurrentPath(plan);
+  if (!path) {
+    return null;
+  }
+  const isDrivenNow = getRoutePhase(plan) === 'driving' && plan.date === toLocalDate(now);
+  const nextStop = isDrivenNow ? findNextStop(plan) : null;
+  const timingsByContactId = new Map<string, StopTiming>();
+  let departure = parseLocalDate(plan.date, plan.startTime);
+
+  for (const stop of plan.stops) {
+    const leg = path.legsByContactId.get(stop.contactId);
+    if (!leg) {
+      continue;
+    }
+    const plannedArrival = addSeconds(departure, leg.durationSeconds);
+    const arrival = stop === nextStop ? max([plannedArrival, now]) : plannedArrival;
+    const appointment = stop.appointmentTime
+      ? parseLocalDate(plan.date, stop.appointmentTime)
+      : arrival;
+    const visitStart = max([arrival, appointment]);
+    timingsByContactId.set(stop.contactId, {
+      leg,
+      visitStart,
+      waitMinutes: differenceInMinutes(visitStart, arrival),
+      lateMinutes: differenceInMinutes(visitStart, appointment),
+    });
+    departure = addMinutes(visitStart, stop.dwellMinutes);
+  }
+  return { timingsByContactId, end: addSeconds(departure, path.returnLeg?.durationSeconds ?? 0) };
+}
+
+export function sumDwellSeconds(plan: RoutePlan): number {
+  return sumBy(plan.stops, (stop) => (stop.status === 'skipped' ? 0 : stop.dwellMinutes * 60));
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useInspector } from '@/context/InspectorContext';
+import type { LocalDate } from '@/domain/dates';
+
+export interface RouteNavigation {
+  openRoute: (routeId: string) => Promise<void>;
+  openWeek: (date: LocalDate) => Promise<void>;
+}
+
+export function useRouteNavigation(): RouteNavigation {
+  const navigation = useNavigation();
+  const inspector = useInspector();
+  return {
+    async openRoute(routeId) {
+      if (await inspector.closeAllPanels()) {
+        navigation.navigate('RouteEditor', { routeId }, { pop: true });
+      }
+    },
+    async openWeek(date) {
+      if (await inspector.closeAllPanels()) {
+        navigation.navigate('Week', { date }, { pop: true });
+      }
+    },
+  };
+}

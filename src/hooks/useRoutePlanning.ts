@@ -1,0 +1,47 @@
+import { useAdditionToast } from './useAdditionToast';
+import { useRouteNavigation } from './useRouteNavigation';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import type { LocalDate } from '@/domain/dates';
+import {
+  addContactsToDraft,
+  addContactsToRoute,
+  planRouteForContacts,
+  planRouteForVisits,
+} from '@/services/database/repositories/routeStops';
+
+export interface RouteSource {
+  date: LocalDate;
+  /** Without it, the stops are the user's planned visits on `date`. */
+  contactIds?: string[];
+}
+
+/** Returns a stable function that adds contacts to the route draft and reports the outcome. */
+export function useAddToRouteDraft(): (contactIds: string[]) => void {
+  const showAdditionToast = useAdditionToast();
+  return useStoreMutation(async (store, contactIds: string[]) =>
+    showAdditionToast(await addContactsToDraft(store, contactIds)),
+  ).mutate;
+}
+
+export function useAddToRoute(routeId: string): (contactIds: string[]) => void {
+  const showAdditionToast = useAdditionToast();
+  return useStoreMutation(async (store, contactIds: string[]) =>
+    showAdditionToast(await addContactsToRoute(store, { routeId, contactIds })),
+  ).mutate;
+}
+
+/** Saves a route and opens it in the editor. Yields its id, or null if it would have no stop. */
+export function usePlanRoute(): StoreMutation<RouteSource, string | null> {
+  const showAdditionToast = useAdditionToast();
+  const { openRoute } = useRouteNavigation();
+  return useStoreMutation(async (store, { date, contactIds }: RouteSource) => {
+    const addition = contactIds
+      ? await planRouteForContacts(store, { date, contactIds })
+      : await planRouteForVisits(store, date);
+    showAdditionToast(addition);
+    if (addition.routeId) {
+      await openRoute(addition.routeId);
+    }
+    return addition.routeId;
+  });
+}

@@ -1,0 +1,124 @@
+import { max, min, subMinutes } from 'date-fns';
+import { getRecordsById } from '../recordReads';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { findRouteDraft, findRoutePlan, listOwnRoutePlans } from './routePlans';
+import { createRoute, type NewRoute, updateRoute } from './routes';
+import { listVisits } from './routeVisits';
+import {
+  type LocalDate,
+  type LocalTime,
+  parseLocalDate,
+  toLocalDate,
+  toLocalTime,
+} from '@/domain/dates';
+import { buildStop, DEFAULT_START_TIME, type RouteStop } from '@/domain/routes/route';
+import type { RoutePlan } from '@/domain/routes/routePlan';
+import { appendStops, type StopAddition } from '@/domain/routes/stopAddition';
+import { replaceStops } from '@/domain/routes/stopEdits';
+
+export interface RouteAddition extends StopAddition {
+  /** Null when no route was created, because no contact could become a stop. */
+  routeId: string | null;
+}
+
+const FIRST_LEG_ALLOWANCE_MINUTES = 45;
+
+export function addContactsToDraft(
+  store: WorkspaceStore,
+  contactIds: string[],
+): Promise<RouteAddition> {
+  return runTransaction(store, async (transaction) => {
+    const draft = await findRouteDraft(transaction);
+    const date = toLocalDate(new Date(store.getDeviceTime()));
+    return draft
+      ? extendRoute(transaction, draft, buildStops(contactIds))
+      : createRouteWithStops(transaction, { date, status: 'draft' }, buildStops(contactIds));
+  });
+}
+
+export function addContactsToRoute(
+  store: WorkspaceStore,
+  { routeId, contactIds }: { routeId: string; contactIds: string[] },
+): Promise<RouteAddition> {
+  return runTransaction(store, async (transaction) => {
+    const plan = await findRoutePlan(transaction, routeId);
+    if (!plan) {
+      throw new Error(`route ${routeId} does not exist in workspace ${store.workspaceId}`);
+    }
+    return extendRoute(transaction, plan, buildStops(contactIds));
+  });
+}
+
+export function planRouteForContacts(
+  store: WorkspaceStore,
+  { date, contactIds }: { date: LocalDate; contactIds: string[] },
+): Promise<RouteAddition> {
+  return createRouteWithStops(store, { date }, buildStops(contactIds));
+}
+
+/** Adds the user's remaining visits on `date`, as appointments, to that day's unfinished route. */
+export function planRouteForVisits(store: WorkspaceStore, date: LocalDate): Promise<RouteAddition> {
+  return runTransaction(store, async (transaction) => {
+    const range = { ownerId: store.userId, firstDate: date, lastDate: date };
+    const visits = await listVisits(transaction, range);
+    const stops = visits
+      .filter((visit) => Date.parse(visit.at) > store.getDeviceTime())
+      .map((visit) => buildStop(visit.contactId, toLocalTime(new Date(visit.at))));
+    const plans = await listOwnRoutePlans(transaction, date);
+    const plan = plans.find(({ status }) => status === 'planned');
+    return plan
+      ? extendRoute(transaction, plan, stops)
+      : createRouteWithStops(transaction, { date, startTime: getStartTime(date, stops) }, stops);
+  });
+}
+
+/** The default start time, or an earlier one if the first appointment needs it. */
+function getStartTime(date: LocalDate, [firstStop]: RouteStop[]): LocalTime {
+  if (!firstStop?.appointmentTime) {
+    return DEFAULT_START_TIME;
+  }
+  const appointment = parseLocalDate(date, firstStop.appointmentTime);
+  const departure = max([
+    parseLocalDate(date),
+    subMinutes(appointment, FIRST_LEG_ALLOWANCE_MINUTES),
+  ]);
+  return toLocalTime(min([departure, parseLocalDate(date, DEFAULT_START_TIME)]));
+}
+
+function buildStops(contactIds: string[]): RouteStop[] {
+  return contactIds.map((contactId) => buildStop(contactId));
+}
+
+async function extendRoute(
+  store: WorkspaceStore,
+  plan: RoutePlan,
+  newStops: RouteStop[],
+): Promise<RouteAddition> {
+  const addition = await prepareAddition(store, plan.stops, newStops);
+  if (addition.added.length > 0) {
+    await updateRoute(store, { id: plan.id, edit: replaceStops(plan, addition.stops) });
+  }
+  return { ...addition, routeId: plan.id };
+}
+
+async function createRouteWithStops(
+  store: WorkspaceStore,
+  fields: NewRoute,
+  newStops: RouteStop[],
+): Promise<RouteAddition> {
+  const addition = await prepareAddition(store, [], newStops);
+  if (addition.added.length === 0) {
+    return { ...addition, routeId: null };
+  }
+  const route = await createRoute(store, { ...fields, stops: addition.stops });
+  return { ...addition, routeId: route.id };
+}
+
+async function prepareAddition(
+  store: WorkspaceStore,
+  currentStops: RouteStop[],
+  newStops: RouteStop[],
+): Promise<StopAddition> {
+  const contactIds = newStops.map((stop) => stop.contactId);
+  return appendStops(currentStops, newStops, await getRecordsById(store, 'contact', contactIds));
+}
