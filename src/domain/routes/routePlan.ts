@@ -50,3 +50,7 @@ export function getOrigin(plan: RoutePlan): Coordinates | null {
 export function joinStopNames(stops: PlanStop[]): string {
   return stops.map((stop) => stop.name).join(', ');
 }
+
+export function listContactIds(stops: RouteStop[]): string[] {
+  return stops.map((stop) => stop.contactId);
+}

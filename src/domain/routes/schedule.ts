@@ -2,7 +2,7 @@ import { addMinutes, addSeconds, differenceInMinutes, max } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import { parseLocalDate, toLocalDate } from '../dates';
 import { findNextStop, getRoutePhase } from './driving';
-import type { RouteLeg } from './route';
+import type { RouteLeg, RouteStop } from './route';
 import { getCurrentPath } from './routePath';
 import type { RoutePlan } from './routePlan';
 
@@ -59,4 +59,14 @@ export function calculateSchedule(plan: RoutePlan, now: Date): Schedule | null {
 
 export function sumDwellSeconds(plan: RoutePlan): number {
   return sumBy(plan.stops, (stop) => (stop.status === 'skipped' ? 0 : stop.dwellMinutes * 60));
+}
+
+/** Without a schedule, only the time of an appointment is known. */
+export function getVisitStart(
+  plan: RoutePlan,
+  schedule: Schedule | null,
+  stop: RouteStop,
+): Date | null {
+  const appointment = stop.appointmentTime ? parseLocalDate(plan.date, stop.appointmentTime) : null;
+  return schedule?.timingsByContactId.get(stop.contactId)?.visitStart ?? appointment;
 }

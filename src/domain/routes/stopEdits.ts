@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { RouteChanges, RouteStop } from './route';
-import type { PlanStop, RoutePlan } from './routePlan';
+import { listContactIds, type PlanStop, type RoutePlan } from './routePlan';
 
 /** Sorts `stops` like `contactIds`. Stops that it omits keep their order, at the end. */
 export function sortStops(stops: PlanStop[], contactIds: string[]): PlanStop[] {
@@ -13,7 +13,7 @@ export function arrangeStops(plan: RoutePlan, contactIds: string[]): RouteChange
 }
 
 export function moveStop(plan: RoutePlan, contactId: string, targetIndex: number): RouteChanges {
-  const contactIds = plan.stops.map((stop) => stop.contactId).filter((id) => id !== contactId);
+  const contactIds = listContactIds(plan.stops).filter((id) => id !== contactId);
   contactIds.splice(targetIndex, 0, contactId);
   return arrangeStops(plan, contactIds);
 }

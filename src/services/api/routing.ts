@@ -1,7 +1,12 @@
 import type { ApiClient, ApiSchemas } from './apiClient';
 import type { RouteLeg } from '@/domain/routes/route';
 import type { Itinerary } from '@/domain/routes/routePath';
-import type { RoutableStop } from '@/domain/routes/routePlan';
+import {
+  getOrigin,
+  isRoutable,
+  type RoutableStop,
+  type RoutePlan,
+} from '@/domain/routes/routePlan';
 
 export interface ItineraryRequest extends Omit<ApiSchemas['RouteRequest'], 'stops'> {
   stops: RoutableStop[];
@@ -40,4 +45,18 @@ export async function fetchItinerary(
       durationSeconds: data.givenOrderTotals.durationSeconds - data.durationSeconds,
     },
   };
+}
+
+export function fetchPlanItinerary(
+  client: ApiClient,
+  plan: RoutePlan,
+  { keepOrder }: { keepOrder: boolean },
+): Promise<ItineraryResponse> {
+  const start = getOrigin(plan);
+  if (!start) {
+    throw new Error(`route ${plan.id} has no start point and no stop with coordinates`);
+  }
+  const { startTime, returnToStart } = plan;
+  const stops = plan.stops.filter(isRoutable);
+  return fetchItinerary(client, { start, startTime, stops, returnToStart, keepOrder });
 }

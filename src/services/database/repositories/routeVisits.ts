@@ -1,42 +1,27 @@
-import { and, eq, gte, lt } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
-import { isActiveRecord } from '../conditions';
+import { and, asc, eq, gte, lt } from 'drizzle-orm';
 import { activities } from '../schema/activities';
-import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
+import { listActivities } from './activityList';
 import type { OwnerDateRange } from './routePlans';
-import { formatCustomerName } from '@/domain/contacts/names';
+import type { ActivitySummary } from '@/domain/activities/activity';
 import { addLocalDays, parseLocalDate } from '@/domain/dates';
-import { getCoordinates } from '@/domain/geo/coordinates';
-import type { Visit } from '@/domain/week/visit';
 
-/** Lists one member's visits in order of time. The dates are in the device's time zone. */
-export async function listVisits(
+/** Far more than one person makes in a week, and few enough to draw without clustering. */
+const MAX_VISIT_COUNT = 300;
+
+/** Lists one member's logged and planned visits by time. The dates are in the device's time zone. */
+export function listVisits(
   store: WorkspaceStore,
   { ownerId, firstDate, lastDate }: OwnerDateRange,
-): Promise<Visit[]> {
-  const rows = await store.database.orm
-    .select({
-      activity: pick(activities, ['id', 'contactId', 'at']),
-      contact: pick(contacts, ['firstName', 'lastName', 'company', 'lat', 'lng']),
-    })
-    .from(activities)
-    .crossJoin(contacts)
-    .where(
-      and(
-        isActiveRecord(store, activities),
-        isActiveRecord(store, contacts),
-        eq(contacts.id, activities.contactId),
-        eq(activities.type, 'visit'),
-        eq(activities.authorId, ownerId),
-        gte(activities.at, parseLocalDate(firstDate).toISOString()),
-        lt(activities.at, parseLocalDate(addLocalDays(lastDate, 1)).toISOString()),
-      ),
-    )
-    .orderBy(activities.at);
-  return rows.map(({ activity, contact }) => ({
-    ...activity,
-    name: formatCustomerName(contact),
-    coordinates: getCoordinates(contact),
-  }));
+): Promise<ActivitySummary[]> {
+  const condition = and(
+    eq(activities.type, 'visit'),
+    eq(activities.authorId, ownerId),
+    gte(activities.at, parseLocalDate(firstDate).toISOString()),
+    lt(activities.at, parseLocalDate(addLocalDays(lastDate, 1)).toISOString()),
+  );
+  return listActivities(store, condition, [asc(activities.at)], {
+    offset: 0,
+    limit: MAX_VISIT_COUNT,
+  });
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { isInWorkspace } from '../conditions';
 import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
@@ -22,7 +22,9 @@ export type NewRoute = RouteChanges & { date: LocalDate };
 export function createRoute(store: WorkspaceStore, fields: NewRoute): Promise<Route> {
   return runTransaction(store, async (transaction) => {
     const latestStart = await transaction.database.orm
-      .select(pick(routes, ['startLat', 'startLng', 'startLabel', 'returnToStart']))
+      .select(
+        pick(getTableColumns(routes), ['startLat', 'startLng', 'startLabel', 'returnToStart']),
+      )
       .from(routes)
       .where(
         and(

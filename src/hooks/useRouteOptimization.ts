@@ -1,0 +1,78 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsOnline } from './useIsOnline';
+import { useStoreMutation } from './useStoreMutation';
+import { useLocateUser } from './useUserLocation';
+import { describeOptimization } from '@/components/routes/optimizationText';
+import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useI18n } from '@/context/I18nContext';
+import { useServices } from '@/context/ServicesContext';
+import { useWorkspaceStore } from '@/context/WorkspaceContext';
+import type { RoutePlan } from '@/domain/routes/routePlan';
+import { translateError } from '@/i18n/errorMessages';
+import {
+  isReordered,
+  type Optimization,
+  optimizeRemainingStops,
+  optimizeRoute,
+  undoOptimization,
+} from '@/services/routing/optimizeRoute';
+
+/** Yields null after it has told the user why the route cannot be optimized. */
+export type OptimizationMutation = UseMutationResult<Optimization | null, Error, RoutePlan>;
+
+export function useOptimizeRoute(): OptimizationMutation {
+  const store = useWorkspaceStore();
+  const { apiClient } = useServices();
+  return useOptimizationMutation((plan) => optimizeRoute(store, apiClient, plan));
+}
+
+/** Orders the pending stops from the user's position, and reports the saving with Undo. */
+export function useOptimizeRemainingStops(): OptimizationMutation {
+  const i18n = useI18n();
+  const store = useWorkspaceStore();
+  const { apiClient } = useServices();
+  const locateUser = useLocateUser();
+  const undo = useStoreMutation(undoOptimization);
+
+  return useOptimizationMutation(async (plan) => {
+    // useLocateUser reports a denial and a failure itself.
+    const position = await locateUser.mutateAsync().catch(() => null);
+    if (!position) {
+      return null;
+    }
+    const optimization = await optimizeRemainingStops(store, apiClient, plan, position);
+    const undoAction = { label: i18n.t('common.undo'), onPress: () => undo.mutate(optimization) };
+    showToast(
+      describeOptimization(optimization, i18n),
+      isReordered(optimization) ? undoAction : undefined,
+    );
+    return optimization;
+  });
+}
+
+function useOptimizationMutation(
+  optimize: (plan: RoutePlan) => Promise<Optimization | null>,
+): OptimizationMutation {
+  const { t } = useI18n();
+  const isOnline = useIsOnline();
+
+  function findRefusal(plan: RoutePlan): string | undefined {
+    if (!isOnline) {
+      return t('routes.optimization.offline');
+    }
+    const unplacedStop = plan.stops.find((stop) => stop.status === 'pending' && !stop.coordinates);
+    return unplacedStop && t('routes.addition.noPosition.named', { name: unplacedStop.name });
+  }
+
+  return useMutation({
+    mutationFn: async (plan: RoutePlan) => {
+      const refusal = findRefusal(plan);
+      if (refusal) {
+        showErrorToast(refusal);
+        return null;
+      }
+      return optimize(plan);
+    },
+    onError: (error) => showErrorToast(translateError(t, error)),
+  });
+}
