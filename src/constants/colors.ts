@@ -3,6 +3,7 @@ export const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#EAF4EE',
   brand: '#346556',
+  brandVariant: '#4E796C',
   onBrand: '#FFFFFF',
   onBrandMuted: '#D6E8E0',
   avatar: '#C9E4D4',

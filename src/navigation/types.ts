@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { LocalDate } from '@/domain/dates';
 
 export type TabParamList = {
   Map: undefined;
@@ -8,6 +9,8 @@ export type TabParamList = {
 
 export type WorkspaceStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  RouteEditor: { routeId: string };
+  Week: { date: LocalDate };
   ImportExport: undefined;
   Tags: undefined;
   RecentlyDeleted: undefined;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { RouteTile } from '@/components/routes/RouteTile';
 import { ActionTile } from '@/components/ui/ActionTile';
 import type { IconName } from '@/components/ui/Icon';
 import { Menu } from '@/components/ui/Menu';
@@ -24,6 +25,7 @@ export function ContactActionTiles({ contact }: { contact: Contact }): ReactNode
         disabled={destination === null}
         onPress={() => destination && openDirections(destination)}
       />
+      <RouteTile contactId={contact.id} />
     </Row>
   );
 }

@@ -9,6 +9,7 @@ import { useOwnerOptions } from '@/components/workspaces/OwnerField';
 import { useI18n } from '@/context/I18nContext';
 import { useContactDeletion } from '@/hooks/useContactDeletion';
 import { useAssignContacts, useSharedTagIds } from '@/hooks/useContacts';
+import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
 import { useAssignTag } from '@/hooks/useTags';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactNode {
   const { t } = useI18n();
   const ownerOptions = useOwnerOptions();
+  const addToRouteDraft = useAddToRouteDraft();
   const assignContacts = useAssignContacts();
   const deleteWithConfirmation = useContactDeletion();
   const [openSheet, setOpenSheet] = useState<'tags' | 'owner' | null>(null);
@@ -39,6 +41,12 @@ export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactN
       dismissAction={{ label: t('contacts.selection.end'), onPress: onClear }}
     >
       <Row gap={0}>
+        <IconButton
+          {...buttonProps}
+          icon="navigate-outline"
+          label={t('routes.addToRoute')}
+          onPress={() => addToRouteDraft(ids)}
+        />
         <IconButton
           {...buttonProps}
           icon="pricetags-outline"

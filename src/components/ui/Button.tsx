@@ -23,6 +23,8 @@ const VARIANTS = {
   destructiveTonal: { content: 'error', background: 'errorContainer' },
   /** For the dark navigation color and the brand color. */
   inverse: { content: 'navigation', background: 'onNavigation' },
+  onBrand: { content: 'brand', background: 'onBrand' },
+  onBrandTonal: { content: 'onBrand', background: 'brandVariant' },
 } satisfies Record<string, ButtonColors>;
 
 export interface Action {
