@@ -45,9 +45,17 @@ class Page:
 
 
 def pull_changes(
-    session: Session, workspace: Workspace, cursor: Cursor | None, pushed_keys: list[RecordKey]
+    session: Session,
+    workspace: Workspace,
+    cursor: Cursor | None,
+    pushed_keys: list[RecordKey],
+    *,
+    restart: bool = False,
 ) -> Page:
-    """Return the next page, and the records of `pushed_keys` whether or not they changed."""
+    """Return the next page, and the records of `pushed_keys` whether or not they changed.
+
+    `restart` returns the first page. Unlike a null cursor, it still detects a restore or a purge.
+    """
     epoch = get_current_epoch(session)
     start_cursor = Cursor(epoch, purged_revision=workspace.purged_revision)
     if cursor is None:
@@ -58,7 +66,7 @@ def pull_changes(
         page = read_page(session, workspace, cursor._replace(revision=0))
         page = replace(page, reset="cursor_expired")
     else:
-        page = read_page(session, workspace, cursor)
+        page = read_page(session, workspace, cursor._replace(revision=0) if restart else cursor)
     add_documents(session, workspace.id, page.documents, pushed_keys)
     return page
 

@@ -59,6 +59,7 @@ class SyncRequest(ApiModel):
     workspace_id: UUID
     device_id: Identifier
     cursor: str | None = None
+    restart_pull: bool | None = None
     ops: Annotated[list[ParsedOp], Field(max_length=MAX_OP_COUNT)]
 
 
@@ -81,6 +82,7 @@ class SyncChanges(ApiModel):
 class SyncPageInfo(ApiModel):
     workspace: WorkspaceDetails
     cursor: str
+    cursor_revision: int
     has_more: bool
     reset: ResetReason | None
     revision: int

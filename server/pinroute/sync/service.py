@@ -22,10 +22,11 @@ def sync_workspace(session: Session, user_id: UUID, request: SyncRequest) -> byt
     results = push_ops(session, user_id, request, cursor) if request.ops else []
     workspace = begin_pull(session, user_id, request, cursor)
     pushed_keys = [key for op in request.ops if (key := op.record_key)]
-    page = pull_changes(session, workspace, cursor, pushed_keys)
+    page = pull_changes(session, workspace, cursor, pushed_keys, restart=bool(request.restart_pull))
     page_info = SyncPageInfo(
         workspace=load_workspace_details(session, workspace),
         cursor=page.cursor.encode(),
+        cursor_revision=page.cursor.revision,
         has_more=page.has_more,
         reset=page.reset,
         revision=workspace.revision,

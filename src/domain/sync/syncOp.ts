@@ -1,7 +1,7 @@
-import { difference } from 'es-toolkit';
+import { difference, omit } from 'es-toolkit';
 import { POSITION_FIELDS } from '../contacts/position';
 import type { EntityName } from '../entities';
-import type { Instant } from '../records';
+import type { Instant, RecordMetadata } from '../records';
 
 export type SyncPayload = Record<string, unknown>;
 
@@ -46,4 +46,18 @@ export function buildEditPayload(
     payload.removedTagIds = difference(original.tagIds, tagIds);
   }
   return payload;
+}
+
+/** Builds the payload that creates `record`, or its tombstone, on the server. */
+export function buildCreatePayload(record: RecordMetadata): SyncPayload {
+  return omit(record, ['id', 'workspaceId', 'updatedAt', 'updatedBy']);
+}
+
+export function isCreateOp({ payload }: Pick<SyncOp, 'payload'>): boolean {
+  return 'createdAt' in payload;
+}
+
+/** An edit must win over the value that it replaces, even when this device's clock is behind. */
+export function calculateEditTime(record: RecordMetadata, currentTimeMs: number): Instant {
+  return new Date(Math.max(currentTimeMs, Date.parse(record.updatedAt) + 1)).toISOString();
 }

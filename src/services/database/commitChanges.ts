@@ -23,7 +23,19 @@ export async function commitChanges<Name extends EntityName>(
     return;
   }
   const records = changes.map((change) => change.record);
-  const ops = changes.map(({ op, payload, record }): SyncOp => ({
+  const ops = changes.map((change) => buildSyncOp(store, entity, change));
+  await runTransaction(store, async (transaction) => {
+    await storeRecords(transaction.database, entity, records);
+    await enqueueSyncOps(transaction, ops);
+  });
+}
+
+export function buildSyncOp<Name extends EntityName>(
+  store: WorkspaceStore,
+  entity: Name,
+  { op, payload, record }: RecordChange<Name>,
+): SyncOp {
+  return {
     id: createUuid(),
     workspaceId: store.workspaceId,
     userId: store.userId,
@@ -33,12 +45,12 @@ export async function commitChanges<Name extends EntityName>(
     payload,
     createdAt: record.updatedAt,
     attempts: 0,
-  }));
-  await runTransaction(store, async ({ database }) => {
-    await storeRecords(database, entity, records);
-    await replaceRows(database, syncOps, ops);
-    database.publishChange('syncOp');
-  });
+  };
+}
+
+export async function enqueueSyncOps({ database }: WorkspaceStore, ops: SyncOp[]): Promise<void> {
+  await replaceRows(database, syncOps, ops);
+  database.publishChange('syncOp');
 }
 
 /** Returns the device time, corrected by its offset from the server at the last sync. */

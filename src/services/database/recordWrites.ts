@@ -4,7 +4,7 @@ import { getRecordsById } from './recordReads';
 import { runTransaction, type WorkspaceStore } from './workspaceStore';
 import type { EntityFields, EntityName, EntityRecord } from '@/domain/entities';
 import { type Instant, pickChangedFields } from '@/domain/records';
-import { buildEditPayload } from '@/domain/sync/syncOp';
+import { buildEditPayload, calculateEditTime } from '@/domain/sync/syncOp';
 
 /** The fields to set, or a function that computes them from the stored record. */
 export type RecordEdit<Name extends EntityName> =
@@ -103,10 +103,7 @@ function changeRecords<Name extends EntityName>(
       if (!record) {
         throw new Error(`${entity} ${id} does not exist in workspace ${store.workspaceId}`);
       }
-      // An edit must win over the value that it replaces, even when this device's clock is behind.
-      const updatedAt = new Date(
-        Math.max(currentTime, Date.parse(record.updatedAt) + 1),
-      ).toISOString();
+      const updatedAt = calculateEditTime(record, currentTime);
       const change = buildChange(record, updatedAt);
       if (change) {
         changes.push({

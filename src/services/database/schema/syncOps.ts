@@ -1,8 +1,8 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { EntityName } from '@/domain/entities';
+import type { EntityName, EntityRecord } from '@/domain/entities';
 import type { SyncOp, SyncPayload } from '@/domain/sync/syncOp';
 
-export const syncOps = sqliteTable('sync_ops', {
+const opColumns = {
   sequence: integer('sequence').primaryKey({ autoIncrement: true }),
   id: text('id').notNull(),
   workspaceId: text('workspace_id').notNull(),
@@ -13,4 +13,13 @@ export const syncOps = sqliteTable('sync_ops', {
   payload: text('payload', { mode: 'json' }).$type<SyncPayload>().notNull(),
   createdAt: text('created_at').notNull(),
   attempts: integer('attempts').notNull(),
+};
+
+export const syncOps = sqliteTable('sync_ops', opColumns);
+
+export const syncRejections = sqliteTable('sync_rejections', {
+  ...opColumns,
+  code: text('code').notNull(),
+  record: text('record', { mode: 'json' }).$type<EntityRecord<EntityName>>(),
+  isMissingOnServer: integer('is_missing_on_server', { mode: 'boolean' }).notNull(),
 });

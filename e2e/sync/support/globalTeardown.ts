@@ -1,0 +1,3 @@
+export default async function stopSharedDevServer() {
+  await globalThis.sharedDevServer?.killProcess();
+}

@@ -1,0 +1,45 @@
+import { isEqual } from 'es-toolkit';
+import type { SyncResponse } from '../api/sync';
+import { storeRecords } from '../database/entityTables';
+import { getRecordsById } from '../database/recordReads';
+import type { WorkspaceStore } from '../database/workspaceStore';
+import { groupOpsByRecordId } from './localRecords';
+import { listPendingOpsOfRecords } from './opQueue';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import { applyOp } from '@/domain/sync/applyOp';
+
+type PulledRecord = EntityRecord<EntityName>;
+
+const CHANGE_KEYS = {
+  stage: 'stages',
+  tag: 'tags',
+  contact: 'contacts',
+  deal: 'deals',
+  activity: 'activities',
+  route: 'routes',
+} as const satisfies Record<EntityName, keyof SyncResponse['changes']>;
+
+/** Above this, comparing the records costs more than storing them. */
+const MAX_COMPARED_RECORD_COUNT = 50;
+
+export function getPulledRecords(response: SyncResponse, entity: EntityName): PulledRecord[] {
+  // A server older than the app omits the entities that it does not know.
+  return response.changes[CHANGE_KEYS[entity]] ?? [];
+}
+
+/** Stores the server's records with this user's unsent ops on top. */
+export async function storePulledRecords(
+  store: WorkspaceStore,
+  entity: EntityName,
+  pulledRecords: PulledRecord[],
+): Promise<void> {
+  const ids = pulledRecords.map((record) => record.id);
+  const opsByRecordId = groupOpsByRecordId(await listPendingOpsOfRecords(store, ids), entity);
+  // The server returns each pushed record. Storing an unchanged one would refetch every screen.
+  const comparedIds = ids.length <= MAX_COMPARED_RECORD_COUNT ? ids : [];
+  const storedRecordsById = await getRecordsById(store, entity, comparedIds);
+  const changedRecords = pulledRecords
+    .map((record) => opsByRecordId[record.id]?.reduce(applyOp, record) ?? record)
+    .filter((record) => !isEqual(record, storedRecordsById.get(record.id)));
+  await storeRecords(store.database, entity, changedRecords);
+}

@@ -1,0 +1,60 @@
+import type { ApiClient } from '../api/apiClient';
+import { createWorkspace } from '../api/workspaces';
+import { commitChanges } from '../database/commitChanges';
+import { isInWorkspace } from '../database/conditions';
+import { ENTITY_NAMES } from '../database/entityTables';
+import { findWorkspace, saveSharedWorkspace } from '../database/repositories/workspaces';
+import { syncOps } from '../database/schema/syncOps';
+import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
+import { visitRecordPages } from './recordPages';
+import { updateSyncState } from './syncState';
+import { claimWorkspace } from './workspaceClaim';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import { buildCreatePayload } from '@/domain/sync/syncOp';
+import type { Workspace } from '@/domain/workspaces/workspace';
+
+/**
+ * Turns a solo workspace into a shared one that the account `store.userId` owns. The records are
+ * only queued here. The next syncs send them, so the upload resumes after any interruption.
+ */
+export async function uploadSoloWorkspace(
+  store: WorkspaceStore,
+  apiClient: ApiClient,
+  { id, name, currency }: Pick<Workspace, 'id' | 'name' | 'currency'>,
+): Promise<void> {
+  const details = await createWorkspace(apiClient, { id, name, currency });
+  await runTransaction(store, async (transaction) => {
+    const workspace = await findWorkspace(transaction.database, id);
+    if (!workspace?.isSolo) {
+      return;
+    }
+    await saveSharedWorkspace(transaction, details);
+    await transaction.database.orm.delete(syncOps).where(isInWorkspace(store, syncOps));
+    await claimWorkspace(transaction);
+    const uploadOpCount = await enqueueAllRecords(transaction);
+    await updateSyncState(transaction, { isFirstPull: false, uploadOpCount });
+  });
+}
+
+async function enqueueAllRecords(store: WorkspaceStore): Promise<number> {
+  let recordCount = 0;
+  for (const entity of ENTITY_NAMES) {
+    await visitRecordPages(store, entity, async (records) => {
+      const changes = records
+        .map((record) => assignToUser(record, store.userId))
+        .map((record) => ({ op: 'upsert' as const, payload: buildCreatePayload(record), record }));
+      await commitChanges(store, entity, changes);
+      recordCount += records.length;
+    });
+  }
+  return recordCount;
+}
+
+function assignToUser(record: EntityRecord<EntityName>, userId: string): EntityRecord<EntityName> {
+  return {
+    ...record,
+    ...('ownerId' in record && { ownerId: userId }),
+    ...('authorId' in record && { authorId: userId }),
+    updatedBy: userId,
+  };
+}

@@ -1,0 +1,38 @@
+import { and, eq, exists } from 'drizzle-orm';
+import type { Database } from '../database/database';
+import { syncOps, syncRejections } from '../database/schema/syncOps';
+import { syncStates } from '../database/schema/syncStates';
+import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
+import { isOwnOp } from './opQueue';
+import { findSyncState } from './syncState';
+import type { SyncSummary } from '@/domain/sync/syncStatus';
+
+export function readSyncSummary(store: WorkspaceStore): Promise<SyncSummary> {
+  return runTransaction(store, async (transaction) => {
+    const { orm } = transaction.database;
+    const state = await findSyncState(transaction);
+    return {
+      pendingOpCount: await orm.$count(syncOps, isOwnOp(store, syncOps)),
+      rejectionCount: await orm.$count(syncRejections, isOwnOp(store, syncRejections)),
+      isFirstPull: state?.isFirstPull ?? true,
+      uploadOpCount: state?.uploadOpCount ?? null,
+      lastSyncAt: state?.lastSyncAt ?? null,
+    };
+  });
+}
+
+/** Returns the shared workspaces in which the account `userId` has queued ops. */
+export async function listWorkspaceIdsWithPendingOps(
+  { orm }: Database,
+  userId: string,
+): Promise<string[]> {
+  const pendingOps = orm
+    .select({ sequence: syncOps.sequence })
+    .from(syncOps)
+    .where(and(eq(syncOps.workspaceId, syncStates.workspaceId), eq(syncOps.userId, userId)));
+  const rows = await orm
+    .select({ workspaceId: syncStates.workspaceId })
+    .from(syncStates)
+    .where(exists(pendingOps));
+  return rows.map((row) => row.workspaceId);
+}
