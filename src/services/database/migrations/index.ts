@@ -1,5 +1,6 @@
 import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
 import { CREATE_RECORD_TABLES } from './createRecordTables';
+import { CREATE_SYNC_TABLES } from './createSyncTables';
 import { CREATE_WORKSPACE_TABLES } from './createWorkspaceTables';
 
 /**
@@ -10,4 +11,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_WORKSPACE_TABLES,
   CREATE_RECORD_TABLES,
   CREATE_ACTIVITY_INDEXES,
+  CREATE_SYNC_TABLES,
 ];
