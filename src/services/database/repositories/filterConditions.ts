@@ -5,6 +5,7 @@ import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
+import { IS_OPEN_FOLLOW_UP } from './activityList';
 import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
 import type { RecordFilter } from '@/domain/filters/recordFilter';
 
@@ -34,7 +35,7 @@ export function matchesDealFilter(store: WorkspaceStore, filter: RecordFilter): 
   );
 }
 
-export function matchesStageAndValue({ stageIds, valueRange }: RecordFilter): SQL | undefined {
+function matchesStageAndValue({ stageIds, valueRange }: RecordFilter): SQL | undefined {
   const isInRange = valueRange
     ? and(
         eq(deals.currency, valueRange.currency),
@@ -59,7 +60,6 @@ function hasOpenDeal(store: WorkspaceStore, condition: SQL | undefined): SQL | u
 function isInOpenFollowUps(store: WorkspaceStore, id: SQLiteColumn, reference: SQLiteColumn): SQL {
   return sql`${id} IN (
     SELECT ${reference} FROM ${activities}
-    WHERE ${isActiveRecord(store, activities)}
-      AND ${activities.followUpDue} IS NOT NULL AND ${activities.followUpDone} = 0
+    WHERE ${isActiveRecord(store, activities)} AND ${IS_OPEN_FOLLOW_UP}
   )`;
 }

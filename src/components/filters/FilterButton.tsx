@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+import { FilterSheet, type FilterSheetProps } from './FilterSheet';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useI18n } from '@/context/I18nContext';
+import { countActiveCriteria } from '@/domain/filters/recordFilter';
+import { useLayout } from '@/hooks/useLayout';
+
+interface Props extends Omit<FilterSheetProps, 'onClose'> {
+  isFloating?: boolean;
+}
+
+/** Opens `FilterSheet`. It is an icon on a phone and has a label on a tablet. */
+export function FilterButton({ isFloating, ...props }: Props): ReactNode {
+  const { t } = useI18n();
+  const { isPhone } = useLayout();
+  const [isOpen, setIsOpen] = useState(false);
+  const count = countActiveCriteria(props.filter);
+  const isActive = count > 0;
+  const title = t('map.filters.title');
+  const action = {
+    label: isActive ? t('map.filters.withCount', { label: title, count }) : title,
+    icon: isActive ? 'funnel' : 'funnel-outline',
+    onPress: () => setIsOpen(true),
+  } as const;
+
+  return (
+    <>
+      {isPhone ? (
+        <IconButton
+          {...action}
+          color={isActive ? 'onPrimary' : 'text'}
+          background={isActive ? 'primary' : 'surface'}
+          isFloating={isFloating}
+        />
+      ) : (
+        <Button {...action} variant={isActive ? 'tonal' : 'outlined'} />
+      )}
+      {isOpen && <FilterSheet {...props} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import type { RecordFilter } from '@/domain/filters/recordFilter';
+
+export interface FilterProps {
+  filter: RecordFilter;
+  onChange: (filter: RecordFilter) => void;
+}
