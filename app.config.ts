@@ -36,6 +36,13 @@ const config: ExpoConfig = {
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
     ],
     [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Pinroute imports the contacts that you choose, and changes them only when you write them back.',
+      },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:

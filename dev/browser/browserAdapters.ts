@@ -6,6 +6,7 @@ import { openNativeSqlConnection } from '@/services/device/native/nativeSqlite';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { DEMO_USER_LOCATION } from '../demo/towns';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
+import { browserAddressBook } from './browserAddressBook';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { LeafletMapView } from './map/LeafletMapView';
@@ -16,6 +17,7 @@ import { getSimulatedPermission } from './simulatedPermissions';
 export function createBrowserAdapters(): Adapters {
   return {
     openSqlConnection: openNativeSqlConnection,
+    addressBook: browserAddressBook,
     connectivity: createBrowserConnectivity(),
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
     files: browserFiles,

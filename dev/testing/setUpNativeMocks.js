@@ -14,6 +14,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-contacts', () => require('./mockExpoContacts'));
 jest.mock('expo-sqlite', () => require('./mockExpoSqlite'));
 jest.mock('react-native-maps', () => require('./mockReactNativeMaps'));
 

@@ -1,3 +1,4 @@
+import type { AddressBook } from './addressBook';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerAdapter } from './dateTimePicker';
 import type { Files } from './files';
@@ -10,6 +11,7 @@ import type { SqlConnection } from './sqlite';
 /** The device capabilities that an entry point passes to `<App>`. */
 export interface Adapters {
   openSqlConnection: () => Promise<SqlConnection>;
+  addressBook: AddressBook;
   connectivity: Connectivity;
   dateTimePicker: DateTimePickerAdapter;
   files: Files;

@@ -1,10 +1,12 @@
 import { account } from './account';
 import { activities } from './activities';
 import { assistant } from './assistant';
+import { backup } from './backup';
 import { common } from './common';
 import { contacts } from './contacts';
 import { deals } from './deals';
 import { deviceContacts } from './deviceContacts';
+import { duplicates } from './duplicates';
 import { errors } from './errors';
 import { fileImport } from './fileImport';
 import { map } from './map';
@@ -23,10 +25,12 @@ export const en = {
   account,
   activities,
   assistant,
+  backup,
   common,
   contacts,
   deals,
   deviceContacts,
+  duplicates,
   errors,
   fileImport,
   map,

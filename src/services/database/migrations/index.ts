@@ -1,4 +1,5 @@
 import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
+import { CREATE_DEVICE_LINKS } from './createDeviceLinks';
 import { CREATE_RECORD_TABLES } from './createRecordTables';
 import { CREATE_SYNC_TABLES } from './createSyncTables';
 import { CREATE_WORKSPACE_TABLES } from './createWorkspaceTables';
@@ -12,4 +13,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_RECORD_TABLES,
   CREATE_ACTIVITY_INDEXES,
   CREATE_SYNC_TABLES,
+  CREATE_DEVICE_LINKS,
 ];

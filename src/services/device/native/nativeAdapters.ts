@@ -2,6 +2,7 @@ import type { Adapters } from '../adapters';
 import { NativeMapView } from './map/NativeMapView';
 import { NativeMarker } from './map/NativeMarker';
 import { NativePolyline } from './map/NativePolyline';
+import { nativeAddressBook } from './nativeAddressBook';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFiles } from './nativeFiles';
@@ -13,6 +14,7 @@ import { openNativeSqlConnection } from './nativeSqlite';
 export function createNativeAdapters(): Adapters {
   return {
     openSqlConnection: openNativeSqlConnection,
+    addressBook: nativeAddressBook,
     connectivity: createNativeConnectivity(),
     dateTimePicker: nativeDateTimePicker,
     files: nativeFiles,
