@@ -3,28 +3,47 @@ import { type ReactNode, useMemo } from 'react';
 import { AccountNavigator } from './AccountNavigator';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
 import { ErrorState } from '@/components/ui/EmptyState';
+import { InviteLinkPrompt } from '@/components/workspaces/InviteLinkPrompt';
 import { buildNavigationTheme } from '@/config/libraryThemes';
+import { InviteLinkProvider } from '@/context/InviteLinkContext';
 import { useTheme } from '@/context/ThemeContext';
 import { WorkspaceProvider } from '@/context/WorkspaceProvider';
-import { useActiveWorkspace } from '@/hooks/useSession';
+import { useMailLanguageSync } from '@/hooks/useAccount';
+import { useActiveWorkspace, useVisibleWorkspaces } from '@/hooks/useSession';
+import { useWorkspaceRefresh } from '@/hooks/useWorkspaces';
 
 export function RootNavigator(): ReactNode {
   const theme = useTheme();
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
-  const { data: active, isError, refetch } = useActiveWorkspace();
+  const { data: workspaces, isError, refetch } = useVisibleWorkspaces();
+  const active = useActiveWorkspace();
 
-  if (active === undefined) {
+  if (workspaces === undefined) {
     return isError && <ErrorState onRetry={refetch} />;
   }
   return (
-    <NavigationContainer key={active?.workspace.id} theme={navigationTheme}>
-      {active ? (
-        <WorkspaceProvider workspace={active.workspace} userId={active.userId}>
-          <WorkspaceNavigator />
-        </WorkspaceProvider>
-      ) : (
-        <AccountNavigator />
-      )}
-    </NavigationContainer>
+    <InviteLinkProvider>
+      <AccountTasks />
+      <NavigationContainer
+        key={`${active?.workspace.id}/${active?.userId}`}
+        theme={navigationTheme}
+      >
+        {active ? (
+          <WorkspaceProvider workspace={active.workspace} userId={active.userId}>
+            <WorkspaceNavigator />
+          </WorkspaceProvider>
+        ) : (
+          <AccountNavigator />
+        )}
+        <InviteLinkPrompt />
+      </NavigationContainer>
+    </InviteLinkProvider>
   );
+}
+
+/** The work that runs while a user is signed in, with or without an open workspace. */
+function AccountTasks(): null {
+  useMailLanguageSync();
+  useWorkspaceRefresh();
+  return null;
 }

@@ -10,6 +10,15 @@ export interface Workspace {
   isSolo: boolean;
 }
 
+export type WorkspaceFields = Pick<Workspace, 'name' | 'currency'>;
+
+export interface WorkspaceSummary {
+  workspace: Workspace;
+  /** Who the user is in it: the account, or the local user of a solo workspace. */
+  userId: string;
+  memberCount: number;
+}
+
 export type MemberRole = 'owner' | 'member';
 
 export interface Member {

@@ -2,6 +2,12 @@ import type { ApiClient, ApiSchemas } from './apiClient';
 
 export type WorkspaceDetails = ApiSchemas['WorkspaceDetails'];
 
+export interface MemberRemoval {
+  userId: string;
+  /** The member who receives the records of `userId`. */
+  reassignTo: string;
+}
+
 export async function fetchWorkspaces(client: ApiClient): Promise<WorkspaceDetails[]> {
   return (await client.get<WorkspaceDetails[]>('/workspaces')).data;
 }
@@ -37,7 +43,7 @@ export async function transferOwnership(
 export async function removeMember(
   client: ApiClient,
   id: string,
-  { userId, reassignTo }: { userId: string; reassignTo: string },
+  { userId, reassignTo }: MemberRemoval,
 ): Promise<void> {
   await client.delete(`/workspaces/${id}/members/${userId}`, { params: { reassignTo } });
 }

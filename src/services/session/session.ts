@@ -94,14 +94,25 @@ export async function loadSession(
   };
 }
 
+export function requireAccount(session: Session): Account {
+  const { account } = session.state.getState();
+  if (!account) {
+    throw createExpiryError('no account is signed in');
+  }
+  return account;
+}
+
+function createExpiryError(message: string): ApiError {
+  return new ApiError('session_expired', message, HttpStatusCode.Unauthorized);
+}
+
 function toSessionState(credentials: Credentials | null): SessionState {
   return { account: credentials?.account ?? null, isExpired: credentials?.tokens === null };
 }
 
 function requireTokens(credentials: Credentials | null, accountId: string | undefined): Tokens {
   if (!credentials?.tokens || credentials.account.id !== accountId) {
-    const message = `account ${accountId} has no valid refresh token`;
-    throw new ApiError('session_expired', message, HttpStatusCode.Unauthorized);
+    throw createExpiryError(`account ${accountId} has no valid refresh token`);
   }
   return credentials.tokens;
 }

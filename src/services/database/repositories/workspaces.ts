@@ -8,10 +8,10 @@ import { formerMembers, members, workspaceAccess, workspaces } from '../schema/w
 import { createWorkspaceStore, runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { listMembers } from './members';
 import type { StageFields } from '@/domain/stages/stage';
-import type { FormerMember, Workspace } from '@/domain/workspaces/workspace';
+import type { FormerMember, Workspace, WorkspaceFields } from '@/domain/workspaces/workspace';
 import type { WorkspaceDetails } from '@/services/api/workspaces';
 
-export interface NewWorkspace extends Pick<Workspace, 'name' | 'currency'> {
+export interface NewWorkspace extends WorkspaceFields {
   stages: StageFields[];
 }
 
@@ -60,7 +60,7 @@ export async function listVisibleWorkspaces(
 
 export async function updateSoloWorkspace(
   { database, workspaceId }: WorkspaceStore,
-  changes: Partial<Pick<Workspace, 'name' | 'currency'>>,
+  changes: Partial<WorkspaceFields>,
 ): Promise<void> {
   await database.orm.update(workspaces).set(changes).where(eq(workspaces.id, workspaceId));
   database.publishChange('workspace');

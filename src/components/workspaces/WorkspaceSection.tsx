@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { CurrencyRow } from './CurrencyRow';
+import { RequestRow } from './RequestRow';
+import { UploadRow } from './UploadRow';
+import { WorkspaceRow } from './WorkspaceRow';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { useI18n } from '@/context/I18nContext';
+import { useIsWorkspaceOwner } from '@/hooks/useMembers';
+import { useActiveWorkspace, useSession } from '@/hooks/useSession';
+import { useLeaveWorkspace } from '@/hooks/useWorkspaceManagement';
+
+export function WorkspaceSection(): ReactNode {
+  const { t } = useI18n();
+  const navigation = useNavigation();
+  const active = useActiveWorkspace();
+  const isSignedIn = useSession().account !== null;
+  const isOwner = useIsWorkspaceOwner();
+  const leaveWorkspace = useLeaveWorkspace();
+  const switchAction = {
+    label: t('workspaces.switch'),
+    onPress: (): void => navigation.navigate('Workspaces'),
+  };
+
+  return (
+    <Section title={t('workspaces.section')} action={isSignedIn ? switchAction : undefined}>
+      <ListGroup>
+        {active && <WorkspaceRow summary={active} />}
+        {active?.workspace.isSolo && isSignedIn && <UploadRow workspace={active.workspace} />}
+        <CurrencyRow />
+        {isOwner ? (
+          <ListRow
+            icon="options-outline"
+            title={t('workspaces.settings.title')}
+            subtitle={t('workspaces.settings.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('WorkspaceSettings')}
+          />
+        ) : (
+          <RequestRow
+            icon="exit-outline"
+            title={t('workspaces.leave.action')}
+            isDestructive
+            request={leaveWorkspace}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

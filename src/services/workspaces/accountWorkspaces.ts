@@ -1,0 +1,84 @@
+import { hasErrorCode } from '../api/apiError';
+import {
+  createWorkspace,
+  fetchWorkspace,
+  fetchWorkspaces,
+  type WorkspaceDetails,
+} from '../api/workspaces';
+import { createRecords } from '../database/recordWrites';
+import {
+  listVisibleWorkspaces,
+  type NewWorkspace,
+  saveSharedWorkspace,
+} from '../database/repositories/workspaces';
+import {
+  createWorkspaceStore,
+  runTransaction,
+  type WorkspaceStore,
+} from '../database/workspaceStore';
+import type { Services } from '../services';
+import { wipeWorkspace } from '../sync/wipeWorkspace';
+import { claimWorkspace } from '../sync/workspaceClaim';
+
+/** The services, and the account on whose behalf they are used. */
+export interface AccountScope extends Pick<Services, 'apiClient' | 'database' | 'preferences'> {
+  accountId: string;
+}
+
+export function createAccountStore(scope: AccountScope, workspaceId: string): WorkspaceStore {
+  return createWorkspaceStore(scope.database, workspaceId, scope.accountId);
+}
+
+export function saveAccountWorkspace(
+  scope: AccountScope,
+  details: WorkspaceDetails,
+): Promise<void> {
+  return saveSharedWorkspace(createAccountStore(scope, details.id), details);
+}
+
+/** Stores the account's workspaces, and wipes the local ones whose membership has ended. */
+export async function refreshAccountWorkspaces(scope: AccountScope): Promise<WorkspaceDetails[]> {
+  const remoteWorkspaces = await fetchWorkspaces(scope.apiClient);
+  const localWorkspaces = await listVisibleWorkspaces(scope.database, scope.accountId);
+  for (const details of remoteWorkspaces) {
+    // A solo workspace that the server knows is an interrupted upload, with no record queued yet.
+    if (!localWorkspaces.some(({ id, isSolo }) => isSolo && id === details.id)) {
+      await saveAccountWorkspace(scope, details);
+    }
+  }
+  for (const { id, isSolo } of localWorkspaces) {
+    const isUnlisted = !isSolo && !remoteWorkspaces.some((details) => details.id === id);
+    if (isUnlisted && (await hasMembershipEnded(scope, id))) {
+      await wipeWorkspace(createAccountStore(scope, id), scope.preferences);
+    }
+  }
+  return remoteWorkspaces;
+}
+
+/** A server that was restored from a backup omits a workspace too, which must wipe nothing. */
+function hasMembershipEnded({ apiClient }: AccountScope, workspaceId: string): Promise<boolean> {
+  return fetchWorkspace(apiClient, workspaceId).then(
+    () => false,
+    (error: unknown) => hasErrorCode(error, 'membership_ended'),
+  );
+}
+
+/** Repeating a failed call with the same `id` creates no second workspace. */
+export async function createSharedWorkspace(
+  scope: AccountScope,
+  { stages, ...workspace }: NewWorkspace & { id: string },
+): Promise<void> {
+  const details = await createWorkspace(scope.apiClient, workspace);
+  await runTransaction(createAccountStore(scope, details.id), async (transaction) => {
+    await saveSharedWorkspace(transaction, details);
+    await claimWorkspace(transaction);
+    await createRecords(transaction, 'stage', stages);
+  });
+}
+
+export async function wipeAccountWorkspaces(scope: AccountScope): Promise<void> {
+  const workspaces = await listVisibleWorkspaces(scope.database, scope.accountId);
+  for (const { id } of workspaces.filter(({ isSolo }) => !isSolo)) {
+    await wipeWorkspace(createAccountStore(scope, id), scope.preferences);
+  }
+}
