@@ -1,6 +1,7 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ACCOUNT_SCREENS } from './AccountNavigator';
 import { BackgroundTasks } from './BackgroundTasks';
 import { Shell } from './Shell';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +30,7 @@ export function WorkspaceNavigator(): ReactNode {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      {ACCOUNT_SCREENS}
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -19,6 +19,12 @@ export type WorkspaceStackParamList = {
 
 export type AccountStackParamList = {
   SignIn: undefined;
+  SignUp: { email: string };
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  Account: undefined;
+  Workspaces: undefined;
+  WorkspaceSettings: undefined;
 };
 
 export type AppParamList = WorkspaceStackParamList & AccountStackParamList;

@@ -1,14 +1,15 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { useI18n } from '@/context/I18nContext';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { Button } from './Button';
 import { FormProvider } from './Form';
 import { Sheet, SheetBody } from './Sheet';
+import { useI18n } from '@/context/I18nContext';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 
 interface Props {
   title: string;
   submitLabel?: string;
+  isDestructive?: boolean;
   /** Replaces the Cancel button. */
   secondaryButton?: ReactNode;
   children: ReactNode;
@@ -19,6 +20,7 @@ interface Props {
 export function FormSheet({
   title,
   submitLabel,
+  isDestructive,
   secondaryButton,
   children,
   onClose,
@@ -44,6 +46,7 @@ export function FormSheet({
           )}
           <Button
             label={submitLabel ?? t('common.save')}
+            variant={isDestructive ? 'destructive' : 'primary'}
             isLoading={form.isSubmitting}
             fill
             onPress={form.handleSubmit}

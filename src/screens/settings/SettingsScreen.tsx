@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { AccountSection } from '@/components/account/AccountSection';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { WorkspaceSection } from '@/components/workspaces/WorkspaceSection';
 import { useI18n } from '@/context/I18nContext';
 
 export function SettingsScreen(): ReactNode {
@@ -12,6 +14,8 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen kind="more" title={t('navigation.Settings')}>
       <ScreenBody>
+        <AccountSection />
+        <WorkspaceSection />
         <DisplaySettings />
         <Section title={t('settings.sections.data')}>
           <ListGroup>
