@@ -1,4 +1,5 @@
 import { useExternalLinks } from './useExternalLinks';
+import { type LogOffer, useLogOffer } from './useLogOffer';
 import type { Contact } from '@/domain/contacts/contact';
 
 export interface ContactChannel {
@@ -12,13 +13,29 @@ export interface ContactChannels {
   emails: ContactChannel[];
 }
 
-/** The ways to call or write to `contact`. */
+/** The ways to call or write to `contact`. Using one offers to log it, against `dealId` if given. */
 export function useContactChannels(
   contact: Pick<Contact, 'id' | 'phones' | 'emails'>,
+  dealId: string | null = null,
 ): ContactChannels {
   const { callPhone, composeEmail } = useExternalLinks();
+  const [, setLogOffer] = useLogOffer();
+
+  function buildChannel(type: LogOffer['type'], recipient: string): ContactChannel {
+    const openApp = type === 'call' ? callPhone : composeEmail;
+    return {
+      label: recipient,
+      async onPress() {
+        const at = new Date().toISOString();
+        if (await openApp(recipient)) {
+          setLogOffer({ contactId: contact.id, dealId, type, at });
+        }
+      },
+    };
+  }
+
   return {
-    phones: contact.phones.map((phone) => ({ label: phone, onPress: () => callPhone(phone) })),
-    emails: contact.emails.map((email) => ({ label: email, onPress: () => composeEmail(email) })),
+    phones: contact.phones.map((phone) => buildChannel('call', phone)),
+    emails: contact.emails.map((email) => buildChannel('email', email)),
   };
 }

@@ -5,27 +5,27 @@ import { useI18n } from '@/context/I18nContext';
 import type { ActivityFields } from '@/domain/activities/activity';
 import type { FollowUp } from '@/domain/activities/followUps';
 import type { LocalDate } from '@/domain/dates';
-import { playSelectionHaptic } from '@/services/device/haptics';
 
 /** Each action confirms with a toast that offers Undo. */
 export interface FollowUpActions {
-  completeFollowUp: () => void;
-  snoozeFollowUp: (dueDate: LocalDate) => void;
+  completeFollowUp: () => Promise<void>;
+  snoozeFollowUp: (dueDate: LocalDate) => Promise<void>;
 }
 
 export function useFollowUpActions({ id, followUpDue }: FollowUp): FollowUpActions {
   const { t, formatLongDate } = useI18n();
   const updateActivity = useUpdateActivity();
 
-  function updateFollowUp(changes: Partial<ActivityFields>, message: string): void {
+  function updateFollowUp(changes: Partial<ActivityFields>, message: string): Promise<void> {
     const undoAction = {
       label: t('common.undo'),
       onPress: () => updateActivity.mutate({ id, changes: { followUpDue, followUpDone: false } }),
     };
-    playSelectionHaptic();
     // The write can unmount the caller, and `mutate` skips its callbacks after an unmount.
     // A failure already shows a toast.
-    updateActivity.mutateAsync({ id, changes }).then(() => showToast(message, undoAction), noop);
+    return updateActivity
+      .mutateAsync({ id, changes })
+      .then(() => showToast(message, undoAction), noop);
   }
 
   return {

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
+import { ActivityDealField } from './ActivityDealField';
 import { ActivityTypePicker } from './ActivityTypePicker';
 import { FollowUpDateField } from './FollowUpDateField';
 import { ContactPickerField } from '@/components/contacts/ContactPickerField';
@@ -68,6 +69,11 @@ export function ActivityFormFields({ hasContactField }: { hasContactField: boole
           onChange={(time) => changeValues({ time })}
         />
       </Row>
+      <ActivityDealField
+        contactId={values.contactId}
+        dealId={values.dealId}
+        onChange={(dealId) => changeValues({ dealId })}
+      />
       <FollowUpDateField
         value={values.followUpDue}
         onChange={(followUpDue) => changeValues({ followUpDue })}

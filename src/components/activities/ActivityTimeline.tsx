@@ -7,7 +7,9 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
+import { isPlanned } from '@/domain/activities/activity';
 import { useTimeline } from '@/hooks/useActivities';
+import { useCurrentMinute } from '@/hooks/useToday';
 import type { ActivityScope } from '@/services/database/repositories/activityList';
 
 const ROWS_PER_PAGE = 15;
@@ -16,6 +18,7 @@ const ROWS_PER_PAGE = 15;
 export function ActivityTimeline(scope: ActivityScope): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
+  const currentMinute = useCurrentMinute();
   const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
   // The additional row shows whether earlier activities exist.
   const timeline = useTimeline(scope, rowLimit + 1);
@@ -35,6 +38,7 @@ export function ActivityTimeline(scope: ActivityScope): ReactNode {
               <TimelineRow
                 key={activity.id}
                 activity={activity}
+                isPlanned={isPlanned(activity, currentMinute)}
                 showsDeal={!scope.dealId}
                 onPress={() => inspector.pushPanel('ActivityForm', { activity })}
               />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CompleteFollowUpButton } from './CompleteFollowUpButton';
-import { formatDueText, formatFollowUpTitle } from './followUpText';
+import { formatDueText } from './followUpText';
 import { SnoozeMenu } from './SnoozeMenu';
 import { TONES } from '@/components/ui/IconBadge';
 import { Column, Row } from '@/components/ui/Stack';
@@ -11,7 +11,7 @@ import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useTheme } from '@/context/ThemeContext';
-import { type FollowUp, getDueStatus } from '@/domain/activities/followUps';
+import { type FollowUp, formatFollowUpTitle, getDueStatus } from '@/domain/activities/followUps';
 import { useOpenFollowUps } from '@/hooks/useActivities';
 import { useToday } from '@/hooks/useToday';
 import type { ActivityScope } from '@/services/database/repositories/activityList';

@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from 'react';
-import { formatFollowUpTitle } from './followUpText';
 import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Menu, type MenuItem } from '@/components/ui/Menu';
 import type { ColorName } from '@/constants/colors';
 import { useI18n } from '@/context/I18nContext';
-import { type FollowUp, listDueDateShortcuts } from '@/domain/activities/followUps';
+import {
+  type FollowUp,
+  formatFollowUpTitle,
+  listDueDateShortcuts,
+} from '@/domain/activities/followUps';
 import { parseLocalDate, toLocalDate } from '@/domain/dates';
 import { useFollowUpActions } from '@/hooks/useFollowUpActions';
 import { useToday } from '@/hooks/useToday';

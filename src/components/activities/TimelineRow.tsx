@@ -9,17 +9,18 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RECORD_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
-import { type ActivitySummary, isPlanned } from '@/domain/activities/activity';
+import type { ActivitySummary } from '@/domain/activities/activity';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
 
 interface Props {
   activity: ActivitySummary;
+  isPlanned: boolean;
   showsDeal: boolean;
   onPress: () => void;
 }
 
-export function TimelineRow({ activity, showsDeal, onPress }: Props): ReactNode {
+export function TimelineRow({ activity, isPlanned, showsDeal, onPress }: Props): ReactNode {
   const { t, formatDateTime } = useI18n();
   const authorName = useMemberName(activity.authorId);
   const caption = joinNonEmpty([
@@ -34,7 +35,7 @@ export function TimelineRow({ activity, showsDeal, onPress }: Props): ReactNode 
       <Column fill gap={2}>
         <Row gap={6} wrap style={styles.header}>
           <Text variant="bodyStrong">{t(`activities.types.${activity.type}`)}</Text>
-          {isPlanned(activity) && (
+          {isPlanned && (
             <Pill label={t('activities.planned')} color={RECORD_COLORS.blue} variant="badge" />
           )}
           <Text variant="secondary" color="textMuted" style={styles.time}>

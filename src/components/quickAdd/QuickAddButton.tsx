@@ -18,6 +18,11 @@ export function QuickAddButton(): ReactNode {
           onPress: () => inspector.openPanel('ContactForm', {}),
         },
         {
+          label: t('deals.new'),
+          icon: 'briefcase-outline',
+          onPress: () => inspector.openPanel('DealForm', {}),
+        },
+        {
           label: t('activities.log'),
           icon: 'create-outline',
           onPress: () => inspector.openPanel('ActivityForm', {}),

@@ -1,4 +1,4 @@
-import { isFuture } from 'date-fns';
+import { startOfMinute } from 'date-fns';
 import type { Contact, ContactDetails } from '../contacts/contact';
 import type { LocalDate } from '../dates';
 import type { Instant, RecordMetadata } from '../records';
@@ -23,11 +23,34 @@ export type Activity = ActivityFields & RecordMetadata;
 
 /** An activity with what a list shows of its contact and its deal. */
 export interface ActivitySummary extends Activity {
-  contact: ContactDetails & Pick<Contact, 'id' | 'lat' | 'lng'>;
+  contact: ContactDetails & Pick<Contact, 'id' | 'lat' | 'lng' | 'geocodePrecision'>;
   /** Null when the activity has no deal, or its deal is deleted. */
   dealTitle: string | null;
 }
 
-export function isPlanned({ at }: Pick<ActivityFields, 'at'>): boolean {
-  return isFuture(at);
+export interface LinkedRecord {
+  entity: 'contact' | 'deal';
+  id: string;
+}
+
+export interface DateCount {
+  date: LocalDate;
+  count: number;
+}
+
+/** True when the activity starts in a later minute than `currentTimeMs`. */
+export function isPlanned({ at }: Pick<ActivityFields, 'at'>, currentTimeMs: number): boolean {
+  return startOfMinute(at).getTime() > currentTimeMs;
+}
+
+/** The first line of the note, or null for an empty note. */
+export function getNoteTitle({ note }: Pick<ActivityFields, 'note'>): string | null {
+  return note.split('\n', 1)[0] || null;
+}
+
+/** The activity's deal, or its contact when it has no active deal. */
+export function getLinkedRecord({ contactId, dealId, dealTitle }: ActivitySummary): LinkedRecord {
+  return dealId !== null && dealTitle !== null
+    ? { entity: 'deal', id: dealId }
+    : { entity: 'contact', id: contactId };
 }

@@ -1,5 +1,6 @@
 import { addLocalDays, type LocalDate } from '../dates';
-import type { ActivitySummary } from './activity';
+import { type ActivitySummary, getNoteTitle } from './activity';
+import type { Translate } from '@/i18n/messages';
 
 export type FollowUp = ActivitySummary & { followUpDue: LocalDate };
 
@@ -12,6 +13,10 @@ export interface DueDateShortcut {
 
 export function hasFollowUp(activity: ActivitySummary): activity is FollowUp {
   return activity.followUpDue !== null;
+}
+
+export function formatFollowUpTitle(t: Translate, followUp: FollowUp): string {
+  return getNoteTitle(followUp) ?? t(`activities.followUp.untitled.${followUp.type}`);
 }
 
 export function getDueStatus(dueDate: LocalDate, today: LocalDate): DueStatus {

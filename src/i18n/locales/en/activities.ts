@@ -24,6 +24,12 @@ export const activities = {
     empty: 'Calls, visits and notes that you log appear here.',
     showEarlier: 'Show earlier activity',
   },
+  offer: {
+    call: { question: 'Log this call?', accept: 'Log call', logged: 'Call logged' },
+    email: { question: 'Log this e-mail?', accept: 'Log e-mail', logged: 'E-mail logged' },
+    dismiss: 'Don’t log',
+    addNote: 'Add note',
+  },
   followUp: {
     untitled: {
       call: 'Follow up on the call',

@@ -1,1 +1,50 @@
-export const today = {} as const;
+export const today = {
+  scope: { mine: 'Mine', team: 'Team' },
+  sections: {
+    overdue: 'Overdue',
+    dueToday: 'Due today',
+    upcoming: 'Upcoming',
+    appointments: 'Today’s schedule',
+    deals: 'Deals that need attention',
+  },
+  noFollowUps: {
+    title: 'No open follow-ups',
+    message: 'Set a follow-up date when you log an activity, and it appears here.',
+  },
+  noAppointments: {
+    title: 'Nothing scheduled',
+    message: 'Today’s meetings and visits, and deals that need attention, appear here.',
+  },
+  pastCloseDate: { one: '%{count} day past close date', other: '%{count} days past close date' },
+  idle: { one: 'Idle for %{count} day', other: 'Idle for %{count} days' },
+  showMore: 'Show more',
+  call: 'Call %{name}',
+  email: 'E-mail %{name}',
+  directions: 'Directions to %{name}',
+  summary: {
+    followUpCount: { one: '%{count} follow-up to go', other: '%{count} follow-ups to go' },
+    noFollowUps: 'All caught up',
+    nextAppointment: 'Next: %{name} at %{time}',
+    noAppointment: 'No meetings or visits ahead today',
+    planRoute: 'Plan route',
+    planVisit: 'Plan a visit',
+  },
+  recentActivity: {
+    title: 'Last 7 days',
+    total: { one: '%{count} activity', other: '%{count} activities' },
+    day: { one: '%{date}: %{count} activity', other: '%{date}: %{count} activities' },
+  },
+  reminders: {
+    title: 'Reminders',
+    switch: 'Remind me on this device',
+    description: 'Follow-ups at %{time}, meetings and visits %{minutes} minutes ahead',
+    denied: 'Notifications are off for Pinroute. Allow them in settings to get reminders.',
+    failed: 'Your reminders could not be updated.',
+    appointment: '%{type} at %{time}',
+    followUp: 'Due today: %{title}',
+    followUpCount: {
+      one: '%{count} follow-up is due today.',
+      other: '%{count} follow-ups are due today.',
+    },
+  },
+} as const;

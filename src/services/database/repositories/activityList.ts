@@ -1,4 +1,5 @@
-import { and, asc, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, getTableColumns, gte, lt, type SQL, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import { isActiveRecord } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { activities } from '../schema/activities';
@@ -7,6 +8,7 @@ import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
 import type { ActivitySummary } from '@/domain/activities/activity';
 import { type FollowUp, hasFollowUp } from '@/domain/activities/followUps';
+import { addLocalDays, type LocalDate, parseLocalDate } from '@/domain/dates';
 
 /** The activities of a deal, or without `dealId`, all activities of a contact. */
 export interface ActivityScope {
@@ -14,7 +16,32 @@ export interface ActivityScope {
   dealId?: string;
 }
 
+const CONTACT_COLUMNS = pick(contacts, [
+  'id',
+  'firstName',
+  'lastName',
+  'company',
+  'phones',
+  'emails',
+  'address',
+  'lat',
+  'lng',
+  'geocodePrecision',
+]);
+
 export const IS_OPEN_FOLLOW_UP = sql`(${activities.followUpDone} = 0 AND ${activities.followUpDue} IS NOT NULL)`;
+
+/** Matches meetings, visits, and calls that were entered ahead of their time. */
+export const IS_APPOINTMENT = sql`(${activities.type} IN ('meeting', 'visit')
+  OR (${activities.type} = 'call' AND ${activities.at} > ${activities.createdAt}))`;
+
+/** Matches the activities on `date` in the device's time zone. */
+export function isActivityOnDate(date: LocalDate): SQL | undefined {
+  return and(
+    gte(activities.at, parseLocalDate(date).toISOString()),
+    lt(activities.at, parseLocalDate(addLocalDays(date, 1)).toISOString()),
+  );
+}
 
 /** Matches active activities whose contact is active. The query must join `contacts`. */
 export function isVisibleActivity(store: WorkspaceStore): SQL | undefined {
@@ -31,12 +58,11 @@ export function listActivities(
   sortExpressions: SQL[],
   page: Page = FIRST_PAGE,
 ): Promise<ActivitySummary[]> {
-  const { id, firstName, lastName, company, address, lat, lng, phones, emails } = contacts;
   return (
     store.database.orm
       .select({
         ...getTableColumns(activities),
-        contact: { id, firstName, lastName, company, address, lat, lng, phones, emails },
+        contact: CONTACT_COLUMNS,
         dealTitle: deals.title,
       })
       .from(activities)
@@ -48,6 +74,28 @@ export function listActivities(
       .limit(page.limit)
       .offset(page.offset)
   );
+}
+
+export async function countActivities(
+  store: WorkspaceStore,
+  condition: SQL | undefined,
+): Promise<number> {
+  const [total] = await store.database.orm
+    .select({ count: count() })
+    .from(activities)
+    .crossJoin(contacts)
+    .where(and(isVisibleActivity(store), condition));
+  return total?.count ?? 0;
+}
+
+/** Returns the appointments that match `condition`, earliest first. */
+export function listAppointments(
+  store: WorkspaceStore,
+  condition: SQL | undefined,
+  page?: Page,
+): Promise<ActivitySummary[]> {
+  const earliestFirst = [asc(activities.at), asc(activities.id)];
+  return listActivities(store, and(IS_APPOINTMENT, condition), earliestFirst, page);
 }
 
 /** Returns the open follow-ups that match `condition`, earliest due date first. */

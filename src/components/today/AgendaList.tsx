@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AgendaDealCard } from './AgendaDealCard';
+import { type AgendaRow, buildAgendaRows } from './agendaRows';
+import { AppointmentCard } from './AppointmentCard';
+import { FollowUpCard } from './FollowUpCard';
+import { ADD_BUTTON_SIZE } from '@/components/ui/AddButton';
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+import { joinNonEmpty } from '@/domain/text';
+import type { SectionName } from '@/domain/today/agenda';
+import { useLayout } from '@/hooks/useLayout';
+import type { Agenda } from '@/services/database/repositories/agenda';
+
+interface Props {
+  agenda: Agenda;
+  sections: SectionName[];
+  header?: ReactElement;
+  emptyState: ReactElement;
+  onExpandSection: (section: SectionName) => void;
+}
+
+export function AgendaList({
+  agenda,
+  sections,
+  header,
+  emptyState,
+  onExpandSection,
+}: Props): ReactNode {
+  const { t, formatNumber } = useI18n();
+  const { gutter } = useLayout();
+
+  function renderRow(row: AgendaRow): ReactNode {
+    switch (row.kind) {
+      case 'header':
+        return (
+          <SectionHeader
+            title={joinNonEmpty([t(`today.sections.${row.section}`), formatNumber(row.totalCount)])}
+            color={row.section === 'overdue' ? 'error' : 'textMuted'}
+          />
+        );
+      case 'followUp':
+        return <FollowUpCard followUp={row.followUp} status={row.status} />;
+      case 'appointment':
+        return <AppointmentCard appointment={row.appointment} />;
+      case 'deal':
+        return <AgendaDealCard deal={row.deal} />;
+      case 'showMore':
+        return (
+          <Button
+            label={t('today.showMore')}
+            icon="chevron-down"
+            variant="text"
+            isCompact
+            onPress={() => onExpandSection(row.section)}
+          />
+        );
+    }
+  }
+
+  return (
+    <Column fill>
+      <FlashList
+        data={buildAgendaRows(agenda, sections)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: ADD_BUTTON_SIZE + 32 }}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingTop: 8 } });

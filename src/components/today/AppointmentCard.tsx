@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActivityCard } from './ActivityCard';
+import { ContactChannelButton } from './ContactChannelButton';
+import { ACTIVITY_ICONS } from '@/components/activities/activityIcons';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useI18n } from '@/context/I18nContext';
+import { type ActivitySummary, getNoteTitle, isPlanned } from '@/domain/activities/activity';
+import { getDirectionsDestination } from '@/domain/contacts/links';
+import { formatCustomerName } from '@/domain/contacts/names';
+import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { useCurrentMinute } from '@/hooks/useToday';
+
+export function AppointmentCard({ appointment }: { appointment: ActivitySummary }): ReactNode {
+  const { t, formatTime } = useI18n();
+  const { openDirections } = useExternalLinks();
+  const isUpcoming = isPlanned(appointment, useCurrentMinute());
+  const { type, contact } = appointment;
+  const name = formatCustomerName(contact);
+  const destination = type === 'call' ? null : getDirectionsDestination(contact);
+
+  return (
+    <ActivityCard
+      activity={appointment}
+      title={name}
+      details={[t(`activities.types.${type}`), getNoteTitle(appointment)]}
+      leading={
+        <View style={styles.badge}>
+          <IconBadge icon={ACTIVITY_ICONS[type]} tone={isUpcoming ? 'primary' : 'neutral'} />
+        </View>
+      }
+      trailing={
+        <>
+          <Text
+            variant="secondaryStrong"
+            color={isUpcoming ? 'text' : 'textMuted'}
+            style={styles.time}
+          >
+            {formatTime(new Date(appointment.at))}
+          </Text>
+          {destination ? (
+            <IconButton
+              icon="navigate-outline"
+              label={t('today.directions', { name })}
+              color="primary"
+              background={null}
+              onPress={() => openDirections(destination)}
+            />
+          ) : (
+            <ContactChannelButton activity={appointment} />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingLeft: 8, paddingRight: 10 },
+  time: { maxWidth: '25%', paddingLeft: 8 },
+});

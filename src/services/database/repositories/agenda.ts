@@ -1,0 +1,101 @@
+import { and, asc, count, desc, eq, gt, lt, or, type SQL, sql } from 'drizzle-orm';
+import { activities } from '../schema/activities';
+import { contacts } from '../schema/contacts';
+import { deals } from '../schema/deals';
+import type { WorkspaceStore } from '../workspaceStore';
+import {
+  countActivities,
+  IS_APPOINTMENT,
+  IS_OPEN_FOLLOW_UP,
+  isActivityOnDate,
+  listAppointments,
+  listFollowUps,
+} from './activityList';
+import { type DealSummary, isIdleDeal, isVisibleDeal, listDealSummaries } from './dealSummaries';
+import type { ActivitySummary, DateCount } from '@/domain/activities/activity';
+import type { FollowUp } from '@/domain/activities/followUps';
+import { type AgendaFilter, listRecentDates, type SectionLimits } from '@/domain/today/agenda';
+
+export interface AgendaSection<Item> {
+  /** The first items, up to the section's limit. */
+  items: Item[];
+  totalCount: number;
+}
+
+/** The content of the Today screen. */
+export interface Agenda {
+  overdue: AgendaSection<FollowUp>;
+  dueToday: AgendaSection<FollowUp>;
+  upcoming: AgendaSection<FollowUp>;
+  appointments: AgendaSection<ActivitySummary>;
+  deals: AgendaSection<DealSummary>;
+}
+
+export async function loadAgenda(
+  store: WorkspaceStore,
+  filter: AgendaFilter,
+  limits: SectionLimits,
+): Promise<Agenda> {
+  const isInScope = matchesAuthor(store, filter);
+  const isToday = and(isInScope, isActivityOnDate(filter.today));
+
+  async function loadFollowUps(isDue: SQL, limit: number): Promise<AgendaSection<FollowUp>> {
+    return {
+      items: await listFollowUps(store, and(isInScope, isDue), { offset: 0, limit }),
+      totalCount: await countActivities(store, and(IS_OPEN_FOLLOW_UP, isInScope, isDue)),
+    };
+  }
+
+  return {
+    overdue: await loadFollowUps(lt(activities.followUpDue, filter.today), limits.overdue),
+    dueToday: await loadFollowUps(eq(activities.followUpDue, filter.today), limits.dueToday),
+    upcoming: await loadFollowUps(gt(activities.followUpDue, filter.today), limits.upcoming),
+    appointments: {
+      items: await listAppointments(store, isToday, { offset: 0, limit: limits.appointments }),
+      totalCount: await countActivities(store, and(IS_APPOINTMENT, isToday)),
+    },
+    deals: await loadOverdueOrIdleDeals(store, filter, limits.deals),
+  };
+}
+
+/** Returns the number of activities on each of the last seven days, oldest first. */
+export function countRecentActivities(
+  store: WorkspaceStore,
+  filter: AgendaFilter,
+): Promise<DateCount[]> {
+  const isInScope = matchesAuthor(store, filter);
+  return Promise.all(
+    listRecentDates(filter.today).map(async (date) => ({
+      date,
+      count: await countActivities(store, and(isInScope, isActivityOnDate(date))),
+    })),
+  );
+}
+
+/** Deals past their close date come first, then the most valuable. */
+async function loadOverdueOrIdleDeals(
+  store: WorkspaceStore,
+  { today, scope }: AgendaFilter,
+  limit: number,
+): Promise<AgendaSection<DealSummary>> {
+  const isPastCloseDate = sql`coalesce(${deals.expectedClose} < ${today}, 0)`;
+  const condition = and(
+    eq(deals.status, 'open'),
+    eq(deals.ownerId, store.userId).if(scope === 'mine'),
+    or(isPastCloseDate, isIdleDeal(today)),
+  );
+  const order = [desc(isPastCloseDate), desc(deals.value), asc(deals.id)];
+  const [total] = await store.database.orm
+    .select({ count: count() })
+    .from(deals)
+    .crossJoin(contacts)
+    .where(and(isVisibleDeal(store), condition));
+  return {
+    items: await listDealSummaries(store, { condition, order }, { offset: 0, limit }),
+    totalCount: total?.count ?? 0,
+  };
+}
+
+function matchesAuthor(store: WorkspaceStore, { scope }: AgendaFilter): SQL | undefined {
+  return eq(activities.authorId, store.userId).if(scope === 'mine');
+}
