@@ -25,11 +25,18 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
     'expo-localization',
     'expo-sqlite',
+    // Absolute paths, because the dev entry loads this file from another project root.
+    `${__dirname}/plugins/withoutPushEntitlement.js`,
+    [
+      'expo-notifications',
+      { icon: `${__dirname}/assets/notification-icon.png`, color: BRAND_COLOR },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

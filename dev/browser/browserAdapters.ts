@@ -7,6 +7,7 @@ import type { SecureStorage } from '@/services/device/secureStorage';
 import { DEMO_USER_LOCATION } from '../demo/towns';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
 import { browserAddressBook } from './browserAddressBook';
+import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { LeafletMapView } from './map/LeafletMapView';
@@ -24,6 +25,9 @@ export function createBrowserAdapters(): Adapters {
     links: loggingLinks,
     location: createFakeLocation(),
     map: { MapView: LeafletMapView, Marker: LeafletMarker, Polyline: LeafletPolyline },
+    notifications: createFakeNotifications(
+      () => getSimulatedPermission('notifications') === 'granted',
+    ),
     secureStorage: fakeSecureStorage,
   };
 }

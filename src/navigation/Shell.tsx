@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InspectorHost } from './InspectorHost';
 import { Sidebar } from './Sidebar';
+import { LogOfferBar } from '@/components/activities/LogOfferBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { SHELL_GAP } from '@/constants/layout';
 import { useLayout } from '@/hooks/useLayout';
@@ -30,6 +31,7 @@ export function Shell({ activeTab, isTabCovered, children }: Props): ReactNode {
         {children}
       </Column>
       <InspectorHost isOverMap={activeTab === 'Map' && !isTabCovered} />
+      <LogOfferBar />
     </Row>
   );
 }

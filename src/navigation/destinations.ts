@@ -4,6 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
 
 export interface Destination {
   name: keyof TabParamList;
@@ -15,6 +16,7 @@ export interface Destination {
 /** The destinations in the phone's tab bar. */
 export const PRIMARY_DESTINATIONS: Destination[] = [
   { name: 'Map', component: MapScreen, icon: 'map-outline', activeIcon: 'map' },
+  { name: 'Today', component: TodayScreen, icon: 'today-outline', activeIcon: 'today' },
   { name: 'Contacts', component: ContactsScreen, icon: 'people-outline', activeIcon: 'people' },
 ];
 

@@ -3,6 +3,7 @@ import type { LocalDate } from '@/domain/dates';
 
 export type TabParamList = {
   Map: undefined;
+  Today: undefined;
   Contacts: undefined;
   Settings: undefined;
 };

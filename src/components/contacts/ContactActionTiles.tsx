@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { ChannelMenu } from './ChannelMenu';
 import { RouteTile } from '@/components/routes/RouteTile';
 import { ActionTile } from '@/components/ui/ActionTile';
 import type { IconName } from '@/components/ui/Icon';
-import { Menu } from '@/components/ui/Menu';
 import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import type { Contact } from '@/domain/contacts/contact';
@@ -10,10 +10,16 @@ import { getDirectionsDestination } from '@/domain/contacts/links';
 import { type ContactChannel, useContactChannels } from '@/hooks/useContactChannels';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 
-export function ContactActionTiles({ contact }: { contact: Contact }): ReactNode {
+interface Props {
+  contact: Contact;
+  /** The deal against which a call or an e-mail is logged. */
+  dealId?: string;
+}
+
+export function ContactActionTiles({ contact, dealId }: Props): ReactNode {
   const { t } = useI18n();
   const { openDirections } = useExternalLinks();
-  const { phones, emails } = useContactChannels(contact);
+  const { phones, emails } = useContactChannels(contact, dealId);
   const destination = getDirectionsDestination(contact);
   return (
     <Row align="stretch">
@@ -36,20 +42,13 @@ interface ChannelTileProps {
   channels: ContactChannel[];
 }
 
-/** Uses a single channel directly, and offers a menu of several. */
 function ChannelTile({ label, icon, channels }: ChannelTileProps): ReactNode {
-  const onlyChannel = channels.length === 1 ? channels[0] : undefined;
   return (
-    <Menu
-      items={channels}
+    <ChannelMenu
+      channels={channels}
       style={{ flex: 1, flexDirection: 'row' }}
-      renderAnchor={(openMenu) => (
-        <ActionTile
-          label={label}
-          icon={icon}
-          disabled={channels.length === 0}
-          onPress={onlyChannel?.onPress ?? openMenu}
-        />
+      renderAnchor={(onPress) => (
+        <ActionTile label={label} icon={icon} disabled={channels.length === 0} onPress={onPress} />
       )}
     />
   );

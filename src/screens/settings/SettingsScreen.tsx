@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AccountSection } from '@/components/account/AccountSection';
+import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -17,6 +18,9 @@ export function SettingsScreen(): ReactNode {
         <AccountSection />
         <WorkspaceSection />
         <DisplaySettings />
+        <Section title={t('today.reminders.title')}>
+          <ReminderSettings />
+        </Section>
         <Section title={t('settings.sections.data')}>
           <ListGroup>
             <ListRow

@@ -5,6 +5,7 @@ import type { Files } from './files';
 import type { Links } from './links';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
+import type { NotificationsAdapter } from './notifications';
 import type { SecureStorage } from './secureStorage';
 import type { SqlConnection } from './sqlite';
 
@@ -18,5 +19,6 @@ export interface Adapters {
   links: Links;
   location: LocationAdapter;
   map: MapAdapter;
+  notifications: NotificationsAdapter;
   secureStorage: SecureStorage;
 }

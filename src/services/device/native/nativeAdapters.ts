@@ -8,6 +8,7 @@ import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFiles } from './nativeFiles';
 import { nativeLinks } from './nativeLinks';
 import { nativeLocation } from './nativeLocation';
+import { createNativeNotifications } from './nativeNotifications';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { openNativeSqlConnection } from './nativeSqlite';
 
@@ -21,6 +22,7 @@ export function createNativeAdapters(): Adapters {
     links: nativeLinks,
     location: nativeLocation,
     map: { MapView: NativeMapView, Marker: NativeMarker, Polyline: NativePolyline },
+    notifications: createNativeNotifications(),
     secureStorage: nativeSecureStorage,
   };
 }
