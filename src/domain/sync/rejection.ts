@@ -17,3 +17,13 @@ export function isRejectedCreate(rejection: Rejection): boolean {
 export function canRetryRejection({ code }: Rejection): boolean {
   return code !== 'record_purged';
 }
+
+export function getRejectedAction(rejection: Rejection): 'create' | 'edit' | 'delete' | 'restore' {
+  if (rejection.op === 'delete') {
+    return 'delete';
+  }
+  if (isCreateOp(rejection)) {
+    return 'create';
+  }
+  return rejection.payload.deleted === false ? 'restore' : 'edit';
+}

@@ -14,28 +14,56 @@ export type SyncFailure = 'offline' | 'unreachable' | 'signInRequired' | 'noAcce
 /** What the scheduler knows about the current or last run. */
 export interface SyncActivity {
   failure: SyncFailure | null;
+  /** The workspace's revision in the last response. Null before it, and after a failure. */
+  revision: number | null;
   /** From 0 to 1 during a pull of several pages, otherwise null. */
   pullProgress: number | null;
 }
 
 export type SyncStatus = 'local' | 'synced' | 'syncing' | 'offline' | 'attention';
 
-export function deriveSyncStatus(summary: SyncSummary, activity: SyncActivity): SyncStatus {
-  const isDisconnected = activity.failure === 'offline' || activity.failure === 'unreachable';
-  if (summary.rejectionCount > 0 || (activity.failure && !isDisconnected)) {
-    return 'attention';
+/** A status together with its cause. */
+export type SyncCondition = SyncFailure | 'local' | 'synced' | 'syncing' | 'uploading' | 'rejected';
+
+export const STATUSES_BY_CONDITION: Record<SyncCondition, SyncStatus> = {
+  local: 'local',
+  synced: 'synced',
+  syncing: 'syncing',
+  uploading: 'syncing',
+  offline: 'offline',
+  unreachable: 'offline',
+  rejected: 'attention',
+  signInRequired: 'attention',
+  noAccess: 'attention',
+  storage: 'attention',
+};
+
+export function deriveSyncCondition(summary: SyncSummary, activity: SyncActivity): SyncCondition {
+  if (activity.failure) {
+    return activity.failure;
   }
-  if (isDisconnected) {
-    return 'offline';
+  if (summary.uploadOpCount !== null) {
+    return 'uploading';
   }
-  const isPulling = summary.isFirstPull || activity.pullProgress !== null;
+  if (summary.rejectionCount > 0) {
+    return 'rejected';
+  }
+  const isPulling =
+    summary.isFirstPull || activity.revision === null || activity.pullProgress !== null;
   return isPulling || summary.pendingOpCount > 0 ? 'syncing' : 'synced';
 }
 
-/** Returns 0 to 1 while a solo workspace is being uploaded, otherwise null. */
-export function calculateUploadProgress({
-  uploadOpCount,
-  pendingOpCount,
-}: SyncSummary): number | null {
-  return uploadOpCount ? Math.max(0, 1 - pendingOpCount / uploadOpCount) : null;
+/** A rejection needs attention even while the device is offline. */
+export function deriveSyncStatus(summary: SyncSummary, activity: SyncActivity): SyncStatus {
+  return summary.rejectionCount > 0
+    ? 'attention'
+    : STATUSES_BY_CONDITION[deriveSyncCondition(summary, activity)];
+}
+
+/** Returns 0 to 1 during an upload or a pull of several pages, otherwise null. */
+export function calculateProgress(
+  { uploadOpCount, pendingOpCount }: SyncSummary,
+  { pullProgress }: SyncActivity,
+): number | null {
+  return uploadOpCount ? Math.max(0, 1 - pendingOpCount / uploadOpCount) : pullProgress;
 }

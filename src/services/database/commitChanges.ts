@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { v7 as createUuid } from 'uuid';
+import { isInWorkspace } from './conditions';
 import { storeRecords } from './entityTables';
 import { replaceRows } from './replaceRows';
 import { syncOps } from './schema/syncOps';
+import { syncStates } from './schema/syncStates';
 import { workspaces } from './schema/workspaces';
 import { runTransaction, type WorkspaceStore } from './workspaceStore';
 import type { EntityName, EntityRecord } from '@/domain/entities';
@@ -25,6 +27,7 @@ export async function commitChanges<Name extends EntityName>(
   const records = changes.map((change) => change.record);
   const ops = changes.map((change) => buildSyncOp(store, entity, change));
   await runTransaction(store, async (transaction) => {
+    await requireClaim(transaction);
     await storeRecords(transaction.database, entity, records);
     await enqueueSyncOps(transaction, ops);
   });
@@ -51,6 +54,18 @@ export function buildSyncOp<Name extends EntityName>(
 export async function enqueueSyncOps({ database }: WorkspaceStore, ops: SyncOp[]): Promise<void> {
   await replaceRows(database, syncOps, ops);
   database.publishChange('syncOp');
+}
+
+/** A store can outlive an upload or an account switch, after which its ops would never be sent. */
+async function requireClaim(store: WorkspaceStore): Promise<void> {
+  const claim = await store.database.orm
+    .select({ userId: syncStates.userId })
+    .from(syncStates)
+    .where(isInWorkspace(store, syncStates))
+    .get();
+  if (claim && claim.userId !== store.userId) {
+    throw new Error(`user ${store.userId} has not claimed workspace ${store.workspaceId}`);
+  }
 }
 
 /** Returns the device time, corrected by its offset from the server at the last sync. */

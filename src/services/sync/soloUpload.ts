@@ -3,13 +3,14 @@ import { createWorkspace } from '../api/workspaces';
 import { commitChanges } from '../database/commitChanges';
 import { isInWorkspace } from '../database/conditions';
 import { ENTITY_NAMES } from '../database/entityTables';
+import { listStages } from '../database/repositories/stages';
 import { findWorkspace, saveSharedWorkspace } from '../database/repositories/workspaces';
 import { syncOps } from '../database/schema/syncOps';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
 import { visitRecordPages } from './recordPages';
 import { updateSyncState } from './syncState';
 import { claimWorkspace } from './workspaceClaim';
-import type { EntityName, EntityRecord } from '@/domain/entities';
+import { prepareRecordForUpload } from '@/domain/sync/soloRecords';
 import { buildCreatePayload } from '@/domain/sync/syncOp';
 import type { Workspace } from '@/domain/workspaces/workspace';
 
@@ -37,24 +38,17 @@ export async function uploadSoloWorkspace(
 }
 
 async function enqueueAllRecords(store: WorkspaceStore): Promise<number> {
-  let recordCount = 0;
+  const [firstStage] = await listStages(store);
+  const queuedIds = new Set<string>();
+  const context = { accountId: store.userId, queuedIds, firstStageId: firstStage?.id };
   for (const entity of ENTITY_NAMES) {
     await visitRecordPages(store, entity, async (records) => {
       const changes = records
-        .map((record) => assignToUser(record, store.userId))
+        .map((record) => prepareRecordForUpload(record, context))
         .map((record) => ({ op: 'upsert' as const, payload: buildCreatePayload(record), record }));
       await commitChanges(store, entity, changes);
-      recordCount += records.length;
+      records.forEach((record) => queuedIds.add(record.id));
     });
   }
-  return recordCount;
-}
-
-function assignToUser(record: EntityRecord<EntityName>, userId: string): EntityRecord<EntityName> {
-  return {
-    ...record,
-    ...('ownerId' in record && { ownerId: userId }),
-    ...('authorId' in record && { authorId: userId }),
-    updatedBy: userId,
-  };
+  return queuedIds.size;
 }

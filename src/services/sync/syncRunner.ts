@@ -1,18 +1,20 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import type { SyncResponse } from '../api/sync';
+import { findWorkspace } from '../database/repositories/workspaces';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import type { Connectivity } from '../device/connectivity';
 import type { PreferenceStore } from '../preferences/preferenceStore';
 import { type SyncOptions, syncWorkspace } from './syncWorkspace';
 import { wipeWorkspace } from './wipeWorkspace';
 import type { SyncActivity, SyncFailure } from '@/domain/sync/syncStatus';
+import type { Workspace } from '@/domain/workspaces/workspace';
 
 export interface SyncDependencies extends Pick<SyncOptions, 'apiClient' | 'session'> {
   connectivity: Connectivity;
   preferences: PreferenceStore;
   /** Called after the workspace was wiped because the user's membership ended. */
-  onWipe: () => void;
+  onWipe: (workspace: Workspace) => void;
 }
 
 export interface SyncRunner {
@@ -29,7 +31,7 @@ const FAILURES_BY_CODE: Record<string, SyncFailure> = {
 };
 
 export function createActivityStore(): StoreApi<SyncActivity> {
-  return createStore<SyncActivity>(() => ({ failure: null, pullProgress: null }));
+  return createStore<SyncActivity>(() => ({ failure: null, revision: null, pullProgress: null }));
 }
 
 /** Runs one sync at a time, until `signal` aborts. Requests during a run share the next run. */
@@ -41,7 +43,6 @@ export function createSyncRunner(
 ): SyncRunner {
   let lastRun = Promise.resolve();
   let queuedRun: Promise<void> | null = null;
-  let lastRevision: number | null = null;
   let isWiped = false;
 
   function requestSync(): Promise<void> {
@@ -58,7 +59,7 @@ export function createSyncRunner(
       return;
     }
     if (!connectivity.isOnline()) {
-      activity.setState({ failure: 'offline' });
+      activity.setState({ failure: 'offline', revision: null });
       return;
     }
     try {
@@ -67,22 +68,27 @@ export function createSyncRunner(
       if (!hasErrorCode(error, 'membership_ended')) {
         throw error;
       }
-      await wipeWorkspace(store, preferences);
-      isWiped = true;
-      onWipe();
+      await handleEndedMembership();
+    }
+  }
+
+  async function handleEndedMembership(): Promise<void> {
+    const workspace = await findWorkspace(store.database, store.workspaceId);
+    await wipeWorkspace(store, preferences);
+    isWiped = true;
+    if (workspace) {
+      onWipe(workspace);
     }
   }
 
   function reportResponse({ revision, cursorRevision, hasMore }: SyncResponse): void {
-    lastRevision = revision;
     const pullProgress = hasMore ? cursorRevision / Math.max(revision, 1) : null;
-    activity.setState({ failure: null, pullProgress });
+    activity.setState({ failure: null, revision, pullProgress });
   }
 
   function reportFailure(error: unknown): void {
-    lastRevision = null;
     if (!signal.aborted) {
-      activity.setState({ failure: classifyFailure(error) });
+      activity.setState({ failure: classifyFailure(error), revision: null });
     }
   }
 
@@ -90,7 +96,7 @@ export function createSyncRunner(
     requestSync,
     async requestRevision(revision) {
       await lastRun;
-      if (revision !== lastRevision) {
+      if (revision !== activity.getState().revision) {
         await requestSync();
       }
     },

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { SyncActionButton } from './SyncActionButton';
+import { SyncProgress } from './SyncProgress';
+import { SyncStatusCard } from './SyncStatusCard';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Column } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+import { calculateProgress, deriveSyncCondition, type SyncSummary } from '@/domain/sync/syncStatus';
+import { useSyncActivity } from '@/hooks/useSync';
+
+export function SyncOverview({ summary }: { summary: SyncSummary }): ReactNode {
+  const { t, formatDateTime, formatNumber } = useI18n();
+  const activity = useSyncActivity();
+  const condition = deriveSyncCondition(summary, activity);
+  const progress = calculateProgress(summary, activity);
+  const { lastSyncAt, pendingOpCount } = summary;
+  return (
+    <Column gap={16}>
+      <SyncStatusCard condition={condition}>
+        {progress !== null && <SyncProgress label={t('sync.status.syncing')} progress={progress} />}
+        {(progress === null || activity.failure) && <SyncActionButton />}
+      </SyncStatusCard>
+      <ListGroup>
+        <ListRow
+          title={t('sync.lastSynced')}
+          icon="time-outline"
+          value={lastSyncAt ? formatDateTime(new Date(lastSyncAt)) : t('sync.never')}
+        />
+        <ListRow
+          title={t('sync.waitingChanges')}
+          icon="cloud-upload-outline"
+          value={formatNumber(pendingOpCount)}
+        />
+      </ListGroup>
+    </Column>
+  );
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { SidebarItem } from './SidebarItem';
+import { useInspector } from '@/context/InspectorContext';
+import { useSyncIndicator } from '@/hooks/useSyncIndicator';
+
+export function SidebarSyncItem(): ReactNode {
+  const navigation = useNavigation();
+  const inspector = useInspector();
+  const { label, icon, navigationColor } = useSyncIndicator('\n');
+
+  async function openSyncScreen(): Promise<void> {
+    if (await inspector.closeAllPanels()) {
+      navigation.navigate('Sync', undefined, { pop: true });
+    }
+  }
+
+  return <SidebarItem label={label} icon={icon} color={navigationColor} onPress={openSyncScreen} />;
+}
