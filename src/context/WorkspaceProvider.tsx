@@ -4,6 +4,7 @@ import { InspectorProvider } from './InspectorContext';
 import { MapStateProvider } from './MapStateContext';
 import { useServices } from './ServicesContext';
 import { WorkspaceContext, WorkspaceStoreContext } from './WorkspaceContext';
+import { SyncProvider } from '@/components/sync/SyncProvider';
 import type { Workspace } from '@/domain/workspaces/workspace';
 import { createWorkspaceStore } from '@/services/database/workspaceStore';
 
@@ -24,8 +25,10 @@ export function WorkspaceProvider({ workspace, userId, children }: Props): React
       <WorkspaceStoreContext value={store}>
         <InspectorProvider>
           <MapStateProvider>
-            {/* Sheets and menus render here, where they can read the workspace. */}
-            <Portal.Host>{children}</Portal.Host>
+            <SyncProvider>
+              {/* Sheets and menus render here, where they can read the workspace. */}
+              <Portal.Host>{children}</Portal.Host>
+            </SyncProvider>
           </MapStateProvider>
         </InspectorProvider>
       </WorkspaceStoreContext>

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { PRIMARY_DESTINATIONS, SECONDARY_DESTINATIONS } from './destinations';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,11 +13,13 @@ import { SHELL_GAP, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useSyncIndicator } from '@/hooks/useSyncIndicator';
 
 export function PhoneTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const syncIndicator = useSyncIndicator();
   const activeTab = state.routeNames[state.index];
 
   if (isKeyboardVisible || SECONDARY_DESTINATIONS.some(({ name }) => name === activeTab)) {
@@ -52,21 +55,31 @@ export function PhoneTabBar({ state, navigation, insets }: BottomTabBarProps): R
         })}
       </Row>
       <Menu
-        items={SECONDARY_DESTINATIONS.map(({ name, icon }) => ({
-          label: t(`navigation.${name}`),
-          icon,
-          onPress: () => navigation.navigate(name),
-        }))}
+        items={[
+          ...SECONDARY_DESTINATIONS.map(({ name, icon }) => ({
+            label: t(`navigation.${name}`),
+            icon,
+            onPress: () => navigation.navigate(name),
+          })),
+          {
+            label: t('sync.statusLabel', { status: syncIndicator.label }),
+            icon: syncIndicator.icon,
+            onPress: () => navigation.navigate('Sync'),
+          },
+        ]}
         renderAnchor={(openMenu) => (
-          <IconButton
-            icon="menu-outline"
-            label={t('navigation.more')}
-            color="onNavigation"
-            background="navigation"
-            size={TAB_BAR_HEIGHT}
-            isFloating
-            onPress={openMenu}
-          />
+          <>
+            <IconButton
+              icon="menu-outline"
+              label={t('navigation.more')}
+              color="onNavigation"
+              background="navigation"
+              size={TAB_BAR_HEIGHT}
+              isFloating
+              onPress={openMenu}
+            />
+            <SyncBadge />
+          </>
         )}
       />
     </Row>

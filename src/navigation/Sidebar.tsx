@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type Destination, DESTINATIONS } from './destinations';
 import { SidebarItem } from './SidebarItem';
+import { SidebarSyncItem } from './SidebarSyncItem';
 import { createStyles } from '@/components/ui/createStyles';
 import { Logo } from '@/components/ui/Logo';
 import { SIDEBAR_WIDTH } from '@/constants/layout';
@@ -52,6 +53,7 @@ export function Sidebar({ activeTab }: { activeTab: string }): ReactNode {
         </View>
         {topDestinations.map(renderDestination)}
         <View style={styles.spacer} />
+        <SidebarSyncItem />
         {bottomDestinations.map(renderDestination)}
       </ScrollView>
     </View>

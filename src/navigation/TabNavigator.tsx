@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { DESTINATIONS } from './destinations';
 import { PhoneTabBar } from './PhoneTabBar';
 import type { TabParamList } from './types';
+import { FirstPullGate } from '@/components/sync/FirstPullGate';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -14,7 +15,11 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ route, children }) => (
+        <ErrorBoundary>
+          {route.name === 'Settings' ? children : <FirstPullGate>{children}</FirstPullGate>}
+        </ErrorBoundary>
+      )}
       tabBar={(props) => isPhone && <PhoneTabBar {...props} />}
     >
       {DESTINATIONS.map(({ name, component }) => (

@@ -10,6 +10,7 @@ import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
+import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
 
 const Stack = createNativeStackNavigator<AppParamList>();
@@ -35,6 +36,7 @@ export function WorkspaceNavigator(): ReactNode {
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Sync" component={SyncScreen} />
     </Stack.Navigator>
   );
 }

@@ -16,6 +16,7 @@ export type WorkspaceStackParamList = {
   Tags: undefined;
   RecentlyDeleted: undefined;
   About: undefined;
+  Sync: undefined;
 };
 
 export type AccountStackParamList = {

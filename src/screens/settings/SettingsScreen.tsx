@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AccountSection } from '@/components/account/AccountSection';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
+import { SyncSettingsRow } from '@/components/sync/SyncSettingsRow';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactNode {
         </Section>
         <Section title={t('settings.sections.data')}>
           <ListGroup>
+            <SyncSettingsRow />
             <ListRow
               title={t('tags.title')}
               icon="pricetags-outline"
