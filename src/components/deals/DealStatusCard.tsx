@@ -7,15 +7,16 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
-import { toLocalDate } from '@/domain/dates';
+import { formatOutcome } from './outcomeText';
 import type { Deal } from '@/domain/deals/deal';
-import { calculateWeightedValue } from '@/domain/deals/weightedValue';
+import { calculateWeightedValue } from '@/domain/pipeline/totals';
 import { joinNonEmpty } from '@/domain/text';
 import { useDealActions } from '@/hooks/useDealActions';
 
 /** The deal's value and progress, with the actions that move, close and reopen it. */
 export function DealStatusCard({ deal }: { deal: Deal }): ReactNode {
-  const { t, formatDate, formatMoney, formatPercent } = useI18n();
+  const i18n = useI18n();
+  const { t, formatMoney, formatPercent } = i18n;
   const { moveDeal, closeDeal, reopenDeal } = useDealActions();
   const [isLostSheetOpen, setIsLostSheetOpen] = useState(false);
   const weightedAmount = formatMoney(calculateWeightedValue(deal), deal.currency);
@@ -54,12 +55,10 @@ export function DealStatusCard({ deal }: { deal: Deal }): ReactNode {
         </>
       ) : (
         <Row gap={12} style={{ marginTop: 12 }}>
-          <OutcomeBadge status={deal.status} />
+          <OutcomeBadge isWon={deal.status === 'won'} />
           <Column fill>
             <Text variant="bodyStrong">
-              {t(`deals.closedOn.${deal.status}`, {
-                date: formatDate(toLocalDate(new Date(deal.closedAt ?? deal.updatedAt))),
-              })}
+              {formatOutcome(i18n, deal)}
             </Text>
             {deal.lostReason ? (
               <Text variant="secondary" color="textMuted">

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 import { IconBadge } from '@/components/ui/IconBadge';
-import type { DealOutcome } from '@/domain/deals/transitions';
 
-export function OutcomeBadge({ status }: Pick<DealOutcome, 'status'>): ReactNode {
-  return status === 'won' ? (
-    <IconBadge icon="trophy" tone="success" size={40} />
-  ) : (
-    <IconBadge icon="close" tone="error" size={40} />
-  );
+export function OutcomeBadge({ isWon }: { isWon: boolean }): ReactNode {
+  return <IconBadge icon={isWon ? 'trophy' : 'close'} tone={isWon ? 'success' : 'error'} size={40} />;
 }

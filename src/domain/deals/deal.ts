@@ -1,7 +1,8 @@
 import type { LocalDate } from '../dates';
 import type { Instant, RecordMetadata } from '../records';
 
-export type DealStatus = 'open' | 'won' | 'lost';
+export const DEAL_STATUSES = ['open', 'won', 'lost'] as const;
+export type DealStatus = (typeof DEAL_STATUSES)[number];
 
 export const MAX_DEAL_VALUE = 999_999_999_999.99;
 

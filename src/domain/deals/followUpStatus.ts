@@ -1,3 +1,4 @@
+import { type DueStatus, getDueStatus } from '@/domain/activities/followUps';
 import {
   addLocalDays,
   countDaysBetween,
@@ -16,21 +17,13 @@ export interface DealActivityDates {
   lastActivityAt: Instant;
 }
 
-export type FollowUpStatus =
-  | { kind: 'overdue' | 'idle'; dayCount: number }
-  | { kind: 'dueToday' | 'upcoming'; date: LocalDate }
-  | { kind: 'none' };
+export type FollowUpStatus = DueStatus | 'idle' | 'none';
 
 export function getFollowUpStatus(deal: DealActivityDates, today: LocalDate): FollowUpStatus {
-  const date = deal.nextFollowUpDue;
-  if (date === null) {
-    const dayCount = countIdleDays(deal.lastActivityAt, today);
-    return dayCount >= IDLE_THRESHOLD_DAYS ? { kind: 'idle', dayCount } : { kind: 'none' };
+  if (deal.nextFollowUpDue !== null) {
+    return getDueStatus(deal.nextFollowUpDue, today);
   }
-  if (date < today) {
-    return { kind: 'overdue', dayCount: countDaysBetween(date, today) };
-  }
-  return { kind: date === today ? 'dueToday' : 'upcoming', date };
+  return deal.lastActivityAt < getIdleCutoff(today) ? 'idle' : 'none';
 }
 
 export function countIdleDays(lastActivityAt: Instant, today: LocalDate): number {

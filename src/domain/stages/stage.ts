@@ -10,6 +10,7 @@ export interface StageFields {
   color: string;
 }
 
+export type StageDetails = Omit<StageFields, 'order'>;
 export type Stage = StageFields & RecordMetadata;
 
 /** Returns the stage with `stageId`, or like the server the first one if it no longer exists. */

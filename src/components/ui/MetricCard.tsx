@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createStyles } from './createStyles';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { RADIUS } from '@/constants/theme';
+
+interface Props {
+  label: string;
+  /** The first is shown large, and the others beside it. */
+  values: string[];
+  /** Gives the screen's main metric the brand color. */
+  isHero?: boolean;
+  isCompact?: boolean;
+}
+
+/** Shares the width of a `Row` with the other metrics. */
+export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNode {
+  const styles = useStyles();
+  const [mainValue, ...otherValues] = values;
+  const mutedColor = isHero ? 'onBrandMuted' : 'textMuted';
+  return (
+    <Column
+      role="group"
+      aria-label={label}
+      gap={2}
+      fill
+      style={[styles.card, isHero && styles.hero, isCompact && styles.compact]}
+    >
+      {isHero && <View style={styles.ring} />}
+      <Text variant="secondaryStrong" color={mutedColor}>
+        {label}
+      </Text>
+      <Row align="baseline" wrap style={styles.values}>
+        <Text
+          variant={isCompact ? 'title' : 'metric'}
+          color={isHero ? 'onBrand' : 'text'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {mainValue}
+        </Text>
+        {otherValues.map((value) => (
+          <Text key={value} variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={mutedColor}>
+            {value}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    overflow: 'hidden',
+    paddingHorizontal: 20,
+    paddingVertical: 16,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  hero: { borderColor: colors.brand, backgroundColor: colors.brand },
+  compact: { paddingHorizontal: 12, paddingVertical: 12 },
+  ring: {
+    position: 'absolute',
+    top: -32,
+    right: -48,
+    width: 168,
+    height: 168,
+    borderWidth: 16,
+    borderColor: colors.onBrand,
+    borderRadius: RADIUS.round,
+    opacity: 0.08,
+  },
+  values: { rowGap: 0 },
+}));

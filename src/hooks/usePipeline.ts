@@ -1,0 +1,33 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
+import type { PipelineTotals } from '@/domain/pipeline/totals';
+import type { DealSummary } from '@/services/database/repositories/dealSummaries';
+import {
+  getPipelineTotals,
+  listPipelineDeals,
+  type PipelineQuery,
+} from '@/services/database/repositories/pipeline';
+
+const PIPELINE_TOPICS = ['deal', 'contact', 'stage', 'activity'] as const;
+
+const pipelineQueryKeys = {
+  deals: (query: PipelineQuery) => ['pipeline', 'deals', query],
+  totals: (query: PipelineQuery) => ['pipeline', 'totals', query],
+};
+
+export function usePipelineDeals(query: PipelineQuery): PagedQueryResult<DealSummary> {
+  return usePagedStoreQuery({
+    queryKey: pipelineQueryKeys.deals(query),
+    topics: PIPELINE_TOPICS,
+    queryFn: (store, page) => listPipelineDeals(store, query, page),
+  });
+}
+
+export function usePipelineTotals(query: PipelineQuery): UseQueryResult<PipelineTotals> {
+  return useStoreQuery({
+    queryKey: pipelineQueryKeys.totals(query),
+    topics: PIPELINE_TOPICS,
+    queryFn: (store) => getPipelineTotals(store, query),
+    keepsPreviousData: true,
+  });
+}
