@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { LostReasonSheet } from './LostReasonSheet';
 import { OutcomeBadge } from './OutcomeBadge';
+import { formatOutcome } from './outcomeText';
 import { StageProgressBar } from './StageProgressBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
-import { formatOutcome } from './outcomeText';
 import type { Deal } from '@/domain/deals/deal';
 import { calculateWeightedValue } from '@/domain/pipeline/totals';
 import { joinNonEmpty } from '@/domain/text';
@@ -57,9 +57,7 @@ export function DealStatusCard({ deal }: { deal: Deal }): ReactNode {
         <Row gap={12} style={{ marginTop: 12 }}>
           <OutcomeBadge isWon={deal.status === 'won'} />
           <Column fill>
-            <Text variant="bodyStrong">
-              {formatOutcome(i18n, deal)}
-            </Text>
+            <Text variant="bodyStrong">{formatOutcome(i18n, deal)}</Text>
             {deal.lostReason ? (
               <Text variant="secondary" color="textMuted">
                 {deal.lostReason}

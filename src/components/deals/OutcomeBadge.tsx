@@ -2,5 +2,7 @@ import type { ReactNode } from 'react';
 import { IconBadge } from '@/components/ui/IconBadge';
 
 export function OutcomeBadge({ isWon }: { isWon: boolean }): ReactNode {
-  return <IconBadge icon={isWon ? 'trophy' : 'close'} tone={isWon ? 'success' : 'error'} size={40} />;
+  return (
+    <IconBadge icon={isWon ? 'trophy' : 'close'} tone={isWon ? 'success' : 'error'} size={40} />
+  );
 }

@@ -9,6 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 import { BoardCardContent, type BoardCardProps } from './BoardCardContent';
+import { COLUMN_PADDING } from './BoardColumn';
 import { useBoardDrag } from './BoardDragContext';
 import type { BoardScroll } from './useBoardScroll';
 import { Card } from '@/components/ui/Card';
@@ -19,7 +20,6 @@ import {
   findTargetIndex,
 } from '@/domain/pipeline/boardGeometry';
 import { playSelectionHaptic } from '@/services/device/haptics';
-import { COLUMN_PADDING } from './BoardColumn';
 
 interface Props {
   geometry: BoardGeometry;

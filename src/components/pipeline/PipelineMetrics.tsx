@@ -1,5 +1,6 @@
 import { startOfMonth } from 'date-fns';
 import type { ReactNode } from 'react';
+import type { PipelineView } from './pipelineView';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -9,7 +10,6 @@ import { useAmountFormatter } from '@/hooks/useAmountFormatter';
 import { useLayout } from '@/hooks/useLayout';
 import { usePipelineTotals } from '@/hooks/usePipeline';
 import { useToday } from '@/hooks/useToday';
-import type { PipelineView } from './pipelineView';
 
 const MIN_WIDTH_FOR_LARGE_METRICS = 1000;
 
@@ -29,7 +29,11 @@ export function PipelineMetrics({ view, totals, width }: Props): ReactNode {
   const monthTotals = usePipelineTotals({ ...view, status: outcome, closedSince }).data;
   const isCompact = width < MIN_WIDTH_FOR_LARGE_METRICS;
   return (
-    <Row gap={isPhone ? 8 : 12} align="stretch" style={{ paddingHorizontal: gutter, paddingBottom: 12 }}>
+    <Row
+      gap={isPhone ? 8 : 12}
+      align="stretch"
+      style={{ paddingHorizontal: gutter, paddingBottom: 12 }}
+    >
       <MetricCard
         label={t(`pipeline.totals.${view.status}`, { count: totals.dealCount })}
         values={formatAmounts(totals.value)}

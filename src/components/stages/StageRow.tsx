@@ -47,7 +47,13 @@ export function EditableStageRow({ stage, dealCount, ...actions }: EditableProps
   return (
     <Card style={styles.card}>
       <Sortable.Handle>
-        <Column align="center" justify="center" style={styles.handle}>
+        <Column
+          role="img"
+          aria-label={t('stages.dragHandle', { name: stage.name })}
+          align="center"
+          justify="center"
+          style={styles.handle}
+        >
           <Icon name="reorder-two-outline" size={22} color="textMuted" />
         </Column>
       </Sortable.Handle>
@@ -59,7 +65,12 @@ export function EditableStageRow({ stage, dealCount, ...actions }: EditableProps
           { label: t('common.edit'), icon: 'create-outline', onPress: onEdit },
           onMoveUp && { label: t('stages.moveUp'), icon: 'arrow-up', onPress: onMoveUp },
           onMoveDown && { label: t('stages.moveDown'), icon: 'arrow-down', onPress: onMoveDown },
-          { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: onDelete },
+          {
+            label: t('common.delete'),
+            icon: 'trash-outline',
+            isDestructive: true,
+            onPress: onDelete,
+          },
         ]}
         renderAnchor={(openMenu) => (
           <IconButton

@@ -41,7 +41,11 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
           {mainValue}
         </Text>
         {otherValues.map((value) => (
-          <Text key={value} variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={mutedColor}>
+          <Text
+            key={value}
+            variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+            color={mutedColor}
+          >
             {value}
           </Text>
         ))}

@@ -51,7 +51,9 @@ export function findTargetIndex(
     return null;
   }
   const contentX = Math.max(0, Math.min(pointer.x, geometry.viewportWidth)) + scrollOffset;
-  const index = Math.floor((contentX - geometry.padding + COLUMN_GAP / 2) / geometry.columnInterval);
+  const index = Math.floor(
+    (contentX - geometry.padding + COLUMN_GAP / 2) / geometry.columnInterval,
+  );
   return Math.max(0, Math.min(index, geometry.columnCount - 1));
 }
 

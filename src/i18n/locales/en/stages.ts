@@ -1,12 +1,11 @@
 export const stages = {
   title: 'Pipeline stages',
-  count: { one: '%{count} stage', other: '%{count} stages' },
-  description:
-    'Deals move through these stages in order. A pipeline has %{min} to %{max} stages.',
+  description: 'Deals move through these stages in order. A pipeline has %{min} to %{max} stages.',
   ownerOnly: 'Only the workspace owner can change the stages.',
   add: 'Add stage',
   edit: 'Edit stage',
   actions: 'Actions for %{name}',
+  dragHandle: 'Drag to reorder %{name}',
   moveUp: 'Move up',
   moveDown: 'Move down',
   name: 'Name',

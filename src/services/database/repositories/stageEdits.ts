@@ -46,7 +46,9 @@ export function updateStage(store: WorkspaceStore, { id, changes }: StageUpdate)
     if (changes.defaultProbability !== undefined) {
       const followsStage = and(eq(deals.status, 'open'), eq(deals.probabilityEdited, false));
       const dealIds = await listStageDealIds(transaction, id, followsStage);
-      await updateRecords(transaction, 'deal', dealIds, { probability: changes.defaultProbability });
+      await updateRecords(transaction, 'deal', dealIds, {
+        probability: changes.defaultProbability,
+      });
     }
   });
 }
