@@ -9,7 +9,7 @@ export function ImportExportScreen(): ReactNode {
     <Screen kind="detail" title={t('fileImport.title')}>
       <ScreenBody>
         <Text variant="secondary" color="textMuted">
-          {t('fileImport.privacyNote')}
+          {t('fileImport.start.privacyNote')}
         </Text>
       </ScreenBody>
     </Screen>

@@ -1,0 +1,114 @@
+import { openAsBlob, statSync } from 'node:fs';
+import { basename, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { partition } from 'es-toolkit';
+import { createPickedFile } from '../fakes/blobFile';
+import { ImportFileError, isWarning } from '@/domain/fileImport/importIssues';
+import type { ImportChoices, ImportContext } from '@/domain/fileImport/importPreview';
+import type { ImportedContact } from '@/domain/fileImport/records/readContact';
+import type { ImportedDeal } from '@/domain/fileImport/records/readDeal';
+import { DATE_ORDERS } from '@/domain/fileImport/values/dateText';
+import { DECIMAL_SEPARATORS } from '@/domain/fileImport/values/moneyText';
+import { buildDefaultStages } from '@/domain/stages/defaultStages';
+import { translateFileError, translateRowIssue } from '@/i18n/importMessages';
+import { createTranslator } from '@/i18n/translator';
+import { buildImportPreview } from '@/services/fileImport/buildImportPreview';
+import { readImportSource } from '@/services/fileImport/readImportSource';
+
+const USAGE =
+  'usage: npm run parse:import-file -- FILE [--encoding NAME] [--date-order dayFirst|monthFirst] [--decimal-separator .|,]';
+
+const t = createTranslator('en');
+
+/** A new workspace, with each stage's name as its id. */
+const CONTEXT: ImportContext = {
+  stages: buildDefaultStages((key) => t(`common.defaultStages.${key}`)).map((stage) => ({
+    ...stage,
+    id: stage.name,
+  })),
+  currency: 'USD',
+  storedEmails: new Set(),
+};
+
+function parseArguments(): { path: string; choices: ImportChoices } {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: {
+      encoding: { type: 'string' },
+      'date-order': { type: 'string' },
+      'decimal-separator': { type: 'string' },
+    },
+  });
+  const [file] = positionals;
+  const dateOrder = DATE_ORDERS.find((order) => order === values['date-order']);
+  const decimalSeparator = DECIMAL_SEPARATORS.find(
+    (separator) => separator === values['decimal-separator'],
+  );
+  if (
+    !file ||
+    positionals.length > 1 ||
+    dateOrder !== values['date-order'] ||
+    decimalSeparator !== values['decimal-separator']
+  ) {
+    throw new Error(USAGE);
+  }
+  // npm runs a script in the package's directory, and sets INIT_CWD to the caller's.
+  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  if (!statSync(path).isFile()) {
+    throw new Error(`FILE must be a regular file, got ${path}`);
+  }
+  return { path, choices: { encoding: values.encoding, dateOrder, decimalSeparator } };
+}
+
+function serializeContact({ coordinates, tagNames, ...details }: ImportedContact): object {
+  return { ...details, lat: null, lng: null, ...coordinates, tags: tagNames };
+}
+
+function serializeDeal({ stageId, tagNames, contact, ...fields }: ImportedDeal): object {
+  return {
+    ...fields,
+    stage: stageId,
+    tags: tagNames,
+    contact: contact && serializeContact(contact),
+  };
+}
+
+function printResult(result: Record<'contacts' | 'deals' | 'errors', object[]>): void {
+  console.log(JSON.stringify(result, null, 2));
+}
+
+async function main(): Promise<void> {
+  const { path, choices } = parseArguments();
+  const source = await readImportSource(
+    createPickedFile(basename(path), await openAsBlob(path)),
+    choices.encoding,
+  );
+  const { contacts, deals, issues } = await buildImportPreview(source, choices, CONTEXT);
+  const [warnings, errors] = partition(issues, isWarning);
+  for (const warning of warnings) {
+    console.warn(`warning: row ${warning.rowNumber}: ${translateRowIssue(t, warning)}`);
+  }
+  printResult({
+    contacts: contacts.map(serializeContact),
+    deals: deals.map(serializeDeal),
+    errors: errors.map((issue) => ({
+      row: issue.rowNumber,
+      code: issue.code,
+      message: translateRowIssue(t, issue),
+    })),
+  });
+}
+
+main().catch((error: Error) => {
+  if (error instanceof ImportFileError) {
+    const { code } = error;
+    printResult({
+      contacts: [],
+      deals: [],
+      errors: [{ row: null, code, message: translateFileError(t, code) }],
+    });
+  } else {
+    console.error(error.message);
+  }
+  process.exitCode = 1;
+});

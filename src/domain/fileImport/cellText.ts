@@ -1,0 +1,54 @@
+const PRINTABLE_ASCII = /^[ -~]*$/;
+const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
+const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+const EMPTY_MARKER = /^(#?N\/A|n\/a|NULL|null|NaN|[-–—]+)$/;
+
+const LIST_ITEM = /"((?:[^"]|"")*)"(?= *(?:[,;|\n]|$))|(?::::|([^,;|\s](?:(?!:::)[^,;|\n])*))/g;
+const LIST_SYNTAX = /[",;|\n]|:::/;
+
+/** Removes characters that a user cannot see, including NUL, which the server rejects. */
+export function cleanText(text: string): string {
+  return PRINTABLE_ASCII.test(text)
+    ? text.trim()
+    : text
+        .replace(INVISIBLE_CHARACTERS, '')
+        .replace(/[\t\u00a0\u202f]/g, ' ')
+        .normalize('NFC')
+        .trim();
+}
+
+function needsEscape(text: string): boolean {
+  const content = text.replace(/^'+/, '');
+  return FORMULA_START.test(content) || EMPTY_MARKER.test(content);
+}
+
+/** Adds the apostrophe that stops a spreadsheet from evaluating `text`. */
+export function escapeCell(text: string): string {
+  return needsEscape(text) ? `'${text}` : text;
+}
+
+/** Reverses `escapeCell`, and returns an empty string for a marker such as `N/A`. */
+export function readCell(cell: string): string {
+  const text = cleanText(cell);
+  if (EMPTY_MARKER.test(text)) {
+    return '';
+  }
+  return text.startsWith("'") && needsEscape(text) ? text.slice(1) : text;
+}
+
+/** Puts several values in one cell. A value that contains a separator is quoted. */
+export function joinList(items: string[]): string {
+  return items
+    .map((item) => (LIST_SYNTAX.test(item) ? `"${item.replaceAll('"', '""')}"` : item))
+    .join('; ');
+}
+
+/** Splits at commas, semicolons, pipes, line breaks and Google's `:::`, except inside quotes. */
+export function splitList(text: string): string[] {
+  if (!LIST_SYNTAX.test(text)) {
+    return [text];
+  }
+  return Array.from(text.matchAll(LIST_ITEM), ([, quotedItem, plainItem = '']) =>
+    (quotedItem?.replaceAll('""', '"') ?? plainItem).trim(),
+  ).filter(Boolean);
+}

@@ -1,0 +1,73 @@
+import type { DecimalSeparator } from '../money/parseAmount';
+import type { CsvTable } from './csv/csvLayout';
+import type { CsvMapping } from './csv/csvMapping';
+import type { ImportField, ImportRecordType } from './importFields';
+import { isWarning, REPLACEMENT_CHARACTER, type RowIssue, type SourceRow } from './importIssues';
+import type { DealFormats } from './records/dealFormats';
+import type { ImportedContact } from './records/readContact';
+import type { ImportedDeal } from './records/readDeal';
+import type { ImportStage, StageTarget } from './records/stageMapping';
+import type { DateOrder } from './values/dateText';
+
+export const DEFAULT_ENCODING = 'utf-8';
+
+export type ImportSource =
+  { format: 'csv'; table: CsvTable } | { format: 'vcard'; rows: SourceRow[] };
+
+/** What the user has changed in the preview. Everything else is automatic. */
+export interface ImportChoices {
+  encoding?: string;
+  recordType?: ImportRecordType;
+  hasHeaderRow?: boolean;
+  fieldsByColumn?: Record<number, ImportField | null>;
+  dateOrder?: DateOrder;
+  decimalSeparator?: DecimalSeparator;
+  /** Pairs of a stage name in the file and its target. A later pair replaces an earlier one. */
+  stageTargets?: [string, StageTarget][];
+  currency?: string;
+  /** For addresses without a country. */
+  countryCode?: string;
+}
+
+/** The workspace's data that reading deals depends on. */
+export interface ImportContext {
+  stages: ImportStage[];
+  currency: string;
+  /** In lower case. */
+  storedEmails: Set<string>;
+}
+
+export interface ImportPreview {
+  recordType: ImportRecordType;
+  /** Null for a vCard file. */
+  mapping: CsvMapping | null;
+  /** Null for contacts. */
+  dealFormats: DealFormats | null;
+  contacts: ImportedContact[];
+  deals: ImportedDeal[];
+  issues: RowIssue[];
+}
+
+export function countRecords({ contacts, deals }: ImportPreview): number {
+  return contacts.length + deals.length;
+}
+
+export function countSkippedRows({ issues }: ImportPreview): number {
+  return issues.filter((issue) => !isWarning(issue)).length;
+}
+
+export function countDealsWithoutContact({ deals }: ImportPreview): number {
+  return deals.filter((deal) => !deal.contact).length;
+}
+
+export function hasEncodingError({ issues, mapping }: ImportPreview): boolean {
+  return (
+    issues.some(({ code }) => code === 'encoding') ||
+    Boolean(mapping?.columns.some(({ header }) => header.includes(REPLACEMENT_CHARACTER)))
+  );
+}
+
+/** True until the user has chosen the date order or the decimal separator that a row needs. */
+export function hasAmbiguousValues({ issues }: ImportPreview): boolean {
+  return issues.some(({ code }) => code === 'ambiguousDate' || code === 'ambiguousAmount');
+}

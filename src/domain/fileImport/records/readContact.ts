@@ -1,0 +1,50 @@
+import type { ContactDetails } from '../../contacts/contact';
+import { formatContactName } from '../../contacts/names';
+import type { Coordinates } from '../../geo/coordinates';
+import type { FieldValues } from '../importFields';
+import type { ReportIssue } from '../importIssues';
+import { splitFullName } from '../values/splitFullName';
+import { readAddress, readCoordinates } from './readAddress';
+import { readEmails, readPhones, readTagNames } from './readLists';
+import { getText } from './readRow';
+
+/** `Dana Reyes (dana@example.com)`. Of several associated contacts, the first is used. */
+const NAME_WITH_EMAIL = /^([^(<]*)[(<]([^\s)>]+@[^\s)>]+)[)>]/;
+
+export interface ImportedContact extends ContactDetails {
+  coordinates: Coordinates | null;
+  tagNames: string[];
+}
+
+export function readContact(
+  values: FieldValues,
+  defaultCountryCode: string,
+  reportIssue: ReportIssue,
+): ImportedContact {
+  const contact = readContactFields(values, defaultCountryCode, reportIssue);
+  if (!formatContactName(contact)) {
+    reportIssue('nameRequired');
+  }
+  return contact;
+}
+
+/** Like `readContact`, but the result may have no name. */
+export function readContactFields(
+  values: FieldValues,
+  defaultCountryCode: string,
+  reportIssue: ReportIssue,
+): ImportedContact {
+  const firstName = getText(values, 'firstName');
+  const lastName = getText(values, 'lastName');
+  const fullNameText = getText(values, 'fullName');
+  const [, fullName = fullNameText, ...emailsInName] = NAME_WITH_EMAIL.exec(fullNameText) ?? [];
+  return {
+    ...(firstName || lastName ? { firstName, lastName } : splitFullName(fullName.trim())),
+    company: getText(values, 'company') || null,
+    address: readAddress(values, defaultCountryCode, reportIssue),
+    phones: readPhones(values.phone ?? [], reportIssue),
+    emails: readEmails([...(values.email ?? []), ...emailsInName], reportIssue),
+    coordinates: readCoordinates(values, reportIssue),
+    tagNames: readTagNames(values.tags ?? [], reportIssue),
+  };
+}

@@ -1,0 +1,152 @@
+import { formatContactName } from '../../contacts/names';
+import type { LocalDate } from '../../dates';
+import { type DealFields, type DealStatus, MAX_DEAL_VALUE } from '../../deals/deal';
+import { CLOSED_PROBABILITIES } from '../../deals/transitions';
+import type { FieldValues } from '../importFields';
+import type { ReportIssue } from '../importIssues';
+import type { ImportContext } from '../importPreview';
+import { DATE_ORDERS, parseDateText, toInstant } from '../values/dateText';
+import { listInterpretations } from '../values/formatInference';
+import {
+  DECIMAL_SEPARATORS,
+  findCurrency,
+  parseAmountText,
+  splitMoneyText,
+} from '../values/moneyText';
+import type { DealFormats } from './dealFormats';
+import { type ImportedContact, readContactFields } from './readContact';
+import { getText } from './readRow';
+import { findStatus, resolveStageTarget } from './stageMapping';
+
+export interface ImportedDeal extends Omit<
+  DealFields,
+  'contactId' | 'ownerId' | 'tagIds' | 'probabilityEdited'
+> {
+  /** Null when the row has neither a name nor the e-mail address of a stored contact. */
+  contact: ImportedContact | null;
+  tagNames: string[];
+}
+
+export interface DealOptions extends DealFormats, Pick<ImportContext, 'stages' | 'storedEmails'> {
+  countryCode: string;
+}
+
+export function readDeal(
+  values: FieldValues,
+  options: DealOptions,
+  reportIssue: ReportIssue,
+): ImportedDeal {
+  const title = getText(values, 'title');
+  if (!title) {
+    reportIssue('titleRequired');
+  }
+  const { tagNames, ...contact } = readContactFields(values, options.countryCode, reportIssue);
+  const hasContact =
+    formatContactName(contact) !== '' ||
+    contact.emails.some((email) => options.storedEmails.has(email.toLowerCase()));
+
+  const target = resolveStageTarget(
+    options.stageTargets.get(getText(values, 'stage')),
+    options.stages,
+  );
+  const status =
+    target.status === 'open' ? readStatus(getText(values, 'status'), reportIssue) : target.status;
+  const expectedClose = readDate(getText(values, 'expectedClose'), options, reportIssue);
+  const closedAtText = getText(values, 'closedAt');
+  const closeDate = readDate(closedAtText, options, reportIssue) ?? expectedClose;
+  return {
+    title,
+    value: readValue(getText(values, 'value'), options, reportIssue),
+    currency: readCurrency(values, options, reportIssue),
+    stageId: target.stage.id,
+    probability:
+      status === 'open'
+        ? (readProbability(getText(values, 'probability'), options, reportIssue) ??
+          target.stage.defaultProbability)
+        : CLOSED_PROBABILITIES[status],
+    expectedClose,
+    status,
+    closedAt: status !== 'open' && closeDate ? toInstant(closedAtText, closeDate) : null,
+    lostReason: status === 'lost' ? getText(values, 'lostReason') || null : null,
+    tagNames,
+    contact: hasContact ? { ...contact, tagNames: [] } : null,
+  };
+}
+
+function readStatus(text: string, reportIssue: ReportIssue): DealStatus {
+  const status = text ? findStatus(text) : 'open';
+  if (!status) {
+    reportIssue('invalidStatus', text);
+  }
+  return status ?? 'open';
+}
+
+function readValue(
+  text: string,
+  { decimalSeparator }: DealFormats,
+  reportIssue: ReportIssue,
+): number {
+  if (!text) {
+    return 0;
+  }
+  const amounts = listInterpretations(
+    splitMoneyText(text).amountText,
+    DECIMAL_SEPARATORS,
+    parseAmountText,
+    decimalSeparator.format,
+  );
+  const [amount = Infinity] = amounts;
+  if (amounts.length > 1) {
+    reportIssue('ambiguousAmount', text);
+  } else if (amount > MAX_DEAL_VALUE) {
+    reportIssue('invalidAmount', text);
+  }
+  return amount;
+}
+
+function readCurrency(values: FieldValues, formats: DealFormats, reportIssue: ReportIssue): string {
+  const { currencyLabel } = splitMoneyText(getText(values, 'value'));
+  // An unknown label may be a multiplier, as in `12k`.
+  if (currencyLabel && !findCurrency(currencyLabel, formats.currency)) {
+    reportIssue('invalidAmount', getText(values, 'value'));
+  }
+  const label = getText(values, 'currency') || currencyLabel;
+  const currency = label ? findCurrency(label, formats.currency) : formats.currency;
+  if (!currency) {
+    reportIssue('invalidCurrency', label);
+  }
+  return currency ?? formats.currency;
+}
+
+function readDate(
+  text: string,
+  { dateOrder }: DealFormats,
+  reportIssue: ReportIssue,
+): LocalDate | null {
+  if (!text) {
+    return null;
+  }
+  const dates = listInterpretations(text, DATE_ORDERS, parseDateText, dateOrder.format);
+  if (dates.length !== 1) {
+    reportIssue(dates.length === 0 ? 'invalidDate' : 'ambiguousDate', text);
+  }
+  return dates[0] ?? null;
+}
+
+function readProbability(
+  text: string,
+  formats: DealFormats,
+  reportIssue: ReportIssue,
+): number | null {
+  if (!text) {
+    return null;
+  }
+  const [, numberText, percentSign] = /^(\d*[.,]?\d+) ?([%％])?$/.exec(text) ?? [];
+  const scale = formats.hasFractionalProbabilities && !percentSign ? 100 : 1;
+  const probability = Math.round(Number(numberText?.replace(',', '.')) * scale);
+  if (probability <= 100) {
+    return probability;
+  }
+  reportIssue('invalidProbability', text);
+  return null;
+}
