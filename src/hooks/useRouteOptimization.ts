@@ -7,11 +7,10 @@ import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
-import type { RoutePlan } from '@/domain/routes/routePlan';
+import { isReordered, type Optimization } from '@/domain/routes/optimization';
+import { findUnplacedStop, type RoutePlan } from '@/domain/routes/routePlan';
 import { translateError } from '@/i18n/errorMessages';
 import {
-  isReordered,
-  type Optimization,
   optimizeRemainingStops,
   optimizeRoute,
   undoOptimization,
@@ -60,7 +59,7 @@ function useOptimizationMutation(
     if (!isOnline) {
       return t('routes.optimization.offline');
     }
-    const unplacedStop = plan.stops.find((stop) => stop.status === 'pending' && !stop.coordinates);
+    const unplacedStop = findUnplacedStop(plan);
     return unplacedStop && t('routes.addition.noPosition.named', { name: unplacedStop.name });
   }
 

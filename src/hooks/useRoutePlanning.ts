@@ -7,7 +7,9 @@ import {
   addContactsToRoute,
   planRouteForContacts,
   planRouteForVisits,
+  type RouteAddition,
 } from '@/services/database/repositories/routeStops';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
 
 export interface RouteSource {
   date: LocalDate;
@@ -32,12 +34,23 @@ export function useAddToRoute(routeId: string): (contactIds: string[]) => void {
 
 /** Saves a route and opens it in the editor. Yields its id, or null if it would have no stop. */
 export function usePlanRoute(): StoreMutation<RouteSource, string | null> {
+  return useAdditionInEditor((store, { date, contactIds }: RouteSource) =>
+    contactIds ? planRouteForContacts(store, { date, contactIds }) : planRouteForVisits(store, date),
+  );
+}
+
+/** Adds contacts to the route draft and opens it in the editor. */
+export function usePlanRouteDraft(): StoreMutation<string[], string | null> {
+  return useAdditionInEditor(addContactsToDraft);
+}
+
+function useAdditionInEditor<Source>(
+  addStops: (store: WorkspaceStore, source: Source) => Promise<RouteAddition>,
+): StoreMutation<Source, string | null> {
   const showAdditionToast = useAdditionToast();
   const { openRoute } = useRouteNavigation();
-  return useStoreMutation(async (store, { date, contactIds }: RouteSource) => {
-    const addition = contactIds
-      ? await planRouteForContacts(store, { date, contactIds })
-      : await planRouteForVisits(store, date);
+  return useStoreMutation(async (store, source: Source) => {
+    const addition = await addStops(store, source);
     showAdditionToast(addition);
     if (addition.routeId) {
       await openRoute(addition.routeId);

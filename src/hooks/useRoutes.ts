@@ -63,3 +63,7 @@ export function useUpdateRoute(id: string): StoreMutation<RouteEdit> {
 export function useIsOwnRoute(plan: RoutePlan): boolean {
   return useWorkspaceStore().userId === plan.ownerId;
 }
+
+export function useIsRouteEditable(plan: RoutePlan): boolean {
+  return useIsOwnRoute(plan) && plan.status !== 'done';
+}

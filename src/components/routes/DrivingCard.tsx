@@ -18,7 +18,7 @@ import { useCurrentMinute } from '@/hooks/useToday';
 
 interface Props {
   plan: RoutePlan;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 interface CardContent {
@@ -36,7 +36,7 @@ export function DrivingCard({ plan, onPress }: Props): ReactNode {
   return (
     <Column role="group" aria-label={t('routes.driving.todayRoute')} gap={12} style={styles.card}>
       <Row align="flex-start">
-        <Touchable onPress={() => onPress()} style={styles.heading}>
+        <Touchable onPress={onPress} style={styles.heading}>
           <Text variant="secondaryStrong" color="onBrandMuted">
             {caption}
           </Text>

@@ -1,5 +1,5 @@
 import type { I18n } from '@/context/I18nContext';
-import { isReordered, type Optimization } from '@/services/routing/optimizeRoute';
+import { isReordered, type Optimization } from '@/domain/routes/optimization';
 
 /** Smaller savings would be displayed as zero. */
 const MIN_SAVED_SECONDS = 30;

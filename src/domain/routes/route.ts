@@ -1,6 +1,6 @@
 import type { LocalDate, LocalTime } from '../dates';
 import type { Coordinates } from '../geo/coordinates';
-import type { Instant, RecordMetadata } from '../records';
+import { type Instant, MAX_TEXT_LENGTH, type RecordMetadata } from '../records';
 
 export const MAX_STOP_COUNT = 25;
 export const DEFAULT_DWELL_MINUTES = 30;
@@ -93,4 +93,8 @@ export function toStoredStops(stops: RouteStop[]): RouteStop[] {
     appointmentTime,
     status,
   }));
+}
+
+export function toStartFields({ lat, lng, label }: StartPoint): Pick<RouteFields, 'startLat' | 'startLng' | 'startLabel'> {
+  return { startLat: lat, startLng: lng, startLabel: Array.from(label).slice(0, MAX_TEXT_LENGTH).join('') };
 }

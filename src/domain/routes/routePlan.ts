@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Contact } from '../contacts/contact';
 import { formatCustomerName } from '../contacts/names';
 import { type Coordinates, getCoordinates } from '../geo/coordinates';
@@ -53,4 +53,12 @@ export function joinStopNames(stops: PlanStop[]): string {
 
 export function listContactIds(stops: RouteStop[]): string[] {
   return stops.map((stop) => stop.contactId);
+}
+
+export function joinStopCities(stops: PlanStop[]): string {
+  return uniq(compact(stops.map((stop) => stop.contact.address?.city))).join(', ');
+}
+
+export function findUnplacedStop(plan: RoutePlan): PlanStop | undefined {
+  return plan.stops.find((stop) => stop.status === 'pending' && !stop.coordinates);
 }

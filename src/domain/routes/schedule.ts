@@ -4,7 +4,7 @@ import { parseLocalDate, toLocalDate } from '../dates';
 import { findNextStop, getRoutePhase } from './driving';
 import type { RouteLeg, RouteStop } from './route';
 import { getCurrentPath } from './routePath';
-import type { RoutePlan } from './routePlan';
+import type { PlanStop, RoutePlan } from './routePlan';
 
 export interface StopTiming {
   /** The drive to the stop. */
@@ -69,4 +69,23 @@ export function getVisitStart(
 ): Date | null {
   const appointment = stop.appointmentTime ? parseLocalDate(plan.date, stop.appointmentTime) : null;
   return schedule?.timingsByContactId.get(stop.contactId)?.visitStart ?? appointment;
+}
+
+export function getLateMinutes(schedule: Schedule | null, stop: RouteStop): number {
+  return schedule?.timingsByContactId.get(stop.contactId)?.lateMinutes ?? 0;
+}
+
+export function listLateStops(plan: RoutePlan, schedule: Schedule | null): PlanStop[] {
+  return plan.stops.filter((stop) => stop.status === 'pending' && getLateMinutes(schedule, stop) > 0);
+}
+
+/** Returns why a pending stop is not part of the path. */
+export function findStopProblem(schedule: Schedule | null, stop: PlanStop): 'noPosition' | 'unreachable' | null {
+  if (stop.status !== 'pending') {
+    return null;
+  }
+  if (!stop.coordinates) {
+    return 'noPosition';
+  }
+  return schedule && !schedule.timingsByContactId.has(stop.contactId) ? 'unreachable' : null;
 }

@@ -1,7 +1,8 @@
-import { isEqual, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { toLocalTime } from '@/domain/dates';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import type { RouteChanges, RouteLeg } from '@/domain/routes/route';
+import type { Optimization } from '@/domain/routes/optimization';
+import type { RouteChanges } from '@/domain/routes/route';
 import { buildPathFields } from '@/domain/routes/routePath';
 import { getOrigin, isRoutable, listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
 import { sortStops } from '@/domain/routes/stopEdits';
@@ -9,16 +10,6 @@ import type { ApiClient } from '@/services/api/apiClient';
 import { fetchItinerary, fetchPlanItinerary } from '@/services/api/routing';
 import { updateRoute } from '@/services/database/repositories/routes';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
-
-export interface Optimization {
-  before: RoutePlan;
-  after: RoutePlan;
-  saving: RouteLeg;
-}
-
-export function isReordered({ before, after }: Optimization): boolean {
-  return !isEqual(listContactIds(before.stops), listContactIds(after.stops));
-}
 
 /** Stops that cannot be reached, or have no coordinates, move to the end. */
 export async function optimizeRoute(

@@ -1,0 +1,77 @@
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { StartBadge, StopBadge } from './StopBadge';
+import { BADGE_ANCHOR } from '@/components/map/CountBadge';
+import { createStyles } from '@/components/ui/createStyles';
+import { RADIUS } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
+import { useAdapters } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+import type { Coordinates } from '@/domain/geo/coordinates';
+import { getRouteLine } from '@/domain/routes/routePath';
+import { getStartCoordinates, isRoutable, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
+import type { MapMarkerProps } from '@/services/device/map';
+
+interface Props {
+  plan: RoutePlan;
+  /** A weekday's color. Defaults to the primary color. */
+  color?: string;
+  /** Draws the start marker elsewhere, while the user is choosing a new start point. */
+  start?: Coordinates | null;
+  onPressStop: (stop: PlanStop) => void;
+}
+
+/** A route's line, start point and numbered stops, for use inside a map. */
+export function RouteLayer({ plan, color, start = getStartCoordinates(plan), onPressStop }: Props): ReactNode {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const { Polyline } = useAdapters().map;
+  const { points, isStraight } = useMemo(() => getRouteLine(plan), [plan]);
+  return (
+    <>
+      {points.length > 1 && (
+        <Polyline
+          key={String(isStraight)}
+          points={points}
+          color={color ?? colors.primary}
+          width={isStraight ? 3 : 5}
+          isDashed={isStraight}
+        />
+      )}
+      {start && (
+        <BadgeMarker coordinates={start} label={t('routes.start.title')} zIndex={1}>
+          <StartBadge />
+        </BadgeMarker>
+      )}
+      {plan.stops.map(
+        (stop, index) =>
+          isRoutable(stop) && (
+            <BadgeMarker
+              key={[stop.contactId, index, stop.status, color].join()}
+              coordinates={stop.coordinates}
+              label={t('routes.stop.marker', { number: index + 1, name: stop.name })}
+              zIndex={2}
+              onPress={() => onPressStop(stop)}
+            >
+              <StopBadge number={index + 1} status={stop.status} color={color} />
+            </BadgeMarker>
+          ),
+      )}
+    </>
+  );
+}
+
+function BadgeMarker({ children, ...marker }: Omit<MapMarkerProps, 'anchor'>): ReactNode {
+  const { Marker } = useAdapters().map;
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  return (
+    <Marker key={String(isDark)} {...marker} anchor={BADGE_ANCHOR}>
+      <View style={styles.outline}>{children}</View>
+    </Marker>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  outline: { margin: 4, padding: 3, borderRadius: RADIUS.round, backgroundColor: colors.pinOutline },
+}));

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ROUTE_PANEL_PADDING } from '../RouteMapLayout';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+import { findNextStop, getRoutePhase } from '@/domain/routes/driving';
+import type { RoutePlan } from '@/domain/routes/routePlan';
+import { useRouteDriving } from '@/hooks/useRouteDriving';
+import { useOptimizeRemainingStops } from '@/hooks/useRouteOptimization';
+import { useUndoableRouteEdit } from '@/hooks/useUndoableRouteEdit';
+
+interface Props {
+  plan: RoutePlan;
+  isOptimizing: boolean;
+  onOptimize: () => void;
+}
+
+export function EditorFooter(props: Props): ReactNode {
+  const phase = getRoutePhase(props.plan);
+  if (phase === 'done' || !findNextStop(props.plan)) {
+    return null;
+  }
+  return (
+    <Row align="stretch" style={styles.footer}>
+      {phase === 'driving' ? <RemainingStopsButton plan={props.plan} /> : <PlanningButtons {...props} />}
+    </Row>
+  );
+}
+
+function PlanningButtons({ plan, isOptimizing, onOptimize }: Props): ReactNode {
+  const { t } = useI18n();
+  const { startRoute } = useRouteDriving(plan);
+  const applyUndoableEdit = useUndoableRouteEdit(plan);
+
+  function saveDraft(): void {
+    applyUndoableEdit({ changes: { status: 'planned', date: plan.date }, message: t('routes.editor.saved') });
+  }
+
+  return (
+    <>
+      <Button label={t('routes.optimization.optimize')} icon="sparkles-outline" variant="tonal" isLoading={isOptimizing} fill onPress={onOptimize} />
+      {plan.status === 'draft' ? (
+        <Button label={t('routes.editor.save')} icon="checkmark" fill onPress={saveDraft} />
+      ) : (
+        <Button label={t('routes.driving.start')} icon="navigate" fill onPress={startRoute} />
+      )}
+    </>
+  );
+}
+
+function RemainingStopsButton({ plan }: { plan: RoutePlan }): ReactNode {
+  const { t } = useI18n();
+  const optimization = useOptimizeRemainingStops();
+  return (
+    <Button
+      label={t('routes.optimization.optimizeRemaining')}
+      icon="sparkles-outline"
+      variant="tonal"
+      isLoading={optimization.isPending}
+      fill
+      onPress={() => optimization.mutate(plan)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: ROUTE_PANEL_PADDING, paddingTop: 8 } });

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { RouteMenu } from '../RouteMenu';
+import { RoutePanelHeader } from '../RoutePanelHeader';
+import { RoutePhasePill } from '../RoutePhasePill';
+import { useI18n } from '@/context/I18nContext';
+import type { RoutePlan } from '@/domain/routes/routePlan';
+import type { Schedule } from '@/domain/routes/schedule';
+import { joinNonEmpty } from '@/domain/text';
+
+export function EditorHeader({ plan, schedule }: { plan: RoutePlan; schedule: Schedule | null }): ReactNode {
+  const { t, formatLongDate, formatTime } = useI18n();
+  const navigation = useNavigation();
+  return (
+    <RoutePanelHeader
+      title={formatLongDate(plan.date)}
+      subtitle={joinNonEmpty([
+        t('routes.stopCount', { count: plan.stops.length }),
+        schedule && plan.status !== 'done' ? t('routes.editor.endTime', { time: formatTime(schedule.end) }) : null,
+      ])}
+      badge={<RoutePhasePill route={plan} />}
+      actions={<RouteMenu plan={plan} onDeleted={navigation.goBack} />}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { DrivingCard } from '../DrivingCard';
+import { ROUTE_PANEL_PADDING, RouteMapLayout } from '../RouteMapLayout';
+import { RouteTotals } from '../RouteTotals';
+import { RouteViewTabs } from '../RouteViewTabs';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader } from './EditorHeader';
+import { EditorMap } from './EditorMap';
+import { OptimizationBanner } from './OptimizationBanner';
+import { RouteNotices } from './RouteNotices';
+import { RouteTimeline } from './RouteTimeline';
+import { StartPointSheets } from './StartPointSheets';
+import { StopSheet } from './StopSheet';
+import { DateField } from '@/components/ui/DateField';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import { findNextStop } from '@/domain/routes/driving';
+import { getCurrentPath } from '@/domain/routes/routePath';
+import { getStartCoordinates, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
+import { calculateSchedule, sumDwellSeconds } from '@/domain/routes/schedule';
+import { useRouteNavigation } from '@/hooks/useRouteNavigation';
+import { useOptimizeRoute } from '@/hooks/useRouteOptimization';
+import { useMeasuredRoute } from '@/hooks/useRoutePaths';
+import { useIsOwnRoute, useUpdateRoute } from '@/hooks/useRoutes';
+import { useStartPointPicker } from '@/hooks/useStartPointPicker';
+import { useStraightLineOrder } from '@/hooks/useStraightLineOrder';
+import { useCurrentMinute } from '@/hooks/useToday';
+
+export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNode {
+  const { t, formatDuration } = useI18n();
+  const inspector = useInspector();
+  const { openWeek } = useRouteNavigation();
+  const measuredRoute = useMeasuredRoute(storedPlan);
+  const { plan } = measuredRoute;
+  const schedule = calculateSchedule(plan, useCurrentMinute());
+  const isOwnRoute = useIsOwnRoute(plan);
+  const routeUpdate = useUpdateRoute(plan.id);
+  const optimization = useOptimizeRoute();
+  const startPicker = useStartPointPicker(plan);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [selectedContactId, setSelectedContactId] = useState<string>();
+  const selectedStop = plan.stops.find((stop) => stop.contactId === selectedContactId);
+  const nextStop = findNextStop(plan);
+  useStraightLineOrder(plan);
+
+  function openStop({ contactId }: PlanStop): void {
+    if (isOwnRoute) {
+      setSelectedContactId(contactId);
+    } else {
+      void inspector.openPanel('Contact', { contactId });
+    }
+  }
+
+  function optimizeOrder(): void {
+    if (getStartCoordinates(plan)) {
+      optimization.mutate(plan);
+    } else {
+      startPicker.openPicker(optimization.mutate);
+    }
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <RouteMapLayout
+      map={<EditorMap plan={plan} startPicker={startPicker} onPressStop={openStop} />}
+      mapControl={<RouteViewTabs value="day" onSwitch={() => openWeek(plan.date)} />}
+      needsLargeMap={startPicker.step === 'map'}
+    >
+      <EditorHeader plan={plan} schedule={schedule} />
+      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.body}>
+        {isOwnRoute && plan.startedAt !== null && (
+          <DrivingCard plan={plan} onPress={nextStop ? () => openStop(nextStop) : undefined} />
+        )}
+        <RouteTotals travel={getCurrentPath(plan)} visitsText={formatDuration(sumDwellSeconds(plan))} />
+        {optimization.data && <OptimizationBanner plan={plan} optimization={optimization.data} />}
+        <RouteNotices {...measuredRoute} schedule={schedule} />
+        {plan.status === 'draft' && (
+          <DateField label={t('routes.editor.date')} value={plan.date} onChange={(date) => routeUpdate.mutate({ date })} />
+        )}
+        <RouteTimeline
+          plan={plan}
+          schedule={schedule}
+          scrollRef={scrollRef}
+          onPressStart={() => startPicker.openPicker()}
+          onPressStop={openStop}
+        />
+      </Animated.ScrollView>
+      {isOwnRoute && <EditorFooter plan={plan} isOptimizing={optimization.isPending} onOptimize={optimizeOrder} />}
+      <StartPointSheets plan={plan} picker={startPicker} />
+      {selectedStop && (
+        <StopSheet plan={plan} stop={selectedStop} onClose={() => setSelectedContactId(undefined)} />
+      )}
+    </RouteMapLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: 12, paddingHorizontal: ROUTE_PANEL_PADDING, paddingBottom: 12 },
+});

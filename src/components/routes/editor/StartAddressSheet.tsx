@@ -1,0 +1,59 @@
+import type { FormikHelpers } from 'formik';
+import type { ReactNode } from 'react';
+import { CountryField } from '@/components/contacts/CountryField';
+import { Banner } from '@/components/ui/Banner';
+import { Form, FormTextField } from '@/components/ui/Form';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { Row } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+import { useServices } from '@/context/ServicesContext';
+import type { StartPoint } from '@/domain/routes/route';
+import { buildStartAddressSchema, fromStartAddressValues, type StartAddressValues } from '@/domain/routes/startAddressForm';
+import { translateError } from '@/i18n/errorMessages';
+import { geocodeAddress } from '@/services/api/geocoding';
+
+interface Props {
+  countryCode: string;
+  onFound: (start: StartPoint) => void;
+  onClose: () => void;
+}
+
+export function StartAddressSheet({ countryCode, onFound, onClose }: Props): ReactNode {
+  const { t } = useI18n();
+  const { apiClient } = useServices();
+
+  async function findAddress(values: StartAddressValues, { setStatus }: FormikHelpers<StartAddressValues>): Promise<void> {
+    const { address, label } = fromStartAddressValues(values);
+    try {
+      const match = await geocodeAddress(apiClient, address);
+      if (match) {
+        onFound({ lat: match.lat, lng: match.lng, label });
+      } else {
+        setStatus(t('routes.start.addressNotFound'));
+      }
+    } catch (error) {
+      setStatus(translateError(t, error));
+    }
+  }
+
+  return (
+    <Form
+      initialValues={{ label: '', line1: '', city: '', postalCode: '', countryCode }}
+      validationSchema={buildStartAddressSchema(t)}
+      onSubmit={findAddress}
+    >
+      {({ status }) => (
+        <FormSheet title={t('routes.start.title')} submitLabel={t('routes.start.confirm')} onClose={onClose}>
+          {status && <Banner icon="alert-circle" tone="error" message={status} />}
+          <FormTextField name="line1" nextName="city" label={t('contacts.form.line1')} autoCapitalize="words" autoComplete="address-line1" />
+          <Row align="flex-start">
+            <FormTextField name="city" nextName="postalCode" label={t('contacts.form.city')} autoCapitalize="words" fill />
+            <FormTextField name="postalCode" nextName="label" label={t('contacts.form.postalCode')} autoCapitalize="characters" autoComplete="postal-code" fill />
+          </Row>
+          <CountryField name="countryCode" />
+          <FormTextField name="label" label={t('routes.start.name')} placeholder={t('routes.start.namePlaceholder')} autoComplete="off" returnKeyType="done" />
+        </FormSheet>
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,68 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import type { MenuItem } from '@/components/ui/Menu';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
+import { removeStops, updateStop } from '@/domain/routes/stopEdits';
+import { useRouteDriving } from '@/hooks/useRouteDriving';
+import { useUpdateRoute } from '@/hooks/useRoutes';
+import { useUndoableRouteEdit } from '@/hooks/useUndoableRouteEdit';
+import { showErrorToast } from '@/components/ui/toast';
+
+interface Props {
+  plan: RoutePlan;
+  stop: PlanStop;
+  /** Called before each action. */
+  onClose: () => void;
+}
+
+export function StopActions({ plan, stop, onClose }: Props): ReactNode {
+  const { t } = useI18n();
+  const inspector = useInspector();
+  const driving = useRouteDriving(plan);
+  const routeUpdate = useUpdateRoute(plan.id);
+  const applyUndoableEdit = useUndoableRouteEdit(plan);
+  const { contactId, name } = stop;
+  const isPending = stop.status === 'pending';
+  const isAhead = isPending && plan.startedAt !== null;
+
+  function removeStop(): void {
+    if (plan.stops.length === 1) {
+      showErrorToast(t('routes.stop.lastStop'));
+    } else {
+      applyUndoableEdit({ changes: removeStops(plan, [contactId]), message: t('routes.stop.removed', { name }) });
+    }
+  }
+
+  const items = compact<MenuItem | false>([
+    isAhead && { label: t('routes.driving.checkIn'), icon: 'checkmark', onPress: () => driving.checkIn(stop) },
+    isAhead && { label: t('routes.driving.skip'), icon: 'play-skip-forward-outline', onPress: () => driving.skipStop(stop) },
+    !isPending && {
+      label: t('routes.stop.reopen'),
+      icon: 'arrow-undo-outline',
+      onPress: () => routeUpdate.mutate((current) => updateStop(current, contactId, { status: 'pending' })),
+    },
+    { label: t('contacts.actions.directions'), icon: 'navigate-outline', onPress: () => driving.showDirections(stop) },
+    { label: t('routes.stop.showContact'), icon: 'person-outline', onPress: () => inspector.openPanel('Contact', { contactId }) },
+    isPending && { label: t('routes.stop.remove'), icon: 'trash-outline', isDestructive: true, onPress: removeStop },
+  ]);
+
+  return (
+    <ListGroup>
+      {items.map(({ label, icon, isDestructive, onPress }) => (
+        <ListRow
+          key={label}
+          title={label}
+          icon={icon}
+          isDestructive={isDestructive}
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StopActions } from './StopActions';
+import { Button } from '@/components/ui/Button';
+import { TimeField } from '@/components/ui/DateField';
+import { SelectField } from '@/components/ui/SelectField';
+import { Sheet, SheetBody } from '@/components/ui/Sheet';
+import { Row } from '@/components/ui/Stack';
+import { useI18n } from '@/context/I18nContext';
+import type { RouteStop } from '@/domain/routes/route';
+import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
+import { moveStop, updateStop } from '@/domain/routes/stopEdits';
+import { useUpdateRoute } from '@/hooks/useRoutes';
+
+const DWELL_MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60, 75, 90, 120, 180, 240];
+
+interface Props {
+  plan: RoutePlan;
+  stop: PlanStop;
+  onClose: () => void;
+}
+
+/** Edits a stop of the user's own route. Each change is stored at once. */
+export function StopSheet({ plan, stop, onClose }: Props): ReactNode {
+  const { t, formatDuration } = useI18n();
+  const routeUpdate = useUpdateRoute(plan.id);
+  const index = plan.stops.indexOf(stop);
+
+  const changeStop = (changes: Partial<RouteStop>): void =>
+    routeUpdate.mutate((current) => updateStop(current, stop.contactId, changes));
+  const moveToIndex = (targetIndex: number): void =>
+    routeUpdate.mutate((current) => moveStop(current, stop.contactId, targetIndex));
+
+  return (
+    <Sheet title={t('routes.stop.marker', { number: index + 1, name: stop.name })} onClose={onClose}>
+      <SheetBody>
+        {stop.status === 'pending' && (
+          <>
+            <Row align="flex-end">
+              <SelectField
+                label={t('routes.stop.dwell')}
+                options={DWELL_MINUTE_OPTIONS.map((value) => ({ value, label: formatDuration(value * 60) }))}
+                value={stop.dwellMinutes}
+                fill
+                onChange={(dwellMinutes) => changeStop({ dwellMinutes })}
+              />
+              <TimeField
+                label={t('routes.stop.appointment')}
+                value={stop.appointmentTime}
+                fill
+                onChange={(appointmentTime) => changeStop({ appointmentTime })}
+                onClear={() => changeStop({ appointmentTime: null })}
+              />
+            </Row>
+            <Row align="stretch">
+              <Button label={t('routes.stop.moveUp')} icon="arrow-up" variant="outlined" disabled={index === 0} fill onPress={() => moveToIndex(index - 1)} />
+              <Button label={t('routes.stop.moveDown')} icon="arrow-down" variant="outlined" disabled={index === plan.stops.length - 1} fill onPress={() => moveToIndex(index + 1)} />
+            </Row>
+          </>
+        )}
+        <StopActions plan={plan} stop={stop} onClose={onClose} />
+      </SheetBody>
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useIsOnline } from './useIsOnline';
+import { useIsOwnRoute, useUpdateRoute } from './useRoutes';
+import type { RoutePlan } from '@/domain/routes/routePlan';
+import { findStraightLineOrder } from '@/domain/routes/straightLineOrder';
+
+/** While offline, stores the straight-line order for a route whose order nobody has chosen. */
+export function useStraightLineOrder(plan: RoutePlan): void {
+  const isOnline = useIsOnline();
+  const isOwnRoute = useIsOwnRoute(plan);
+  const { mutate: updateRoute } = useUpdateRoute(plan.id);
+  const needsReordering = !isOnline && isOwnRoute && findStraightLineOrder(plan) !== null;
+
+  useEffect(() => {
+    if (needsReordering) {
+      updateRoute((current) => ({ stops: findStraightLineOrder(current) ?? current.stops }));
+    }
+  }, [needsReordering, updateRoute]);
+}
