@@ -17,6 +17,8 @@ async def fetch_itinerary(
     legs = build_legs(network, schedule)
     totals = sum_legs(legs)
     points = [network.points[node] for node in problem.build_path(order)]
+    if network.end:
+        points[-1] = network.end
     return Itinerary(
         order=[network.stop_index_by_node[node] for node in order],
         distance_meters=totals.distance_meters,

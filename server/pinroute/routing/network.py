@@ -20,6 +20,7 @@ class Network:
     distances_meters: list[list[float]]
     stop_index_by_node: dict[int, int]
     unreachable_stop_indexes: list[int]
+    end: Coordinates | None = None
 
 
 async def fetch_network(
@@ -34,6 +35,26 @@ async def fetch_network(
         distances_meters=select_submatrix(matrix.distances_meters, rows),
         stop_index_by_node=dict(enumerate(reachable_indexes, start=1)),
         unreachable_stop_indexes=sorted(set(range(len(stops))) - set(reachable_indexes)),
+    )
+
+
+async def fetch_network_with_end(
+    router: Router, start: Coordinates, stops: Sequence[Coordinates], end: Coordinates
+) -> Network:
+    """Return a network in which the legs to node 0 lead to `end`, so that a circuit ends there."""
+    network = await fetch_network(router, start, [*stops, end])
+    end_index = len(stops)
+    if end_index in network.unreachable_stop_indexes:
+        raise StartUnreachableError("the router has no road between start and end")
+    return Network(
+        points=network.points[:-1],
+        durations_ms=[[row[-1], *row[1:-1]] for row in network.durations_ms[:-1]],
+        distances_meters=[[row[-1], *row[1:-1]] for row in network.distances_meters[:-1]],
+        stop_index_by_node={
+            node: index for node, index in network.stop_index_by_node.items() if index != end_index
+        },
+        unreachable_stop_indexes=network.unreachable_stop_indexes,
+        end=end,
     )
 
 

@@ -17,6 +17,9 @@ class RouteRequest(ApiModel):
     stops: list[Destination] = Field(min_length=1, max_length=MAX_STOPS_PER_ROUTE)
     keep_order: bool = False
     return_to_start: bool = False
+    end: Coordinates | None = Field(
+        default=None, description="A fixed last point. It takes precedence over `returnToStart`."
+    )
     start_time: TimeOfDay | None = Field(default=None, description="Required with appointments.")
 
     @model_validator(mode="after")

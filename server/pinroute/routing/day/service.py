@@ -1,7 +1,7 @@
 from pinroute.routing.day.optimizer import optimize_order
 from pinroute.routing.day.schemas import LateAppointment, RouteRequest, RouteResponse
 from pinroute.routing.itinerary import build_legs, fetch_itinerary, sum_legs
-from pinroute.routing.network import Network, fetch_network
+from pinroute.routing.network import Network, fetch_network, fetch_network_with_end
 from pinroute.routing.router import Router
 from pinroute.routing.schedule import RouteProblem, Schedule, build_schedule
 from pinroute.routing.solver_pool import SolverPool
@@ -11,7 +11,10 @@ from pinroute.routing.time_units import parse_time_of_day, round_to_seconds
 async def plan_route(
     router: Router, solver_pool: SolverPool, request: RouteRequest
 ) -> RouteResponse:
-    network = await fetch_network(router, request.start, request.stops)
+    if request.end:
+        network = await fetch_network_with_end(router, request.start, request.stops, request.end)
+    else:
+        network = await fetch_network(router, request.start, request.stops)
     problem = build_route_problem(request, network)
     given_order = list(problem.stops)
     if request.keep_order:
@@ -36,7 +39,7 @@ def build_route_problem(request: RouteRequest, network: Network) -> RouteProblem
             for node, stop_index in network.stop_index_by_node.items()
         },
         start_ms=parse_time_of_day(request.start_time) if request.start_time else 0,
-        return_to_start=request.return_to_start,
+        return_to_start=request.return_to_start or request.end is not None,
     )
 
 

@@ -25,6 +25,24 @@ def test_return_to_start_doubles_the_distance_on_one_road(client):
     assert (route["order"], route["distanceMeters"]) == ([1, 2, 0], 18000)
 
 
+def test_end_determines_the_direction(client):
+    route = post_route(client, [build_point(1), build_point(-3)], end=build_point(10)).json()
+
+    assert (route["order"], route["distanceMeters"]) == ([1, 0], 16000)
+
+
+def test_polyline_leads_to_the_end(client):
+    path = polyline.decode(post_route(client, end=build_point(10)).json()["polyline"])
+
+    assert path[-1] == (0, round(build_point(10)["lng"], 5))
+
+
+def test_unreachable_end_is_rejected(client):
+    response = post_route(client, end=build_point(UNREACHABLE_KM))
+
+    assert (response.status_code, response.json()["code"]) == (422, "start_unreachable")
+
+
 def test_legs_follow_the_order(client):
     legs = post_route(client).json()["legs"]
 
