@@ -35,7 +35,9 @@ export function useAddToRoute(routeId: string): (contactIds: string[]) => void {
 /** Saves a route and opens it in the editor. Yields its id, or null if it would have no stop. */
 export function usePlanRoute(): StoreMutation<RouteSource, string | null> {
   return useAdditionInEditor((store, { date, contactIds }: RouteSource) =>
-    contactIds ? planRouteForContacts(store, { date, contactIds }) : planRouteForVisits(store, date),
+    contactIds
+      ? planRouteForContacts(store, { date, contactIds })
+      : planRouteForVisits(store, date),
   );
 }
 

@@ -4,7 +4,8 @@ import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useS
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import type { LocalDate } from '@/domain/dates';
 import { selectCurrentRoute } from '@/domain/routes/driving';
-import type { RoutePlan } from '@/domain/routes/routePlan';
+import { listWaypoints } from '@/domain/routes/routePath';
+import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
 import {
   findRouteDraft,
   findRoutePlan,
@@ -13,6 +14,11 @@ import {
   type RouteListQuery,
 } from '@/services/database/repositories/routePlans';
 import { type RouteEdit, updateRoute } from '@/services/database/repositories/routes';
+import {
+  listStopCandidates,
+  type StopCandidate,
+  type StopCandidateQuery,
+} from '@/services/database/repositories/stopCandidates';
 
 const ROUTE_TOPICS = ['route', 'contact'] as const;
 
@@ -21,6 +27,7 @@ const routeQueryKeys = {
   detail: (id: string) => ['routes', 'detail', id],
   draft: ['routes', 'draft'],
   current: (date: LocalDate) => ['routes', 'current', date],
+  candidates: (query: StopCandidateQuery) => ['routes', 'candidates', query],
 };
 
 export function useRouteList(query: RouteListQuery): PagedQueryResult<RoutePlan> {
@@ -53,6 +60,16 @@ export function useCurrentRoute(date: LocalDate): UseQueryResult<RoutePlan | nul
     queryKey: routeQueryKeys.current(date),
     topics: ROUTE_TOPICS,
     queryFn: async (store) => selectCurrentRoute(await listOwnRoutePlans(store, date)),
+  });
+}
+
+export function useStopCandidates(plan: RoutePlan): UseQueryResult<StopCandidate[]> {
+  const query = { waypoints: listWaypoints(plan), excludedIds: listContactIds(plan.stops) };
+  return useStoreQuery({
+    queryKey: routeQueryKeys.candidates(query),
+    topics: ['contact', 'deal', 'stage'],
+    queryFn: (store) => listStopCandidates(store, query),
+    keepsPreviousData: true,
   });
 }
 

@@ -65,7 +65,7 @@ export function DrivingCard({ plan, onPress }: Props): ReactNode {
 
 function useCardContent(plan: RoutePlan): CardContent {
   const { t, formatTime } = useI18n();
-  const now = useCurrentMinute();
+  const now = new Date(useCurrentMinute());
   const driving = useRouteDriving(plan);
   const phase = getRoutePhase(plan);
   const stop = findNextStop(plan);

@@ -9,7 +9,12 @@ import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { getRouteLine } from '@/domain/routes/routePath';
-import { getStartCoordinates, isRoutable, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
+import {
+  getStartCoordinates,
+  isRoutable,
+  type PlanStop,
+  type RoutePlan,
+} from '@/domain/routes/routePlan';
 import type { MapMarkerProps } from '@/services/device/map';
 
 interface Props {
@@ -22,7 +27,12 @@ interface Props {
 }
 
 /** A route's line, start point and numbered stops, for use inside a map. */
-export function RouteLayer({ plan, color, start = getStartCoordinates(plan), onPressStop }: Props): ReactNode {
+export function RouteLayer({
+  plan,
+  color,
+  start = getStartCoordinates(plan),
+  onPressStop,
+}: Props): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
   const { Polyline } = useAdapters().map;
@@ -73,5 +83,10 @@ function BadgeMarker({ children, ...marker }: Omit<MapMarkerProps, 'anchor'>): R
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  outline: { margin: 4, padding: 3, borderRadius: RADIUS.round, backgroundColor: colors.pinOutline },
+  outline: {
+    margin: 4,
+    padding: 3,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.pinOutline,
+  },
 }));

@@ -31,7 +31,8 @@ export function RouteMap({ points, bar, children, onPress }: Props): ReactNode {
   const [map, attachMap] = useState<MapHandle | null>(null);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
 
-  const region = points.length > 0 ? fitRegion(points, MIN_FIT_DELTA) : (mapViewport ?? WORLD_REGION);
+  const region =
+    points.length > 0 ? fitRegion(points, MIN_FIT_DELTA) : (mapViewport ?? WORLD_REGION);
   const { lat, lng, latDelta, lngDelta } = region;
   useEffect(() => {
     // A covered screen has no size to fit the region into.
@@ -46,8 +47,18 @@ export function RouteMap({ points, bar, children, onPress }: Props): ReactNode {
     bottom: bar ? TAB_BAR_HEIGHT + SHELL_GAP : 0,
   };
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      <MapView ref={attachMap} initialRegion={region} theme={theme} padding={padding} userLocation={userLocation} onPress={onPress}>
+    <View
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+    >
+      <MapView
+        ref={attachMap}
+        initialRegion={region}
+        theme={theme}
+        padding={padding}
+        userLocation={userLocation}
+        onPress={onPress}
+      >
         {children}
       </MapView>
       <View style={styles.bar}>{bar}</View>
@@ -56,5 +67,11 @@ export function RouteMap({ points, bar, children, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: SHELL_GAP, right: SHELL_GAP, bottom: SHELL_GAP, pointerEvents: 'box-none' },
+  bar: {
+    position: 'absolute',
+    left: SHELL_GAP,
+    right: SHELL_GAP,
+    bottom: SHELL_GAP,
+    pointerEvents: 'box-none',
+  },
 });

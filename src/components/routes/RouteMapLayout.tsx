@@ -33,7 +33,9 @@ export function RouteMapLayout({ map, mapControl, needsLargeMap, children }: Pro
 
   return (
     <View style={isPhone ? styles.phone : styles.tablet}>
-      <Column style={isPhone ? [styles.phonePanel, phoneInsets] : styles.tabletPanel}>{children}</Column>
+      <Column style={isPhone ? [styles.phonePanel, phoneInsets] : styles.tabletPanel}>
+        {children}
+      </Column>
       {map && (
         <View style={isPhone ? phoneMapStyle : styles.tabletMap}>
           {map}
@@ -72,5 +74,11 @@ const useStyles = createStyles(({ colors }) => ({
   phonePanel: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   phoneMap: { height: '32%' },
   largePhoneMap: { height: '68%' },
-  controls: { position: 'absolute', left: 0, right: 0, padding: SHELL_GAP, pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    padding: SHELL_GAP,
+    pointerEvents: 'box-none',
+  },
 }));

@@ -12,7 +12,13 @@ import { useStoreMutation } from '@/hooks/useStoreMutation';
 import { useToday } from '@/hooks/useToday';
 import { duplicateRoute } from '@/services/database/repositories/routes';
 
-export function RouteMenu({ plan, onDeleted }: { plan: RoutePlan; onDeleted?: () => void }): ReactNode {
+export function RouteMenu({
+  plan,
+  onDeleted,
+}: {
+  plan: RoutePlan;
+  onDeleted?: () => void;
+}): ReactNode {
   const { t } = useI18n();
   const tomorrow = addLocalDays(useToday(), 1);
   const isOwnRoute = useIsOwnRoute(plan);
@@ -31,12 +37,17 @@ export function RouteMenu({ plan, onDeleted }: { plan: RoutePlan; onDeleted?: ()
     <>
       <OverflowMenu
         items={[
-          isOwnRoute && plan.startedAt === null && {
-            label: t('routes.editor.changeDate'),
-            icon: 'calendar-outline',
-            onPress: () => setOpenDialog('date'),
+          isOwnRoute &&
+            plan.startedAt === null && {
+              label: t('routes.editor.changeDate'),
+              icon: 'calendar-outline',
+              onPress: () => setOpenDialog('date'),
+            },
+          {
+            label: t('routes.editor.duplicate'),
+            icon: 'copy-outline',
+            onPress: () => setOpenDialog('duplicate'),
           },
-          { label: t('routes.editor.duplicate'), icon: 'copy-outline', onPress: () => setOpenDialog('duplicate') },
           isOwnRoute && {
             label: t('common.delete'),
             icon: 'trash-outline',

@@ -16,19 +16,33 @@ interface Props {
   actions: ReactNode;
 }
 
-export function RoutePanelHeader({ title, subtitle, badge, hasBackButton = true, actions }: Props): ReactNode {
+export function RoutePanelHeader({
+  title,
+  subtitle,
+  badge,
+  hasBackButton = true,
+  actions,
+}: Props): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   return (
     <Row gap={12} style={styles.header}>
-      {hasBackButton && <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
+      {hasBackButton && (
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+      )}
       <Column fill>
-        <Text role="heading" variant={hasBackButton ? 'title' : 'largeTitle'} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant={hasBackButton ? 'title' : 'largeTitle'}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         {subtitle ? (
           <Row wrap style={styles.subtitle}>
-            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>{subtitle}</Text>
+            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
             {badge}
           </Row>
         ) : null}

@@ -17,8 +17,14 @@ export function RouteTotals({ travel, visitsText }: Props): ReactNode {
   const { t, formatDistance, formatDuration } = useI18n();
   return (
     <Row align="stretch" wrap>
-      <TotalTile label={t('routes.totals.distance')} value={travel && formatDistance(travel.distanceMeters)} />
-      <TotalTile label={t('routes.totals.driving')} value={travel && formatDuration(travel.durationSeconds)} />
+      <TotalTile
+        label={t('routes.totals.distance')}
+        value={travel && formatDistance(travel.distanceMeters)}
+      />
+      <TotalTile
+        label={t('routes.totals.driving')}
+        value={travel && formatDuration(travel.durationSeconds)}
+      />
       <TotalTile label={t('routes.totals.visits')} value={visitsText} />
     </Row>
   );
@@ -28,12 +34,22 @@ function TotalTile({ label, value }: { label: string; value: string | null }): R
   const styles = useStyles();
   return (
     <Column role="group" aria-label={label} style={styles.tile}>
-      <Text variant="title" color={value ? 'text' : 'textMuted'}>{value ?? UNKNOWN_VALUE}</Text>
-      <Text variant="secondary" color="textMuted">{label}</Text>
+      <Text variant="title" color={value ? 'text' : 'textMuted'}>
+        {value ?? UNKNOWN_VALUE}
+      </Text>
+      <Text variant="secondary" color="textMuted">
+        {label}
+      </Text>
     </Column>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: { flexGrow: 1, minWidth: 84, padding: 10, borderRadius: RADIUS.input, backgroundColor: colors.background },
+  tile: {
+    flexGrow: 1,
+    minWidth: 84,
+    padding: 10,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.background,
+  },
 }));

@@ -32,7 +32,9 @@ export function StopBadge({ number, status, color }: Props): ReactNode {
       {status === 'visited' ? (
         <Icon name="checkmark" size={18} color={contentColor} />
       ) : (
-        <Text variant="bodyStrong" color={contentColor} allowFontScaling={false}>{number}</Text>
+        <Text variant="bodyStrong" color={contentColor} allowFontScaling={false}>
+          {number}
+        </Text>
       )}
     </View>
   );

@@ -28,9 +28,14 @@ export function DaySection({ day }: { day: WeekDay }): ReactNode {
       <Row gap={10}>
         <ColorDot color={getWeekdayColor(day.date)} size={12} />
         <Column fill>
-          <Text role="heading" variant="bodyStrong">{formatLongDate(day.date)}</Text>
+          <Text role="heading" variant="bodyStrong">
+            {formatLongDate(day.date)}
+          </Text>
           <Text variant="secondary" color="textMuted">
-            {joinNonEmpty([t('routes.week.visitCount', { count: countVisits(day) }), describeTravel(sumTravel(day.plans), i18n)])}
+            {joinNonEmpty([
+              t('routes.week.visitCount', { count: countVisits(day) }),
+              describeTravel(sumTravel(day.plans), i18n),
+            ])}
           </Text>
         </Column>
       </Row>
@@ -40,7 +45,10 @@ export function DaySection({ day }: { day: WeekDay }): ReactNode {
             key={plan.id}
             icon="navigate-outline"
             title={t('routes.week.route', { count: plan.stops.length })}
-            subtitle={joinNonEmpty([formatTime(parseLocalDate(plan.date, plan.startTime)), joinStopCities(plan.stops)])}
+            subtitle={joinNonEmpty([
+              formatTime(parseLocalDate(plan.date, plan.startTime)),
+              joinStopCities(plan.stops),
+            ])}
             trailing={<RoutePhasePill route={plan} />}
             onPress={() => openRoute(plan.id)}
           />

@@ -22,7 +22,9 @@ export function DayToggle({ day, isShown, onPress }: Props): ReactNode {
   const { formatLongDate, formatNumber, formatWeekday } = useI18n();
   const theme = useTheme();
   const { textMuted, border, surface } = theme.colors;
-  const tint = isShown ? getTint(getWeekdayColor(day.date), theme) : { text: textMuted, border, background: surface };
+  const tint = isShown
+    ? getTint(getWeekdayColor(day.date), theme)
+    : { text: textMuted, border, background: surface };
   return (
     <Touchable
       role="checkbox"
@@ -31,10 +33,19 @@ export function DayToggle({ day, isShown, onPress }: Props): ReactNode {
       onPress={() => onPress()}
       style={[styles.toggle, { borderColor: tint.border, backgroundColor: tint.background }]}
     >
-      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color: tint.text }}>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={{ color: tint.text }}
+      >
         {formatWeekday(day.date)}
       </Text>
-      <Text variant="title" maxFontSizeMultiplier={1.2} style={[{ color: tint.text }, !isShown && styles.hidden]}>
+      <Text
+        variant="title"
+        maxFontSizeMultiplier={1.2}
+        style={[{ color: tint.text }, !isShown && styles.hidden]}
+      >
         {formatNumber(parseLocalDate(day.date).getDate())}
       </Text>
       {hasRecords(day) && <ColorDot color={tint.text} size={6} />}
@@ -43,6 +54,13 @@ export function DayToggle({ day, isShown, onPress }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flex: 1, minHeight: 64, alignItems: 'center', paddingVertical: 7, borderWidth: 1, borderRadius: RADIUS.input },
+  toggle: {
+    flex: 1,
+    minHeight: 64,
+    alignItems: 'center',
+    paddingVertical: 7,
+    borderWidth: 1,
+    borderRadius: RADIUS.input,
+  },
   hidden: { textDecorationLine: 'line-through' },
 });

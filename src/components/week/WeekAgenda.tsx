@@ -8,10 +8,19 @@ import { useI18n } from '@/context/I18nContext';
 import { countVisits, sumTravel, type WeekDay } from '@/domain/week/week';
 
 /** The totals of `days`, and a section for each. */
-export function WeekAgenda({ days, emptyState }: { days: WeekDay[]; emptyState: ReactElement }): ReactNode {
+export function WeekAgenda({
+  days,
+  emptyState,
+}: {
+  days: WeekDay[];
+  emptyState: ReactElement;
+}): ReactNode {
   const { formatNumber } = useI18n();
   const totals = (
-    <RouteTotals travel={sumTravel(days.flatMap((day) => day.plans))} visitsText={formatNumber(sumBy(days, countVisits))} />
+    <RouteTotals
+      travel={sumTravel(days.flatMap((day) => day.plans))}
+      visitsText={formatNumber(sumBy(days, countVisits))}
+    />
   );
   return (
     <FlatList
@@ -25,4 +34,6 @@ export function WeekAgenda({ days, emptyState }: { days: WeekDay[]; emptyState: 
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: ROUTE_PANEL_PADDING, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: ROUTE_PANEL_PADDING, paddingTop: 0 },
+});

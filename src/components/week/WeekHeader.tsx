@@ -18,14 +18,31 @@ export function WeekHeader({ firstDate, onChange }: Props): ReactNode {
   return (
     <RoutePanelHeader
       title={t('routes.week.title')}
-      subtitle={t('routes.week.range', { first: formatDate(firstDate), last: formatDate(getWeekEnd(firstDate)) })}
+      subtitle={t('routes.week.range', {
+        first: formatDate(firstDate),
+        last: formatDate(getWeekEnd(firstDate)),
+      })}
       actions={
         <>
           {firstDate !== currentWeekStart && (
-            <IconButton icon="today-outline" label={t('routes.week.current')} color="primary" background="primaryContainer" onPress={() => onChange(currentWeekStart)} />
+            <IconButton
+              icon="today-outline"
+              label={t('routes.week.current')}
+              color="primary"
+              background="primaryContainer"
+              onPress={() => onChange(currentWeekStart)}
+            />
           )}
-          <IconButton icon="chevron-back" label={t('routes.week.previous')} onPress={() => onChange(addLocalDays(firstDate, -DAYS_PER_WEEK))} />
-          <IconButton icon="chevron-forward" label={t('routes.week.next')} onPress={() => onChange(addLocalDays(firstDate, DAYS_PER_WEEK))} />
+          <IconButton
+            icon="chevron-back"
+            label={t('routes.week.previous')}
+            onPress={() => onChange(addLocalDays(firstDate, -DAYS_PER_WEEK))}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={t('routes.week.next')}
+            onPress={() => onChange(addLocalDays(firstDate, DAYS_PER_WEEK))}
+          />
         </>
       }
     />

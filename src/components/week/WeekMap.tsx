@@ -20,7 +20,9 @@ export function WeekMap({ days }: { days: WeekDay[] }): ReactNode {
   return (
     <RouteMap points={[...plans.flatMap(listWaypoints), ...visitPoints]}>
       <WeekdayRouteLayers plans={plans} />
-      {visits.map((visit) => <VisitPin key={visit.id} visit={visit} />)}
+      {visits.map((visit) => (
+        <VisitPin key={visit.id} visit={visit} />
+      ))}
     </RouteMap>
   );
 }
@@ -36,7 +38,10 @@ function VisitPin({ visit: { at, contact } }: { visit: ActivitySummary }): React
       <Marker
         key={date}
         coordinates={coordinates}
-        label={t('routes.week.visitMarker', { weekday: formatWeekday(date), name: formatCustomerName(contact) })}
+        label={t('routes.week.visitMarker', {
+          weekday: formatWeekday(date),
+          name: formatCustomerName(contact),
+        })}
         anchor={PIN_ANCHOR}
         onPress={() => inspector.openPanel('Contact', { contactId: contact.id })}
       >

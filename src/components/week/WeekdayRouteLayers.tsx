@@ -8,6 +8,11 @@ import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 export function WeekdayRouteLayers({ plans }: { plans: RoutePlan[] }): ReactNode {
   const { openRoute } = useRouteNavigation();
   return plans.map((plan) => (
-    <RouteLayer key={plan.id} plan={plan} color={getWeekdayColor(plan.date)} onPressStop={() => openRoute(plan.id)} />
+    <RouteLayer
+      key={plan.id}
+      plan={plan}
+      color={getWeekdayColor(plan.date)}
+      onPressStop={() => openRoute(plan.id)}
+    />
   ));
 }

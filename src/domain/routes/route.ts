@@ -95,6 +95,14 @@ export function toStoredStops(stops: RouteStop[]): RouteStop[] {
   }));
 }
 
-export function toStartFields({ lat, lng, label }: StartPoint): Pick<RouteFields, 'startLat' | 'startLng' | 'startLabel'> {
-  return { startLat: lat, startLng: lng, startLabel: Array.from(label).slice(0, MAX_TEXT_LENGTH).join('') };
+export function toStartFields({
+  lat,
+  lng,
+  label,
+}: StartPoint): Pick<RouteFields, 'startLat' | 'startLng' | 'startLabel'> {
+  return {
+    startLat: lat,
+    startLng: lng,
+    startLabel: Array.from(label).slice(0, MAX_TEXT_LENGTH).join(''),
+  };
 }

@@ -76,11 +76,16 @@ export function getLateMinutes(schedule: Schedule | null, stop: RouteStop): numb
 }
 
 export function listLateStops(plan: RoutePlan, schedule: Schedule | null): PlanStop[] {
-  return plan.stops.filter((stop) => stop.status === 'pending' && getLateMinutes(schedule, stop) > 0);
+  return plan.stops.filter(
+    (stop) => stop.status === 'pending' && getLateMinutes(schedule, stop) > 0,
+  );
 }
 
 /** Returns why a pending stop is not part of the path. */
-export function findStopProblem(schedule: Schedule | null, stop: PlanStop): 'noPosition' | 'unreachable' | null {
+export function findStopProblem(
+  schedule: Schedule | null,
+  stop: PlanStop,
+): 'noPosition' | 'unreachable' | null {
   if (stop.status !== 'pending') {
     return null;
   }

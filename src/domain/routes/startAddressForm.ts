@@ -9,10 +9,18 @@ export interface StartAddressValues extends Omit<Address, 'line2' | 'region'> {
 
 export function buildStartAddressSchema(t: Translate): AnyObjectSchema {
   const text = buildTextSchema(t);
-  return object({ label: text, line1: text, city: text.required(t('common.validation.required')), postalCode: text });
+  return object({
+    label: text,
+    line1: text,
+    city: text.required(t('common.validation.required')),
+    postalCode: text,
+  });
 }
 
-export function fromStartAddressValues(values: StartAddressValues): { address: Address; label: string } {
+export function fromStartAddressValues(values: StartAddressValues): {
+  address: Address;
+  label: string;
+} {
   const address: Address = {
     line1: values.line1.trim(),
     line2: null,

@@ -1,6 +1,13 @@
 import { isEqual, minBy, sortBy } from 'es-toolkit';
 import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates';
-import { getOrigin, isRoutable, listContactIds, type PlanStop, type RoutableStop, type RoutePlan } from './routePlan';
+import {
+  getOrigin,
+  isRoutable,
+  listContactIds,
+  type PlanStop,
+  type RoutableStop,
+  type RoutePlan,
+} from './routePlan';
 import { sortStops } from './stopEdits';
 
 /** True unless the order was arranged, optimized or is already being driven. */
@@ -21,7 +28,10 @@ export function findStraightLineOrder(plan: RoutePlan): PlanStop[] | null {
 
 /** Of the stops with an appointment, only the earliest can be next. */
 function chainNearestStops(position: Coordinates, stops: RoutableStop[]): RoutableStop[] {
-  const [firstAppointment] = sortBy(stops.filter((stop) => stop.appointmentTime), ['appointmentTime']);
+  const [firstAppointment] = sortBy(
+    stops.filter((stop) => stop.appointmentTime),
+    ['appointmentTime'],
+  );
   const candidates = stops.filter((stop) => !stop.appointmentTime || stop === firstAppointment);
   const nearest = minBy(candidates, (stop) => calculateDistanceMeters(position, stop.coordinates));
   if (!nearest) {

@@ -8,7 +8,9 @@ import { useI18n } from '@/context/I18nContext';
 import { useRoutePlan } from '@/hooks/useRoutes';
 import type { AppParamList } from '@/navigation/types';
 
-export function RouteEditorScreen({ route }: NativeStackScreenProps<AppParamList, 'RouteEditor'>): ReactNode {
+export function RouteEditorScreen({
+  route,
+}: NativeStackScreenProps<AppParamList, 'RouteEditor'>): ReactNode {
   const { t } = useI18n();
   const query = useRoutePlan(route.params.routeId);
   if (query.data) {
@@ -17,7 +19,9 @@ export function RouteEditorScreen({ route }: NativeStackScreenProps<AppParamList
   return (
     <Screen kind="detail" title={t('navigation.Routes')}>
       <QueryView query={query}>
-        {() => <EmptyState icon="trash-outline" tone="neutral" title={t('routes.editor.notFound')} />}
+        {() => (
+          <EmptyState icon="trash-outline" tone="neutral" title={t('routes.editor.notFound')} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -47,7 +47,11 @@ export function RoutesScreen(): ReactNode {
         icon="navigate-outline"
         title={t('routes.list.emptyTitle')}
         message={t('routes.list.emptyMessage')}
-        action={{ label: t('routes.list.openMap'), icon: 'map-outline', onPress: () => navigation.navigate('Tabs', { screen: 'Map' }) }}
+        action={{
+          label: t('routes.list.openMap'),
+          icon: 'map-outline',
+          onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),
+        }}
       />
     );
 
@@ -56,7 +60,15 @@ export function RoutesScreen(): ReactNode {
       <RoutePanelHeader
         title={t('navigation.Routes')}
         hasBackButton={isPhone}
-        actions={<Button label={t('routes.week.title')} icon="calendar-outline" variant="tonal" isCompact onPress={() => openWeek(today)} />}
+        actions={
+          <Button
+            label={t('routes.week.title')}
+            icon="calendar-outline"
+            variant="tonal"
+            isCompact
+            onPress={() => openWeek(today)}
+          />
+        }
       />
       <Column gap={4} style={styles.filters}>
         <SegmentedTabs
@@ -66,16 +78,31 @@ export function RoutesScreen(): ReactNode {
         />
         {hasTeammates && (
           <Row wrap>
-            <Chip label={t('routes.list.own')} isSelected={!showsTeam} onPress={() => setShowsTeam(false)} />
-            <Chip label={t('routes.list.team')} isSelected={showsTeam} onPress={() => setShowsTeam(true)} />
+            <Chip
+              label={t('routes.list.own')}
+              isSelected={!showsTeam}
+              onPress={() => setShowsTeam(false)}
+            />
+            <Chip
+              label={t('routes.list.team')}
+              isSelected={showsTeam}
+              onPress={() => setShowsTeam(true)}
+            />
           </Row>
         )}
       </Column>
-      <PagedList query={routeList} contentStyle={styles.list} emptyState={emptyState} renderItem={(plan) => <RouteCard storedPlan={plan} />} />
+      <PagedList
+        query={routeList}
+        contentStyle={styles.list}
+        emptyState={emptyState}
+        renderItem={(plan) => <RouteCard storedPlan={plan} />}
+      />
       <Column style={styles.addButton}>
         <AddButton label={t('routes.list.add')} onPress={() => setIsPickerOpen(true)} />
       </Column>
-      {isPickerOpen && <StopPickerSheet onAdd={draftPlanning.mutate} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <StopPickerSheet onAdd={draftPlanning.mutate} onClose={() => setIsPickerOpen(false)} />
+      )}
     </RouteMapLayout>
   );
 }

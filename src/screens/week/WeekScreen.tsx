@@ -21,7 +21,10 @@ import { useMeasuredRoutes } from '@/hooks/useRoutePaths';
 import { useWeekRecords, useWeekStart } from '@/hooks/useWeek';
 import type { AppParamList } from '@/navigation/types';
 
-export function WeekScreen({ route, navigation }: NativeStackScreenProps<AppParamList, 'Week'>): ReactNode {
+export function WeekScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<AppParamList, 'Week'>): ReactNode {
   const { t } = useI18n();
   const ownerOptions = useOwnerOptions();
   const [ownerId, setOwnerId] = useState(useWorkspaceStore().userId);
@@ -41,7 +44,11 @@ export function WeekScreen({ route, navigation }: NativeStackScreenProps<AppPara
       secondaryAction={{ label: t('routes.week.showAllDays'), onPress: () => setHiddenDates([]) }}
     />
   ) : (
-    <EmptyState icon="calendar-outline" title={t('routes.week.emptyTitle')} message={t('routes.week.emptyMessage')} />
+    <EmptyState
+      icon="calendar-outline"
+      title={t('routes.week.emptyTitle')}
+      message={t('routes.week.emptyMessage')}
+    />
   );
 
   return (
@@ -52,17 +59,31 @@ export function WeekScreen({ route, navigation }: NativeStackScreenProps<AppPara
       <WeekHeader firstDate={firstDate} onChange={(date) => navigation.setParams({ date })} />
       <Column gap={12} style={styles.filters}>
         {ownerOptions.length > 0 && (
-          <SelectField label={t('routes.week.member')} options={ownerOptions} value={ownerId} onChange={setOwnerId} />
+          <SelectField
+            label={t('routes.week.member')}
+            options={ownerOptions}
+            value={ownerId}
+            onChange={setOwnerId}
+          />
         )}
         <Row gap={4} align="stretch">
           {days.map((day) => (
-            <DayToggle key={day.date} day={day} isShown={!hiddenDates.includes(day.date)} onPress={() => setHiddenDates(xor(hiddenDates, [day.date]))} />
+            <DayToggle
+              key={day.date}
+              day={day}
+              isShown={!hiddenDates.includes(day.date)}
+              onPress={() => setHiddenDates(xor(hiddenDates, [day.date]))}
+            />
           ))}
         </Row>
       </Column>
-      <QueryView query={query}>{() => <WeekAgenda days={shownDays} emptyState={emptyState} />}</QueryView>
+      <QueryView query={query}>
+        {() => <WeekAgenda days={shownDays} emptyState={emptyState} />}
+      </QueryView>
     </RouteMapLayout>
   );
 }
 
-const styles = StyleSheet.create({ filters: { paddingHorizontal: ROUTE_PANEL_PADDING, paddingBottom: 12 } });
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: ROUTE_PANEL_PADDING, paddingBottom: 12 },
+});

@@ -23,7 +23,11 @@ export function EditorFooter(props: Props): ReactNode {
   }
   return (
     <Row align="stretch" style={styles.footer}>
-      {phase === 'driving' ? <RemainingStopsButton plan={props.plan} /> : <PlanningButtons {...props} />}
+      {phase === 'driving' ? (
+        <RemainingStopsButton plan={props.plan} />
+      ) : (
+        <PlanningButtons {...props} />
+      )}
     </Row>
   );
 }
@@ -34,12 +38,22 @@ function PlanningButtons({ plan, isOptimizing, onOptimize }: Props): ReactNode {
   const applyUndoableEdit = useUndoableRouteEdit(plan);
 
   function saveDraft(): void {
-    applyUndoableEdit({ changes: { status: 'planned', date: plan.date }, message: t('routes.editor.saved') });
+    applyUndoableEdit({
+      changes: { status: 'planned', date: plan.date },
+      message: t('routes.editor.saved'),
+    });
   }
 
   return (
     <>
-      <Button label={t('routes.optimization.optimize')} icon="sparkles-outline" variant="tonal" isLoading={isOptimizing} fill onPress={onOptimize} />
+      <Button
+        label={t('routes.optimization.optimize')}
+        icon="sparkles-outline"
+        variant="tonal"
+        isLoading={isOptimizing}
+        fill
+        onPress={onOptimize}
+      />
       {plan.status === 'draft' ? (
         <Button label={t('routes.editor.save')} icon="checkmark" fill onPress={saveDraft} />
       ) : (

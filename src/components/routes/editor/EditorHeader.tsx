@@ -8,7 +8,13 @@ import type { RoutePlan } from '@/domain/routes/routePlan';
 import type { Schedule } from '@/domain/routes/schedule';
 import { joinNonEmpty } from '@/domain/text';
 
-export function EditorHeader({ plan, schedule }: { plan: RoutePlan; schedule: Schedule | null }): ReactNode {
+export function EditorHeader({
+  plan,
+  schedule,
+}: {
+  plan: RoutePlan;
+  schedule: Schedule | null;
+}): ReactNode {
   const { t, formatLongDate, formatTime } = useI18n();
   const navigation = useNavigation();
   return (
@@ -16,7 +22,9 @@ export function EditorHeader({ plan, schedule }: { plan: RoutePlan; schedule: Sc
       title={formatLongDate(plan.date)}
       subtitle={joinNonEmpty([
         t('routes.stopCount', { count: plan.stops.length }),
-        schedule && plan.status !== 'done' ? t('routes.editor.endTime', { time: formatTime(schedule.end) }) : null,
+        schedule && plan.status !== 'done'
+          ? t('routes.editor.endTime', { time: formatTime(schedule.end) })
+          : null,
       ])}
       badge={<RoutePhasePill route={plan} />}
       actions={<RouteMenu plan={plan} onDeleted={navigation.goBack} />}

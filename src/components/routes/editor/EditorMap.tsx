@@ -7,8 +7,8 @@ import { useI18n } from '@/context/I18nContext';
 import { listWaypoints } from '@/domain/routes/routePath';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { useAddToRoute } from '@/hooks/useRoutePlanning';
+import { useStopCandidates } from '@/hooks/useRoutes';
 import type { StartPointPicker } from '@/hooks/useStartPointPicker';
-import { useStopCandidates } from '@/hooks/useStopCandidates';
 
 interface Props {
   plan: RoutePlan;
@@ -19,7 +19,7 @@ interface Props {
 /** The route, the contacts around it that can be added, and the choice of a start point. */
 export function EditorMap({ plan, startPicker, onPressStop }: Props): ReactNode {
   const { t } = useI18n();
-  const candidates = useStopCandidates(plan);
+  const candidates = useStopCandidates(plan).data ?? [];
   const addToRoute = useAddToRoute(plan.id);
   const [selectedContactId, setSelectedContactId] = useState<string>();
   const selectedCandidate = candidates.find(({ contactId }) => contactId === selectedContactId);
@@ -31,14 +31,20 @@ export function EditorMap({ plan, startPicker, onPressStop }: Props): ReactNode 
     <ActionBar
       title={t('routes.start.title')}
       subtitle={t('routes.start.mapHint')}
-      action={{ label: t('routes.start.confirm'), onPress: () => mapPoint && chooseStart({ ...mapPoint, label: '' }) }}
+      action={{
+        label: t('routes.start.confirm'),
+        onPress: () => mapPoint && chooseStart({ ...mapPoint, label: '' }),
+      }}
       dismissAction={{ label: t('common.cancel'), onPress: closePicker }}
     />
   );
   const candidateBar = selectedCandidate && (
     <ActionBar
       title={selectedCandidate.label}
-      action={{ label: t('routes.addToRoute'), onPress: () => addToRoute([selectedCandidate.contactId]) }}
+      action={{
+        label: t('routes.addToRoute'),
+        onPress: () => addToRoute([selectedCandidate.contactId]),
+      }}
       dismissAction={{ label: t('common.close'), onPress: clearSelection }}
     />
   );
@@ -58,7 +64,11 @@ export function EditorMap({ plan, startPicker, onPressStop }: Props): ReactNode 
             onPress={() => setSelectedContactId(record.contactId)}
           />
         ))}
-      <RouteLayer plan={plan} start={isChoosingStart ? mapPoint : undefined} onPressStop={onPressStop} />
+      <RouteLayer
+        plan={plan}
+        start={isChoosingStart ? mapPoint : undefined}
+        onPressStop={onPressStop}
+      />
     </RouteMap>
   );
 }

@@ -17,10 +17,19 @@ import { joinNonEmpty } from '@/domain/text';
 const DOT_COUNT = 6;
 
 /** The connection between two cards, with the drive if it is known. */
-export function LegRow({ leg, waitMinutes = 0 }: { leg?: RouteLeg | null; waitMinutes?: number }): ReactNode {
+export function LegRow({
+  leg,
+  waitMinutes = 0,
+}: {
+  leg?: RouteLeg | null;
+  waitMinutes?: number;
+}): ReactNode {
   const i18n = useI18n();
   const { colors } = useTheme();
-  const waitText = waitMinutes > 0 ? i18n.t('routes.stop.wait', { duration: i18n.formatDuration(waitMinutes * 60) }) : null;
+  const waitText =
+    waitMinutes > 0
+      ? i18n.t('routes.stop.wait', { duration: i18n.formatDuration(waitMinutes * 60) })
+      : null;
   return (
     <Row gap={6} style={styles.row}>
       <Column align="center" justify="space-evenly" style={styles.line}>
@@ -31,7 +40,9 @@ export function LegRow({ leg, waitMinutes = 0 }: { leg?: RouteLeg | null; waitMi
       {leg && (
         <>
           <Icon name="car-outline" size={15} color="textMuted" />
-          <Text variant="secondary" color="textMuted" fill>{joinNonEmpty([describeTravel(leg, i18n), waitText])}</Text>
+          <Text variant="secondary" color="textMuted" fill>
+            {joinNonEmpty([describeTravel(leg, i18n), waitText])}
+          </Text>
         </>
       )}
     </Row>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { describeOptimization } from '../optimizationText';
 import { Button } from '@/components/ui/Button';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
@@ -6,11 +7,14 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
-import { useStoreMutation } from '@/hooks/useStoreMutation';
+import {
+  isOptimizationCurrent,
+  isReordered,
+  type Optimization,
+} from '@/domain/routes/optimization';
 import type { RoutePlan } from '@/domain/routes/routePlan';
-import { isOptimizationCurrent, isReordered, type Optimization } from '@/domain/routes/optimization';
+import { useStoreMutation } from '@/hooks/useStoreMutation';
 import { undoOptimization } from '@/services/routing/optimizeRoute';
-import { describeOptimization } from '../optimizationText';
 
 interface Props {
   plan: RoutePlan;
@@ -30,7 +34,12 @@ export function OptimizationBanner({ plan, optimization }: Props): ReactNode {
           {describeOptimization(optimization, i18n)}
         </Text>
         {isReordered(optimization) && (
-          <Button label={i18n.t('common.undo')} variant="text" isCompact onPress={() => undo.mutate(optimization)} />
+          <Button
+            label={i18n.t('common.undo')}
+            variant="text"
+            isCompact
+            onPress={() => undo.mutate(optimization)}
+          />
         )}
       </Row>
     )
@@ -38,6 +47,11 @@ export function OptimizationBanner({ plan, optimization }: Props): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  banner: { minHeight: TOUCH_TARGET, paddingLeft: 12, borderRadius: RADIUS.input, backgroundColor: colors.successContainer },
+  banner: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 12,
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.successContainer,
+  },
   message: { paddingVertical: 8 },
 }));

@@ -34,7 +34,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
   const { openWeek } = useRouteNavigation();
   const measuredRoute = useMeasuredRoute(storedPlan);
   const { plan } = measuredRoute;
-  const schedule = calculateSchedule(plan, useCurrentMinute());
+  const schedule = calculateSchedule(plan, new Date(useCurrentMinute()));
   const isOwnRoute = useIsOwnRoute(plan);
   const routeUpdate = useUpdateRoute(plan.id);
   const optimization = useOptimizeRoute();
@@ -73,11 +73,18 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
         {isOwnRoute && plan.startedAt !== null && (
           <DrivingCard plan={plan} onPress={nextStop ? () => openStop(nextStop) : undefined} />
         )}
-        <RouteTotals travel={getCurrentPath(plan)} visitsText={formatDuration(sumDwellSeconds(plan))} />
+        <RouteTotals
+          travel={getCurrentPath(plan)}
+          visitsText={formatDuration(sumDwellSeconds(plan))}
+        />
         {optimization.data && <OptimizationBanner plan={plan} optimization={optimization.data} />}
         <RouteNotices {...measuredRoute} schedule={schedule} />
         {plan.status === 'draft' && (
-          <DateField label={t('routes.editor.date')} value={plan.date} onChange={(date) => routeUpdate.mutate({ date })} />
+          <DateField
+            label={t('routes.editor.date')}
+            value={plan.date}
+            onChange={(date) => routeUpdate.mutate({ date })}
+          />
         )}
         <RouteTimeline
           plan={plan}
@@ -87,10 +94,20 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
           onPressStop={openStop}
         />
       </Animated.ScrollView>
-      {isOwnRoute && <EditorFooter plan={plan} isOptimizing={optimization.isPending} onOptimize={optimizeOrder} />}
+      {isOwnRoute && (
+        <EditorFooter
+          plan={plan}
+          isOptimizing={optimization.isPending}
+          onOptimize={optimizeOrder}
+        />
+      )}
       <StartPointSheets plan={plan} picker={startPicker} />
       {selectedStop && (
-        <StopSheet plan={plan} stop={selectedStop} onClose={() => setSelectedContactId(undefined)} />
+        <StopSheet
+          plan={plan}
+          stop={selectedStop}
+          onClose={() => setSelectedContactId(undefined)}
+        />
       )}
     </RouteMapLayout>
   );

@@ -13,7 +13,12 @@ import { useIsOwnRoute } from '@/hooks/useRoutes';
 import { translateError } from '@/i18n/errorMessages';
 
 /** Everything that keeps the route from being driven as shown. */
-export function RouteNotices({ plan, schedule, error, retry }: MeasuredRoute & { schedule: Schedule | null }): ReactNode {
+export function RouteNotices({
+  plan,
+  schedule,
+  error,
+  retry,
+}: MeasuredRoute & { schedule: Schedule | null }): ReactNode {
   const { t } = useI18n();
   const isOnline = useIsOnline();
   const isOwnRoute = useIsOwnRoute(plan);
@@ -29,12 +34,21 @@ export function RouteNotices({ plan, schedule, error, retry }: MeasuredRoute & {
         <Banner
           icon="eye-outline"
           tone="neutral"
-          message={ownerName ? t('routes.notices.readOnly', { name: ownerName }) : t('routes.notices.readOnlyWithoutName')}
+          message={
+            ownerName
+              ? t('routes.notices.readOnly', { name: ownerName })
+              : t('routes.notices.readOnlyWithoutName')
+          }
         />
       )}
       {!isOnline && plan.status !== 'done' && <OfflineBanner plan={plan} />}
       {isOnline && error && (
-        <Banner icon="alert-circle" tone="error" message={translateError(t, error)} actions={[{ label: t('common.retry'), onPress: retry }]} />
+        <Banner
+          icon="alert-circle"
+          tone="error"
+          message={translateError(t, error)}
+          actions={[{ label: t('common.retry'), onPress: retry }]}
+        />
       )}
       {unplacedStop && (
         <Banner
@@ -44,16 +58,28 @@ export function RouteNotices({ plan, schedule, error, retry }: MeasuredRoute & {
           actions={[
             {
               label: t('contacts.position.placeOnMap'),
-              onPress: () => startPinPlacement({ contactId: unplacedStop.contactId, coordinates: null }),
+              onPress: () =>
+                startPinPlacement({ contactId: unplacedStop.contactId, coordinates: null }),
             },
           ]}
         />
       )}
       {unreachableStops.length > 0 && (
-        <Banner icon="alert-circle" tone="warning" message={t('routes.notices.unreachable', { names: joinStopNames(unreachableStops) })} />
+        <Banner
+          icon="alert-circle"
+          tone="warning"
+          message={t('routes.notices.unreachable', { names: joinStopNames(unreachableStops) })}
+        />
       )}
       {lateStops.length > 0 && (
-        <Banner icon="alarm-outline" tone="warning" message={t('routes.notices.late', { count: lateStops.length, names: joinStopNames(lateStops) })} />
+        <Banner
+          icon="alarm-outline"
+          tone="warning"
+          message={t('routes.notices.late', {
+            count: lateStops.length,
+            names: joinStopNames(lateStops),
+          })}
+        />
       )}
     </>
   );
@@ -63,14 +89,24 @@ function OfflineBanner({ plan }: { plan: RoutePlan }): ReactNode {
   const { t } = useI18n();
   const isOwnRoute = useIsOwnRoute(plan);
   if (getCurrentPath(plan)) {
-    return <Banner icon="cloud-offline-outline" tone="neutral" message={t('routes.notices.offlineStoredPath')} />;
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        tone="neutral"
+        message={t('routes.notices.offlineStoredPath')}
+      />
+    );
   }
   const isStraightLineOrder = isOwnRoute && allowsStraightLineOrder(plan);
   return (
     <Banner
       icon="cloud-offline-outline"
       tone="warning"
-      message={t(isStraightLineOrder ? 'routes.notices.offlineStraightOrder' : 'routes.notices.offlineKeptOrder')}
+      message={t(
+        isStraightLineOrder
+          ? 'routes.notices.offlineStraightOrder'
+          : 'routes.notices.offlineKeptOrder',
+      )}
     />
   );
 }

@@ -30,7 +30,13 @@ interface Props {
 }
 
 /** The start point, the stops with the legs between them, and the return. */
-export function RouteTimeline({ plan, schedule, scrollRef, onPressStart, onPressStop }: Props): ReactNode {
+export function RouteTimeline({
+  plan,
+  schedule,
+  scrollRef,
+  onPressStart,
+  onPressStop,
+}: Props): ReactNode {
   const { t, formatTime } = useI18n();
   const isEditable = useIsRouteEditable(plan);
   const routeUpdate = useUpdateRoute(plan.id);
@@ -45,7 +51,13 @@ export function RouteTimeline({ plan, schedule, scrollRef, onPressStart, onPress
           data={plan.stops}
           keyExtractor={(stop) => stop.contactId}
           renderItem={({ item, index }) => (
-            <StopRow plan={plan} stop={item} index={index} schedule={schedule} onPress={() => onPressStop(item)} />
+            <StopRow
+              plan={plan}
+              stop={item}
+              index={index}
+              schedule={schedule}
+              onPress={() => onPressStop(item)}
+            />
           )}
           customHandle
           dragActivationDelay={0}
@@ -77,11 +89,21 @@ export function RouteTimeline({ plan, schedule, scrollRef, onPressStart, onPress
         </>
       )}
       {isEditable && (
-        <Button label={t('routes.editor.addStop')} icon="add-circle-outline" variant="text" style={styles.addButton} onPress={() => setIsPickerOpen(true)} />
+        <Button
+          label={t('routes.editor.addStop')}
+          icon="add-circle-outline"
+          variant="text"
+          style={styles.addButton}
+          onPress={() => setIsPickerOpen(true)}
+        />
       )}
-      {isPickerOpen && <StopPickerSheet onAdd={addToRoute} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <StopPickerSheet onAdd={addToRoute} onClose={() => setIsPickerOpen(false)} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ addButton: { alignSelf: 'flex-start', marginTop: 4, marginLeft: 4 } });
+const styles = StyleSheet.create({
+  addButton: { alignSelf: 'flex-start', marginTop: 4, marginLeft: 4 },
+});

@@ -8,7 +8,11 @@ import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import type { StartPoint } from '@/domain/routes/route';
-import { buildStartAddressSchema, fromStartAddressValues, type StartAddressValues } from '@/domain/routes/startAddressForm';
+import {
+  buildStartAddressSchema,
+  fromStartAddressValues,
+  type StartAddressValues,
+} from '@/domain/routes/startAddressForm';
 import { translateError } from '@/i18n/errorMessages';
 import { geocodeAddress } from '@/services/api/geocoding';
 
@@ -22,7 +26,10 @@ export function StartAddressSheet({ countryCode, onFound, onClose }: Props): Rea
   const { t } = useI18n();
   const { apiClient } = useServices();
 
-  async function findAddress(values: StartAddressValues, { setStatus }: FormikHelpers<StartAddressValues>): Promise<void> {
+  async function findAddress(
+    values: StartAddressValues,
+    { setStatus }: FormikHelpers<StartAddressValues>,
+  ): Promise<void> {
     const { address, label } = fromStartAddressValues(values);
     try {
       const match = await geocodeAddress(apiClient, address);
@@ -43,15 +50,44 @@ export function StartAddressSheet({ countryCode, onFound, onClose }: Props): Rea
       onSubmit={findAddress}
     >
       {({ status }) => (
-        <FormSheet title={t('routes.start.title')} submitLabel={t('routes.start.confirm')} onClose={onClose}>
+        <FormSheet
+          title={t('routes.start.title')}
+          submitLabel={t('routes.start.confirm')}
+          onClose={onClose}
+        >
           {status && <Banner icon="alert-circle" tone="error" message={status} />}
-          <FormTextField name="line1" nextName="city" label={t('contacts.form.line1')} autoCapitalize="words" autoComplete="address-line1" />
+          <FormTextField
+            name="line1"
+            nextName="city"
+            label={t('contacts.form.line1')}
+            autoCapitalize="words"
+            autoComplete="address-line1"
+          />
           <Row align="flex-start">
-            <FormTextField name="city" nextName="postalCode" label={t('contacts.form.city')} autoCapitalize="words" fill />
-            <FormTextField name="postalCode" nextName="label" label={t('contacts.form.postalCode')} autoCapitalize="characters" autoComplete="postal-code" fill />
+            <FormTextField
+              name="city"
+              nextName="postalCode"
+              label={t('contacts.form.city')}
+              autoCapitalize="words"
+              fill
+            />
+            <FormTextField
+              name="postalCode"
+              nextName="label"
+              label={t('contacts.form.postalCode')}
+              autoCapitalize="characters"
+              autoComplete="postal-code"
+              fill
+            />
           </Row>
           <CountryField name="countryCode" />
-          <FormTextField name="label" label={t('routes.start.name')} placeholder={t('routes.start.namePlaceholder')} autoComplete="off" returnKeyType="done" />
+          <FormTextField
+            name="label"
+            label={t('routes.start.name')}
+            placeholder={t('routes.start.namePlaceholder')}
+            autoComplete="off"
+            returnKeyType="done"
+          />
         </FormSheet>
       )}
     </Form>

@@ -40,9 +40,21 @@ export function StartPointSheets({ plan, picker }: Props): ReactNode {
     case 'options':
       return <StartOptionsSheet plan={plan} picker={picker} />;
     case 'address':
-      return <StartAddressSheet countryCode={plan.stops[0]?.contact.address?.countryCode ?? ''} onFound={picker.chooseStart} onClose={showOptions} />;
+      return (
+        <StartAddressSheet
+          countryCode={plan.stops[0]?.contact.address?.countryCode ?? ''}
+          onFound={picker.chooseStart}
+          onClose={showOptions}
+        />
+      );
     case 'contact':
-      return <ContactPickerSheet title={t('routes.start.title')} onSelect={startAtContact} onClose={showOptions} />;
+      return (
+        <ContactPickerSheet
+          title={t('routes.start.title')}
+          onSelect={startAtContact}
+          onClose={showOptions}
+        />
+      );
     default:
       return null;
   }
@@ -66,12 +78,31 @@ function StartOptionsSheet({ plan, picker }: Props): ReactNode {
           <ListRow
             title={t('routes.start.currentLocation')}
             icon="locate-outline"
-            trailing={locateUser.isPending && <ActivityIndicator size={18} aria-label={t('common.loading')} />}
+            trailing={
+              locateUser.isPending && (
+                <ActivityIndicator size={18} aria-label={t('common.loading')} />
+              )
+            }
             onPress={startAtUserLocation}
           />
-          <ListRow title={t('routes.start.address')} icon="business-outline" hasChevron onPress={() => picker.showStep('address')} />
-          <ListRow title={t('routes.start.contact')} icon="person-outline" hasChevron onPress={() => picker.showStep('contact')} />
-          <ListRow title={t('routes.start.mapPoint')} icon="map-outline" hasChevron onPress={() => picker.showStep('map')} />
+          <ListRow
+            title={t('routes.start.address')}
+            icon="business-outline"
+            hasChevron
+            onPress={() => picker.showStep('address')}
+          />
+          <ListRow
+            title={t('routes.start.contact')}
+            icon="person-outline"
+            hasChevron
+            onPress={() => picker.showStep('contact')}
+          />
+          <ListRow
+            title={t('routes.start.mapPoint')}
+            icon="map-outline"
+            hasChevron
+            onPress={() => picker.showStep('map')}
+          />
         </ListGroup>
         <ListGroup>
           <SwitchRow
@@ -81,7 +112,9 @@ function StartOptionsSheet({ plan, picker }: Props): ReactNode {
             onChange={(returnToStart) => routeUpdate.mutate({ returnToStart })}
           />
         </ListGroup>
-        <Text variant="secondary" color="textMuted">{t('routes.start.remembered')}</Text>
+        <Text variant="secondary" color="textMuted">
+          {t('routes.start.remembered')}
+        </Text>
       </SheetBody>
     </Sheet>
   );

@@ -27,7 +27,12 @@ export function StartRow({ plan, onPress }: { plan: RoutePlan; onPress: () => vo
         title={hasStart ? plan.startLabel || t('routes.start.unnamed') : missingStartTitle}
         subtitle={t(hasStart ? 'routes.start.title' : 'routes.start.atFirstStop')}
         control={
-          <Column role="group" aria-label={t('routes.start.time')} justify="center" style={styles.time}>
+          <Column
+            role="group"
+            aria-label={t('routes.start.time')}
+            justify="center"
+            style={styles.time}
+          >
             {isEditable ? (
               <Chip label={formatTime(departure)} onPress={() => setIsTimeDialogOpen(true)} />
             ) : (

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import type { MenuItem } from '@/components/ui/Menu';
+import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
@@ -9,7 +10,6 @@ import { removeStops, updateStop } from '@/domain/routes/stopEdits';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useUpdateRoute } from '@/hooks/useRoutes';
 import { useUndoableRouteEdit } from '@/hooks/useUndoableRouteEdit';
-import { showErrorToast } from '@/components/ui/toast';
 
 interface Props {
   plan: RoutePlan;
@@ -32,21 +32,46 @@ export function StopActions({ plan, stop, onClose }: Props): ReactNode {
     if (plan.stops.length === 1) {
       showErrorToast(t('routes.stop.lastStop'));
     } else {
-      applyUndoableEdit({ changes: removeStops(plan, [contactId]), message: t('routes.stop.removed', { name }) });
+      applyUndoableEdit({
+        changes: removeStops(plan, [contactId]),
+        message: t('routes.stop.removed', { name }),
+      });
     }
   }
 
   const items = compact<MenuItem | false>([
-    isAhead && { label: t('routes.driving.checkIn'), icon: 'checkmark', onPress: () => driving.checkIn(stop) },
-    isAhead && { label: t('routes.driving.skip'), icon: 'play-skip-forward-outline', onPress: () => driving.skipStop(stop) },
+    isAhead && {
+      label: t('routes.driving.checkIn'),
+      icon: 'checkmark',
+      onPress: () => driving.checkIn(stop),
+    },
+    isAhead && {
+      label: t('routes.driving.skip'),
+      icon: 'play-skip-forward-outline',
+      onPress: () => driving.skipStop(stop),
+    },
     !isPending && {
       label: t('routes.stop.reopen'),
       icon: 'arrow-undo-outline',
-      onPress: () => routeUpdate.mutate((current) => updateStop(current, contactId, { status: 'pending' })),
+      onPress: () =>
+        routeUpdate.mutate((current) => updateStop(current, contactId, { status: 'pending' })),
     },
-    { label: t('contacts.actions.directions'), icon: 'navigate-outline', onPress: () => driving.showDirections(stop) },
-    { label: t('routes.stop.showContact'), icon: 'person-outline', onPress: () => inspector.openPanel('Contact', { contactId }) },
-    isPending && { label: t('routes.stop.remove'), icon: 'trash-outline', isDestructive: true, onPress: removeStop },
+    {
+      label: t('contacts.actions.directions'),
+      icon: 'navigate-outline',
+      onPress: () => driving.showDirections(stop),
+    },
+    {
+      label: t('routes.stop.showContact'),
+      icon: 'person-outline',
+      onPress: () => inspector.openPanel('Contact', { contactId }),
+    },
+    isPending && {
+      label: t('routes.stop.remove'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: removeStop,
+    },
   ]);
 
   return (

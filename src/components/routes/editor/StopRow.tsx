@@ -10,7 +10,12 @@ import { Text } from '@/components/ui/Text';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { getStartCoordinates, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
-import { findStopProblem, getLateMinutes, getVisitStart, type Schedule } from '@/domain/routes/schedule';
+import {
+  findStopProblem,
+  getLateMinutes,
+  getVisitStart,
+  type Schedule,
+} from '@/domain/routes/schedule';
 import { useIsRouteEditable } from '@/hooks/useRoutes';
 
 interface StopProps {
@@ -20,7 +25,11 @@ interface StopProps {
 }
 
 /** A stop, below the leg that leads to it. */
-export function StopRow({ index, onPress, ...props }: StopProps & { index: number; onPress: () => void }): ReactNode {
+export function StopRow({
+  index,
+  onPress,
+  ...props
+}: StopProps & { index: number; onPress: () => void }): ReactNode {
   const { plan, stop, schedule } = props;
   const { t } = useI18n();
   const isEditable = useIsRouteEditable(plan);
@@ -31,7 +40,10 @@ export function StopRow({ index, onPress, ...props }: StopProps & { index: numbe
   const { address } = stop.contact;
 
   return (
-    <View role="listitem" aria-label={t('routes.stop.marker', { number: index + 1, name: stop.name })}>
+    <View
+      role="listitem"
+      aria-label={t('routes.stop.marker', { number: index + 1, name: stop.name })}
+    >
       <LegRow leg={isOrigin ? null : timing?.leg} waitMinutes={timing?.waitMinutes} />
       <TimelineCard
         badge={<StopBadge number={index + 1} status={stop.status} />}
@@ -42,7 +54,10 @@ export function StopRow({ index, onPress, ...props }: StopProps & { index: numbe
         control={
           isEditable && (
             <Sortable.Handle>
-              <View aria-label={t('routes.stop.dragHandle', { name: stop.name })} style={styles.handle}>
+              <View
+                aria-label={t('routes.stop.dragHandle', { name: stop.name })}
+                style={styles.handle}
+              >
                 <Icon name="reorder-three-outline" size={24} color="textMuted" />
               </View>
             </Sortable.Handle>
@@ -68,11 +83,15 @@ function StopTimes({ plan, stop, schedule }: StopProps): ReactNode {
               <Icon name="lock-closed" size={13} color={isLate ? 'warning' : 'primary'} />
             </View>
           )}
-          <Text variant="bodyStrong" color={isLate ? 'warning' : 'text'} shrink>{formatTime(visitStart)}</Text>
+          <Text variant="bodyStrong" color={isLate ? 'warning' : 'text'} shrink>
+            {formatTime(visitStart)}
+          </Text>
         </Row>
       )}
       <Text variant="secondary" color={isLate ? 'warning' : 'textMuted'} align="right">
-        {isLate ? t('routes.stop.late', { duration: formatDuration(lateMinutes * 60) }) : formatDuration(stop.dwellMinutes * 60)}
+        {isLate
+          ? t('routes.stop.late', { duration: formatDuration(lateMinutes * 60) })
+          : formatDuration(stop.dwellMinutes * 60)}
       </Text>
     </Column>
   );

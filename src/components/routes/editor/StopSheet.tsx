@@ -31,14 +31,20 @@ export function StopSheet({ plan, stop, onClose }: Props): ReactNode {
     routeUpdate.mutate((current) => moveStop(current, stop.contactId, targetIndex));
 
   return (
-    <Sheet title={t('routes.stop.marker', { number: index + 1, name: stop.name })} onClose={onClose}>
+    <Sheet
+      title={t('routes.stop.marker', { number: index + 1, name: stop.name })}
+      onClose={onClose}
+    >
       <SheetBody>
         {stop.status === 'pending' && (
           <>
             <Row align="flex-end">
               <SelectField
                 label={t('routes.stop.dwell')}
-                options={DWELL_MINUTE_OPTIONS.map((value) => ({ value, label: formatDuration(value * 60) }))}
+                options={DWELL_MINUTE_OPTIONS.map((value) => ({
+                  value,
+                  label: formatDuration(value * 60),
+                }))}
                 value={stop.dwellMinutes}
                 fill
                 onChange={(dwellMinutes) => changeStop({ dwellMinutes })}
@@ -52,8 +58,22 @@ export function StopSheet({ plan, stop, onClose }: Props): ReactNode {
               />
             </Row>
             <Row align="stretch">
-              <Button label={t('routes.stop.moveUp')} icon="arrow-up" variant="outlined" disabled={index === 0} fill onPress={() => moveToIndex(index - 1)} />
-              <Button label={t('routes.stop.moveDown')} icon="arrow-down" variant="outlined" disabled={index === plan.stops.length - 1} fill onPress={() => moveToIndex(index + 1)} />
+              <Button
+                label={t('routes.stop.moveUp')}
+                icon="arrow-up"
+                variant="outlined"
+                disabled={index === 0}
+                fill
+                onPress={() => moveToIndex(index - 1)}
+              />
+              <Button
+                label={t('routes.stop.moveDown')}
+                icon="arrow-down"
+                variant="outlined"
+                disabled={index === plan.stops.length - 1}
+                fill
+                onPress={() => moveToIndex(index + 1)}
+              />
             </Row>
           </>
         )}

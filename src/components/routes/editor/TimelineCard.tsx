@@ -20,15 +20,27 @@ interface Props {
   onPress?: () => void;
 }
 
-export function TimelineCard({ badge, title, subtitle, hasWarning, details, control, onPress }: Props): ReactNode {
+export function TimelineCard({
+  badge,
+  title,
+  subtitle,
+  hasWarning,
+  details,
+  control,
+  onPress,
+}: Props): ReactNode {
   const contentStyle = [styles.content, Boolean(control) && styles.besideControl];
   const content = (
     <>
       {badge}
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={2}>{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
         {subtitle ? (
-          <Text variant="secondary" color={hasWarning ? 'warning' : 'textMuted'} numberOfLines={2}>{subtitle}</Text>
+          <Text variant="secondary" color={hasWarning ? 'warning' : 'textMuted'} numberOfLines={2}>
+            {subtitle}
+          </Text>
         ) : null}
       </Column>
       {details}
@@ -37,7 +49,9 @@ export function TimelineCard({ badge, title, subtitle, hasWarning, details, cont
   return (
     <Card style={styles.card}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={contentStyle}>{content}</Touchable>
+        <Touchable onPress={() => onPress()} style={contentStyle}>
+          {content}
+        </Touchable>
       ) : (
         <View style={contentStyle}>{content}</View>
       )}
@@ -48,6 +62,13 @@ export function TimelineCard({ badge, title, subtitle, hasWarning, details, cont
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: TIMELINE_CARD_PADDING, borderRadius: RADIUS.card },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: TIMELINE_CARD_PADDING,
+    borderRadius: RADIUS.card,
+  },
   besideControl: { paddingRight: 0 },
 });

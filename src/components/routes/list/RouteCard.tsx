@@ -37,7 +37,10 @@ export function RouteCard({ storedPlan }: { storedPlan: RoutePlan }): ReactNode 
             <RoutePhasePill route={plan} />
           </Row>
           <Text variant="secondary">
-            {joinNonEmpty([i18n.t('routes.stopCount', { count: plan.stops.length }), describeTravel(getCurrentPath(plan), i18n)])}
+            {joinNonEmpty([
+              i18n.t('routes.stopCount', { count: plan.stops.length }),
+              describeTravel(getCurrentPath(plan), i18n),
+            ])}
           </Text>
           <Text variant="secondary" color="textMuted" numberOfLines={1}>
             {joinNonEmpty([isOwnRoute ? null : ownerName, joinStopNames(plan.stops)])}
@@ -51,6 +54,14 @@ export function RouteCard({ storedPlan }: { storedPlan: RoutePlan }): ReactNode 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: 8 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, padding: 12, paddingRight: 4, borderRadius: RADIUS.card },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    paddingRight: 4,
+    borderRadius: RADIUS.card,
+  },
   heading: { rowGap: 0 },
 });

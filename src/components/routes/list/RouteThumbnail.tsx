@@ -10,7 +10,13 @@ const SIZE = 56;
 const DRAWING_SIZE = 48;
 
 /** The shape of a route. */
-export function RouteThumbnail({ points, color }: { points: Coordinates[]; color: string }): ReactNode {
+export function RouteThumbnail({
+  points,
+  color,
+}: {
+  points: Coordinates[];
+  color: string;
+}): ReactNode {
   const tint = getTint(color, useTheme());
   const positions = points.length > 0 ? projectPoints(points) : [];
   return (

@@ -71,7 +71,10 @@ export const routes = {
     offlineKeptOrder: 'Route unavailable offline. The order is kept, shown with straight lines.',
     offlineStoredPath: 'New route unavailable offline. This is the one calculated earlier.',
     unreachable: 'No road leads to %{names}. The totals cover only the other stops.',
-    late: { one: 'Too late for %{count} appointment: %{names}', other: 'Too late for %{count} appointments: %{names}' },
+    late: {
+      one: 'Too late for %{count} appointment: %{names}',
+      other: 'Too late for %{count} appointments: %{names}',
+    },
   },
   start: {
     title: 'Start point',
@@ -88,7 +91,8 @@ export const routes = {
     remembered: 'Your next routes start here too.',
     name: 'Name (optional)',
     namePlaceholder: 'Office',
-    addressNotFound: 'This address was not found. Check the spelling, or choose a point on the map.',
+    addressNotFound:
+      'This address was not found. Check the spelling, or choose a point on the map.',
     contactWithoutPosition: '%{name} has no position on the map.',
     returnToStart: 'Return to the start',
   },
