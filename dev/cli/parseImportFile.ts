@@ -1,8 +1,9 @@
 import { openAsBlob, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { partition } from 'es-toolkit';
+import { omit, partition } from 'es-toolkit';
 import { createPickedFile } from '../fakes/blobFile';
+import { formatContactName } from '@/domain/contacts/names';
 import { ImportFileError, isWarning } from '@/domain/fileImport/importIssues';
 import type { ImportChoices, ImportContext } from '@/domain/fileImport/importPreview';
 import type { ImportedContact } from '@/domain/fileImport/records/readContact';
@@ -18,6 +19,9 @@ import { readImportSource } from '@/services/fileImport/readImportSource';
 const USAGE =
   'usage: npm run parse:import-file -- FILE [--encoding NAME] [--date-order dayFirst|monthFirst] [--decimal-separator .|,]';
 
+/** Replaces the user's answer in the preview, so deals that name no contact are printed too. */
+const FALLBACK_CONTACT_ID = 'fallback';
+
 const t = createTranslator('en');
 
 /** A new workspace, with each stage's name as its id. */
@@ -27,7 +31,8 @@ const CONTEXT: ImportContext = {
     id: stage.name,
   })),
   currency: 'USD',
-  storedEmails: new Set(),
+  contactIdsByEmail: new Map(),
+  contactIdsByCompany: new Map(),
 };
 
 function parseArguments(): { path: string; choices: ImportChoices } {
@@ -66,10 +71,10 @@ function serializeContact({ coordinates, tagNames, ...details }: ImportedContact
 
 function serializeDeal({ stageId, tagNames, contact, ...fields }: ImportedDeal): object {
   return {
-    ...fields,
+    ...omit(fields, ['contactId']),
     stage: stageId,
     tags: tagNames,
-    contact: contact && serializeContact(contact),
+    contact: formatContactName(contact) ? serializeContact(contact) : null,
   };
 }
 
@@ -83,7 +88,11 @@ async function main(): Promise<void> {
     createPickedFile(basename(path), await openAsBlob(path)),
     choices.encoding,
   );
-  const { contacts, deals, issues } = await buildImportPreview(source, choices, CONTEXT);
+  const { contacts, deals, issues } = await buildImportPreview(
+    source,
+    { ...choices, fallbackContactId: FALLBACK_CONTACT_ID },
+    CONTEXT,
+  );
   const [warnings, errors] = partition(issues, isWarning);
   for (const warning of warnings) {
     console.warn(`warning: row ${warning.rowNumber}: ${translateRowIssue(t, warning)}`);

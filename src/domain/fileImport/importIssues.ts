@@ -37,6 +37,7 @@ type RowErrorCode =
   | 'tooLong'
   | 'nameRequired'
   | 'titleRequired'
+  | 'contactRequired'
   | 'invalidAmount'
   | 'ambiguousAmount'
   | 'invalidCurrency'

@@ -27,14 +27,18 @@ export interface ImportChoices {
   currency?: string;
   /** For addresses without a country. */
   countryCode?: string;
+  /** For deals that name no contact. */
+  fallbackContactId?: string;
 }
 
 /** The workspace's data that reading deals depends on. */
 export interface ImportContext {
   stages: ImportStage[];
   currency: string;
-  /** In lower case. */
-  storedEmails: Set<string>;
+  /** By lower-case address. */
+  contactIdsByEmail: Map<string, string>;
+  /** By normalized name. */
+  contactIdsByCompany: Map<string, string>;
 }
 
 export interface ImportPreview {
@@ -56,8 +60,8 @@ export function countSkippedRows({ issues }: ImportPreview): number {
   return issues.filter((issue) => !isWarning(issue)).length;
 }
 
-export function countDealsWithoutContact({ deals }: ImportPreview): number {
-  return deals.filter((deal) => !deal.contact).length;
+export function countDealsWithoutContact({ issues }: ImportPreview): number {
+  return issues.filter(({ code }) => code === 'contactRequired').length;
 }
 
 export function hasEncodingError({ issues, mapping }: ImportPreview): boolean {

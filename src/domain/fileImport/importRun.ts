@@ -1,3 +1,4 @@
+import { countBy } from 'es-toolkit';
 import type { Instant } from '../records';
 import type { ImportRecordType } from './importFields';
 import type { RowIssue } from './importIssues';
@@ -9,7 +10,7 @@ export interface ImportCounts {
   unchangedCount: number;
 }
 
-export const EMPTY_COUNTS: ImportCounts = { createdCount: 0, updatedCount: 0, unchangedCount: 0 };
+export type RowOutcome = 'created' | 'updated' | 'unchanged';
 
 export interface ImportRun extends ImportCounts {
   id: string;
@@ -24,6 +25,11 @@ export interface ImportRun extends ImportCounts {
 }
 
 export type ImportStatus = 'running' | 'interrupted' | 'finished' | 'undone';
+
+export function countOutcomes(outcomes: RowOutcome[]): ImportCounts {
+  const { created = 0, updated = 0, unchanged = 0 } = countBy(outcomes, (outcome) => outcome);
+  return { createdCount: created, updatedCount: updated, unchangedCount: unchanged };
+}
 
 export function countStoredRows(counts: ImportCounts): number {
   return counts.createdCount + counts.updatedCount + counts.unchangedCount;

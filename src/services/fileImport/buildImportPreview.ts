@@ -20,7 +20,7 @@ export async function buildImportPreview(
   choices: ImportChoices,
   context: ImportContext,
 ): Promise<ImportPreview> {
-  const { countryCode = '' } = choices;
+  const { countryCode = '', fallbackContactId = '' } = choices;
   if (source.format === 'vcard') {
     return buildContactPreview(source.rows, countryCode);
   }
@@ -40,7 +40,7 @@ export async function buildImportPreview(
     choices,
     context,
   );
-  const options = { ...context, ...dealFormats, countryCode };
+  const options = { ...context, ...dealFormats, countryCode, fallbackContactId };
   const { records, issues } = await readRows(rows, (values, reportIssue) =>
     readDeal(values, options, reportIssue),
   );

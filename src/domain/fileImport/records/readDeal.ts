@@ -1,7 +1,9 @@
-import { formatContactName } from '../../contacts/names';
+import type { ContactDetails } from '../../contacts/contact';
+import { formatContactName, formatPersonName } from '../../contacts/names';
 import type { LocalDate } from '../../dates';
 import { type DealFields, type DealStatus, MAX_DEAL_VALUE } from '../../deals/deal';
 import { CLOSED_PROBABILITIES } from '../../deals/transitions';
+import { normalizeText } from '../../text';
 import type { FieldValues } from '../importFields';
 import type { ReportIssue } from '../importIssues';
 import type { ImportContext } from '../importPreview';
@@ -18,17 +20,16 @@ import { type ImportedContact, readContactFields } from './readContact';
 import { getText } from './readRow';
 import { findStatus, resolveStageTarget } from './stageMapping';
 
-export interface ImportedDeal extends Omit<
-  DealFields,
-  'contactId' | 'ownerId' | 'tagIds' | 'probabilityEdited'
-> {
-  /** Null when the row has neither a name nor the e-mail address of a stored contact. */
-  contact: ImportedContact | null;
+export interface ImportedDeal extends Omit<DealFields, 'ownerId' | 'tagIds' | 'probabilityEdited'> {
+  /** Empty when `contact` is to be matched or created. */
+  contactId: string;
+  contact: ImportedContact;
   tagNames: string[];
 }
 
-export interface DealOptions extends DealFormats, Pick<ImportContext, 'stages' | 'storedEmails'> {
+export interface DealOptions extends DealFormats, ImportContext {
   countryCode: string;
+  fallbackContactId: string;
 }
 
 export function readDeal(
@@ -41,9 +42,7 @@ export function readDeal(
     reportIssue('titleRequired');
   }
   const { tagNames, ...contact } = readContactFields(values, options.countryCode, reportIssue);
-  const hasContact =
-    formatContactName(contact) !== '' ||
-    contact.emails.some((email) => options.storedEmails.has(email.toLowerCase()));
+  const contactId = findContactId(contact, options);
 
   const target = resolveStageTarget(
     options.stageTargets.get(getText(values, 'stage')),
@@ -54,7 +53,7 @@ export function readDeal(
   const expectedClose = readDate(getText(values, 'expectedClose'), options, reportIssue);
   const closedAtText = getText(values, 'closedAt');
   const closeDate = readDate(closedAtText, options, reportIssue) ?? expectedClose;
-  return {
+  const deal = {
     title,
     value: readValue(getText(values, 'value'), options, reportIssue),
     currency: readCurrency(values, options, reportIssue),
@@ -69,8 +68,32 @@ export function readDeal(
     closedAt: status !== 'open' && closeDate ? toInstant(closedAtText, closeDate) : null,
     lostReason: status === 'lost' ? getText(values, 'lostReason') || null : null,
     tagNames,
-    contact: hasContact ? { ...contact, tagNames: [] } : null,
+    contactId,
+    contact: { ...contact, tagNames: [] },
   };
+  // Reported last, so that choosing a contact makes every row with this issue valid.
+  if (!contactId && !formatContactName(contact)) {
+    reportIssue('contactRequired');
+  }
+  return deal;
+}
+
+/** A row without a person's name refers to the stored contact with its e-mail or its company. */
+function findContactId(contact: ContactDetails, options: DealOptions): string {
+  if (formatPersonName(contact)) {
+    return '';
+  }
+  const { emails, company } = contact;
+  const idByEmail = emails
+    .map((email) => options.contactIdsByEmail.get(email.toLowerCase()))
+    .find(Boolean);
+  return (
+    idByEmail ??
+    (company
+      ? options.contactIdsByCompany.get(normalizeText(company))
+      : options.fallbackContactId) ??
+    ''
+  );
 }
 
 function readStatus(text: string, reportIssue: ReportIssue): DealStatus {

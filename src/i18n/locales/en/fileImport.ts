@@ -107,6 +107,7 @@ export const fileImport = {
     tooLong: '“%{value}” is longer than %{max} characters.',
     nameRequired: 'A contact needs a name or a company.',
     titleRequired: 'A deal needs a title.',
+    contactRequired: 'A deal needs a contact.',
     invalidAmount: '“%{value}” is not a valid amount. Use a number of 0 or more.',
     ambiguousAmount: '“%{value}” could have a decimal or a thousands separator. Choose which.',
     invalidCurrency: '“%{value}” is not a currency code like USD or EUR.',

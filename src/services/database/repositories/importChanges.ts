@@ -1,0 +1,114 @@
+import { and, countDistinct, desc, eq, inArray } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
+import { hasAnyTag, isActiveRecord } from '../conditions';
+import { listActiveRecords } from '../recordReads';
+import { createRecords } from '../recordWrites';
+import { replaceRows } from '../replaceRows';
+import { contacts } from '../schema/contacts';
+import { deals } from '../schema/deals';
+import { importChanges } from '../schema/imports';
+import type { WorkspaceStore } from '../workspaceStore';
+import type { GeocodeStatus } from '@/domain/contacts/position';
+import type { EntityFields, EntityRecord } from '@/domain/entities';
+
+export type ImportChange = Pick<
+  typeof importChanges.$inferSelect,
+  'entity' | 'entityId' | 'contactChange'
+>;
+
+export interface GeocodeProgress {
+  placedCount: number;
+  pendingCount: number;
+  failedCount: number;
+}
+
+export function logImportChanges(
+  store: WorkspaceStore,
+  runId: string,
+  changes: ImportChange[],
+): Promise<void> {
+  const { database, workspaceId } = store;
+  return replaceRows(
+    database,
+    importChanges,
+    changes.map((change) => ({ ...change, workspaceId, runId })),
+  );
+}
+
+/** Creates the records and logs them, so that undoing the run deletes them. */
+export async function createImportedRecords<Name extends ImportChange['entity']>(
+  store: WorkspaceStore,
+  runId: string,
+  entity: Name,
+  fieldsList: EntityFields[Name][],
+): Promise<EntityRecord<Name>[]> {
+  const records = await createRecords(store, entity, fieldsList);
+  await logImportChanges(
+    store,
+    runId,
+    records.map(({ id }) => ({ entity, entityId: id, contactChange: null })),
+  );
+  return records;
+}
+
+/** Removes up to `limit` of the run's changes from the log and returns them, the latest first. */
+export async function popImportChanges(
+  store: WorkspaceStore,
+  runId: string,
+  limit: number,
+): Promise<ImportChange[]> {
+  const { orm } = store.database;
+  const changes = await orm
+    .select()
+    .from(importChanges)
+    .where(eq(importChanges.runId, runId))
+    .orderBy(desc(importChanges.sequence))
+    .limit(limit);
+  await orm.delete(importChanges).where(
+    inArray(
+      importChanges.sequence,
+      changes.map(({ sequence }) => sequence),
+    ),
+  );
+  return changes;
+}
+
+/** Counts the contacts that the run created or changed, by the state of their pin. */
+export async function getGeocodeProgress(
+  store: WorkspaceStore,
+  runId: string,
+): Promise<GeocodeProgress> {
+  const rows = await store.database.orm
+    .select({ status: contacts.geocodeStatus, contactCount: countDistinct(contacts.id) })
+    .from(importChanges)
+    .crossJoin(contacts)
+    .where(
+      and(
+        eq(importChanges.runId, runId),
+        isActiveRecord(store, contacts),
+        eq(contacts.id, importChanges.entityId),
+      ),
+    )
+    .groupBy(contacts.geocodeStatus);
+  const getCount = (status: GeocodeStatus): number =>
+    rows.find((row) => row.status === status)?.contactCount ?? 0;
+  return {
+    placedCount: getCount('ok') + getCount('manual'),
+    pendingCount: getCount('pending'),
+    failedCount: getCount('failed'),
+  };
+}
+
+export async function listUnusedTagIds(store: WorkspaceStore, tagIds: string[]): Promise<string[]> {
+  if (tagIds.length === 0) {
+    return [];
+  }
+  const taggedRecords = [
+    ...(await listActiveRecords(store, 'contact', hasAnyTag(contacts.tagIds, tagIds))),
+    ...(await listActiveRecords(store, 'deal', hasAnyTag(deals.tagIds, tagIds))),
+  ];
+  return difference(
+    tagIds,
+    taggedRecords.flatMap((record) => record.tagIds),
+  );
+}
