@@ -64,7 +64,7 @@ export function DealPanel({ dealId }: { dealId: string }): ReactNode {
           <PanelBody>
             <RecordTags entity="deal" record={deal} />
             <DealStatusCard deal={deal} />
-            {contact && <ContactActionTiles contact={contact} />}
+            {contact && <ContactActionTiles contact={contact} dealId={deal.id} />}
             <OpenFollowUps contactId={deal.contactId} dealId={deal.id} />
             {contact && <DealDetailRows deal={deal} contact={contact} />}
             <ActivityTimeline contactId={deal.contactId} dealId={deal.id} />
