@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useI18n } from '@/context/I18nContext';
@@ -6,6 +7,7 @@ import { useInspector } from '@/context/InspectorContext';
 export function NoContactsState(): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
+  const navigation = useNavigation();
   return (
     <EmptyState
       icon="person-add-outline"
@@ -15,6 +17,10 @@ export function NoContactsState(): ReactNode {
         label: t('contacts.add'),
         icon: 'add',
         onPress: () => inspector.openPanel('ContactForm', {}),
+      }}
+      secondaryAction={{
+        label: t('contacts.import'),
+        onPress: () => navigation.navigate('ImportExport'),
       }}
     />
   );

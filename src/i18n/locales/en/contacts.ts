@@ -2,6 +2,7 @@ export const contacts = {
   searchPlaceholder: { one: 'Search %{count} contact', other: 'Search %{count} contacts' },
   search: 'Search contacts',
   add: 'Add contact',
+  import: 'Import contacts',
   emptyTitle: 'Add your first contact',
   emptyMessage: 'Every contact with an address becomes a pin on your map.',
   noContacts: 'No contacts yet',

@@ -3,6 +3,7 @@ import { getCorrectedTime } from '../commitChanges';
 import { isInWorkspace, isOneOf } from '../conditions';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../entityTables';
 import { activities } from '../schema/activities';
+import { deviceLinks } from '../schema/deviceLinks';
 import { syncOps } from '../schema/syncOps';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { findWorkspace } from './workspaces';
@@ -42,6 +43,14 @@ export function purgeExpiredRecords(store: WorkspaceStore): Promise<void> {
       .set({ dealId: null })
       .where(
         and(isInWorkspace(store, activities), isOneOf(activities.dealId, purgedIds.deal ?? [])),
+      );
+    await database.orm
+      .delete(deviceLinks)
+      .where(
+        and(
+          isInWorkspace(store, deviceLinks),
+          isOneOf(deviceLinks.contactId, purgedIds.contact ?? []),
+        ),
       );
     await database.orm
       .delete(syncOps)
