@@ -35,6 +35,10 @@ concurrently(
       env: { HOST: process.env.HOST ?? '0.0.0.0' },
     },
     {
+      name: 'demo',
+      command: `tsx dev/scripts/seedDemoTeam.ts http://${process.env.HOST ?? '127.0.0.1'}:${apiPort}`,
+    },
+    {
       name: 'device',
       command: `expo start dev/device --dev-client --port ${DEVICE_PORT}`,
       env: expoEnvironment,

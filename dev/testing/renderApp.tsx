@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { InMemoryApiServer } from '../fakes/apiServer/inMemoryApiServer';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
+import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { openMemoryConnection } from '../fakes/nodeSqlite';
 import { createTestStore } from './testStore';
 import { App } from '@/App';
@@ -14,14 +17,14 @@ interface RenderOptions {
   seedRecords?: (store: WorkspaceStore) => Promise<unknown>;
   adapters?: Partial<Adapters>;
   /** Without it the device is offline, so the app sends no request. */
-  apiUrl?: string;
+  apiServer?: InMemoryApiServer;
 }
 
 /** Renders the whole app with the native adapters, on the Map of a new solo workspace. */
 export async function renderApp({
   seedRecords,
   adapters,
-  apiUrl = '',
+  apiServer,
 }: RenderOptions = {}): Promise<WorkspaceStore> {
   const connection = openMemoryConnection();
   const store = await createTestStore(await openDatabase(connection));
@@ -31,19 +34,25 @@ export async function renderApp({
     JSON.stringify({ activeWorkspaceId: store.workspaceId }),
   );
   const connectivity = createFakeConnectivity();
-  connectivity.setOnline(apiUrl !== '');
+  connectivity.setOnline(apiServer !== undefined);
+  axios.defaults.adapter = (apiServer ?? createUnreachableServer()).adapter;
 
   render(
     <App
-      apiUrl={apiUrl}
+      apiUrl=""
       adapters={{
         ...createNativeAdapters(),
         openSqlConnection: async () => connection,
         connectivity,
+        secureStorage: createFakeSecureStorage(),
         ...adapters,
       }}
     />,
   );
   await screen.findByRole('tab', { name: 'Map' });
   return store;
+}
+
+function createUnreachableServer(): InMemoryApiServer {
+  return Object.assign(new InMemoryApiServer(), { isReachable: false });
 }
