@@ -9,6 +9,7 @@ import { InviteLinkProvider } from '@/context/InviteLinkContext';
 import { useTheme } from '@/context/ThemeContext';
 import { WorkspaceProvider } from '@/context/WorkspaceProvider';
 import { useMailLanguageSync } from '@/hooks/useAccount';
+import { useReminderCleanup } from '@/hooks/useReminders';
 import { useActiveWorkspace, useVisibleWorkspaces } from '@/hooks/useSession';
 import { useWorkspaceRefresh } from '@/hooks/useWorkspaces';
 
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactNode {
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   const { data: workspaces, isError, refetch } = useVisibleWorkspaces();
   const active = useActiveWorkspace();
+  useReminderCleanup(workspaces !== undefined && !active);
 
   if (workspaces === undefined) {
     return isError && <ErrorState onRetry={refetch} />;
