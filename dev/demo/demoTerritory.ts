@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { buildDemoActivity } from './demoActivities';
 import { buildDemoContact } from './demoContacts';
 import { buildDemoDeal } from './demoDeals';
+import { buildDemoRoutes } from './demoRoutes';
 import { RECORD_COLORS } from '@/constants/colors';
 import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { en } from '@/i18n/locales/en';
@@ -74,5 +75,6 @@ export function addDemoTerritory(store: WorkspaceStore, options = DEMO_TERRITORY
       'activity',
       range(options.activityCount).map(() => buildDemoActivity(faker, contacts, deals)),
     );
+    await createRecords(transaction, 'route', buildDemoRoutes(store.userId, contacts));
   });
 }

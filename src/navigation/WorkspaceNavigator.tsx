@@ -8,10 +8,12 @@ import { TabNavigator } from './TabNavigator';
 import type { AppParamList } from './types';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
+import { RouteEditorScreen } from '@/screens/routes/RouteEditorScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
+import { WeekScreen } from '@/screens/week/WeekScreen';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 
@@ -31,6 +33,8 @@ export function WorkspaceNavigator(): ReactNode {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="RouteEditor" component={RouteEditorScreen} />
+      <Stack.Screen name="Week" component={WeekScreen} />
       {ACCOUNT_SCREENS}
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />

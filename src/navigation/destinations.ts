@@ -3,6 +3,7 @@ import type { TabParamList } from './types';
 import type { IconName } from '@/components/ui/Icon';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
+import { RoutesScreen } from '@/screens/routes/RoutesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
@@ -22,6 +23,7 @@ export const PRIMARY_DESTINATIONS: Destination[] = [
 
 /** The destinations in the phone's More menu. */
 export const SECONDARY_DESTINATIONS: Destination[] = [
+  { name: 'Routes', component: RoutesScreen, icon: 'navigate-outline', activeIcon: 'navigate' },
   { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
 ];
 

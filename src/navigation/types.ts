@@ -5,6 +5,7 @@ export type TabParamList = {
   Map: undefined;
   Today: undefined;
   Contacts: undefined;
+  Routes: undefined;
   Settings: undefined;
 };
 
