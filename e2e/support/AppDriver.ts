@@ -129,9 +129,11 @@ export class AppDriver {
     return (await message).text().replace('open ', '');
   }
 
-  async saveScreenshot(name: string) {
+  async saveScreenshot(name: string, { keepsPointer = false } = {}) {
     const variant = test.info().project.name.replace('screenshots-', '');
-    await this.page.mouse.move(0, 0);
+    if (!keepsPointer) {
+      await this.page.mouse.move(0, 0);
+    }
     // Ripples and map tiles have no completion event.
     await this.page.waitForTimeout(500);
     await this.page.screenshot({ path: `screenshots/${variant}/${name}.png` });

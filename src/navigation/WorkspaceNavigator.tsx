@@ -11,6 +11,7 @@ import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
 import { RouteEditorScreen } from '@/screens/routes/RouteEditorScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
+import { StagesScreen } from '@/screens/stages/StagesScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
 import { WeekScreen } from '@/screens/week/WeekScreen';
@@ -37,6 +38,7 @@ export function WorkspaceNavigator(): ReactNode {
       <Stack.Screen name="Week" component={WeekScreen} />
       {ACCOUNT_SCREENS}
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="Stages" component={StagesScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

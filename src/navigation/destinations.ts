@@ -4,6 +4,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { RoutesScreen } from '@/screens/routes/RoutesScreen';
+import { PipelineScreen } from '@/screens/pipeline/PipelineScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
@@ -19,6 +20,7 @@ export const PRIMARY_DESTINATIONS: Destination[] = [
   { name: 'Map', component: MapScreen, icon: 'map-outline', activeIcon: 'map' },
   { name: 'Today', component: TodayScreen, icon: 'today-outline', activeIcon: 'today' },
   { name: 'Contacts', component: ContactsScreen, icon: 'people-outline', activeIcon: 'people' },
+  { name: 'Pipeline', component: PipelineScreen, icon: 'albums-outline', activeIcon: 'albums' },
 ];
 
 /** The destinations in the phone's More menu. */

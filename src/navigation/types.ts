@@ -6,6 +6,7 @@ export type TabParamList = {
   Today: undefined;
   Contacts: undefined;
   Routes: undefined;
+  Pipeline: undefined;
   Settings: undefined;
 };
 
@@ -14,6 +15,7 @@ export type WorkspaceStackParamList = {
   RouteEditor: { routeId: string };
   Week: { date: LocalDate };
   ImportExport: undefined;
+  Stages: undefined;
   Tags: undefined;
   RecentlyDeleted: undefined;
   About: undefined;

@@ -26,6 +26,12 @@ export function SettingsScreen(): ReactNode {
           <ListGroup>
             <SyncSettingsRow />
             <ListRow
+              title={t('stages.title')}
+              icon="albums-outline"
+              hasChevron
+              onPress={() => navigate('Stages')}
+            />
+            <ListRow
               title={t('tags.title')}
               icon="pricetags-outline"
               hasChevron

@@ -1,4 +1,5 @@
 import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
+import { CREATE_DEAL_INDEXES } from './createDealIndexes';
 import { CREATE_DEVICE_LINKS } from './createDeviceLinks';
 import { CREATE_RECORD_TABLES } from './createRecordTables';
 import { CREATE_SYNC_TABLES } from './createSyncTables';
@@ -14,4 +15,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_ACTIVITY_INDEXES,
   CREATE_SYNC_TABLES,
   CREATE_DEVICE_LINKS,
+  CREATE_DEAL_INDEXES,
 ];
