@@ -26,6 +26,7 @@ interface StoreQueryOptions<Data> extends QueryIdentity {
 
 interface PagedQueryOptions<Item> extends QueryIdentity {
   queryFn: (store: WorkspaceStore, page: Page) => Promise<Item[]>;
+  pageSize?: number;
 }
 
 export type PagedQueryResult<Item> = UseInfiniteQueryResult<Item[]>;
@@ -46,12 +47,13 @@ export function useStoreQuery<Data>(options: StoreQueryOptions<Data>): UseQueryR
 /** Like `useStoreQuery`, for a list that `PagedList` loads one page at a time. */
 export function usePagedStoreQuery<Item>(options: PagedQueryOptions<Item>): PagedQueryResult<Item> {
   const store = useWorkspaceStore();
+  const { pageSize = PAGE_SIZE } = options;
   return useInfiniteQuery({
     queryKey: [store.workspaceId, store.userId, ...options.queryKey],
-    queryFn: ({ pageParam }) => options.queryFn(store, { offset: pageParam, limit: PAGE_SIZE }),
+    queryFn: ({ pageParam }) => options.queryFn(store, { offset: pageParam, limit: pageSize }),
     initialPageParam: 0,
     getNextPageParam: (items, _pages, offset) =>
-      items.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+      items.length < pageSize ? null : offset + pageSize,
     select: flattenPages<Item>,
     meta: { topics: options.topics },
     enabled: options.enabled,
