@@ -11,8 +11,8 @@ export const deviceContacts = {
     address: 'Address',
   },
   intro: {
-    title: 'Bring in your customers',
-    message: 'Pinroute needs your permission to show the contacts on this device.',
+    title: 'Use your address book',
+    message: 'Pinroute needs your permission to read the contacts on this device.',
     selectionTitle: 'You choose who comes in',
     selectionMessage: 'Only the contacts that you select are copied.',
     safetyTitle: 'Your address book stays as it is',
@@ -27,7 +27,7 @@ export const deviceContacts = {
   },
   limited: {
     message: 'Pinroute can see only the contacts that you have shared with it.',
-    chooseMore: 'Share more contacts',
+    chooseMore: 'Choose contacts',
   },
   list: {
     emptyTitle: 'No contacts to import',
@@ -67,6 +67,7 @@ export const deviceContacts = {
     conflict: 'This contact was also changed on the device. Choose which value to keep.',
     appValue: 'In Pinroute',
     deviceValue: 'On this device',
+    update: 'Update address book',
     done: 'Address book updated',
     failed: 'The address book could not be updated. Your changes are still in Pinroute.',
     outdated: 'This contact has just changed. Check the values again.',
@@ -76,10 +77,9 @@ export const deviceContacts = {
     upToDateMessage: 'Your address book already has every change made in Pinroute.',
     missing: 'This contact is not in your address book. You can add it with these details.',
     create: 'Add to address book',
-    hiddenTitle: 'Pinroute cannot see this contact',
-    hiddenMessage:
-      'Share this contact with Pinroute, or allow full access in the system settings to add it to your address book.',
-    unlink: 'Keep in Pinroute only',
+    hidden:
+      'Pinroute cannot see this contact. Share it with Pinroute, or allow full access to add it to your address book.',
+    unlink: 'Unlink from address book',
     unlinked: 'This contact is no longer linked to your address book',
   },
   setting: {

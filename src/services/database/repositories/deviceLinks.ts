@@ -1,11 +1,12 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit, sortBy } from 'es-toolkit';
 import { isActiveRecord, isInWorkspace } from '../conditions';
+import { findRecord } from '../recordReads';
 import { replaceRows } from '../replaceRows';
 import { contacts } from '../schema/contacts';
 import { deviceLinks } from '../schema/deviceLinks';
-import type { WorkspaceStore } from '../workspaceStore';
-import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { type DeviceLink, listPendingFields } from '@/domain/deviceContacts/deviceLink';
 
 /** Returns the links of `contactId`, or of all contacts, except those of deleted contacts. */
 export function listDeviceLinks(store: WorkspaceStore, contactId?: string): Promise<DeviceLink[]> {
@@ -17,6 +18,13 @@ export function listDeviceLinks(store: WorkspaceStore, contactId?: string): Prom
     .where(and(isInWorkspace(store, deviceLinks), isActiveRecord(store, contacts), isOfContact));
 }
 
+export async function getLinksByDeviceContactId(
+  store: WorkspaceStore,
+): Promise<Map<string, DeviceLink>> {
+  const links = await listDeviceLinks(store);
+  return new Map(links.map((link) => [link.deviceContactId, link]));
+}
+
 /** A contact has several links when the address book lists the person more than once. */
 export async function findWriteBackLink(
   store: WorkspaceStore,
@@ -24,6 +32,26 @@ export async function findWriteBackLink(
 ): Promise<DeviceLink | null> {
   const links = await listDeviceLinks(store, contactId);
   return sortBy(links, ['linkedAt', 'deviceContactId'])[0] ?? null;
+}
+
+export async function isWriteBackPending(
+  store: WorkspaceStore,
+  contactId: string,
+): Promise<boolean> {
+  const link = await findWriteBackLink(store, contactId);
+  const contact = link && (await findRecord(store, 'contact', contactId));
+  return Boolean(contact && listPendingFields(contact, link.snapshot).length > 0);
+}
+
+/** Deletes all links of `contactId` and returns them. */
+export function unlinkContact(store: WorkspaceStore, contactId: string): Promise<DeviceLink[]> {
+  return runTransaction(store, async (transaction) => {
+    const links = await listDeviceLinks(transaction, contactId);
+    for (const link of links) {
+      await deleteDeviceLink(transaction, link.deviceContactId);
+    }
+    return links;
+  });
 }
 
 export async function saveDeviceLinks(store: WorkspaceStore, links: DeviceLink[]): Promise<void> {

@@ -1,0 +1,117 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { addressBookQueryKeys } from './useAddressBook';
+import { useSettings } from './useSettings';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
+import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import { useAdapters } from '@/context/ServicesContext';
+import { useWorkspaceStore } from '@/context/WorkspaceContext';
+import type { ContactDetails } from '@/domain/contacts/contact';
+import { LINKED_FIELDS } from '@/domain/deviceContacts/deviceLink';
+import type { WriteBackChange } from '@/domain/deviceContacts/writeBackChanges';
+import {
+  isWriteBackPending,
+  saveDeviceLinks,
+  unlinkContact,
+} from '@/services/database/repositories/deviceLinks';
+import { writeBackEditedFields } from '@/services/deviceContacts/automaticWriteBack';
+import {
+  applyWriteBack,
+  planWriteBack,
+  type WriteBackContext,
+  type WriteBackPlan,
+} from '@/services/deviceContacts/writeBack';
+
+function useWriteBackContext(): WriteBackContext {
+  const { language } = useI18n();
+  const { addressBook } = useAdapters();
+  return { store: useWorkspaceStore(), addressBook, language };
+}
+
+export function useIsWriteBackPending(contactId: string): boolean {
+  const query = useStoreQuery({
+    queryKey: ['deviceLinks', 'writeBackPending', contactId],
+    topics: ['deviceLink', 'contact'],
+    queryFn: (store) => isWriteBackPending(store, contactId),
+  });
+  return query.data ?? false;
+}
+
+export function useWriteBackPlan(contactId: string): UseQueryResult<WriteBackPlan | null> {
+  const context = useWriteBackContext();
+  return useQuery({
+    queryKey: addressBookQueryKeys.writeBackPlan(context.store.workspaceId, contactId),
+    queryFn: () => planWriteBack(context, contactId),
+    gcTime: 0,
+  });
+}
+
+/** Takes the declined changes. Resolves to false, and plans again, when `plan` is outdated. */
+export function useApplyWriteBack(
+  plan: WriteBackPlan,
+): UseMutationResult<boolean, Error, WriteBackChange[]> {
+  const { t } = useI18n();
+  const context = useWriteBackContext();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (declinedChanges) => applyWriteBack(context, plan, declinedChanges),
+    async onSuccess(isApplied, declinedChanges) {
+      if (!isApplied) {
+        showErrorToast(t('deviceContacts.writeBack.outdated'));
+        await queryClient.invalidateQueries({ queryKey: addressBookQueryKeys.all });
+      } else if (plan.changes.length > declinedChanges.length) {
+        showToast(t('deviceContacts.writeBack.done'));
+      }
+    },
+  });
+}
+
+/** Removes a contact's link to the address book and offers Undo. */
+export function useUnlinkContact(): StoreMutation<string> {
+  const { t } = useI18n();
+  const restoreLinks = useStoreMutation(saveDeviceLinks);
+  return useStoreMutation(async (store, contactId: string) => {
+    const links = await unlinkContact(store, contactId);
+    showToast(t('deviceContacts.writeBack.unlinked'), {
+      label: t('common.undo'),
+      onPress: () => restoreLinks.mutate(links),
+    });
+  });
+}
+
+/** Returns the function to call after the user has saved `changes`. It never rejects. */
+export function useAutomaticWriteBack(): (
+  contactId: string,
+  changes: Partial<ContactDetails>,
+) => Promise<void> {
+  const { t } = useI18n();
+  const [{ writeBackDefault }] = useSettings();
+  const context = useWriteBackContext();
+  const inspector = useInspector();
+
+  return async (contactId, changes) => {
+    if (!writeBackDefault) {
+      return;
+    }
+    const editedFields = LINKED_FIELDS.filter((field) => field in changes);
+    const result = await writeBackEditedFields(context, contactId, editedFields).catch(
+      () => 'needsReview' as const,
+    );
+    if (result === 'written') {
+      showToast(t('deviceContacts.writeBack.done'));
+    } else if (result === 'needsReview') {
+      showErrorToast(t('deviceContacts.writeBack.notWritten'), {
+        label: t('deviceContacts.writeBack.review'),
+        onPress: () => inspector.pushPanel('WriteBack', { contactId }),
+      });
+    }
+  };
+}
