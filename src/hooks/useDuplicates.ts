@@ -1,0 +1,84 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import useLatestCallback from 'use-latest-callback';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
+import { useWorkspacePreference } from './useWorkspacePreference';
+import { showToast } from '@/components/ui/toast';
+import { useI18n } from '@/context/I18nContext';
+import { useWorkspaceStore } from '@/context/WorkspaceContext';
+import {
+  mergeContacts,
+  type MergePreview,
+  type MergeReceipt,
+  type MergeRequest,
+  previewMerge,
+  undoMerge,
+} from '@/services/database/repositories/contactMerges';
+import { type DuplicatePair, listDuplicatePairs } from '@/services/duplicates/listDuplicatePairs';
+
+const DISMISSED_PAIRS_KEY = 'dismissedDuplicatePairs';
+
+const duplicateQueryKeys = {
+  pairs: (workspaceId: string) => [workspaceId, 'duplicates', 'pairs'],
+  preview: (contactIds: string[]) => ['duplicates', 'preview', contactIds],
+};
+
+/** Scans all contacts when mounted and after a merge, but not after each geocoding result. */
+export function useDuplicatePairs(): UseQueryResult<DuplicatePair[]> {
+  const store = useWorkspaceStore();
+  const [dismissedIds] = useWorkspacePreference<string[]>(DISMISSED_PAIRS_KEY);
+  return useQuery({
+    queryKey: duplicateQueryKeys.pairs(store.workspaceId),
+    queryFn: () => listDuplicatePairs(store),
+    select: (pairs) => pairs.filter((pair) => !dismissedIds?.includes(pair.id)),
+    gcTime: 0,
+  });
+}
+
+/** Returns a function that hides a pair on this device and offers Undo. */
+export function useDismissDuplicatePair(): (pairId: string) => void {
+  const { t } = useI18n();
+  const [storedIds, setDismissedIds] = useWorkspacePreference<string[]>(DISMISSED_PAIRS_KEY);
+  const dismissedIds = storedIds ?? [];
+  const restorePair = useLatestCallback((pairId: string) =>
+    setDismissedIds(dismissedIds.filter((id) => id !== pairId)),
+  );
+  return (pairId) => {
+    setDismissedIds([...dismissedIds, pairId]);
+    showToast(t('duplicates.dismissed'), {
+      label: t('common.undo'),
+      onPress: () => restorePair(pairId),
+    });
+  };
+}
+
+export function useMergePreview(
+  originalId: string,
+  duplicateId: string,
+): UseQueryResult<MergePreview | null> {
+  return useStoreQuery({
+    queryKey: duplicateQueryKeys.preview([originalId, duplicateId]),
+    topics: ['contact', 'deal', 'activity', 'route'],
+    queryFn: (store) => previewMerge(store, originalId, duplicateId),
+  });
+}
+
+/** Merges two contacts and offers Undo. */
+export function useMergeContacts(): StoreMutation<MergeRequest> {
+  const { t } = useI18n();
+  const queryClient = useQueryClient();
+  const queryKey = duplicateQueryKeys.pairs(useWorkspaceStore().workspaceId);
+
+  const undoMutation = useStoreMutation(async (store, receipt: MergeReceipt) => {
+    await undoMerge(store, receipt);
+    void queryClient.invalidateQueries({ queryKey });
+  });
+  return useStoreMutation(async (store, request: MergeRequest) => {
+    const receipt = await mergeContacts(store, request);
+    void queryClient.invalidateQueries({ queryKey });
+    showToast(t('duplicates.merge.done'), {
+      label: t('common.undo'),
+      onPress: () => undoMutation.mutate(receipt),
+    });
+  });
+}
