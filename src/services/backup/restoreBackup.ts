@@ -1,0 +1,67 @@
+import type { Database } from '../database/database';
+import { ENTITY_NAMES, storeRecords } from '../database/entityTables';
+import { createRecords } from '../database/recordWrites';
+import { listStages } from '../database/repositories/stages';
+import { createSoloWorkspace } from '../database/repositories/workspaces';
+import type { WorkspaceStore } from '../database/workspaceStore';
+import { parseHeader, parseRecord } from './parseLines';
+import { readLines } from './readLines';
+import { BackupError, parseBackupLine } from '@/domain/backup/backupFormat';
+import type { StageFields } from '@/domain/stages/stage';
+import type { PickedFile } from '@/services/device/files';
+
+export interface RestoreOptions {
+  /** Derives the new workspace's name from the name in the backup. */
+  buildName: (originalName: string) => string;
+  /** For a backup without stages, as written before a shared workspace's first sync. */
+  defaultStages: StageFields[];
+}
+
+/**
+ * Creates a solo workspace from `file` and returns its id. A failure restores nothing. No SyncOps
+ * are queued for the records, because uploading a solo workspace queues all of them.
+ */
+export function restoreBackup(
+  database: Database,
+  file: PickedFile,
+  { buildName, defaultStages }: RestoreOptions,
+): Promise<string> {
+  return database.runTransaction(async (transaction) => {
+    let store: WorkspaceStore | undefined;
+    let recordCount = 0;
+    let expectedCount: unknown;
+
+    await readLines(file, async (texts) => {
+      const lines = texts.map(parseBackupLine);
+      if (!store) {
+        const { name, currency } = parseHeader(lines.shift() ?? {});
+        const workspace = { name: buildName(name), currency, stages: [] };
+        store = await createSoloWorkspace(transaction, workspace);
+      }
+      if (lines.at(-1)?.recordCount !== undefined) {
+        expectedCount = lines.pop()?.recordCount;
+      }
+      await storeRecordLines(store, lines);
+      recordCount += lines.length;
+    });
+
+    if (!store || recordCount !== expectedCount) {
+      throw new BackupError('damaged', `recordCount must be ${recordCount}, got ${expectedCount}`);
+    }
+    if ((await listStages(store)).length === 0) {
+      await createRecords(store, 'stage', defaultStages);
+    }
+    return store.workspaceId;
+  });
+}
+
+async function storeRecordLines(
+  store: WorkspaceStore,
+  lines: Record<string, unknown>[],
+): Promise<void> {
+  const parsedLines = lines.map((line) => parseRecord(line, store));
+  for (const entity of ENTITY_NAMES) {
+    const records = parsedLines.filter((line) => line.entity === entity).map((line) => line.record);
+    await storeRecords(store.database, entity, records);
+  }
+}
