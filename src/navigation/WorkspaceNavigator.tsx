@@ -7,6 +7,8 @@ import { Shell } from './Shell';
 import { TabNavigator } from './TabNavigator';
 import type { AppParamList } from './types';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { DeviceImportScreen } from '@/screens/deviceContacts/DeviceImportScreen';
+import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
 import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
 import { RouteEditorScreen } from '@/screens/routes/RouteEditorScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
@@ -38,6 +40,8 @@ export function WorkspaceNavigator(): ReactNode {
       <Stack.Screen name="Week" component={WeekScreen} />
       {ACCOUNT_SCREENS}
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="DeviceImport" component={DeviceImportScreen} />
+      <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
       <Stack.Screen name="Stages" component={StagesScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />
       <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -4,6 +4,8 @@ import { ContactFormPanel } from '@/screens/contacts/ContactFormPanel';
 import { ContactPanel } from '@/screens/contacts/ContactPanel';
 import { DealFormPanel } from '@/screens/deals/DealFormPanel';
 import { DealPanel } from '@/screens/deals/DealPanel';
+import { WriteBackPanel } from '@/screens/deviceContacts/WriteBackPanel';
+import { MergeContactsPanel } from '@/screens/duplicates/MergeContactsPanel';
 import { PinListPanel } from '@/screens/map/PinListPanel';
 import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
 
@@ -20,6 +22,8 @@ export const FORM_PANELS = {
   ActivityForm: ActivityFormPanel,
   ContactForm: ContactFormPanel,
   DealForm: DealFormPanel,
+  MergeContacts: MergeContactsPanel,
+  WriteBack: WriteBackPanel,
 };
 
 export const PANELS = { ...DETAIL_PANELS, ...FORM_PANELS };

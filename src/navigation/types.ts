@@ -15,6 +15,8 @@ export type WorkspaceStackParamList = {
   RouteEditor: { routeId: string };
   Week: { date: LocalDate };
   ImportExport: undefined;
+  DeviceImport: undefined;
+  Duplicates: undefined;
   Stages: undefined;
   Tags: undefined;
   RecentlyDeleted: undefined;

@@ -28,6 +28,11 @@ export function ContactMenu({ contact }: { contact: Contact }): ReactNode {
           onPress: () => startPinPlacement({ contactId: contact.id, coordinates }),
         },
         {
+          label: t('deviceContacts.writeBack.title'),
+          icon: 'phone-portrait-outline',
+          onPress: () => inspector.pushPanel('WriteBack', { contactId: contact.id }),
+        },
+        {
           label: t('common.delete'),
           icon: 'trash-outline',
           isDestructive: true,

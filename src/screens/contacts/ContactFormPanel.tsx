@@ -16,6 +16,7 @@ import {
 import { pickChangedFields } from '@/domain/records';
 import { useCreateContact, useUpdateContact } from '@/hooks/useContacts';
 import { usePreference } from '@/hooks/usePreference';
+import { useAutomaticWriteBack } from '@/hooks/useWriteBack';
 
 interface Props {
   /** The contact to edit. Without it, the form creates one. */
@@ -30,6 +31,7 @@ export function ContactFormPanel({ contact, initialDetails = {}, onCreated }: Pr
   const inspector = useInspector();
   const createContact = useCreateContact();
   const updateContact = useUpdateContact();
+  const writeBackChanges = useAutomaticWriteBack();
   const [{ regionCode }] = useLocales();
   const [lastCountryCode, setLastCountryCode] = usePreference<string>('lastCountryCode');
   const deviceCountryCode = regionCode?.length === 2 ? regionCode : '';
@@ -53,6 +55,7 @@ export function ContactFormPanel({ contact, initialDetails = {}, onCreated }: Pr
     const changes = pickChangedFields(fromContactFormValues(initialValues), details);
     await updateContact.mutateAsync({ id, changes });
     inspector.popPanel();
+    void writeBackChanges(id, changes);
   }
 
   async function submitForm(values: ContactFormValues): Promise<void> {

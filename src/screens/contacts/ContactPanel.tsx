@@ -7,6 +7,7 @@ import { ContactDetailRows } from '@/components/contacts/ContactDetailRows';
 import { ContactMenu } from '@/components/contacts/ContactMenu';
 import { PositionBanner } from '@/components/contacts/PositionBanner';
 import { ContactDealsSection } from '@/components/deals/ContactDealsSection';
+import { WriteBackBanner } from '@/components/deviceContacts/WriteBackBanner';
 import { RecordTags } from '@/components/tags/RecordTags';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -44,6 +45,7 @@ export function ContactPanel({ contactId }: { contactId: string }): ReactNode {
             <RecordTags entity="contact" record={contact} />
             <ContactActionTiles contact={contact} />
             <OpenFollowUps contactId={contactId} />
+            <WriteBackBanner contactId={contactId} />
             <PositionBanner contact={contact} />
             <ContactDetailRows contact={contact} />
             <ContactDealsSection contactId={contact.id} />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { AccountSection } from '@/components/account/AccountSection';
+import { DeviceImportRow } from '@/components/deviceContacts/DeviceImportRow';
+import { WriteBackSettingRow } from '@/components/deviceContacts/WriteBackSettingRow';
 import { ReminderSettings } from '@/components/reminders/ReminderSettings';
 import { DisplaySettings } from '@/components/settings/DisplaySettings';
 import { SyncSettingsRow } from '@/components/sync/SyncSettingsRow';
@@ -21,6 +23,12 @@ export function SettingsScreen(): ReactNode {
         <DisplaySettings />
         <Section title={t('today.reminders.title')}>
           <ReminderSettings />
+        </Section>
+        <Section title={t('deviceContacts.title')}>
+          <ListGroup>
+            <DeviceImportRow />
+            <WriteBackSettingRow />
+          </ListGroup>
         </Section>
         <Section title={t('settings.sections.data')}>
           <ListGroup>
