@@ -1,10 +1,12 @@
-import { addMinutes, addSeconds, differenceInMinutes, max } from 'date-fns';
+import { addMinutes, addSeconds, differenceInMinutes, max, min, subMinutes } from 'date-fns';
 import { sumBy } from 'es-toolkit';
-import { parseLocalDate, toLocalDate } from '../dates';
+import { type LocalDate, type LocalTime, parseLocalDate, toLocalDate, toLocalTime } from '../dates';
 import { findNextStop, getRoutePhase } from './driving';
-import type { RouteLeg, RouteStop } from './route';
+import { DEFAULT_START_TIME, type RouteLeg, type RouteStop } from './route';
 import { getCurrentPath } from './routePath';
 import type { PlanStop, RoutePlan } from './routePlan';
+
+const FIRST_LEG_ALLOWANCE_MINUTES = 45;
 
 export interface StopTiming {
   /** The drive to the stop. */
@@ -93,4 +95,14 @@ export function findStopProblem(
     return 'noPosition';
   }
   return schedule && !schedule.timingsByContactId.has(stop.contactId) ? 'unreachable' : null;
+}
+
+/** The default start time, or an earlier one if the first stop needs it, but not before `now`. */
+export function suggestStartTime(date: LocalDate, [firstStop]: RouteStop[], now: Date): LocalTime {
+  const departures = [parseLocalDate(date, DEFAULT_START_TIME)];
+  if (firstStop?.appointmentTime) {
+    const appointment = parseLocalDate(date, firstStop.appointmentTime);
+    departures.push(subMinutes(appointment, FIRST_LEG_ALLOWANCE_MINUTES));
+  }
+  return toLocalTime(max([min(departures), parseLocalDate(date), now]));
 }

@@ -1,18 +1,12 @@
-import { max, min, subMinutes } from 'date-fns';
 import { getRecordsById } from '../recordReads';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { findRouteDraft, findRoutePlan, listOwnRoutePlans } from './routePlans';
 import { createRoute, type NewRoute, updateRoute } from './routes';
 import { listVisits } from './routeVisits';
-import {
-  type LocalDate,
-  type LocalTime,
-  parseLocalDate,
-  toLocalDate,
-  toLocalTime,
-} from '@/domain/dates';
-import { buildStop, DEFAULT_START_TIME, type RouteStop } from '@/domain/routes/route';
-import type { RoutePlan } from '@/domain/routes/routePlan';
+import { type LocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
+import { buildStop, type RouteStop } from '@/domain/routes/route';
+import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
+import { suggestStartTime } from '@/domain/routes/schedule';
 import { appendStops, type StopAddition } from '@/domain/routes/stopAddition';
 import { replaceStops } from '@/domain/routes/stopEdits';
 
@@ -20,8 +14,6 @@ export interface RouteAddition extends StopAddition {
   /** Null when no route was created, because no contact could become a stop. */
   routeId: string | null;
 }
-
-const FIRST_LEG_ALLOWANCE_MINUTES = 45;
 
 export function addContactsToDraft(
   store: WorkspaceStore,
@@ -64,25 +56,13 @@ export function planRouteForVisits(store: WorkspaceStore, date: LocalDate): Prom
     const stops = visits
       .filter((visit) => Date.parse(visit.at) > store.getDeviceTime())
       .map((visit) => buildStop(visit.contactId, toLocalTime(new Date(visit.at))));
+    const startTime = suggestStartTime(date, stops, new Date(store.getDeviceTime()));
     const plans = await listOwnRoutePlans(transaction, date);
     const plan = plans.find(({ status }) => status === 'planned');
     return plan
       ? extendRoute(transaction, plan, stops)
-      : createRouteWithStops(transaction, { date, startTime: getStartTime(date, stops) }, stops);
+      : createRouteWithStops(transaction, { date, startTime }, stops);
   });
-}
-
-/** The default start time, or an earlier one if the first appointment needs it. */
-function getStartTime(date: LocalDate, [firstStop]: RouteStop[]): LocalTime {
-  if (!firstStop?.appointmentTime) {
-    return DEFAULT_START_TIME;
-  }
-  const appointment = parseLocalDate(date, firstStop.appointmentTime);
-  const departure = max([
-    parseLocalDate(date),
-    subMinutes(appointment, FIRST_LEG_ALLOWANCE_MINUTES),
-  ]);
-  return toLocalTime(min([departure, parseLocalDate(date, DEFAULT_START_TIME)]));
 }
 
 function buildStops(contactIds: string[]): RouteStop[] {
@@ -119,6 +99,6 @@ async function prepareAddition(
   currentStops: RouteStop[],
   newStops: RouteStop[],
 ): Promise<StopAddition> {
-  const contactIds = newStops.map((stop) => stop.contactId);
+  const contactIds = listContactIds(newStops);
   return appendStops(currentStops, newStops, await getRecordsById(store, 'contact', contactIds));
 }
