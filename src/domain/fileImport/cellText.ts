@@ -1,3 +1,5 @@
+const MAX_ABBREVIATED_LENGTH = 60;
+
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
@@ -15,6 +17,12 @@ export function cleanText(text: string): string {
         .replace(/[\t\u00a0\u202f]/g, ' ')
         .normalize('NFC')
         .trim();
+}
+
+/** Shortens a cell for display on one line. */
+export function abbreviateText(text: string): string {
+  const start = text.slice(0, MAX_ABBREVIATED_LENGTH).replaceAll('\n', ' ');
+  return text.length > MAX_ABBREVIATED_LENGTH ? `${start}…` : start;
 }
 
 function needsEscape(text: string): boolean {

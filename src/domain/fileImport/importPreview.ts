@@ -11,6 +11,18 @@ import type { DateOrder } from './values/dateText';
 
 export const DEFAULT_ENCODING = 'utf-8';
 
+/** The encodings in which spreadsheets and mail programs save text in the app's regions. */
+export const ENCODINGS = [
+  DEFAULT_ENCODING,
+  'windows-1252',
+  'macintosh',
+  'windows-1250',
+  'shift_jis',
+  'gb18030',
+  'big5',
+  'euc-kr',
+] as const;
+
 export type ImportSource =
   { format: 'csv'; table: CsvTable } | { format: 'vcard'; rows: SourceRow[] };
 
@@ -60,8 +72,13 @@ export function countSkippedRows({ issues }: ImportPreview): number {
   return issues.filter((issue) => !isWarning(issue)).length;
 }
 
-export function countDealsWithoutContact({ issues }: ImportPreview): number {
-  return issues.filter(({ code }) => code === 'contactRequired').length;
+/** Counts the deals that need a fallback contact, or have been given `fallbackContactId`. */
+export function countDealsWithoutContact(
+  { deals, issues }: ImportPreview,
+  fallbackContactId?: string,
+): number {
+  const assignedDeals = deals.filter(({ contactId }) => contactId === fallbackContactId);
+  return assignedDeals.length + issues.filter(({ code }) => code === 'contactRequired').length;
 }
 
 export function hasEncodingError({ issues, mapping }: ImportPreview): boolean {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { ExportSection } from '@/components/fileExport/ExportSection';
+import { ChooseFileCard } from '@/components/fileImport/ChooseFileCard';
+import { RecentImports } from '@/components/fileImport/RecentImports';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 
 export function ImportExportScreen(): ReactNode {
@@ -8,9 +10,9 @@ export function ImportExportScreen(): ReactNode {
   return (
     <Screen kind="detail" title={t('fileImport.title')}>
       <ScreenBody>
-        <Text variant="secondary" color="textMuted">
-          {t('fileImport.start.privacyNote')}
-        </Text>
+        <ChooseFileCard />
+        <RecentImports />
+        <ExportSection />
       </ScreenBody>
     </Screen>
   );

@@ -1,17 +1,13 @@
 import { compact, uniq } from 'es-toolkit';
+import type { LocalDate } from '../../dates';
 import type { DecimalSeparator } from '../../money/parseAmount';
 import type { CsvColumn } from '../csv/csvMapping';
 import type { ImportField } from '../importFields';
 import type { SourceRow } from '../importIssues';
 import type { ImportChoices, ImportContext } from '../importPreview';
-import { DATE_ORDERS, type DateOrder, parseDateText } from '../values/dateText';
+import { DATE_SYNTAX, type DateOrder } from '../values/dateText';
 import { type FormatInference, inferFormat } from '../values/formatInference';
-import {
-  DECIMAL_SEPARATORS,
-  findCurrency,
-  parseAmountText,
-  splitMoneyText,
-} from '../values/moneyText';
+import { AMOUNT_SYNTAX, findCurrency, splitMoneyText } from '../values/moneyText';
 import { findRowError, getText } from './readRow';
 import { type StageTarget, suggestStageTarget } from './stageMapping';
 
@@ -20,8 +16,8 @@ const DECIMAL_SEPARATORS_BY_DELIMITER: Record<string, DecimalSeparator> = { ',':
 
 /** How the columns of a deal file are read: as the user chose, or else as their values show. */
 export interface DealFormats {
-  dateOrder: FormatInference<DateOrder>;
-  decimalSeparator: FormatInference<DecimalSeparator>;
+  dateOrder: FormatInference<DateOrder, LocalDate>;
+  decimalSeparator: FormatInference<DecimalSeparator, number>;
   /** For rows that name no currency. */
   currency: string;
   /** True when 0.5 means 50%. */
@@ -67,22 +63,22 @@ export function inferDealFormats(
   };
 }
 
-function inferDateOrder(texts: string[]): FormatInference<DateOrder> {
+function inferDateOrder(texts: string[]): FormatInference<DateOrder, LocalDate> {
   // No region writes the month first with periods.
   const hasPeriods = texts.every((text) => /^\d+\. ?\d+\./.test(text));
-  return inferFormat(texts, DATE_ORDERS, parseDateText, hasPeriods ? 'dayFirst' : null);
+  return inferFormat(texts, DATE_SYNTAX, hasPeriods ? 'dayFirst' : null);
 }
 
 function inferDecimalSeparator(
   texts: string[],
   delimiter: string,
-): FormatInference<DecimalSeparator> {
+): FormatInference<DecimalSeparator, number> {
   const amountTexts = texts.map((text) => splitMoneyText(text).amountText);
   const separator = DECIMAL_SEPARATORS_BY_DELIMITER[delimiter];
   // The delimiter is enough to read `1,200` as thousands, but not as an amount with three decimals.
   const defaultSeparator =
     separator && !amountTexts.some((text) => text.includes(separator)) ? separator : null;
-  return inferFormat(amountTexts, DECIMAL_SEPARATORS, parseAmountText, defaultSeparator);
+  return inferFormat(amountTexts, AMOUNT_SYNTAX, defaultSeparator);
 }
 
 /** Reads the currency from a header such as `Amount (USD)` or `Wert €`. */

@@ -81,6 +81,6 @@ export function readCoordinates(values: FieldValues, reportIssue: ReportIssue): 
 }
 
 function parseDegrees(text: string): number {
-  const decimalText = text.replace(',', '.').replace('−', '-').replace(/°$/, '');
+  const decimalText = text.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/°$/, '');
   return decimalText ? Number(decimalText) : NaN;
 }

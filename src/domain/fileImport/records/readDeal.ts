@@ -7,14 +7,9 @@ import { normalizeText } from '../../text';
 import type { FieldValues } from '../importFields';
 import type { ReportIssue } from '../importIssues';
 import type { ImportContext } from '../importPreview';
-import { DATE_ORDERS, parseDateText, toInstant } from '../values/dateText';
-import { listInterpretations } from '../values/formatInference';
-import {
-  DECIMAL_SEPARATORS,
-  findCurrency,
-  parseAmountText,
-  splitMoneyText,
-} from '../values/moneyText';
+import { DATE_SYNTAX, toInstant } from '../values/dateText';
+import { listPossibleValues } from '../values/formatInference';
+import { AMOUNT_SYNTAX, findCurrency, splitMoneyText } from '../values/moneyText';
 import type { DealFormats } from './dealFormats';
 import { type ImportedContact, readContactFields } from './readContact';
 import { getText } from './readRow';
@@ -112,10 +107,9 @@ function readValue(
   if (!text) {
     return 0;
   }
-  const amounts = listInterpretations(
+  const amounts = listPossibleValues(
     splitMoneyText(text).amountText,
-    DECIMAL_SEPARATORS,
-    parseAmountText,
+    AMOUNT_SYNTAX,
     decimalSeparator.format,
   );
   const [amount = Infinity] = amounts;
@@ -149,7 +143,7 @@ function readDate(
   if (!text) {
     return null;
   }
-  const dates = listInterpretations(text, DATE_ORDERS, parseDateText, dateOrder.format);
+  const dates = listPossibleValues(text, DATE_SYNTAX, dateOrder.format);
   if (dates.length !== 1) {
     reportIssue(dates.length === 0 ? 'invalidDate' : 'ambiguousDate', text);
   }

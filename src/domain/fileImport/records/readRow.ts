@@ -1,4 +1,5 @@
 import { MAX_TEXT_LENGTH } from '../../records';
+import { abbreviateText } from '../cellText';
 import type { FieldValues, ImportField } from '../importFields';
 import {
   isWarning,
@@ -7,8 +8,6 @@ import {
   type RowIssue,
   type SourceRow,
 } from '../importIssues';
-
-const MAX_QUOTED_LENGTH = 60;
 
 export type RecordReader<ImportedRecord> = (
   values: FieldValues,
@@ -27,8 +26,7 @@ export function readRow<ImportedRecord>(
 ): RowResult<ImportedRecord> {
   const issues: RowIssue[] = [];
   const reportIssue: ReportIssue = (code, text = '') => {
-    const value = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
-    issues.push({ rowNumber: row.rowNumber, code, value });
+    issues.push({ rowNumber: row.rowNumber, code, value: abbreviateText(text) });
   };
 
   const rowError = findRowError(row);

@@ -55,5 +55,9 @@ export function resolveStageTarget(
   if (!stage) {
     throw new Error('stages must not be empty');
   }
-  return { stage, status: target === 'won' || target === 'lost' ? target : 'open' };
+  return { stage, status: getTargetStatus(target) };
+}
+
+export function getTargetStatus(target: StageTarget | undefined): DealStatus {
+  return target === 'won' || target === 'lost' ? target : 'open';
 }

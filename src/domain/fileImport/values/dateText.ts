@@ -3,9 +3,15 @@ import { once, range, uniq } from 'es-toolkit';
 import { addLocalDays, type LocalDate, parseLocalDate, toLocalDate } from '../../dates';
 import type { Instant } from '../../records';
 import { normalizeText } from '../../text';
+import type { ValueSyntax } from './formatInference';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export const DATE_SYNTAX: ValueSyntax<DateOrder, LocalDate> = {
+  formats: DATE_ORDERS,
+  parseText: parseDateText,
+};
 
 const TIME_OF_DAY = /(t|,? +(at )?)\d{1,2}:\d{2}.*$/;
 const SPREADSHEET_EPOCH = '1899-12-30';

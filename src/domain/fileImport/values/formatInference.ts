@@ -1,27 +1,22 @@
-/** Parses `text` in one format, such as a date order. Returns null when it is invalid in it. */
-export type FormatParser<Format, Value> = (text: string, format: Format) => Value | null;
+import { uniq, uniqBy } from 'es-toolkit';
 
-export interface FormatInference<Format> {
-  /** A text whose value depends on the format, or null when the format makes no difference. */
-  ambiguousText: string | null;
-  /** Null when the user has to choose. */
-  format: Format | null;
+/** The formats in which one kind of value is written, such as the two date orders. */
+export interface ValueSyntax<Format, Value> {
+  formats: readonly Format[];
+  /** Returns null when `text` is invalid in `format`. */
+  parseText: (text: string, format: Format) => Value | null;
 }
 
-/** Returns the value of `text` in `preferredFormat` if it has one, or else in each of `formats`. */
-export function listInterpretations<Format, Value>(
-  text: string,
-  formats: readonly Format[],
-  parseText: FormatParser<Format, Value>,
-  preferredFormat: Format | null = null,
-): Value[] {
-  const preferredValue = preferredFormat === null ? null : parseText(text, preferredFormat);
-  if (preferredValue !== null) {
-    return [preferredValue];
-  }
-  return [...new Set(formats.map((format) => parseText(text, format)))].filter(
-    (value) => value !== null,
-  );
+interface Interpretation<Format, Value> {
+  format: Format;
+  value: Value;
+}
+
+export interface FormatInference<Format, Value> {
+  /** A text whose value depends on the format, or null when the format makes no difference. */
+  ambiguity: { text: string; interpretations: Interpretation<Format, Value>[] } | null;
+  /** Null when the user has to choose. */
+  format: Format | null;
 }
 
 /**
@@ -30,20 +25,41 @@ export function listInterpretations<Format, Value>(
  */
 export function inferFormat<Format, Value>(
   texts: string[],
-  formats: readonly Format[],
-  parseText: FormatParser<Format, Value>,
+  syntax: ValueSyntax<Format, Value>,
   defaultFormat: Format | null,
-): FormatInference<Format> {
+): FormatInference<Format, Value> {
   const provenFormats = new Set<Format>();
-  let ambiguousText: string | null = null;
-  for (const text of new Set(texts)) {
-    const validFormats = formats.filter((format) => parseText(text, format) !== null);
-    if (validFormats.length === 1) {
-      validFormats.forEach((format) => provenFormats.add(format));
-    } else if (ambiguousText === null && listInterpretations(text, formats, parseText).length > 1) {
-      ambiguousText = text;
+  let ambiguity = null;
+  for (const text of texts) {
+    const interpretations = listInterpretations(text, syntax);
+    if (interpretations.length === 1) {
+      interpretations.forEach(({ format }) => provenFormats.add(format));
+    } else if (uniqBy(interpretations, ({ value }) => value).length > 1) {
+      ambiguity ??= { text, interpretations };
     }
   }
   const [provenFormat = defaultFormat] = provenFormats;
-  return { ambiguousText, format: provenFormats.size > 1 ? null : provenFormat };
+  return { ambiguity, format: provenFormats.size > 1 ? null : provenFormat };
+}
+
+/** Returns the value of `text` in `columnFormat` if it has one, or else its distinct values. */
+export function listPossibleValues<Format, Value>(
+  text: string,
+  syntax: ValueSyntax<Format, Value>,
+  columnFormat: Format | null,
+): Value[] {
+  const columnValue = columnFormat === null ? null : syntax.parseText(text, columnFormat);
+  return columnValue === null
+    ? uniq(listInterpretations(text, syntax).map(({ value }) => value))
+    : [columnValue];
+}
+
+function listInterpretations<Format, Value>(
+  text: string,
+  { formats, parseText }: ValueSyntax<Format, Value>,
+): Interpretation<Format, Value>[] {
+  return formats.flatMap((format) => {
+    const value = parseText(text, format);
+    return value === null ? [] : [{ format, value }];
+  });
 }

@@ -1,8 +1,14 @@
 import { fromCents, toCents } from '../../money/cents';
 import { CURRENCY_CODES } from '../../money/currencies';
 import { type DecimalSeparator, parseAmount } from '../../money/parseAmount';
+import type { ValueSyntax } from './formatInference';
 
 export const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
+
+export const AMOUNT_SYNTAX: ValueSyntax<DecimalSeparator, number> = {
+  formats: DECIMAL_SEPARATORS,
+  parseText: parseAmountText,
+};
 
 const CURRENCY_LABEL = /^[\p{L}\p{Sc}]+|[\p{L}\p{Sc}]+$/u;
 
@@ -29,7 +35,7 @@ const CURRENCIES_BY_SYMBOL = new Map(
 );
 
 export function findCurrency(label: string, defaultCurrency: string): string | null {
-  const key = label.normalize('NFKC').toUpperCase();
+  const key = label.normalize('NFKC').toUpperCase().replace(/\.$/, '');
   const currencies = CURRENCIES_BY_SYMBOL.get(key) ?? CURRENCY_CODES.filter((code) => code === key);
   return currencies.includes(defaultCurrency) ? defaultCurrency : (currencies[0] ?? null);
 }
