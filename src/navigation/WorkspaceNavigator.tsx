@@ -10,6 +10,8 @@ import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { DeviceImportScreen } from '@/screens/deviceContacts/DeviceImportScreen';
 import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
 import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
+import { ImportPreviewScreen } from '@/screens/fileImport/ImportPreviewScreen';
+import { ImportResultScreen } from '@/screens/fileImport/ImportResultScreen';
 import { RouteEditorScreen } from '@/screens/routes/RouteEditorScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
@@ -40,6 +42,8 @@ export function WorkspaceNavigator(): ReactNode {
       <Stack.Screen name="Week" component={WeekScreen} />
       {ACCOUNT_SCREENS}
       <Stack.Screen name="ImportExport" component={ImportExportScreen} />
+      <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
+      <Stack.Screen name="ImportResult" component={ImportResultScreen} />
       <Stack.Screen name="DeviceImport" component={DeviceImportScreen} />
       <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
       <Stack.Screen name="Stages" component={StagesScreen} />

@@ -15,6 +15,8 @@ export type WorkspaceStackParamList = {
   RouteEditor: { routeId: string };
   Week: { date: LocalDate };
   ImportExport: undefined;
+  ImportPreview: undefined;
+  ImportResult: { runId: string };
   DeviceImport: undefined;
   Duplicates: undefined;
   Stages: undefined;
