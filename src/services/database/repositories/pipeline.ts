@@ -1,6 +1,7 @@
-import { and, count, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
-import { isActiveRecord, matchesSearch } from '../conditions';
-import type { Page } from '../paging';
+import { and, count, desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { isActiveRecord, isInWorkspace, matchesSearch } from '../conditions';
+import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import { stages } from '../schema/stages';
@@ -30,12 +31,23 @@ export interface PipelineQuery {
 export function listPipelineDeals(
   store: WorkspaceStore,
   query: PipelineQuery,
-  page?: Page,
+  page: Page = FIRST_PAGE,
 ): Promise<DealSummary[]> {
-  const order =
-    query.status === 'open' ? sql`${NEXT_FOLLOW_UP_DUE} NULLS LAST` : desc(deals.closedAt);
-  const condition = matchesPipelineQuery(store, query);
-  return listDealSummaries(store, { condition, order: [order, desc(deals.id)] }, page);
+  const order = [
+    query.status === 'open' ? sql`${NEXT_FOLLOW_UP_DUE} NULLS LAST` : desc(deals.closedAt),
+    desc(deals.id),
+  ];
+  // Sorting only the ids spares the summary's subqueries for every deal outside the page.
+  const pageIds = store.database.orm
+    .select({ id: deals.id })
+    .from(deals)
+    .crossJoin(contacts)
+    .where(matchesPipelineQuery(store, query))
+    .orderBy(...order)
+    .limit(page.limit)
+    .offset(page.offset);
+  const condition = inArray(deals.id, pageIds);
+  return listDealSummaries(store, { condition, order }, { ...page, offset: 0 });
 }
 
 export async function getPipelineTotals(
@@ -44,7 +56,7 @@ export async function getPipelineTotals(
 ): Promise<PipelineTotals> {
   const groups = await store.database.orm
     .select({
-      stageId: selectColumnStageId(store),
+      stageId: selectColumnId(store, deals.stageId),
       currency: deals.currency,
       probability: deals.probability,
       dealCount: count(),
@@ -52,7 +64,7 @@ export async function getPipelineTotals(
     })
     .from(deals)
     .crossJoin(contacts)
-    .where(and(isVisibleDeal(store), matchesPipelineQuery(store, query)))
+    .where(matchesPipelineQuery(store, query))
     .groupBy(deals.stageId, deals.currency, deals.probability);
   return calculatePipelineTotals(groups);
 }
@@ -60,17 +72,25 @@ export async function getPipelineTotals(
 function matchesPipelineQuery(store: WorkspaceStore, query: PipelineQuery): SQL | undefined {
   const { status, stageId, closedSince, search = '', filter = EMPTY_FILTER } = query;
   return and(
+    isVisibleDeal(store),
     status && eq(deals.status, status),
-    eq(selectColumnStageId(store), stageId).if(stageId),
+    stageId ? isInColumn(store, stageId) : undefined,
     closedSince ? gte(deals.closedAt, closedSince) : undefined,
     matchesSearch(sql`${deals.searchText} || ' ' || ${contacts.searchText}`, search),
     matchesDealFilter(store, filter),
   );
 }
 
-/** A deal whose stage was deleted on another device is in the first stage, where sync moves it. */
-function selectColumnStageId(store: WorkspaceStore): SQL<string> {
-  const stageIds = sql`SELECT ${stages.id} FROM ${stages} WHERE ${isActiveRecord(store, stages)}`;
-  return sql`CASE WHEN ${deals.stageId} IN (${stageIds}) THEN ${deals.stageId}
-    ELSE (${stageIds} ORDER BY ${stages.order}, ${stages.id} LIMIT 1) END`;
+function isInColumn(store: WorkspaceStore, columnId: string): SQL {
+  return sql`${deals.stageId} IN (
+    SELECT ${stages.id} FROM ${stages}
+    WHERE ${isInWorkspace(store, stages)} AND ${selectColumnId(store, stages.id)} = ${columnId}
+  )`;
+}
+
+/** Deals of a stage that another device deleted are in the first column, where sync moves them. */
+function selectColumnId(store: WorkspaceStore, stageId: SQLiteColumn): SQL<string> {
+  const activeIds = sql`SELECT ${stages.id} FROM ${stages} WHERE ${isActiveRecord(store, stages)}`;
+  return sql`CASE WHEN ${stageId} IN (${activeIds}) THEN ${stageId}
+    ELSE (${activeIds} ORDER BY ${stages.order}, ${stages.id} LIMIT 1) END`;
 }
