@@ -5,6 +5,7 @@ import type { DealSummary } from '@/services/database/repositories/dealSummaries
 import {
   getPipelineTotals,
   listPipelineDeals,
+  PIPELINE_PAGE_SIZE,
   type PipelineQuery,
 } from '@/services/database/repositories/pipeline';
 
@@ -20,6 +21,7 @@ export function usePipelineDeals(query: PipelineQuery): PagedQueryResult<DealSum
     queryKey: pipelineQueryKeys.deals(query),
     topics: PIPELINE_TOPICS,
     queryFn: (store, page) => listPipelineDeals(store, query, page),
+    pageSize: PIPELINE_PAGE_SIZE,
   });
 }
 

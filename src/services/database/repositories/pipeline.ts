@@ -1,7 +1,7 @@
 import { and, count, desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isActiveRecord, isInWorkspace, matchesSearch } from '../conditions';
-import { FIRST_PAGE, type Page } from '../paging';
+import type { Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import { stages } from '../schema/stages';
@@ -18,6 +18,9 @@ import { EMPTY_FILTER, type RecordFilter } from '@/domain/filters/recordFilter';
 import { calculatePipelineTotals, type PipelineTotals } from '@/domain/pipeline/totals';
 import type { Instant } from '@/domain/records';
 
+/** A column shows about six cards, and the board loads a page of every column at once. */
+export const PIPELINE_PAGE_SIZE = 25;
+
 export interface PipelineQuery {
   status?: DealStatus;
   stageId?: string;
@@ -31,7 +34,7 @@ export interface PipelineQuery {
 export function listPipelineDeals(
   store: WorkspaceStore,
   query: PipelineQuery,
-  page: Page = FIRST_PAGE,
+  page: Page = { offset: 0, limit: PIPELINE_PAGE_SIZE },
 ): Promise<DealSummary[]> {
   const order = [
     query.status === 'open' ? sql`${NEXT_FOLLOW_UP_DUE} NULLS LAST` : desc(deals.closedAt),
