@@ -11,11 +11,19 @@ interface Props {
   deal: Pick<Deal, 'title' | 'value' | 'currency' | 'probability' | 'status' | 'stageId'>;
   /** Replaces the value and the probability. */
   description?: string;
+  /** Why the deal needs attention. */
+  warning?: string;
   isSelected?: boolean;
   onPress: () => void;
 }
 
-export function CompactDealCard({ deal, description, isSelected, onPress }: Props): ReactNode {
+export function CompactDealCard({
+  deal,
+  description,
+  warning,
+  isSelected,
+  onPress,
+}: Props): ReactNode {
   const { formatMoney, formatPercent } = useI18n();
   const probability = deal.status === 'open' ? formatPercent(deal.probability) : null;
   return (
@@ -28,6 +36,11 @@ export function CompactDealCard({ deal, description, isSelected, onPress }: Prop
           <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {description ?? joinNonEmpty([formatMoney(deal.value, deal.currency), probability])}
           </Text>
+          {warning ? (
+            <Text variant="secondaryStrong" color="warning">
+              {warning}
+            </Text>
+          ) : null}
         </Column>
         <DealStatusPill deal={deal} />
       </Row>
