@@ -1,22 +1,23 @@
 import { chunk, compact } from 'es-toolkit';
-import { isActiveRecord } from './conditions';
+import { isActiveRecord, isInWorkspace } from './conditions';
 import { ENTITY_TABLES } from './entityTables';
 import { getRecordsById } from './recordReads';
 import { ROWS_PER_STATEMENT } from './replaceRows';
 import type { WorkspaceStore } from './workspaceStore';
 import type { EntityName, EntityRecord } from '@/domain/entities';
 
-/** Passes the active records to `handleBatch`, the oldest first, without loading them all at once. */
+/** Passes the records to `handleBatch`, the oldest first, without loading them all at once. */
 export async function readRecordBatches<Name extends EntityName>(
   store: WorkspaceStore,
   entity: Name,
   handleBatch: (records: EntityRecord<Name>[]) => void,
+  { includesDeleted = false } = {},
 ): Promise<void> {
   const table = ENTITY_TABLES[entity as EntityName];
   const rows = await store.database.orm
     .select({ id: table.id })
     .from(table)
-    .where(isActiveRecord(store, table))
+    .where(includesDeleted ? isInWorkspace(store, table) : isActiveRecord(store, table))
     .orderBy(table.id);
   for (const ids of chunk(
     rows.map(({ id }) => id),

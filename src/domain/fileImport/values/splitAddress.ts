@@ -10,6 +10,10 @@ const STREET = '(?:(?<street>.+), )?';
 const CITY = String.raw`(?<city>[^,\d]+?)`;
 const REGION_CODE = '(?<region>[A-Z]{2,3})';
 
+/** Tells the street `1200 Harbor Road` from the postal code and city `1200 Wien`. */
+const STREET_SUFFIX =
+  / (street|st|road|rd|avenue|ave|boulevard|blvd|drive|dr|lane|ln|way|court|ct|place|highway|hwy|parkway|pkwy)\.?$/i;
+
 const ADDRESS_FORMATS = [
   `${STREET}${CITY}(?:,| -)? ${REGION_CODE},? ${POSTAL_CODE}`,
   String.raw`(?<street>\d.*), ${CITY}, (?<region>[^,\d]+) (?<postalCode>\d{5}(?:-\d{4})?)`,
@@ -26,7 +30,9 @@ export function splitAddress(text: string): AddressParts {
   const country = endsWithCountry(segments) ? segments.pop() : undefined;
   const address = segments.join(', ');
   const parts = ADDRESS_FORMATS.find((format) => format.test(address))?.exec(address)?.groups;
-  return { ...(parts ?? { street: address }), country };
+  return parts && !STREET_SUFFIX.test(parts.city ?? '')
+    ? { ...parts, country }
+    : { street: address, country };
 }
 
 function endsWithCountry(segments: string[]): boolean {
