@@ -2,8 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { createRequiredContext } from './createRequiredContext';
 import { EMPTY_FILTER, type RecordFilter } from '@/domain/filters/recordFilter';
+import type { Circle } from '@/domain/geo/circle';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import type { MapLayer } from '@/domain/map/pins';
+import type { Region } from '@/domain/geo/region';
+import type { MapLayer, PinRecord } from '@/domain/map/pins';
 
 export interface PinPlacement {
   contactId: string;
@@ -11,13 +13,22 @@ export interface PinPlacement {
   coordinates: Coordinates | null;
 }
 
+interface LassoSelection {
+  contactIds: ReadonlySet<string>;
+  /** Empty when the contacts were selected without drawing. */
+  outline: Coordinates[];
+}
+
 /** The part of the Map screen's state that other screens and panels can set. */
 export interface MapState {
-  /** A position that the camera has yet to move to. */
-  cameraTarget: Coordinates | null;
+  /** A position or a region that the camera has yet to move to. */
+  cameraTarget: Coordinates | Region | null;
   placement: PinPlacement | null;
   layer: MapLayer;
   filter: RecordFilter;
+  nearbyCircle: Circle | null;
+  isDrawingLasso: boolean;
+  lassoSelection: LassoSelection | null;
 }
 
 const INITIAL_STATE: MapState = {
@@ -25,6 +36,9 @@ const INITIAL_STATE: MapState = {
   placement: null,
   layer: 'contacts',
   filter: EMPTY_FILTER,
+  nearbyCircle: null,
+  isDrawingLasso: false,
+  lassoSelection: null,
 };
 
 const [MapStateContext, useMapStore] = createRequiredContext<StoreApi<MapState>>('MapStateContext');
@@ -40,4 +54,14 @@ export function useMapState<Key extends keyof MapState>(key: Key): MapState[Key]
 
 export function useSetMapState(): (changes: Partial<MapState>) => void {
   return useMapStore().setState;
+}
+
+/** True when the lasso has selected at least one of `records`. */
+export function useIsInLasso(records: PinRecord[]): boolean {
+  return useStore(
+    useMapStore(),
+    ({ lassoSelection }) =>
+      lassoSelection !== null &&
+      records.some(({ contactId }) => lassoSelection.contactIds.has(contactId)),
+  );
 }

@@ -11,8 +11,7 @@ import {
   scaleRegion,
   WORLD_REGION,
 } from '@/domain/geo/region';
-import { updatePinWindow } from '@/domain/map/pinWindow';
-import type { MapHandle } from '@/services/device/map';
+import type { MapHandle, ViewPoint } from '@/services/device/map';
 
 const NEIGHBORHOOD_DELTA = 0.03;
 const MAX_REGIONAL_DELTA = 3;
@@ -22,13 +21,15 @@ const CENTRAL_SCALE = 0.6;
 export interface MapCamera {
   attachMap: (map: MapHandle | null) => void;
   viewport: Region;
-  /** The area around the viewport whose pins are clustered. */
-  pinWindow: Region;
   setViewport: (region: Region) => void;
   fitPoints: (points: Coordinates[]) => void;
-  zoomToPoint: (point: Coordinates) => void;
+  unprojectPath: (path: ViewPoint[]) => Promise<Coordinates[]>;
   /** Moves the camera only as much as is needed to see `point` beside the inspector. */
   revealPoint: (point: Coordinates) => void;
+}
+
+export function useStoredViewport(): [Region | null, (viewport: Region) => void] {
+  return useWorkspacePreference<Region>('mapViewport');
 }
 
 /** Restores the last viewport, or fits `points` when the workspace has none yet. */
@@ -38,9 +39,8 @@ export function useMapCamera(points: Coordinates[]): MapCamera {
   const cameraTarget = useMapState('cameraTarget');
   const setMapState = useSetMapState();
   const [map, attachMap] = useState<MapHandle | null>(null);
-  const [storedViewport, storeViewport] = useWorkspacePreference<Region>('mapViewport');
+  const [storedViewport, storeViewport] = useStoredViewport();
   const [viewport, setCurrentViewport] = useState(storedViewport ?? WORLD_REGION);
-  const [pinWindow, setPinWindow] = useState(() => updatePinWindow(null, viewport));
 
   const zoomToPoint = (point: Coordinates): void =>
     map?.showRegion(fitRegion([point], NEIGHBORHOOD_DELTA));
@@ -59,7 +59,9 @@ export function useMapCamera(points: Coordinates[]): MapCamera {
     }
   }, [canMoveCamera, needsFirstFit]);
 
-  const showCameraTarget = useEffectEvent(zoomToPoint);
+  const showCameraTarget = useEffectEvent((target: Coordinates | Region) =>
+    'latDelta' in target ? map?.showRegion(target) : zoomToPoint(target),
+  );
   useEffect(() => {
     if (canMoveCamera && cameraTarget) {
       showCameraTarget(cameraTarget);
@@ -70,12 +72,10 @@ export function useMapCamera(points: Coordinates[]): MapCamera {
   return {
     attachMap,
     viewport,
-    pinWindow,
-    zoomToPoint,
+    unprojectPath: async (path) => (map ? Promise.all(path.map(map.unprojectPoint)) : []),
     fitPoints: (targetPoints) => map?.showRegion(fitRegion(targetPoints)),
     setViewport(region) {
       setCurrentViewport(region);
-      setPinWindow((currentWindow) => updatePinWindow(currentWindow, region));
       if (storedViewport) {
         storeViewport(region);
       }

@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { useStoreMutation } from './useStoreMutation';
 import { useInspector } from '@/context/InspectorContext';
 import { type PinPlacement, useSetMapState } from '@/context/MapStateContext';
-import type { Coordinates } from '@/domain/geo/coordinates';
+import type { Contact } from '@/domain/contacts/contact';
+import { formatCustomerName } from '@/domain/contacts/names';
+import { type Coordinates, getCoordinates } from '@/domain/geo/coordinates';
+import { findRecord } from '@/services/database/recordReads';
 
 export interface MapNavigation {
   showOnMap: (coordinates: Coordinates) => void;
+  showNearby: (contact: Contact, coordinates: Coordinates) => Promise<void>;
   startPinPlacement: (placement: PinPlacement) => Promise<void>;
 }
 
@@ -19,11 +24,26 @@ export function useMapNavigation(): MapNavigation {
       setMapState({ cameraTarget: coordinates });
       openMap();
     },
+    async showNearby(contact, coordinates) {
+      const originContact = { name: formatCustomerName(contact), coordinates };
+      if (await inspector.closeAllPanels()) {
+        openMap();
+        inspector.pushPanel('Nearby', { contactId: contact.id, contact: originContact });
+      }
+    },
     async startPinPlacement(placement) {
       if (await inspector.closeAllPanels()) {
-        setMapState({ placement, cameraTarget: placement.coordinates });
+        setMapState({ placement, cameraTarget: placement.coordinates, isDrawingLasso: false });
         openMap();
       }
     },
   };
+}
+
+export function useZoomToContact(): (contactId: string) => void {
+  const setMapState = useSetMapState();
+  return useStoreMutation(async (store, contactId: string) => {
+    const contact = await findRecord(store, 'contact', contactId);
+    setMapState({ cameraTarget: contact && getCoordinates(contact) });
+  }).mutate;
 }

@@ -1,12 +1,26 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStoreQuery } from './useStoreQuery';
+import { useMapState } from '@/context/MapStateContext';
+import type { RecordFilter } from '@/domain/filters/recordFilter';
 import type { PinRecord } from '@/domain/map/pins';
-import { listPinRecords } from '@/services/database/repositories/pinRecords';
+import type { ChangeTopic } from '@/services/database/database';
+import { listContactPins, listDealPins } from '@/services/database/repositories/pinRecords';
 
+const PIN_TOPICS: ChangeTopic[] = ['contact', 'deal', 'stage'];
+
+export function getPinTopics(filter: RecordFilter): ChangeTopic[] {
+  return filter.hasOpenFollowUp ? [...PIN_TOPICS, 'activity'] : PIN_TOPICS;
+}
+
+/** The records of the map's current layer that match its filter. */
 export function usePinRecords(): UseQueryResult<PinRecord[]> {
+  const layer = useMapState('layer');
+  const filter = useMapState('filter');
+  const listPins = layer === 'deals' ? listDealPins : listContactPins;
   return useStoreQuery({
-    queryKey: ['pinRecords'],
-    topics: ['contact', 'deal', 'stage'],
-    queryFn: listPinRecords,
+    queryKey: ['pinRecords', layer, filter],
+    topics: getPinTopics(filter),
+    queryFn: (store) => listPins(store, filter),
+    keepsPreviousData: true,
   });
 }

@@ -1,4 +1,5 @@
-import { type Pin, readCluster } from '@/domain/map/pins';
+import type { Pin } from '@/domain/map/pins';
+import { renderClusterFeature } from '@/services/device/IndexedCluster';
 import { CLUSTER_RADIUS, type MapViewProps, MAX_CLUSTER_ZOOM } from '@/services/device/map';
 import { Fragment, type ReactNode, useEffect, useMemo, useState } from 'react';
 import Supercluster from 'supercluster';
@@ -34,7 +35,7 @@ export function ClusterLayer({ pins, renderPin, renderCluster }: MapViewProps): 
   );
   return features.map((feature) =>
     isCluster(feature) ? (
-      <Fragment key={feature.id}>{renderCluster?.(readCluster(index, feature))}</Fragment>
+      renderClusterFeature(feature, index, renderCluster)
     ) : (
       <Fragment key={feature.properties.pin.id}>{renderPin?.(feature.properties.pin)}</Fragment>
     ),

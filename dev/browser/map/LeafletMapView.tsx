@@ -35,7 +35,7 @@ const LOCATION_DOT_STYLE = {
 export function LeafletMapView({ ref, ...props }: MapViewProps): ReactNode {
   const [map, setMap] = useState<LeafletMap | null>(null);
   const getProps = useLatestCallback(() => props);
-  const { theme } = props;
+  const { theme, padding } = props;
 
   const mountMap = useCallback(
     (container: HTMLDivElement) => {
@@ -78,9 +78,13 @@ export function LeafletMapView({ ref, ...props }: MapViewProps): ReactNode {
       map && {
         showRegion: (region) => showRegion(map, region, getProps().padding),
         setCenter: (coordinates) => setCenter(map, coordinates, getProps().padding),
+        unprojectPoint: async ({ x, y }) => map.containerPointToLatLng([x, y]),
       },
     [map, getProps],
   );
+
+  // The visible region excludes the padding.
+  useEffect(() => void map?.fire('moveend'), [map, padding.top, padding.right, padding.bottom]);
 
   useEffect(() => {
     const layer = map && createBasemapLayer(theme).addTo(map);

@@ -19,7 +19,14 @@ export function CriterionChip({ label, summary, onPress, onClear }: Props): Reac
   }
   return (
     <View>
-      <Chip label={summary} trailingIcon="close" isSelected isFloating onPress={onPress} />
+      <Chip
+        role="button"
+        label={summary}
+        trailingIcon="close"
+        isSelected
+        isFloating
+        onPress={onPress}
+      />
       <Pressable
         role="button"
         aria-label={t('common.clearField', { label })}

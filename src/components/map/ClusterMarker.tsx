@@ -1,30 +1,25 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { BADGE_ANCHOR, CountBadge } from './CountBadge';
+import { GroupMarker } from './GroupMarker';
 import { useI18n } from '@/context/I18nContext';
-import { useAdapters } from '@/context/ServicesContext';
 import type { PinCluster } from '@/domain/map/pins';
+import type { Stage } from '@/domain/stages/stage';
 
-export function ClusterMarker({
-  cluster,
-  onPress,
-}: {
+interface Props {
   cluster: PinCluster;
-  onPress: () => void;
-}): ReactNode {
+  stages: Stage[];
+  onPress: (cluster: PinCluster) => void;
+}
+
+export function ClusterMarker({ cluster, stages, onPress }: Props): ReactNode {
   const { t } = useI18n();
-  const { Marker } = useAdapters().map;
-  const count = sumBy(cluster.pins, (pin) => pin.records.length);
+  const records = cluster.pins.flatMap((pin) => pin.records);
   return (
-    <Marker
-      key={count}
+    <GroupMarker
       coordinates={cluster}
-      label={t('map.cluster', { count })}
-      anchor={BADGE_ANCHOR}
-      zIndex={1}
-      onPress={onPress}
-    >
-      <CountBadge count={count} />
-    </Marker>
+      records={records}
+      stages={stages}
+      label={t('map.cluster', { count: records.length })}
+      onPress={() => onPress(cluster)}
+    />
   );
 }

@@ -1,109 +1,105 @@
-import { type ReactNode, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { ClusterMarker } from './ClusterMarker';
-import { PinMarker } from './PinMarker';
+import { AreaOutlines } from './AreaOutlines';
+import { ClusteredPinMap } from './ClusteredPinMap';
 import { PlacementMarker } from './PinPlacement';
 import { SelectedPin } from './SelectedPin';
-import { useInspectedId, useInspector } from '@/context/InspectorContext';
+import { useInspector } from '@/context/InspectorContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
-import { useAdapters } from '@/context/ServicesContext';
-import { useTheme } from '@/context/ThemeContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { containsPoint } from '@/domain/geo/region';
+import { toggleSelection } from '@/domain/map/lasso';
 import { isStationaryDrag } from '@/domain/map/pinDrag';
-import { groupRecordsByPosition, type Pin, type PinRecord } from '@/domain/map/pins';
+import { getLayer, type Pin, type PinCluster, type PinRecord } from '@/domain/map/pins';
+import type { Stage } from '@/domain/stages/stage';
 import type { MapCamera } from '@/hooks/useMapCamera';
+import { useMapSelection } from '@/hooks/useMapSelection';
+import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
+import { useStages } from '@/hooks/useStages';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import type { MapViewProps, MarkerDrag } from '@/services/device/map';
+
+const NO_STAGES: Stage[] = [];
 
 interface Props extends Pick<MapViewProps, 'padding'> {
   records: PinRecord[];
   camera: MapCamera;
 }
 
-/** The Map screen's map: clustered pins, the selection, and what their gestures do. */
+/** The Map screen's map: its pins and overlays, and what their gestures do. */
 export function PinMap({ records, camera, padding }: Props): ReactNode {
-  const theme = useTheme();
-  const { MapView } = useAdapters().map;
   const inspector = useInspector();
+  const openRecord = useOpenRecord();
   const userLocation = useUserLocation();
+  const { data: stages = NO_STAGES } = useStages();
+  const selection = useMapSelection(stages);
   const placement = useMapState('placement');
+  const lassoSelection = useMapState('lassoSelection');
   const setMapState = useSetMapState();
-  const selectedId = useInspectedId('contactId');
-  const [mapSize, setMapSize] = useState({ width: 1, height: 1 });
-  const { attachMap, viewport, pinWindow } = camera;
+  const addToRouteDraft = useAddToRouteDraft();
+  const [mapWidth, setMapWidth] = useState(useWindowDimensions().width);
+  const { attachMap, viewport } = camera;
 
-  const pins = useMemo(
-    () => groupRecordsByPosition(records.filter((record) => containsPoint(pinWindow, record))),
-    [records, pinWindow],
-  );
-  const selectedRecord = useMemo(
-    () => records.find((record) => record.contactId === selectedId),
-    [records, selectedId],
-  );
+  const revealSelection = useEffectEvent(() => selection && camera.revealPoint(selection.record));
+  useEffect(() => void revealSelection(), [selection?.record.lat, selection?.record.lng]);
 
-  const revealSelection = useEffectEvent(
-    () => selectedRecord && camera.revealPoint(selectedRecord),
-  );
-  useEffect(() => void revealSelection(), [selectedRecord?.lat, selectedRecord?.lng]);
-
-  const openPin = useLatestCallback(({ records: pinRecords }: Pick<Pin, 'records'>) =>
-    pinRecords.length === 1
-      ? inspector.openPanel('Contact', { contactId: pinRecords[0].contactId })
-      : inspector.openPanel('PinList', {
-          contactIds: pinRecords.map((record) => record.contactId),
-        }),
-  );
-
-  const handleDragEnd = useLatestCallback(async (record: PinRecord, drag: MarkerDrag) => {
-    if (isStationaryDrag(drag, viewport, mapSize)) {
-      await openPin({ records: [record] });
-    } else if (await inspector.closeAllPanels()) {
-      setMapState({ placement: { contactId: record.contactId, coordinates: drag.end } });
-    }
-  });
-
-  const renderPin = useCallback(
-    (pin: Pin) => <PinMarker pin={pin} onPress={openPin} onDragEnd={handleDragEnd} />,
-    [openPin, handleDragEnd],
-  );
-
-  function handleMapPress(coordinates: Coordinates): void {
+  function handleMapPress({ lat, lng }: Coordinates): void {
     Keyboard.dismiss();
     if (placement) {
-      setMapState({ placement: { ...placement, coordinates } });
+      setMapState({ placement: { ...placement, coordinates: { lat, lng } } });
     } else {
       void inspector.closeAllPanels();
     }
   }
 
+  const onPinPress = useLatestCallback((pinRecords: Pin['records']) => {
+    if (placement) {
+      handleMapPress(pinRecords[0]);
+    } else if (lassoSelection) {
+      const contactIds = toggleSelection(lassoSelection.contactIds, pinRecords);
+      setMapState({ lassoSelection: { ...lassoSelection, contactIds } });
+    } else if (pinRecords.length > 1) {
+      const ids = pinRecords.map((record) => record.dealId ?? record.contactId);
+      void inspector.openPanel('PinList', { layer: getLayer(pinRecords[0]), ids });
+    } else {
+      void openRecord(pinRecords[0]);
+    }
+  });
+
+  const onPinDragEnd = useLatestCallback(async ({ contactId }: PinRecord, drag: MarkerDrag) => {
+    if (isStationaryDrag(drag, viewport, mapWidth - padding.right)) {
+      addToRouteDraft([contactId]);
+    } else if (await inspector.closeAllPanels()) {
+      setMapState({ placement: { contactId, coordinates: drag.end } });
+    }
+  });
+
+  const zoomToCluster = useLatestCallback(({ pins }: PinCluster) => camera.fitPoints(pins));
+  const pinProps = { stages, onPinPress, onPinDragEnd };
+
   return (
     <View
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}
+      onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width)}
     >
-      <MapView
+      <ClusteredPinMap
+        {...pinProps}
         ref={attachMap}
+        records={records}
         initialRegion={viewport}
-        theme={theme}
         padding={padding}
         userLocation={userLocation}
-        pins={pins}
-        renderPin={renderPin}
-        renderCluster={(cluster) => (
-          <ClusterMarker cluster={cluster} onPress={() => camera.fitPoints(cluster.pins)} />
-        )}
+        onClusterPress={zoomToCluster}
         onRegionChange={camera.setViewport}
         onPress={handleMapPress}
       >
-        {selectedRecord && (
-          <SelectedPin record={selectedRecord} onPress={openPin} onDragEnd={handleDragEnd} />
-        )}
+        <AreaOutlines />
+        {selection && <SelectedPin {...pinProps} {...selection} />}
         {placement && (
           <PlacementMarker {...placement} coordinates={placement.coordinates ?? viewport} />
         )}
-      </MapView>
+      </ClusteredPinMap>
     </View>
   );
 }

@@ -1,58 +1,68 @@
 import type { ReactNode } from 'react';
-import { BADGE_ANCHOR, CountBadge } from './CountBadge';
+import { GroupMarker } from './GroupMarker';
 import { PIN_ANCHOR, PinShape } from './PinShape';
-import { NO_DEAL_COLOR } from '@/constants/colors';
 import { useI18n } from '@/context/I18nContext';
+import { useIsInLasso } from '@/context/MapStateContext';
 import { useAdapters } from '@/context/ServicesContext';
-import type { Pin, PinRecord } from '@/domain/map/pins';
-import { useStage } from '@/hooks/useStages';
+import { getLayer, type Pin, type PinRecord } from '@/domain/map/pins';
+import { getPinColor } from '@/domain/map/stageMix';
+import type { Stage } from '@/domain/stages/stage';
 import { playImpactHaptic } from '@/services/device/haptics';
 import type { MarkerDrag } from '@/services/device/map';
 
 export const SELECTED_PIN_SIZE = 66;
 
 export interface PinHandlers {
-  onPress: (pin: Pin) => void;
-  onDragEnd: (record: PinRecord, drag: MarkerDrag) => void;
+  onPinPress: (records: Pin['records']) => void;
+  onPinDragEnd: (record: PinRecord, drag: MarkerDrag) => void;
 }
 
 interface Props extends PinHandlers {
-  pin: Pin;
+  records: Pin['records'];
+  stages: Stage[];
   isSelected?: boolean;
 }
 
-export function PinMarker({ pin, isSelected, onPress, onDragEnd }: Props): ReactNode {
+export function PinMarker({
+  records,
+  stages,
+  isSelected,
+  onPinPress,
+  onPinDragEnd,
+}: Props): ReactNode {
   const { t } = useI18n();
   const { Marker } = useAdapters().map;
-  const [record] = pin.records;
-  const color = useStage(record.stageId)?.color ?? NO_DEAL_COLOR;
-  const count = pin.records.length;
+  const isInLasso = useIsInLasso(records);
+  const [record] = records;
+  const color = getPinColor(record, stages);
 
-  if (count > 1) {
+  if (records.length > 1) {
     return (
-      <Marker
-        key={count}
-        coordinates={pin}
-        label={t('map.atThisPosition', { count })}
-        anchor={BADGE_ANCHOR}
-        onPress={() => onPress(pin)}
-      >
-        <CountBadge count={count} />
-      </Marker>
+      <GroupMarker
+        coordinates={record}
+        records={records}
+        stages={stages}
+        label={t(`map.atThisPosition.${getLayer(record)}`, { count: records.length })}
+        onPress={() => onPinPress(records)}
+      />
     );
   }
   return (
     <Marker
-      key={color}
-      coordinates={pin}
+      key={`${color},${isInLasso}`}
+      coordinates={record}
       label={isSelected ? t('map.selectedPin', { name: record.label }) : record.label}
       anchor={PIN_ANCHOR}
       zIndex={isSelected ? 2 : 0}
-      onPress={() => onPress(pin)}
+      onPress={() => onPinPress(records)}
       onDragStart={playImpactHaptic}
-      onDragEnd={(drag) => onDragEnd(record, drag)}
+      onDragEnd={(drag) => onPinDragEnd(record, drag)}
     >
-      <PinShape color={color} size={isSelected ? SELECTED_PIN_SIZE : undefined} />
+      <PinShape
+        color={color}
+        size={isSelected ? SELECTED_PIN_SIZE : undefined}
+        isChecked={isInLasso}
+      />
     </Marker>
   );
 }

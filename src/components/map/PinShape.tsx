@@ -5,8 +5,14 @@ import { useTheme } from '@/context/ThemeContext';
 /** The tip of the pin, as fractions of its size. */
 export const PIN_ANCHOR = { x: 0.5, y: 1 };
 
+interface Props {
+  color: string;
+  /** Replaces the dot with a check mark. */
+  isChecked?: boolean;
+}
+
 /** A pin in a 32 by 40 box, for use inside an `Svg`. */
-export function PinGlyph({ color }: { color: string }): ReactNode {
+export function PinGlyph({ color, isChecked }: Props): ReactNode {
   const { pinOutline } = useTheme().colors;
   return (
     <>
@@ -17,16 +23,27 @@ export function PinGlyph({ color }: { color: string }): ReactNode {
         strokeWidth={2}
         strokeLinejoin="round"
       />
-      <Circle cx={16} cy={16.5} r={4.5} fill={pinOutline} />
+      {isChecked ? (
+        <Path
+          d="M10.5 17l4 4 7-8"
+          fill="none"
+          stroke={pinOutline}
+          strokeWidth={3}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      ) : (
+        <Circle cx={16} cy={16.5} r={4.5} fill={pinOutline} />
+      )}
     </>
   );
 }
 
 /** A pin in a square that is large enough to tap. */
-export function PinShape({ color, size = 44 }: { color: string; size?: number }): ReactNode {
+export function PinShape({ size = 44, ...glyph }: Props & { size?: number }): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="-6 -4 44 44">
-      <PinGlyph color={color} />
+      <PinGlyph {...glyph} />
     </Svg>
   );
 }

@@ -5,34 +5,32 @@ import { createStyles } from '@/components/ui/createStyles';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useAdapters } from '@/context/ServicesContext';
-import type { PinRecord } from '@/domain/map/pins';
+import type { Stage } from '@/domain/stages/stage';
+import type { MapSelection } from '@/hooks/useMapSelection';
 
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 
+interface Props extends PinHandlers, MapSelection {
+  stages: Stage[];
+}
+
 /** Drawn above the clustered pins, so a selection leaves the cluster index untouched. */
-export function SelectedPin({
-  record,
-  ...handlers
-}: PinHandlers & { record: PinRecord }): ReactNode {
+export function SelectedPin({ record, caption, ...pinProps }: Props): ReactNode {
   const styles = useStyles();
   const { Marker } = useAdapters().map;
   return (
     <>
-      <PinMarker
-        {...handlers}
-        pin={{ id: record.contactId, lat: record.lat, lng: record.lng, records: [record] }}
-        isSelected
-      />
-      <Marker
-        key={record.label}
-        coordinates={record}
-        label={record.label}
-        anchor={LABEL_ANCHOR}
-        zIndex={2}
-      >
+      <PinMarker {...pinProps} records={[record]} isSelected />
+      <Marker key={caption} coordinates={record} label={caption} anchor={LABEL_ANCHOR} zIndex={2}>
         <View style={styles.label}>
-          <Text variant="caption" color="onNavigation" numberOfLines={1} allowFontScaling={false}>
-            {record.label}
+          <Text
+            variant="caption"
+            color="onNavigation"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            allowFontScaling={false}
+          >
+            {caption}
           </Text>
         </View>
       </Marker>
@@ -42,7 +40,7 @@ export function SelectedPin({
 
 const useStyles = createStyles(({ colors }) => ({
   label: {
-    maxWidth: 220,
+    maxWidth: 260,
     marginTop: 4,
     paddingHorizontal: 10,
     paddingVertical: 5,

@@ -1,3 +1,4 @@
+import { toRad } from 'geolib';
 import type { Coordinates } from '../geo/coordinates';
 import { containsPoint, type Region } from '../geo/region';
 
@@ -8,12 +9,9 @@ const TOUCH_SLOP = 12;
 export function isStationaryDrag(
   { start, end }: { start: Coordinates; end: Coordinates },
   viewport: Region,
-  mapSize: { width: number; height: number },
+  viewportWidth: number,
 ): boolean {
-  const slopRegion = {
-    ...start,
-    latDelta: (2 * TOUCH_SLOP * viewport.latDelta) / mapSize.height,
-    lngDelta: (2 * TOUCH_SLOP * viewport.lngDelta) / mapSize.width,
-  };
-  return containsPoint(slopRegion, end);
+  const lngDelta = (2 * TOUCH_SLOP * viewport.lngDelta) / viewportWidth;
+  const latDelta = lngDelta * Math.cos(toRad(start.lat));
+  return containsPoint({ ...start, latDelta, lngDelta }, end);
 }

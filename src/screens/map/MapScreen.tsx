@@ -1,90 +1,81 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { NoContactsState } from '@/components/contacts/NoContactsState';
-import { MapSearch } from '@/components/map/MapSearch';
+import { LassoCanvas } from '@/components/map/LassoCanvas';
+import { MapActionBar } from '@/components/map/MapActionBar';
+import { MapControls } from '@/components/map/MapControls';
+import { MapMessage } from '@/components/map/MapMessage';
+import { MapToolbar } from '@/components/map/MapToolbar';
+import { overlayStyles } from '@/components/map/overlayStyles';
 import { PinMap } from '@/components/map/PinMap';
-import { PlacementBar } from '@/components/map/PinPlacement';
-import { UnplacedButton } from '@/components/map/UnplacedButton';
-import { AddButton } from '@/components/ui/AddButton';
-import { Card } from '@/components/ui/Card';
-import { ErrorState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
+import { StageLegend } from '@/components/map/StageLegend';
 import { Column, Row } from '@/components/ui/Stack';
 import { RADIUS } from '@/constants/theme';
-import { useI18n } from '@/context/I18nContext';
-import { useInspector } from '@/context/InspectorContext';
 import { useMapState } from '@/context/MapStateContext';
 import type { PinRecord } from '@/domain/map/pins';
-import { useContactCount } from '@/hooks/useContacts';
+import { useLasso } from '@/hooks/useLasso';
 import { useLayout } from '@/hooks/useLayout';
 import { useMapCamera } from '@/hooks/useMapCamera';
-import { useMapInsets } from '@/hooks/useMapInsets';
+import { useIsMapCovered, useMapInsets } from '@/hooks/useMapInsets';
 import { usePinRecords } from '@/hooks/usePinRecords';
-import { useLocateUser } from '@/hooks/useUserLocation';
 
 const NO_RECORDS: PinRecord[] = [];
+const OVERLAY_MARGIN = 16;
 const SEARCH_BAR_HEIGHT = 64;
 
 export function MapScreen(): ReactNode {
-  const { t } = useI18n();
   const { isPhone } = useLayout();
-  const inspector = useInspector();
   const insets = useMapInsets();
-  const { data: records = NO_RECORDS, isError, refetch } = usePinRecords();
+  const isCovered = useIsMapCovered();
+  const isDrawingLasso = useMapState('isDrawingLasso');
+  const pinQuery = usePinRecords();
+  const records = pinQuery.data ?? NO_RECORDS;
   const camera = useMapCamera(records);
-  const locateUser = useLocateUser();
-  const placement = useMapState('placement');
-  const isEmpty = useContactCount().data === 0;
+  const lasso = useLasso(records, camera);
+  const [barHeight, setBarHeight] = useState(0);
 
-  function showUserLocation(): void {
-    locateUser.mutate(undefined, {
-      onSuccess: (position) => position && camera.zoomToPoint(position),
-    });
-  }
+  const barSpace = barHeight > 0 && !isCovered ? barHeight + OVERLAY_MARGIN : 0;
+  const aboveBar = { ...insets, bottom: insets.bottom + barSpace };
+  // On a phone the action bar spans the map's width, so the provider's logo moves above it.
+  const padding = { ...(isPhone ? aboveBar : insets), top: insets.top + SEARCH_BAR_HEIGHT };
 
   return (
     <Column fill style={!isPhone && styles.tabletFrame}>
-      <PinMap
-        records={records}
-        camera={camera}
-        padding={{ ...insets, top: insets.top + SEARCH_BAR_HEIGHT }}
-      />
-      <Column justify="center" style={[styles.layer, insets]}>
-        {(isError || isEmpty) && (
-          <Card isFloating style={styles.message}>
-            {isError ? <ErrorState onRetry={refetch} /> : <NoContactsState />}
-          </Card>
-        )}
-      </Column>
-      <Column gap={12} justify="flex-end" align="flex-end" style={[styles.layer, insets]}>
-        <IconButton
-          icon="locate-outline"
-          label={t('map.location.locateMe')}
-          background="surface"
-          isFloating
-          disabled={locateUser.isPending}
-          onPress={showUserLocation}
-        />
-        {placement && (
-          <PlacementBar {...placement} coordinates={placement.coordinates ?? camera.viewport} />
-        )}
-        {!placement && !isEmpty && (
-          <AddButton
-            label={t('contacts.add')}
-            onPress={() => inspector.openPanel('ContactForm', {})}
-          />
-        )}
-      </Column>
-      <Row wrap align="flex-start" justify="space-between" style={[styles.layer, insets]}>
-        <MapSearch />
-        <UnplacedButton />
-      </Row>
+      <PinMap records={records} camera={camera} padding={padding} />
+      {!isCovered && !isDrawingLasso && (
+        <>
+          <Row align="flex-end" gap={12} style={[styles.layer, aboveBar]}>
+            <Row fill style={overlayStyles.passThrough}>
+              {records.length > 0 && <StageLegend />}
+            </Row>
+            <MapControls hasPins={records.length > 0} />
+          </Row>
+          <Column justify="center" style={[styles.layer, aboveBar]}>
+            <MapMessage query={pinQuery} />
+          </Column>
+        </>
+      )}
+      {isDrawingLasso ? (
+        <LassoCanvas onDrawEnd={lasso.selectInPath} />
+      ) : (
+        <Column style={[styles.layer, aboveBar]}>
+          <MapToolbar resultCount={records.length} isCollapsed={isCovered} />
+        </Column>
+      )}
+      {!isCovered && (
+        <Column justify="flex-end" style={[styles.layer, insets]}>
+          <Column
+            style={overlayStyles.passThrough}
+            onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+          >
+            <MapActionBar mapCenter={camera.viewport} onSelectAll={lasso.selectInViewport} />
+          </Column>
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   tabletFrame: { overflow: 'hidden', borderRadius: RADIUS.panel },
-  layer: { position: 'absolute', left: 0, padding: 16, pointerEvents: 'box-none' },
-  message: { alignSelf: 'center', borderRadius: RADIUS.panel },
+  layer: { position: 'absolute', left: 0, padding: OVERLAY_MARGIN, pointerEvents: 'box-none' },
 });

@@ -1,30 +1,33 @@
 import type { ReactNode } from 'react';
-import { ContactCard } from '@/components/contacts/ContactCard';
+import { MapRecordList } from '@/components/map/MapRecordList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PagedList } from '@/components/ui/PagedList';
 import { Panel, PANEL_PADDING } from '@/components/ui/Panel';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
-import { useContactCount, useContactList } from '@/hooks/useContacts';
+import type { MapLayer } from '@/domain/map/pins';
+import { useMapListCounts } from '@/hooks/useMapLists';
 
-/** Lists the contacts that share one position. */
-export function PinListPanel({ contactIds }: { contactIds: string[] }): ReactNode {
+/** Lists the contacts or deals that share one position. */
+export function PinListPanel({ layer, ids }: { layer: MapLayer; ids: string[] }): ReactNode {
   const { t } = useI18n();
-  const inspector = useInspector();
-  const contactList = useContactList({ ids: contactIds });
-  const count = useContactCount({ ids: contactIds }).data ?? contactIds.length;
+  const { pushPanel } = useInspector();
+  const count = useMapListCounts({ ids }).data?.[layer] ?? ids.length;
   return (
-    <Panel title={t('map.atThisPosition', { count })}>
-      <PagedList
-        query={contactList}
+    <Panel title={t(`map.atThisPosition.${layer}`, { count })}>
+      <MapRecordList
+        layer={layer}
+        query={{ ids }}
         contentStyle={{ paddingHorizontal: PANEL_PADDING }}
-        emptyState={<EmptyState icon="people-outline" title={t('contacts.noContacts')} />}
-        renderItem={(contact) => (
-          <ContactCard
-            contact={contact}
-            onPress={({ id }) => inspector.pushPanel('Contact', { contactId: id })}
+        emptyState={
+          <EmptyState
+            icon="location-outline"
+            tone="neutral"
+            title={t('map.atThisPosition.empty')}
           />
-        )}
+        }
+        onPress={({ contactId, dealId }) =>
+          dealId ? pushPanel('Deal', { dealId }) : pushPanel('Contact', { contactId })
+        }
       />
     </Panel>
   );

@@ -5,13 +5,20 @@ import type { Region } from '@/domain/geo/region';
 import type { Pin, PinCluster } from '@/domain/map/pins';
 
 /** Clustering parameters in supercluster's units: points on screen, and zoom with 512 px tiles. */
-export const CLUSTER_RADIUS = 40;
+export const CLUSTER_RADIUS = 52;
 export const MAX_CLUSTER_ZOOM = 15;
+
+/** A position in points from the top left corner of the map view. */
+export interface ViewPoint {
+  x: number;
+  y: number;
+}
 
 export interface MapHandle {
   showRegion: (region: Region) => void;
   /** Moves the camera and keeps the zoom. */
   setCenter: (coordinates: Coordinates) => void;
+  unprojectPoint: (point: ViewPoint) => Promise<Coordinates>;
 }
 
 export interface MapViewProps {
@@ -37,7 +44,7 @@ export interface MarkerDrag {
   end: Coordinates;
 }
 
-/** The native map rasterizes `children` once: give the marker a new `key` to redraw it. */
+/** The native map rasterizes `children` once per theme: give the marker a new `key` to redraw it. */
 export interface MapMarkerProps {
   coordinates: Coordinates;
   label: string;

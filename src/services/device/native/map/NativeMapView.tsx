@@ -1,6 +1,5 @@
 import {
   createContext,
-  Fragment,
   type ReactNode,
   useContext,
   useImperativeHandle,
@@ -13,10 +12,13 @@ import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
 import { type LatLng, PROVIDER_GOOGLE } from 'react-native-maps';
 import type Supercluster from 'supercluster';
+import { renderClusterFeature } from '../../IndexedCluster';
 import { CLUSTER_RADIUS, type MapHandle, type MapViewProps, MAX_CLUSTER_ZOOM } from '../../map';
 import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from './conversions';
 import { buildGoogleMapStyle } from './googleMapStyle';
-import { type Pin, readCluster } from '@/domain/map/pins';
+import { createMapHandle } from './mapHandle';
+import { IsDarkContext } from './NativeMarker';
+import type { Pin, PinIndex } from '@/domain/map/pins';
 
 // The clustering library rebuilds its index whenever its children change, so the unclustered
 // overlays reach it through context.
@@ -38,20 +40,13 @@ function ClusteredPin({ pin, renderPin }: ClusteredPinProps): ReactNode {
 
 export function NativeMapView({ ref, pins, renderPin, theme, ...props }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView | null>(null);
-  const indexRef = useRef<Supercluster<{ pin: Pin }> | null>(null);
+  const indexRef = useRef<PinIndex | null>(null);
   const [isReady, setIsReady] = useState(false);
 
   // The native map ignores camera commands until it is ready, so the handle is null until then.
   useImperativeHandle<MapHandle | null, MapHandle | null>(
     ref,
-    () =>
-      isReady
-        ? {
-            showRegion: (region) => mapRef.current?.animateToRegion(toNativeRegion(region)),
-            setCenter: (coordinates) =>
-              mapRef.current?.animateCamera({ center: toLatLng(coordinates) }),
-          }
-        : null,
+    () => (isReady && mapRef.current ? createMapHandle(mapRef.current) : null),
     [isReady],
   );
 
@@ -68,41 +63,43 @@ export function NativeMapView({ ref, pins, renderPin, theme, ...props }: MapView
 
   return (
     <OverlayContext value={props.children}>
-      <ClusteredMapView
-        provider={PROVIDER_GOOGLE}
-        style={StyleSheet.absoluteFill}
-        // The library's types declare a ref object, but it passes the MapView instance.
-        mapRef={(map) => (mapRef.current = map as unknown as MapView | null)}
-        superClusterRef={indexRef}
-        initialRegion={toNativeRegion(props.initialRegion)}
-        customMapStyle={mapStyle}
-        mapPadding={{ ...props.padding, left: 0 }}
-        paddingAdjustmentBehavior="never"
-        radius={CLUSTER_RADIUS}
-        maxZoom={MAX_CLUSTER_ZOOM}
-        animationEnabled={false}
-        spiralEnabled={false}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        moveOnMarkerPress={false}
-        showsMyLocationButton={false}
-        showsUserLocation={Boolean(props.userLocation)}
-        renderCluster={(feature: Supercluster.ClusterFeature<object>) => (
-          <Fragment key={`cluster-${feature.properties.cluster_id}`}>
-            {indexRef.current && props.renderCluster?.(readCluster(indexRef.current, feature))}
-          </Fragment>
-        )}
-        onMapReady={() => setIsReady(true)}
-        onRegionChangeComplete={(region) => props.onRegionChange?.(fromNativeRegion(region))}
-        onPress={({ nativeEvent }) => {
-          if (nativeEvent.action !== 'marker-press') {
-            props.onPress?.(fromLatLng(nativeEvent.coordinate));
+      <IsDarkContext value={theme.isDark}>
+        <ClusteredMapView
+          provider={PROVIDER_GOOGLE}
+          style={StyleSheet.absoluteFill}
+          // The library's types declare a ref object, but it passes the MapView instance.
+          mapRef={(map) => (mapRef.current = map as unknown as MapView | null)}
+          superClusterRef={indexRef}
+          initialRegion={toNativeRegion(props.initialRegion)}
+          customMapStyle={mapStyle}
+          userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
+          mapPadding={{ ...props.padding, left: 0 }}
+          paddingAdjustmentBehavior="never"
+          radius={CLUSTER_RADIUS}
+          maxZoom={MAX_CLUSTER_ZOOM}
+          animationEnabled={false}
+          spiralEnabled={false}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          zoomControlEnabled={false}
+          moveOnMarkerPress={false}
+          showsMyLocationButton={false}
+          showsUserLocation={Boolean(props.userLocation)}
+          renderCluster={(feature: Supercluster.ClusterFeature<object>) =>
+            indexRef.current && renderClusterFeature(feature, indexRef.current, props.renderCluster)
           }
-        }}
-      >
-        {mapChildren}
-      </ClusteredMapView>
+          onMapReady={() => setIsReady(true)}
+          onRegionChangeComplete={(region) => props.onRegionChange?.(fromNativeRegion(region))}
+          onPress={({ nativeEvent }) => {
+            if (nativeEvent.action !== 'marker-press') {
+              props.onPress?.(fromLatLng(nativeEvent.coordinate));
+            }
+          }}
+        >
+          {mapChildren}
+        </ClusteredMapView>
+      </IsDarkContext>
     </OverlayContext>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
 import type { MapMarkerProps, MarkerDrag } from '../../map';
@@ -7,7 +7,11 @@ import { fromLatLng, toLatLng } from './conversions';
 /** Tracking redraws the marker's bitmap on every frame, so it runs only until SVG has drawn. */
 const TRACKING_DURATION_MS = 500;
 
+/** A marker's bitmap has the colors of the theme in which it was drawn. */
+export const IsDarkContext = createContext(false);
+
 export function NativeMarker({ onDragEnd, ...props }: MapMarkerProps): ReactNode {
+  const isDark = useContext(IsDarkContext);
   // A dragged native marker stays where it was dropped; remounting returns it to `coordinates`.
   const [dragCount, setDragCount] = useState(0);
 
@@ -16,7 +20,13 @@ export function NativeMarker({ onDragEnd, ...props }: MapMarkerProps): ReactNode
     onDragEnd?.(drag);
   }
 
-  return <RasterizedMarker key={dragCount} {...props} onDragEnd={onDragEnd && handleDragEnd} />;
+  return (
+    <RasterizedMarker
+      key={`${dragCount},${isDark}`}
+      {...props}
+      onDragEnd={onDragEnd && handleDragEnd}
+    />
+  );
 }
 
 function RasterizedMarker(props: MapMarkerProps): ReactNode {

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { StagePill } from '@/components/stages/StagePill';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector } from '@/context/InspectorContext';
+import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
+import { calculateDistanceMeters, type Coordinates } from '@/domain/geo/coordinates';
+import { joinNonEmpty } from '@/domain/text';
+import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
+import { useRouteDraft } from '@/hooks/useRoutes';
+import type { NearbyContact } from '@/services/database/repositories/nearbyContacts';
+
+interface Props {
+  contact: NearbyContact;
+  center: Coordinates;
+}
+
+export function NearbyCard({ contact, center }: Props): ReactNode {
+  const { t, formatDistance } = useI18n();
+  const inspector = useInspector();
+  const addToRouteDraft = useAddToRouteDraft();
+  const isStop = useRouteDraft().data?.stops.some((stop) => stop.contactId === contact.id);
+  const name = formatContactName(contact);
+  const distance = formatDistance(calculateDistanceMeters(center, contact));
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        onPress={() => inspector.pushPanel('Contact', { contactId: contact.id })}
+        style={styles.contact}
+      >
+        <Row>
+          <Column fill>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="secondary" color="textMuted" numberOfLines={1}>
+              {joinNonEmpty([distance, getSecondaryName(contact)])}
+            </Text>
+          </Column>
+          <StagePill stageId={contact.stageId} />
+        </Row>
+      </Touchable>
+      <IconButton
+        icon={isStop ? 'checkmark-circle' : 'add-circle-outline'}
+        label={t(isStop ? 'map.nearby.onRoute' : 'map.nearby.addToRoute', { name })}
+        color="primary"
+        background={null}
+        onPress={() => addToRouteDraft([contact.id])}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 0,
+    paddingRight: 4,
+    overflow: 'hidden',
+  },
+  contact: { flex: 1, padding: 12, paddingRight: 4 },
+});

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { getPinTopics } from './usePinRecords';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
+import {
+  countNearbyContacts,
+  listNearbyContacts,
+  type NearbyContact,
+  type NearbyQuery,
+} from '@/services/database/repositories/nearbyContacts';
+
+export function useNearbyContacts(query: NearbyQuery): PagedQueryResult<NearbyContact> {
+  return usePagedStoreQuery({
+    queryKey: ['nearby', 'list', query],
+    topics: getPinTopics(query.filter),
+    queryFn: (store, page) => listNearbyContacts(store, query, page),
+  });
+}
+
+export function useNearbyCount(query: NearbyQuery): UseQueryResult<number> {
+  return useStoreQuery({
+    queryKey: ['nearby', 'count', query],
+    topics: getPinTopics(query.filter),
+    queryFn: (store) => countNearbyContacts(store, query),
+    keepsPreviousData: true,
+  });
+}
