@@ -1,4 +1,5 @@
 import { faker } from '@faker-js/faker/locale/en';
+import { subDays } from 'date-fns';
 import { range } from 'es-toolkit';
 import { buildDemoActivity } from './demoActivities';
 import { buildDemoContact } from './demoContacts';
@@ -27,6 +28,9 @@ export const DEMO_TERRITORY: TerritoryOptions = {
   dealCount: 60,
   activityCount: 420,
 };
+
+/** Deals precede their activities, so that some of them are idle. */
+const DEAL_AGE_DAYS = 60;
 
 const DEMO_TAGS = [
   { name: 'Key account', color: RECORD_COLORS.green },
@@ -66,7 +70,7 @@ export function addDemoTerritory(store: WorkspaceStore, options = DEMO_TERRITORY
       ),
     );
     const deals = await createRecords(
-      transaction,
+      { ...transaction, getDeviceTime: () => subDays(new Date(), DEAL_AGE_DAYS).getTime() },
       'deal',
       range(options.dealCount).map(() => buildDemoDeal(faker, contacts, stages)),
     );

@@ -12,6 +12,7 @@ interface Props {
   placeholder?: string;
   value: string;
   isFloating?: boolean;
+  autoFocus?: boolean;
   onChange: (value: string) => void;
 }
 
@@ -20,6 +21,7 @@ export function SearchField({
   placeholder = label,
   value,
   isFloating,
+  autoFocus,
   onChange,
 }: Props): ReactNode {
   const { t } = useI18n();
@@ -45,6 +47,7 @@ export function SearchField({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={autoFocus}
         returnKeyType="search"
         maxLength={MAX_TEXT_LENGTH}
         value={value}
