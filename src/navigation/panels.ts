@@ -6,6 +6,7 @@ import { DealFormPanel } from '@/screens/deals/DealFormPanel';
 import { DealPanel } from '@/screens/deals/DealPanel';
 import { WriteBackPanel } from '@/screens/deviceContacts/WriteBackPanel';
 import { MergeContactsPanel } from '@/screens/duplicates/MergeContactsPanel';
+import { NearbyPanel } from '@/screens/map/NearbyPanel';
 import { PinListPanel } from '@/screens/map/PinListPanel';
 import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
 
@@ -13,6 +14,7 @@ import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
 const DETAIL_PANELS = {
   Contact: ContactPanel,
   Deal: DealPanel,
+  Nearby: NearbyPanel,
   PinList: PinListPanel,
   Unplaced: UnplacedPanel,
 };

@@ -12,7 +12,7 @@ export function ContactMenu({ contact }: { contact: Contact }): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
   const deleteWithConfirmation = useContactDeletion();
-  const { showOnMap, startPinPlacement } = useMapNavigation();
+  const { showOnMap, showNearby, startPinPlacement } = useMapNavigation();
   const coordinates = getCoordinates(contact);
   return (
     <OverflowMenu
@@ -21,6 +21,11 @@ export function ContactMenu({ contact }: { contact: Contact }): ReactNode {
           label: t('contacts.actions.showOnMap'),
           icon: 'map-outline',
           onPress: () => showOnMap(coordinates),
+        },
+        coordinates && {
+          label: t('map.nearby.title'),
+          icon: 'radio-outline',
+          onPress: () => showNearby(contact, coordinates),
         },
         {
           label: t(coordinates ? 'contacts.actions.movePin' : 'contacts.position.placeOnMap'),

@@ -5,11 +5,15 @@ import { createStyles } from './createStyles';
 import { Icon, type IconName } from './Icon';
 import { ColorDot } from './Pill';
 import { Text } from './Text';
+import type { ColorName } from '@/constants/colors';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 
 interface Props extends Action {
   trailingIcon?: IconName;
   dotColor?: string;
+  color?: ColorName;
+  /** Overrides the checkbox role of a selected chip that opens a sheet. */
+  role?: 'button' | 'checkbox';
   /** Set it to true or false for a toggle; leave it out for a plain button. */
   isSelected?: boolean;
   isFloating?: boolean;
@@ -21,15 +25,16 @@ export function Chip({
   trailingIcon,
   dotColor,
   isSelected,
+  color = isSelected ? 'primary' : 'text',
+  role = isSelected === undefined ? 'button' : 'checkbox',
   isFloating,
   onPress,
 }: Props): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'primary' : 'text';
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+      role={role}
+      aria-checked={role === 'checkbox' ? isSelected : undefined}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.touchTarget, pressed && styles.pressed]}
     >
