@@ -53,10 +53,10 @@ test('a stage chip pages to its column', { tag: '@phone-only' }, async ({ page, 
   await expect(chip).toBeChecked();
 });
 
-test('the search narrows the cards and the totals', async ({ page, pipeline }) => {
+test('the search narrows the cards and the totals', { tag: '@phone' }, async ({ pipeline }) => {
   await pipeline.addDeal({ title: 'Scanners', value: '1000' });
 
-  await page.getByRole('searchbox', { name: 'Search deals' }).fill('scan');
+  await pipeline.searchDeals('scan');
 
   await expect(pipeline.getCard('Printers')).toBeHidden();
   await expect(pipeline.getGroup('Open value · 1 deal')).toContainText('$1,000');

@@ -37,7 +37,7 @@ test('pipeline and deal inspector', async ({ app, page, pipeline }) => {
   await app.pressButton('Filters');
   await app.saveScreenshot('pipeline-filters');
   await app.pressButton('Close', app.sheet);
-  await page.getByRole('searchbox', { name: 'Search deals' }).fill('qwxz');
+  await pipeline.searchDeals('qwxz');
   await expect(app.main).toContainText('Nothing matches');
   await app.saveScreenshot('pipeline-no-results');
 

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
 import { test as baseTest } from './fixtures';
 
@@ -56,10 +56,10 @@ export class PipelineDriver {
   }
 
   /** Presses `card` until it lifts, and leaves the pointer down. */
-  async startDrag(card: ReturnType<AppDriver['getButton']>) {
+  async startDrag(card: Locator) {
     await card.hover();
     await this.app.page.mouse.down();
-    await expect(card).toHaveCSS('border-top-style', 'dashed');
+    await expect(card).toHaveCSS('opacity', '0');
   }
 
   async movePointerToColumn(stageName: string) {
@@ -71,6 +71,13 @@ export class PipelineDriver {
     await this.startDrag(this.getCard(title));
     await this.movePointerToColumn(stageName);
     await this.app.page.mouse.up();
+  }
+
+  async searchDeals(text: string) {
+    if (this.app.isPhone) {
+      await this.app.pressButton('Search deals');
+    }
+    await this.app.main.getByRole('searchbox', { name: 'Search deals' }).fill(text);
   }
 
   async openStageSettings() {

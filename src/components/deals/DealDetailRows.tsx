@@ -9,6 +9,7 @@ import { countDaysBetween } from '@/domain/dates';
 import type { Deal } from '@/domain/deals/deal';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
+import { useStage } from '@/hooks/useStages';
 import { useToday } from '@/hooks/useToday';
 
 export function DealDetailRows({ deal, contact }: { deal: Deal; contact: Contact }): ReactNode {
@@ -16,6 +17,7 @@ export function DealDetailRows({ deal, contact }: { deal: Deal; contact: Contact
   const inspector = useInspector();
   const today = useToday();
   const ownerName = useMemberName(deal.ownerId);
+  const stage = useStage(deal.stageId);
   const overdueDayCount =
     deal.status === 'open' ? countDaysBetween(deal.expectedClose ?? today, today) : 0;
   return (
@@ -26,6 +28,9 @@ export function DealDetailRows({ deal, contact }: { deal: Deal; contact: Contact
         note={joinNonEmpty([getSecondaryName(contact), contact.address?.city])}
         onPress={() => inspector.pushPanel('Contact', { contactId: contact.id })}
       />
+      {deal.status !== 'open' && stage && (
+        <DetailRow icon="albums-outline" label={stage.name} note={t('deals.fields.stage')} />
+      )}
       {deal.expectedClose !== null && (
         <DetailRow
           icon="calendar-outline"

@@ -42,7 +42,7 @@ export function LostReasonSheet({ onSubmit, onClose }: Props): ReactNode {
       onClose={onClose}
     >
       <SheetBody>
-        <Row wrap style={{ rowGap: 0 }}>
+        <Row gap={0} wrap style={{ columnGap: 8 }}>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}

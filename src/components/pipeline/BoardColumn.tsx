@@ -40,7 +40,7 @@ export const BoardColumn = memo(function BoardColumn({
   const inspector = useInspector();
   const dealsQuery = usePipelineDeals({ ...query, stageId: stage.id });
   return (
-    <Column role="group" aria-label={stage.name} fill>
+    <Column role="group" aria-label={stage.name} fill style={styles.column}>
       <ColumnBackground index={index} />
       <ColumnHeader stage={stage} totals={totals} />
       <PagedList
@@ -76,6 +76,7 @@ function ColumnBackground({ index }: { index: number }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  column: { paddingBottom: COLUMN_PADDING },
   background: {
     position: 'absolute',
     inset: 0,

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { Column, Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -12,20 +13,45 @@ const MIN_WIDTH_FOR_ONE_ROW = 820;
 
 interface Props {
   tabs: ReactNode;
-  searchField: ReactNode;
   filterButton: ReactNode;
+  search: string;
+  onSearchChange: (search: string) => void;
   children: (width: number) => ReactNode;
 }
 
-/** Puts the tabs and the search beside the title, or below it where the main area is narrow. */
-export function PipelineFrame({ tabs, searchField, filterButton, children }: Props): ReactNode {
+/**
+ * Puts the tabs and the search beside the title, or below it where the main area is narrow. A phone
+ * shows the search on request, to leave room for the cards.
+ */
+export function PipelineFrame({
+  tabs,
+  filterButton,
+  search,
+  onSearchChange,
+  children,
+}: Props): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
   const { isPhone, gutter } = useLayout();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth);
+  const [isSearchRequested, setIsSearchRequested] = useState(false);
   const fitsOneRow = width >= MIN_WIDTH_FOR_ONE_ROW * fontScale;
+  const isSearchVisible = !isPhone || isSearchRequested || search !== '';
   const newDeal = { label: t('deals.new'), onPress: () => inspector.openPanel('DealForm', {}) };
+  const searchField = (
+    <SearchField
+      label={t('pipeline.search')}
+      value={search}
+      autoFocus={isSearchRequested}
+      onChange={onSearchChange}
+    />
+  );
+
+  function toggleSearch(): void {
+    setIsSearchRequested(!isSearchVisible);
+    onSearchChange('');
+  }
 
   return (
     // A hidden tab is laid out with width 0.
@@ -34,22 +60,35 @@ export function PipelineFrame({ tabs, searchField, filterButton, children }: Pro
         kind="tab"
         title={t('navigation.Pipeline')}
         headerActions={
-          <Row gap={isPhone ? 8 : 12} style={styles.actions}>
-            {fitsOneRow && tabs}
-            {fitsOneRow && <View style={styles.inlineSearch}>{searchField}</View>}
-            {filterButton}
-            {isPhone ? (
+          isPhone ? (
+            <Row>
+              <IconButton
+                icon={isSearchVisible ? 'close' : 'search-outline'}
+                label={t(isSearchVisible ? 'pipeline.closeSearch' : 'pipeline.search')}
+                background="surface"
+                onPress={toggleSearch}
+              />
+              {filterButton}
               <IconButton {...newDeal} icon="add" color="onPrimary" background="primary" />
-            ) : (
+            </Row>
+          ) : (
+            <Row gap={12} style={styles.actions}>
+              {fitsOneRow && (
+                <>
+                  {tabs}
+                  <View style={styles.inlineSearch}>{searchField}</View>
+                </>
+              )}
+              {filterButton}
               <Button {...newDeal} icon="add" />
-            )}
-          </Row>
+            </Row>
+          )
         }
       >
         {!fitsOneRow && (
           <Row wrap style={{ paddingHorizontal: gutter }}>
             <View style={isPhone && styles.fullWidth}>{tabs}</View>
-            <View style={styles.search}>{searchField}</View>
+            {isSearchVisible && <View style={styles.search}>{searchField}</View>}
           </Row>
         )}
         <Column fill style={styles.content}>

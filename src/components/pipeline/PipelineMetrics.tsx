@@ -11,7 +11,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { usePipelineTotals } from '@/hooks/usePipeline';
 import { useToday } from '@/hooks/useToday';
 
-const MIN_WIDTH_FOR_LARGE_METRICS = 1000;
+const MIN_WIDTH_FOR_LARGE_METRICS = 820;
 
 interface Props {
   view: PipelineView;

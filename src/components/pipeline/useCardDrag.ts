@@ -6,7 +6,8 @@ import { useStore } from 'zustand';
 import { useBoardDrag } from './BoardDragContext';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
 
-const LONG_PRESS_MS = 250;
+export const MAX_TAP_DURATION_MS = 250;
+const LONG_PRESS_MS = 320;
 
 export function useCardDrag(deal: DealSummary): { gesture: PanGesture; isDragged: boolean } {
   const { store, viewportRef, position, activeDealId, startDrag, finishDrag } = useBoardDrag();

@@ -39,6 +39,9 @@ export function SortableStageList({ stages, countDeals, onEdit, onDelete }: Prop
         overDrag="vertical"
         dragActivationDelay={0}
         activeItemScale={1}
+        enableActiveItemSnap={false}
+        itemEntering={null}
+        itemExiting={null}
         scrollableRef={scrollRef}
         onDragStart={playImpactHaptic}
         onOrderChange={playSelectionHaptic}

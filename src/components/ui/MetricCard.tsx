@@ -27,11 +27,11 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
       fill
       style={[styles.card, isHero && styles.hero, isCompact && styles.compact]}
     >
-      {isHero && <View style={styles.ring} />}
+      {isHero && !isCompact && <View style={styles.ring} />}
       <Text variant="secondaryStrong" color={mutedColor}>
         {label}
       </Text>
-      <Row align="baseline" wrap style={styles.values}>
+      <Row gap={0} align="baseline" wrap style={styles.values}>
         <Text
           variant={isCompact ? 'title' : 'metric'}
           color={isHero ? 'onBrand' : 'text'}
@@ -77,5 +77,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.round,
     opacity: 0.08,
   },
-  values: { rowGap: 0 },
+  values: { columnGap: 8 },
 }));

@@ -3,7 +3,6 @@ import { FilterButton } from '@/components/filters/FilterButton';
 import { PipelineContent } from '@/components/pipeline/PipelineContent';
 import { PipelineFrame } from '@/components/pipeline/PipelineFrame';
 import { NO_CRITERIA, type PipelineView } from '@/components/pipeline/pipelineView';
-import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useI18n } from '@/context/I18nContext';
 import { DEAL_STATUSES } from '@/domain/deals/deal';
@@ -24,13 +23,8 @@ export function PipelineScreen(): ReactNode {
           onChange={(status) => changeView({ status })}
         />
       }
-      searchField={
-        <SearchField
-          label={t('pipeline.search')}
-          value={view.search}
-          onChange={(search) => changeView({ search })}
-        />
-      }
+      search={view.search}
+      onSearchChange={(search) => changeView({ search })}
       filterButton={
         <FilterButton
           filter={view.filter}
