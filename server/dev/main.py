@@ -46,12 +46,16 @@ def main() -> None:
         metavar="SUFFIX",
         help="serve a fresh database, named like the one in DATABASE_URL plus _SUFFIX",
     )
-    suffix = parser.parse_args().scratch_database
+    parser.add_argument(
+        "--keep-data", action="store_true", help="reuse the scratch database of an earlier run"
+    )
+    arguments = parser.parse_args()
     settings = DevSettings()
     try:
-        if suffix:
+        if suffix := arguments.scratch_database:
             settings.database_url = add_database_suffix(settings.database_url, suffix)
-            drop_database(settings.database_url)
+            if not arguments.keep_data:
+                drop_database(settings.database_url)
         prepare_database(settings.database_url)
     except OperationalError:
         sys.exit(
