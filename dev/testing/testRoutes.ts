@@ -14,7 +14,7 @@ import {
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { type ApiClient, type ApiSchemas, createApiClient } from '@/services/api/apiClient';
 import { createRecord } from '@/services/database/recordWrites';
-import { findRoutePlan } from '@/services/database/repositories/routePlans';
+import { getRoutePlan } from '@/services/database/repositories/routePlans';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { refreshPath } from '@/services/routing/refreshPath';
 
@@ -54,15 +54,8 @@ export async function addRoute(
   return reloadRoute(store, await createRecord(store, 'route', route));
 }
 
-export async function reloadRoute(
-  store: WorkspaceStore,
-  { id }: { id: string },
-): Promise<RoutePlan> {
-  const plan = await findRoutePlan(store, id);
-  if (!plan) {
-    throw new Error(`route ${id} does not exist`);
-  }
-  return plan;
+export function reloadRoute(store: WorkspaceStore, { id }: { id: string }): Promise<RoutePlan> {
+  return getRoutePlan(store, id);
 }
 
 /** Builds a route with a current path, for tests that do not need its store. */

@@ -10,6 +10,7 @@ import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { isReordered, type Optimization } from '@/domain/routes/optimization';
 import { findUnplacedStop, type RoutePlan } from '@/domain/routes/routePlan';
 import { translateError } from '@/i18n/errorMessages';
+import { getRoutePlan } from '@/services/database/repositories/routePlans';
 import {
   optimizeRemainingStops,
   optimizeRoute,
@@ -17,23 +18,23 @@ import {
 } from '@/services/routing/optimizeRoute';
 
 /** Yields null after it has told the user why the route cannot be optimized. */
-export type OptimizationMutation = UseMutationResult<Optimization | null, Error, RoutePlan>;
+export type OptimizationMutation = UseMutationResult<Optimization | null, Error, void>;
 
-export function useOptimizeRoute(): OptimizationMutation {
+export function useOptimizeRoute(routeId: string): OptimizationMutation {
   const store = useWorkspaceStore();
   const { apiClient } = useServices();
-  return useOptimizationMutation((plan) => optimizeRoute(store, apiClient, plan));
+  return useOptimizationMutation(routeId, (plan) => optimizeRoute(store, apiClient, plan));
 }
 
 /** Orders the pending stops from the user's position, and reports the saving with Undo. */
-export function useOptimizeRemainingStops(): OptimizationMutation {
+export function useOptimizeRemainingStops(routeId: string): OptimizationMutation {
   const i18n = useI18n();
   const store = useWorkspaceStore();
   const { apiClient } = useServices();
   const locateUser = useLocateUser();
   const undo = useStoreMutation(undoOptimization);
 
-  return useOptimizationMutation(async (plan) => {
+  return useOptimizationMutation(routeId, async (plan) => {
     // useLocateUser reports a denial and a failure itself.
     const position = await locateUser.mutateAsync().catch(() => null);
     if (!position) {
@@ -50,9 +51,11 @@ export function useOptimizeRemainingStops(): OptimizationMutation {
 }
 
 function useOptimizationMutation(
+  routeId: string,
   optimize: (plan: RoutePlan) => Promise<Optimization | null>,
 ): OptimizationMutation {
   const { t } = useI18n();
+  const store = useWorkspaceStore();
   const isOnline = useIsOnline();
 
   function findRefusal(plan: RoutePlan): string | undefined {
@@ -64,7 +67,9 @@ function useOptimizationMutation(
   }
 
   return useMutation({
-    mutationFn: async (plan: RoutePlan) => {
+    mutationFn: async () => {
+      // The route on screen may not yet include an edit that was made just before.
+      const plan = await getRoutePlan(store, routeId);
       const refusal = findRefusal(plan);
       if (refusal) {
         showErrorToast(refusal);

@@ -2,6 +2,7 @@ import { useAdditionToast } from './useAdditionToast';
 import { useRouteNavigation } from './useRouteNavigation';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import type { LocalDate } from '@/domain/dates';
+import { hasRefusals } from '@/domain/routes/stopAddition';
 import {
   addContactsToDraft,
   addContactsToRoute,
@@ -53,7 +54,9 @@ function useAdditionInEditor<Source>(
   const { openRoute } = useRouteNavigation();
   return useStoreMutation(async (store, source: Source) => {
     const addition = await addStops(store, source);
-    showAdditionToast(addition);
+    if (addition.routeId === null || hasRefusals(addition)) {
+      showAdditionToast(addition);
+    }
     if (addition.routeId) {
       await openRoute(addition.routeId);
     }

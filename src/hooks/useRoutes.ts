@@ -63,14 +63,17 @@ export function useCurrentRoute(date: LocalDate): UseQueryResult<RoutePlan | nul
   });
 }
 
-export function useStopCandidates(plan: RoutePlan): UseQueryResult<StopCandidate[]> {
+export function useStopCandidates(plan: RoutePlan): StopCandidate[] {
+  const isEditable = useIsRouteEditable(plan);
   const query = { waypoints: listWaypoints(plan), excludedIds: listContactIds(plan.stops) };
-  return useStoreQuery({
+  const { data = [] } = useStoreQuery({
     queryKey: routeQueryKeys.candidates(query),
     topics: ['contact', 'deal', 'stage'],
     queryFn: (store) => listStopCandidates(store, query),
     keepsPreviousData: true,
+    enabled: isEditable,
   });
+  return isEditable ? data : [];
 }
 
 export function useUpdateRoute(id: string): StoreMutation<RouteEdit> {

@@ -10,12 +10,12 @@ interface PickerState {
   step: PickerStep | null;
   /** The candidate of the `map` step. */
   mapPoint: Coordinates | null;
-  onChosen?: (plan: RoutePlan) => void;
+  onChosen?: () => void;
 }
 
 export interface StartPointPicker extends PickerState {
-  /** `onChosen` receives the route once its new start point is stored. */
-  openPicker: (onChosen?: (plan: RoutePlan) => void) => void;
+  /** `onChosen` is called once the new start point is stored. */
+  openPicker: (onChosen?: () => void) => void;
   closePicker: () => void;
   showStep: (step: PickerStep) => void;
   moveMapPoint: (mapPoint: Coordinates) => void;
@@ -35,11 +35,10 @@ export function useStartPointPicker(plan: RoutePlan): StartPointPicker {
     showStep: (step) => setState({ ...state, step }),
     moveMapPoint: (mapPoint) => setState({ ...state, mapPoint }),
     chooseStart(start) {
-      const startFields = toStartFields(start);
-      routeUpdate.mutate(startFields, {
+      routeUpdate.mutate(toStartFields(start), {
         onSuccess: () => {
           setState(CLOSED_STATE);
-          state.onChosen?.({ ...plan, ...startFields });
+          state.onChosen?.();
         },
       });
     },

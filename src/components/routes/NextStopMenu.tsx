@@ -9,7 +9,7 @@ import { useOptimizeRemainingStops } from '@/hooks/useRouteOptimization';
 export function NextStopMenu({ plan, stop }: { plan: RoutePlan; stop: PlanStop }): ReactNode {
   const { t } = useI18n();
   const { skipStop, finishRoute } = useRouteDriving(plan);
-  const optimization = useOptimizeRemainingStops();
+  const optimization = useOptimizeRemainingStops(plan.id);
   return (
     <Menu
       items={[
@@ -21,7 +21,7 @@ export function NextStopMenu({ plan, stop }: { plan: RoutePlan; stop: PlanStop }
         {
           label: t('routes.optimization.optimizeRemaining'),
           icon: 'sparkles-outline',
-          onPress: () => optimization.mutate(plan),
+          onPress: optimization.mutate,
         },
         { label: t('routes.driving.finish'), icon: 'flag-outline', onPress: finishRoute },
       ]}

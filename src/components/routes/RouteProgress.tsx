@@ -11,7 +11,7 @@ export function RouteProgress({ stops }: { stops: RouteStop[] }): ReactNode {
   return (
     <Row aria-hidden gap={4}>
       {stops.map(({ contactId, status }) => (
-        <View key={contactId} style={[styles.segment, status === 'pending' && styles.pending]} />
+        <View key={contactId} style={[styles.segment, styles[status]]} />
       ))}
     </Row>
   );
@@ -19,5 +19,7 @@ export function RouteProgress({ stops }: { stops: RouteStop[] }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   segment: { flex: 1, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.onBrand },
+  visited: { opacity: 1 },
+  skipped: { opacity: 0.6 },
   pending: { opacity: 0.3 },
 }));

@@ -43,3 +43,7 @@ export function appendStops(
   }
   return addition;
 }
+
+export function hasRefusals({ withoutCoordinates, overLimit }: StopAddition): boolean {
+  return withoutCoordinates.length + overLimit.length > 0;
+}

@@ -65,7 +65,7 @@ function PlanningButtons({ plan, isOptimizing, onOptimize }: Props): ReactNode {
 
 function RemainingStopsButton({ plan }: { plan: RoutePlan }): ReactNode {
   const { t } = useI18n();
-  const optimization = useOptimizeRemainingStops();
+  const optimization = useOptimizeRemainingStops(plan.id);
   return (
     <Button
       label={t('routes.optimization.optimizeRemaining')}
@@ -73,7 +73,7 @@ function RemainingStopsButton({ plan }: { plan: RoutePlan }): ReactNode {
       variant="tonal"
       isLoading={optimization.isPending}
       fill
-      onPress={() => optimization.mutate(plan)}
+      onPress={optimization.mutate}
     />
   );
 }

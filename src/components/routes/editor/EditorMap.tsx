@@ -19,7 +19,7 @@ interface Props {
 /** The route, the contacts around it that can be added, and the choice of a start point. */
 export function EditorMap({ plan, startPicker, onPressStop }: Props): ReactNode {
   const { t } = useI18n();
-  const candidates = useStopCandidates(plan).data ?? [];
+  const candidates = useStopCandidates(plan);
   const addToRoute = useAddToRoute(plan.id);
   const [selectedContactId, setSelectedContactId] = useState<string>();
   const selectedCandidate = candidates.find(({ contactId }) => contactId === selectedContactId);

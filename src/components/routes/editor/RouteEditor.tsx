@@ -20,6 +20,7 @@ import { findNextStop } from '@/domain/routes/driving';
 import { getCurrentPath } from '@/domain/routes/routePath';
 import { getStartCoordinates, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
 import { calculateSchedule, sumDwellSeconds } from '@/domain/routes/schedule';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useOptimizeRoute } from '@/hooks/useRouteOptimization';
 import { useMeasuredRoute } from '@/hooks/useRoutePaths';
@@ -30,6 +31,7 @@ import { useCurrentMinute } from '@/hooks/useToday';
 
 export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNode {
   const { t, formatDuration } = useI18n();
+  const isOnline = useIsOnline();
   const inspector = useInspector();
   const { openWeek } = useRouteNavigation();
   const measuredRoute = useMeasuredRoute(storedPlan);
@@ -37,7 +39,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
   const schedule = calculateSchedule(plan, new Date(useCurrentMinute()));
   const isOwnRoute = useIsOwnRoute(plan);
   const routeUpdate = useUpdateRoute(plan.id);
-  const optimization = useOptimizeRoute();
+  const optimization = useOptimizeRoute(plan.id);
   const startPicker = useStartPointPicker(plan);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [selectedContactId, setSelectedContactId] = useState<string>();
@@ -54,10 +56,10 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
   }
 
   function optimizeOrder(): void {
-    if (getStartCoordinates(plan)) {
-      optimization.mutate(plan);
-    } else {
+    if (isOnline && !getStartCoordinates(plan)) {
       startPicker.openPicker(optimization.mutate);
+    } else {
+      optimization.mutate();
     }
     scrollRef.current?.scrollTo({ y: 0 });
   }

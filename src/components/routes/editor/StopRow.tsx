@@ -52,7 +52,8 @@ export function StopRow({
         hasWarning={problem !== null}
         details={stop.status === 'pending' && <StopTimes {...props} />}
         control={
-          isEditable && (
+          isEditable &&
+          stop.status === 'pending' && (
             <Sortable.Handle>
               <View
                 aria-label={t('routes.stop.dragHandle', { name: stop.name })}

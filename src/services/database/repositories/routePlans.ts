@@ -38,6 +38,14 @@ export async function findRoutePlan(store: WorkspaceStore, id: string): Promise<
   return plan ?? null;
 }
 
+export async function getRoutePlan(store: WorkspaceStore, id: string): Promise<RoutePlan> {
+  const plan = await findRoutePlan(store, id);
+  if (!plan) {
+    throw new Error(`route ${id} does not exist in workspace ${store.workspaceId}`);
+  }
+  return plan;
+}
+
 /** Two devices can each create a draft offline; the later one is current. */
 export async function findRouteDraft(store: WorkspaceStore): Promise<RoutePlan | null> {
   const condition = and(isDraft, eq(routes.ownerId, store.userId));

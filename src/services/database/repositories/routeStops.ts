@@ -1,6 +1,6 @@
 import { getRecordsById } from '../recordReads';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { findRouteDraft, findRoutePlan, listOwnRoutePlans } from './routePlans';
+import { findRouteDraft, getRoutePlan, listOwnRoutePlans } from './routePlans';
 import { createRoute, type NewRoute, updateRoute } from './routes';
 import { listVisits } from './routeVisits';
 import { type LocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
@@ -33,10 +33,7 @@ export function addContactsToRoute(
   { routeId, contactIds }: { routeId: string; contactIds: string[] },
 ): Promise<RouteAddition> {
   return runTransaction(store, async (transaction) => {
-    const plan = await findRoutePlan(transaction, routeId);
-    if (!plan) {
-      throw new Error(`route ${routeId} does not exist in workspace ${store.workspaceId}`);
-    }
+    const plan = await getRoutePlan(transaction, routeId);
     return extendRoute(transaction, plan, buildStops(contactIds));
   });
 }

@@ -6,6 +6,7 @@ import { listContacts } from './contactList';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { type Coordinates, getCoordinates } from '@/domain/geo/coordinates';
 import { fitRegion } from '@/domain/geo/region';
+import { selectSpacedPoints } from '@/domain/routes/spacedPoints';
 
 /** A contact that the editor's map offers as a further stop. */
 export interface StopCandidate extends Coordinates {
@@ -19,10 +20,11 @@ export interface StopCandidateQuery {
   excludedIds: string[];
 }
 
-const MAX_CANDIDATE_COUNT = 12;
+const MAX_CANDIDATE_COUNT = 10;
+const MAX_NEAREST_COUNT = 200;
 const MIN_SEARCH_DELTA = 0.05;
 
-/** Lists the contacts that are nearest to any of `waypoints`. */
+/** Lists contacts near `waypoints` whose pins do not overlap. */
 export async function listStopCandidates(
   store: WorkspaceStore,
   { waypoints, excludedIds }: StopCandidateQuery,
@@ -33,7 +35,11 @@ export async function listStopCandidates(
   }
   const { lat, lng, latDelta, lngDelta } = fitRegion(waypoints, MIN_SEARCH_DELTA);
   const rows = await store.database.orm
-    .select({ id: contacts.id })
+    .select({
+      id: contacts.id,
+      lat: sql<number>`${contacts.lat}`,
+      lng: sql<number>`${contacts.lng}`,
+    })
     .from(contacts)
     .where(
       and(
@@ -44,8 +50,9 @@ export async function listStopCandidates(
       ),
     )
     .orderBy(sql`min(${sql.join(waypoints.map(buildSquaredDistance), sql`, `)})`)
-    .limit(MAX_CANDIDATE_COUNT);
-  const summaries = await listContacts(store, { ids: rows.map((row) => row.id) });
+    .limit(MAX_NEAREST_COUNT);
+  const ids = selectSpacedPoints(rows, waypoints, MAX_CANDIDATE_COUNT).map((row) => row.id);
+  const summaries = await listContacts(store, { ids });
   return summaries.flatMap((contact) => {
     const coordinates = getCoordinates(contact);
     const label = formatCustomerName(contact);
