@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { StartBadge, StopBadge } from './StopBadge';
-import { BADGE_ANCHOR } from '@/components/map/CountBadge';
 import { createStyles } from '@/components/ui/createStyles';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
@@ -16,6 +15,8 @@ import {
   type RoutePlan,
 } from '@/domain/routes/routePlan';
 import type { MapMarkerProps } from '@/services/device/map';
+
+const BADGE_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface Props {
   plan: RoutePlan;
