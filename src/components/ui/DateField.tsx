@@ -16,6 +16,8 @@ const TIME_REFERENCE_DATE = '2025-01-15';
 
 interface Props<Value> extends FieldProps {
   value: Value | null;
+  /** Where the picker opens while the field is empty. Defaults to now. */
+  suggestion?: Date | null;
   onChange: (value: Value) => void;
   onClear?: () => void;
 }
@@ -45,6 +47,7 @@ export function TimeField({ value, onChange, ...field }: Props<LocalTime>): Reac
 function DateTimeField({
   mode,
   value,
+  suggestion,
   onChange,
   ...field
 }: Props<Date> & { mode: 'date' | 'time' }): ReactNode {
@@ -64,7 +67,7 @@ function DateTimeField({
         <DateTimeDialog
           title={field.label}
           mode={mode}
-          initialValue={value ?? new Date()}
+          initialValue={value ?? suggestion ?? new Date()}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
         />
