@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { openMemoryConnection } from '../fakes/nodeSqlite';
 import { addDemoTerritory, DEMO_TERRITORY } from './demoTerritory';
@@ -38,6 +39,7 @@ export async function seedDemoTeam(apiUrl: string): Promise<boolean> {
   const ownerIds = details.members.map((member) => member.userId);
   await createRecords(store, 'stage', stages);
   await addDemoTerritory(store, { ...DEMO_TERRITORY, ownerIds });
-  await syncWorkspace(store, { apiClient, session });
+  // The server may have closed the idle connection while the records were generated.
+  await retry(() => syncWorkspace(store, { apiClient, session }), { retries: 2 });
   return true;
 }

@@ -1,13 +1,22 @@
+import { retry } from 'es-toolkit';
 import type { TestServer } from './testUsers';
 import { createApiClient } from '@/services/api/apiClient';
 
 export function connectToDevServer(apiUrl: string): TestServer {
   return {
     createClient: () => createApiClient(apiUrl),
-    async getMailedCode(email) {
-      const client = createApiClient(apiUrl);
-      const response = await client.get<{ code: string }[]>('/dev/mail', { params: { to: email } });
-      return response.data.at(-1)?.code ?? '';
-    },
+    // The server sends a mail after its response.
+    getMailedCode: (email) =>
+      retry(() => fetchLastCode(apiUrl, email), { retries: 100, delay: 50 }),
   };
+}
+
+async function fetchLastCode(apiUrl: string, email: string): Promise<string> {
+  const client = createApiClient(apiUrl);
+  const response = await client.get<{ code: string }[]>('/dev/mail', { params: { to: email } });
+  const mail = response.data.at(-1);
+  if (!mail) {
+    throw new Error(`no mail has been sent to ${email}`);
+  }
+  return mail.code;
 }
