@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { usePreference } from './usePreference';
 import { useServices } from '@/context/ServicesContext';
@@ -35,8 +30,8 @@ export function useVisibleWorkspaces(): UseQueryResult<WorkspaceSummary[]> {
     queryKey: [...VISIBLE_WORKSPACES_KEY, accountId],
     queryFn: () => listWorkspaceSummaries(database, accountId),
     meta: { topics: ['workspace', 'member'] },
-    // The screen stays until the next account's list is read, and an old list never reappears.
-    placeholderData: keepPreviousData,
+    // When the account changes, its shared workspaces close at once and solo ones stay open.
+    placeholderData: (previous) => previous?.filter(({ workspace }) => workspace.isSolo),
     gcTime: 0,
     staleTime: Infinity,
   });

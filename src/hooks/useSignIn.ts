@@ -3,6 +3,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import type { RequestMutation } from './useAccountMutation';
 import { useActiveWorkspace, useActiveWorkspaceId, useOpenWorkspace } from './useSession';
+import { useWorkspaceRefresher } from './useWorkspaceRefresh';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { selectWorkspaceAfterSignIn } from '@/domain/workspaces/workspaceSelection';
@@ -14,7 +15,6 @@ import {
   requestPasswordReset,
 } from '@/services/api/auth';
 import { listVisibleWorkspaces } from '@/services/database/repositories/workspaces';
-import { refreshAccountWorkspaces } from '@/services/workspaces/accountWorkspaces';
 
 const SIGN_IN_KEY = ['signIn'];
 
@@ -49,6 +49,7 @@ function useSessionStart<Body>(
   const active = useActiveWorkspace();
   const [previousWorkspaceId] = useActiveWorkspaceId();
   const openWorkspace = useOpenWorkspace();
+  const refreshWorkspaces = useWorkspaceRefresher();
 
   return useMutation({
     mutationKey: SIGN_IN_KEY,
@@ -61,7 +62,7 @@ function useSessionStart<Body>(
         return;
       }
       // The user is signed in either way; the list of workspaces offers Retry.
-      await refreshAccountWorkspaces({ ...services, accountId }).catch(noop);
+      await refreshWorkspaces(accountId).catch(noop);
       const workspaces = await listVisibleWorkspaces(services.database, accountId);
       await openWorkspace(selectWorkspaceAfterSignIn(workspaces, previousWorkspaceId));
     },

@@ -1,9 +1,8 @@
-import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { v7 as createUuid } from 'uuid';
 import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
-import { useIsOnline } from './useIsOnline';
 import { useOpenWorkspace, useSession } from './useSession';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
@@ -25,7 +24,6 @@ import { uploadSoloWorkspace } from '@/services/sync/soloUpload';
 import {
   createAccountStore,
   createSharedWorkspace,
-  refreshAccountWorkspaces,
   saveAccountWorkspace,
 } from '@/services/workspaces/accountWorkspaces';
 
@@ -37,20 +35,6 @@ export function getDeviceCurrency(): string {
 
 function buildTranslatedStages(t: Translate): StageFields[] {
   return buildDefaultStages((key) => t(`common.defaultStages.${key}`));
-}
-
-/** Updates the stored workspaces from the server when it mounts and when the device reconnects. */
-export function useWorkspaceRefresh(): UseQueryResult<unknown> {
-  const services = useServices();
-  const isOnline = useIsOnline();
-  const { account, isExpired } = useSession();
-  return useQuery({
-    queryKey: ['workspaceRefresh', account?.id],
-    queryFn: account
-      ? () => refreshAccountWorkspaces({ ...services, accountId: account.id })
-      : skipToken,
-    enabled: isOnline && !isExpired,
-  });
 }
 
 export function useUnsentChangeCount(workspaceId: string): number {

@@ -11,7 +11,7 @@ import { WorkspaceProvider } from '@/context/WorkspaceProvider';
 import { useMailLanguageSync } from '@/hooks/useAccount';
 import { useReminderCleanup } from '@/hooks/useReminders';
 import { useActiveWorkspace, useVisibleWorkspaces } from '@/hooks/useSession';
-import { useWorkspaceRefresh } from '@/hooks/useWorkspaces';
+import { useWorkspaceRefresh } from '@/hooks/useWorkspaceRefresh';
 
 export function RootNavigator(): ReactNode {
   const theme = useTheme();

@@ -76,7 +76,7 @@ function Heading({ title }: { title: string }): ReactNode {
   const { key } = useRoute();
   const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === key);
   return (
-    <Row gap={12}>
+    <Row gap={12} style={{ paddingBottom: 4 }}>
       {isFirstRoute ? (
         <Logo />
       ) : (

@@ -76,7 +76,7 @@ export function DeleteAccountSheet({ onClose }: Props): ReactNode {
         isDestructive
         onClose={onClose}
       >
-        <Banner icon="warning-outline" tone="warning" message={t('account.deletion.warning')} />
+        <Banner icon="warning-outline" tone="error" message={t('account.deletion.warning')} />
         <Text color="textMuted">{t('account.deletion.explanation')}</Text>
         <PasswordField />
         <RequestStatus />

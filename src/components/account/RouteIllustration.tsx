@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 import { PinGlyph } from '@/components/map/PinShape';
@@ -18,6 +18,7 @@ const PINS = [
 
 export function RouteIllustration(): ReactNode {
   const { colors } = useTheme();
+  const gradientId = useId();
   return (
     <Svg
       width="100%"
@@ -27,12 +28,12 @@ export function RouteIllustration(): ReactNode {
       aria-hidden
     >
       <Defs>
-        <RadialGradient id="fade" cx={200} cy={120} r={190} gradientUnits="userSpaceOnUse">
+        <RadialGradient id={gradientId} cx={200} cy={120} r={190} gradientUnits="userSpaceOnUse">
           <Stop offset={0} stopColor={colors.onBrand} stopOpacity={0.22} />
           <Stop offset={1} stopColor={colors.onBrand} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <Path d={STREETS} stroke="url(#fade)" strokeWidth={3} />
+      <Path d={STREETS} stroke={`url(#${gradientId})`} strokeWidth={3} />
       <Path
         d={ROUTE}
         fill="none"

@@ -3,7 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { UploadRow } from './UploadRow';
 import { WorkspaceRow } from './WorkspaceRow';
 import { CreateWorkspaceSheet, JoinWorkspaceSheet } from './WorkspaceSheets';
+import { AccountRow } from '@/components/account/AccountRow';
 import { ConnectionBanner } from '@/components/account/ConnectionBanner';
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -12,20 +14,26 @@ import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { WorkspaceSummary } from '@/domain/workspaces/workspace';
-import { useActiveWorkspace, useOpenWorkspace, useVisibleWorkspaces } from '@/hooks/useSession';
-import { useUnsentChangeCount, useWorkspaceRefresh } from '@/hooks/useWorkspaces';
+import {
+  useActiveWorkspace,
+  useOpenWorkspace,
+  useSession,
+  useVisibleWorkspaces,
+} from '@/hooks/useSession';
+import { useWorkspaceRefresh } from '@/hooks/useWorkspaceRefresh';
+import { useUnsentChangeCount } from '@/hooks/useWorkspaces';
 
-/** The workspaces that a signed-in user can open, and the ways to add one. */
+/** The workspaces that the user can open, and the ways to add one. */
 export function WorkspaceChooser(): ReactNode {
   const { t } = useI18n();
+  const { account } = useSession();
   const summaries = useVisibleWorkspaces().data ?? [];
   const refresh = useWorkspaceRefresh();
-  const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
-  const closeSheet = (): void => setSheet(null);
-
   return (
     <>
-      <ConnectionBanner offlineMessage={t('workspaces.chooser.offline')} query={refresh} />
+      {account && (
+        <ConnectionBanner offlineMessage={t('workspaces.chooser.offline')} query={refresh} />
+      )}
       {summaries.length > 0 && (
         <Section title={t('workspaces.chooser.yours')}>
           <ListGroup>
@@ -36,27 +44,45 @@ export function WorkspaceChooser(): ReactNode {
         </Section>
       )}
       <Section title={t('workspaces.chooser.add')}>
-        <ListGroup>
-          {summaries.map(
-            ({ workspace }) =>
-              workspace.isSolo && <UploadRow key={workspace.id} workspace={workspace} />,
-          )}
-          <ListRow
-            leading={<IconBadge icon="add" size={40} />}
-            title={t('workspaces.create.action')}
-            subtitle={t('workspaces.create.hint')}
-            hasChevron
-            onPress={() => setSheet('create')}
-          />
-          <ListRow
-            leading={<IconBadge icon="mail-open-outline" size={40} />}
-            title={t('workspaces.join.action')}
-            subtitle={t('workspaces.join.hint')}
-            hasChevron
-            onPress={() => setSheet('join')}
-          />
-        </ListGroup>
+        {account ? (
+          <NewWorkspaceOptions summaries={summaries} />
+        ) : (
+          <ListGroup>
+            <AccountRow />
+          </ListGroup>
+        )}
+        <RestoreBackupButton />
       </Section>
+    </>
+  );
+}
+
+function NewWorkspaceOptions({ summaries }: { summaries: WorkspaceSummary[] }): ReactNode {
+  const { t } = useI18n();
+  const [sheet, setSheet] = useState<'create' | 'join' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  return (
+    <>
+      <ListGroup>
+        {summaries.map(
+          ({ workspace }) =>
+            workspace.isSolo && <UploadRow key={workspace.id} workspace={workspace} />,
+        )}
+        <ListRow
+          leading={<IconBadge icon="add" size={40} />}
+          title={t('workspaces.create.action')}
+          subtitle={t('workspaces.create.hint')}
+          hasChevron
+          onPress={() => setSheet('create')}
+        />
+        <ListRow
+          leading={<IconBadge icon="mail-open-outline" size={40} />}
+          title={t('workspaces.join.action')}
+          subtitle={t('workspaces.join.hint')}
+          hasChevron
+          onPress={() => setSheet('join')}
+        />
+      </ListGroup>
       {sheet === 'create' && <CreateWorkspaceSheet onClose={closeSheet} />}
       {sheet === 'join' && <JoinWorkspaceSheet onClose={closeSheet} />}
     </>

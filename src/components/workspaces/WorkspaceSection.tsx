@@ -8,7 +8,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
 import { useIsWorkspaceOwner } from '@/hooks/useMembers';
-import { useActiveWorkspace, useSession } from '@/hooks/useSession';
+import { useActiveWorkspace, useSession, useVisibleWorkspaces } from '@/hooks/useSession';
 import { useLeaveWorkspace } from '@/hooks/useWorkspaceManagement';
 
 export function WorkspaceSection(): ReactNode {
@@ -16,6 +16,8 @@ export function WorkspaceSection(): ReactNode {
   const navigation = useNavigation();
   const active = useActiveWorkspace();
   const isSignedIn = useSession().account !== null;
+  const workspaceCount = useVisibleWorkspaces().data?.length ?? 0;
+  const canSwitch = isSignedIn || workspaceCount > 1;
   const isOwner = useIsWorkspaceOwner();
   const leaveWorkspace = useLeaveWorkspace();
   const switchAction = {
@@ -24,10 +26,12 @@ export function WorkspaceSection(): ReactNode {
   };
 
   return (
-    <Section title={t('workspaces.section')} action={isSignedIn ? switchAction : undefined}>
+    <Section title={t('workspaces.section')} action={canSwitch ? switchAction : undefined}>
       <ListGroup>
         {active && <WorkspaceRow summary={active} />}
         {active?.workspace.isSolo && isSignedIn && <UploadRow workspace={active.workspace} />}
+      </ListGroup>
+      <ListGroup>
         <CurrencyRow />
         {isOwner ? (
           <ListRow

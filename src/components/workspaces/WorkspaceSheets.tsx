@@ -121,7 +121,7 @@ export function DeleteWorkspaceSheet({ onClose }: Props): ReactNode {
       >
         <Banner
           icon="warning-outline"
-          tone="warning"
+          tone="error"
           message={t(isSolo ? 'workspaces.deletion.soloWarning' : 'workspaces.deletion.warning')}
         />
         <RequestField name="name" label={t('workspaces.fields.name')} hint={instruction} />

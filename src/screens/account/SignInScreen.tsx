@@ -5,6 +5,7 @@ import { Divider } from 'react-native-paper';
 import { AccountLayout } from '@/components/account/AccountLayout';
 import { EmailField, PasswordField } from '@/components/account/RequestFields';
 import { RequestForm, RequestStatus, SubmitButton } from '@/components/account/RequestForm';
+import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
@@ -102,6 +103,7 @@ function OfflineOption(): ReactNode {
       <Text variant="secondary" color="textMuted" align="center">
         {t('signIn.offlineExplanation')}
       </Text>
+      <RestoreBackupButton />
     </>
   );
 }

@@ -40,7 +40,8 @@ export function getTokenAccountId(accessToken: string): string {
 }
 
 export async function readCredentials(storage: SecureStorage): Promise<Credentials | null> {
-  const json = await storage.getItem(STORAGE_KEY);
+  // An entry that the keystore cannot decrypt must lead to sign-in, not to a failed startup.
+  const json = await storage.getItem(STORAGE_KEY).catch(() => null);
   return json ? JSON.parse(json) : null;
 }
 

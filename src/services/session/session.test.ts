@@ -38,6 +38,14 @@ test('restores the account after a restart without the server', async () => {
   expect(session.state.getState()).toMatchObject({ account: { id: user.id }, isExpired: false });
 });
 
+test('starts signed out when the stored credentials cannot be read', async () => {
+  const storage = { ...user.secureStorage, getItem: () => Promise.reject(new Error('decrypt')) };
+
+  const session = await loadSession(server.createClient(), storage);
+
+  expect(session.state.getState().account).toBeNull();
+});
+
 test('sends no token with an address', async () => {
   await geocodeAddress(user.apiClient, buildAddress());
 

@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import { hasErrorCode } from '../api/apiError';
 import {
   createWorkspace,
@@ -19,6 +20,7 @@ import {
 import type { Services } from '../services';
 import { wipeWorkspace } from '../sync/wipeWorkspace';
 import { claimWorkspace } from '../sync/workspaceClaim';
+import type { Workspace } from '@/domain/workspaces/workspace';
 
 /** The services, and the account on whose behalf they are used. */
 export interface AccountScope extends Pick<Services, 'apiClient' | 'database' | 'preferences'> {
@@ -36,8 +38,8 @@ export function saveAccountWorkspace(
   return saveSharedWorkspace(createAccountStore(scope, details.id), details);
 }
 
-/** Stores the account's workspaces, and wipes the local ones whose membership has ended. */
-export async function refreshAccountWorkspaces(scope: AccountScope): Promise<WorkspaceDetails[]> {
+/** Stores the account's workspaces. Wipes and returns the local ones whose membership has ended. */
+export async function refreshAccountWorkspaces(scope: AccountScope): Promise<Workspace[]> {
   const remoteWorkspaces = await fetchWorkspaces(scope.apiClient);
   const localWorkspaces = await listVisibleWorkspaces(scope.database, scope.accountId);
   for (const details of remoteWorkspaces) {
@@ -46,13 +48,14 @@ export async function refreshAccountWorkspaces(scope: AccountScope): Promise<Wor
       await saveAccountWorkspace(scope, details);
     }
   }
-  for (const { id, isSolo } of localWorkspaces) {
-    const isUnlisted = !isSolo && !remoteWorkspaces.some((details) => details.id === id);
-    if (isUnlisted && (await hasMembershipEnded(scope, id))) {
-      await wipeWorkspace(createAccountStore(scope, id), scope.preferences);
+  const wipedWorkspaces: Workspace[] = [];
+  for (const workspace of differenceBy(localWorkspaces, remoteWorkspaces, ({ id }) => id)) {
+    if (!workspace.isSolo && (await hasMembershipEnded(scope, workspace.id))) {
+      await wipeWorkspace(createAccountStore(scope, workspace.id), scope.preferences);
+      wipedWorkspaces.push(workspace);
     }
   }
-  return remoteWorkspaces;
+  return wipedWorkspaces;
 }
 
 /** A server that was restored from a backup omits a workspace too, which must wipe nothing. */
