@@ -4,6 +4,9 @@ import { configure } from '@testing-library/react-native';
 // Measured on the fake clock, so it does not depend on the machine's speed.
 configure({ asyncUtilTimeout: 3000 });
 
+// Under Node, @exodus/bytes expects a complete TextDecoder; the one from jest-expo is UTF-8 only.
+globalThis.TextDecoder = require('node:util').TextDecoder;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -15,6 +18,8 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-contacts', () => require('./mockExpoContacts'));
+// jest-expo simulates Expo Go, where expo-notifications logs a warning on import.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-sqlite', () => require('./mockExpoSqlite'));
 jest.mock('react-native-maps', () => require('./mockReactNativeMaps'));
 
