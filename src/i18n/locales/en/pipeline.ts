@@ -1,5 +1,6 @@
 export const pipeline = {
   search: 'Search deals',
+  closeSearch: 'Close search',
   idle: { one: 'Idle for %{count} day', other: 'Idle for %{count} days' },
   noFollowUp: 'No follow-up',
   emptyStage: 'No deals in this stage',
