@@ -1,15 +1,20 @@
+import { partition } from 'es-toolkit';
+import { formatPersonName } from '@/domain/contacts/names';
 import type { ImportContext } from '@/domain/fileImport/importPreview';
 import { normalizeText } from '@/domain/text';
 import { listContactReferences } from '@/services/database/repositories/contactReferences';
 import { listStages } from '@/services/database/repositories/stages';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 
-/** An e-mail address or a company that several contacts share refers to the oldest of them. */
 export async function loadImportContext(
   store: WorkspaceStore,
   currency: string,
 ): Promise<ImportContext> {
-  const contacts = await listContactReferences(store);
+  // The last entry for a shared key wins: the company's own contact, or else the oldest person.
+  const contacts = partition(
+    await listContactReferences(store),
+    (contact) => formatPersonName(contact) !== '',
+  ).flat();
   return {
     stages: await listStages(store),
     currency,
