@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ACTIVITY_TOPICS } from './useActivities';
@@ -21,6 +22,8 @@ export function useAgenda(filter: AgendaFilter): ExpandableAgenda {
   const agendaQuery = useStoreQuery({
     queryKey: ['agenda', filter, limits],
     topics: ACTIVITY_TOPICS,
+    // A hidden tab stays mounted, and would otherwise refetch after every write.
+    enabled: useIsFocused(),
     queryFn: (store) => loadAgenda(store, filter, limits),
     keepsPreviousData: true,
   });
@@ -34,6 +37,7 @@ export function useRecentActivityCounts(filter: AgendaFilter): UseQueryResult<Da
   return useStoreQuery({
     queryKey: ['recentActivityCounts', filter],
     topics: ['activity', 'contact'],
+    enabled: useIsFocused(),
     queryFn: (store) => countRecentActivities(store, filter),
     keepsPreviousData: true,
   });

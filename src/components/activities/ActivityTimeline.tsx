@@ -7,7 +7,6 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
-import { isPlanned } from '@/domain/activities/activity';
 import { useTimeline } from '@/hooks/useActivities';
 import { useCurrentMinute } from '@/hooks/useToday';
 import type { ActivityScope } from '@/services/database/repositories/activityList';
@@ -38,7 +37,7 @@ export function ActivityTimeline(scope: ActivityScope): ReactNode {
               <TimelineRow
                 key={activity.id}
                 activity={activity}
-                isPlanned={isPlanned(activity, currentMinute)}
+                currentTimeMs={currentMinute}
                 showsDeal={!scope.dealId}
                 onPress={() => inspector.pushPanel('ActivityForm', { activity })}
               />

@@ -14,6 +14,9 @@ import { useContact } from '@/hooks/useContacts';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { type LogOffer, useLogOffer } from '@/hooks/useLogOffer';
 
+/** Leaves room below the bar for the tab bar and a toast. */
+const BOTTOM_OFFSET = TAB_BAR_HEIGHT + 100;
+
 /** Offers to log the last call or e-mail. It stays on every screen until it is answered. */
 export function LogOfferBar(): ReactNode {
   const { t, formatTime } = useI18n();
@@ -43,7 +46,7 @@ export function LogOfferBar(): ReactNode {
     <EnterTransition
       aria-live="polite"
       offsetY={24}
-      style={[styles.container, { bottom: insets.bottom + TAB_BAR_HEIGHT + 24 }]}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
       <ActionBar
         title={t(`activities.offer.${offer.type}.question`)}

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ACTIVITY_ICONS } from './activityIcons';
@@ -9,20 +10,23 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RECORD_COLORS } from '@/constants/colors';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
-import type { ActivitySummary } from '@/domain/activities/activity';
+import { type ActivitySummary, isPlanned } from '@/domain/activities/activity';
+import { toLocalDate } from '@/domain/dates';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
 
 interface Props {
   activity: ActivitySummary;
-  isPlanned: boolean;
+  currentTimeMs: number;
   showsDeal: boolean;
   onPress: () => void;
 }
 
-export function TimelineRow({ activity, isPlanned, showsDeal, onPress }: Props): ReactNode {
-  const { t, formatDateTime } = useI18n();
+export function TimelineRow({ activity, currentTimeMs, showsDeal, onPress }: Props): ReactNode {
+  const { t, formatDate, formatDateTime } = useI18n();
   const authorName = useMemberName(activity.authorId);
+  const at = new Date(activity.at);
+  const isBeforeYesterday = differenceInCalendarDays(currentTimeMs, at) > 1;
   const caption = joinNonEmpty([
     authorName,
     showsDeal ? activity.dealTitle : null,
@@ -35,11 +39,11 @@ export function TimelineRow({ activity, isPlanned, showsDeal, onPress }: Props):
       <Column fill gap={2}>
         <Row gap={6} wrap style={styles.header}>
           <Text variant="bodyStrong">{t(`activities.types.${activity.type}`)}</Text>
-          {isPlanned && (
+          {isPlanned(activity, currentTimeMs) && (
             <Pill label={t('activities.planned')} color={RECORD_COLORS.blue} variant="badge" />
           )}
           <Text variant="secondary" color="textMuted" style={styles.time}>
-            {formatDateTime(new Date(activity.at))}
+            {isBeforeYesterday ? formatDate(toLocalDate(at)) : formatDateTime(at)}
           </Text>
         </Row>
         {activity.note !== '' && (

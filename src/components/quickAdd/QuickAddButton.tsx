@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { AddButton } from '@/components/ui/AddButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 
 /** The round add button with a menu of the records that a user can create. */
-export function QuickAddButton(): ReactNode {
+export function QuickAddButton({ isInHeader }: { isInHeader?: boolean }): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
+  const label = t('activities.quickAdd');
 
   return (
     <Menu
@@ -28,7 +30,19 @@ export function QuickAddButton(): ReactNode {
           onPress: () => inspector.openPanel('ActivityForm', {}),
         },
       ]}
-      renderAnchor={(openMenu) => <AddButton label={t('activities.quickAdd')} onPress={openMenu} />}
+      renderAnchor={(openMenu) =>
+        isInHeader ? (
+          <IconButton
+            icon="add"
+            label={label}
+            color="onPrimary"
+            background="primary"
+            onPress={openMenu}
+          />
+        ) : (
+          <AddButton label={label} onPress={openMenu} />
+        )
+      }
     />
   );
 }

@@ -26,8 +26,8 @@ export function AgendaDealCard({ deal }: { deal: DealSummary }): ReactNode {
       description={joinNonEmpty([
         formatCustomerName(deal.contact),
         formatMoney(deal.value, deal.currency),
-        reason,
       ])}
+      warning={reason}
       isSelected={deal.id === inspectedId}
       onPress={() => inspector.openPanel('Deal', { dealId: deal.id })}
     />

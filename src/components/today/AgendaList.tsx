@@ -5,7 +5,6 @@ import { AgendaDealCard } from './AgendaDealCard';
 import { type AgendaRow, buildAgendaRows } from './agendaRows';
 import { AppointmentCard } from './AppointmentCard';
 import { FollowUpCard } from './FollowUpCard';
-import { ADD_BUTTON_SIZE } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
@@ -69,12 +68,12 @@ export function AgendaList({
         getItemType={(row) => row.kind}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
-        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: ADD_BUTTON_SIZE + 32 }}
+        ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 24 }}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: 8 } });
+const styles = StyleSheet.create({ row: { paddingTop: 8 }, emptyState: { paddingTop: 72 } });

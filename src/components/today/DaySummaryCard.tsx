@@ -89,7 +89,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   circle: {
     position: 'absolute',
-    top: -90,
+    top: -144,
     right: -60,
     width: 220,
     height: 220,

@@ -18,6 +18,7 @@ import { formatContactName } from '@/domain/contacts/names';
 import { pickChangedFields } from '@/domain/records';
 import { useCreateActivity, useUpdateActivity } from '@/hooks/useActivities';
 import { useContact } from '@/hooks/useContacts';
+import { useLogOffer } from '@/hooks/useLogOffer';
 
 /** The inherited props preset a new activity. Without `contactId`, the form asks for a contact. */
 interface Props extends Partial<ActivityDetails> {
@@ -33,20 +34,29 @@ export function ActivityFormPanel({ activity, title, onSaved, ...preset }: Props
   const inspector = useInspector();
   const createActivity = useCreateActivity();
   const updateActivity = useUpdateActivity();
+  const [logOffer, setLogOffer] = useLogOffer();
   const [initialValues] = useState(() => toActivityFormValues(activity ?? preset, new Date()));
   const contact = useContact(initialValues.contactId || null).data;
 
-  async function saveActivity(details: ActivityDetails): Promise<Activity> {
-    if (!activity) {
-      return createActivity.mutateAsync(details);
+  async function saveNewActivity(details: ActivityDetails): Promise<Activity> {
+    const newActivity = await createActivity.mutateAsync(details);
+    if (logOffer?.contactId === details.contactId && logOffer.type === details.type) {
+      setLogOffer(null);
     }
+    return newActivity;
+  }
+
+  async function saveChanges(original: Activity, details: ActivityDetails): Promise<Activity> {
     const changes = pickChangedFields(fromActivityFormValues(initialValues), details);
-    await updateActivity.mutateAsync({ id: activity.id, changes });
-    return { ...activity, ...changes };
+    await updateActivity.mutateAsync({ id: original.id, changes });
+    return { ...original, ...changes };
   }
 
   async function submitForm(values: ActivityFormValues): Promise<void> {
-    const savedActivity = await saveActivity(fromActivityFormValues(values));
+    const details = fromActivityFormValues(values);
+    const savedActivity = await (activity
+      ? saveChanges(activity, details)
+      : saveNewActivity(details));
     inspector.popPanel();
     showToast(t('activities.form.saved'));
     onSaved?.(savedActivity);

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
 import { RemindersButton } from '@/components/reminders/RemindersButton';
 import { AgendaView } from '@/components/today/AgendaView';
@@ -39,6 +39,7 @@ export function TodayScreen(): ReactNode {
         <>
           {!isSolo && !isPhone && scopeTabs}
           <RemindersButton />
+          <QuickAddButton isInHeader />
         </>
       }
     >
@@ -48,11 +49,6 @@ export function TodayScreen(): ReactNode {
       <QueryView query={agendaQuery}>
         {(agenda) => <AgendaView agenda={agenda} filter={filter} onExpandSection={expandSection} />}
       </QueryView>
-      <View style={styles.addButton}>
-        <QuickAddButton />
-      </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ addButton: { position: 'absolute', right: 16, bottom: 16 } });

@@ -14,7 +14,7 @@ export const activities = {
     date: 'Date',
     time: 'Time',
     note: 'Note',
-    notePlaceholder: 'What happened, and what comes next?',
+    notePlaceholder: 'Add details or the next step',
     noteLength: '%{length} of %{max} characters',
     followUpDue: 'Follow-up',
     saved: 'Activity saved',

@@ -1,6 +1,17 @@
-import { and, asc, count, desc, eq, getTableColumns, gte, lt, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  notInArray,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { isActiveRecord } from '../conditions';
+import { isActiveRecord, isInWorkspace } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
@@ -76,16 +87,24 @@ export function listActivities(
   );
 }
 
-export async function countActivities(
+export function countActivities(
   store: WorkspaceStore,
   condition: SQL | undefined,
 ): Promise<number> {
-  const [total] = await store.database.orm
-    .select({ count: count() })
-    .from(activities)
-    .crossJoin(contacts)
-    .where(and(isVisibleActivity(store), condition));
-  return total?.count ?? 0;
+  const { orm } = store.database;
+  // Few contacts are deleted, so excluding them is much faster than joining every contact.
+  const deletedContactIds = orm
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(and(isInWorkspace(store, contacts), eq(contacts.deleted, true)));
+  return orm.$count(
+    activities,
+    and(
+      isActiveRecord(store, activities),
+      notInArray(activities.contactId, deletedContactIds),
+      condition,
+    ),
+  );
 }
 
 /** Returns the appointments that match `condition`, earliest first. */

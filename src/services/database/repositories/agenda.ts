@@ -1,4 +1,5 @@
-import { and, asc, count, desc, eq, gt, lt, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { isOneOf } from '../conditions';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
@@ -58,16 +59,20 @@ export async function loadAgenda(
   };
 }
 
-/** Returns the number of activities on each of the last seven days, oldest first. */
+/** Returns the number of activities on each of the last seven days, without planned ones. */
 export function countRecentActivities(
   store: WorkspaceStore,
   filter: AgendaFilter,
 ): Promise<DateCount[]> {
   const isInScope = matchesAuthor(store, filter);
+  const isPast = lte(activities.at, new Date(store.getDeviceTime()).toISOString());
   return Promise.all(
     listRecentDates(filter.today).map(async (date) => ({
       date,
-      count: await countActivities(store, and(isInScope, isActivityOnDate(date))),
+      count: await countActivities(
+        store,
+        and(isInScope, isActivityOnDate(date), date === filter.today ? isPast : undefined),
+      ),
     })),
   );
 }
@@ -85,14 +90,22 @@ async function loadOverdueOrIdleDeals(
     or(isPastCloseDate, isIdleDeal(today)),
   );
   const order = [desc(isPastCloseDate), desc(deals.value), asc(deals.id)];
-  const [total] = await store.database.orm
-    .select({ count: count() })
+  // The idle condition reads the activities of every open deal, so one query both counts and pages.
+  const matches = await store.database.orm
+    .select({ id: deals.id, totalCount: sql<number>`count(*) OVER ()` })
     .from(deals)
     .crossJoin(contacts)
-    .where(and(isVisibleDeal(store), condition));
+    .where(and(isVisibleDeal(store), condition))
+    .orderBy(...order)
+    .limit(limit);
+  const ids = matches.map(({ id }) => id);
   return {
-    items: await listDealSummaries(store, { condition, order }, { offset: 0, limit }),
-    totalCount: total?.count ?? 0,
+    items: await listDealSummaries(
+      store,
+      { condition: isOneOf(deals.id, ids), order },
+      { offset: 0, limit },
+    ),
+    totalCount: matches[0]?.totalCount ?? 0,
   };
 }
 
