@@ -8,6 +8,7 @@ import {
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -17,7 +18,11 @@ import {
   type LinksByDeviceContactId,
   listImportCandidates,
 } from '@/domain/deviceContacts/importCandidates';
-import { getLinksByDeviceContactId } from '@/services/database/repositories/deviceLinks';
+import {
+  getLinkedGeocodeProgress,
+  getLinksByDeviceContactId,
+} from '@/services/database/repositories/deviceLinks';
+import type { GeocodeProgress } from '@/services/database/repositories/geocodeProgress';
 import type { AddressBookAccess } from '@/services/device/addressBook';
 import {
   type DeviceImportRequest,
@@ -84,6 +89,14 @@ export function useImportCandidates(): UseQueryResult<{
       links: await getLinksByDeviceContactId(store),
     }),
     gcTime: 0,
+  });
+}
+
+export function useLinkedGeocodeProgress(): UseQueryResult<GeocodeProgress> {
+  return useStoreQuery({
+    queryKey: ['deviceLinks', 'geocodeProgress'],
+    topics: ['deviceLink', 'contact'],
+    queryFn: getLinkedGeocodeProgress,
   });
 }
 

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ImportStep } from './ImportStep';
+import { GeocodeProgressCard } from '@/components/fileImport/GeocodeProgressCard';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
+import { useLinkedGeocodeProgress } from '@/hooks/useAddressBook';
 import type { DeviceImportSummary } from '@/services/deviceContacts/importDeviceContacts';
 
 const COUNTERS = [
@@ -18,6 +20,7 @@ const COUNTERS = [
 export function DeviceImportResult({ summary }: { summary: DeviceImportSummary }): ReactNode {
   const { t, formatNumber } = useI18n();
   const navigation = useNavigation();
+  const geocodeProgress = useLinkedGeocodeProgress().data;
   const openTab = (screen: 'Contacts' | 'Map'): void =>
     navigation.navigate('Tabs', { screen }, { pop: true });
   return (
@@ -37,6 +40,7 @@ export function DeviceImportResult({ summary }: { summary: DeviceImportSummary }
           />
         ))}
       </ListGroup>
+      {geocodeProgress && <GeocodeProgressCard {...geocodeProgress} />}
       <Row align="stretch">
         <Button
           label={t('deviceContacts.summary.showContacts')}

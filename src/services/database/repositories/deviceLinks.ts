@@ -6,6 +6,7 @@ import { replaceRows } from '../replaceRows';
 import { contacts } from '../schema/contacts';
 import { deviceLinks } from '../schema/deviceLinks';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { countGeocodeProgress, type GeocodeProgress } from './geocodeProgress';
 import { type DeviceLink, listPendingFields } from '@/domain/deviceContacts/deviceLink';
 
 /** Returns the links of `contactId`, or of all contacts, except those of deleted contacts. */
@@ -41,6 +42,14 @@ export async function isWriteBackPending(
   const link = await findWriteBackLink(store, contactId);
   const contact = link && (await findRecord(store, 'contact', contactId));
   return Boolean(contact && listPendingFields(contact, link.snapshot).length > 0);
+}
+
+export function getLinkedGeocodeProgress(store: WorkspaceStore): Promise<GeocodeProgress> {
+  const contactIds = store.database.orm
+    .select({ id: deviceLinks.contactId })
+    .from(deviceLinks)
+    .where(isInWorkspace(store, deviceLinks));
+  return countGeocodeProgress(store, contactIds);
 }
 
 /** Deletes all links of `contactId` and returns them. */
