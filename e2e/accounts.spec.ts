@@ -65,10 +65,11 @@ test('an expired session keeps the records and continues after sign-in', async (
   await signInToMap(app, member);
   await changePassword(member.apiClient, { currentPassword: member.password, newPassword });
   await page.reload();
+  await app.pressButton('Later', app.dialog);
   await app.addContact({ Company: 'Acme Logistics' });
 
   await app.openDestination('Settings');
-  await app.getButton('Sign in again').last().click();
+  await app.pressButton('Sign in again');
   await submitCredentials(app, { email: member.email, password: newPassword });
 
   await expect(getHeading(app, 'Settings')).toBeVisible();

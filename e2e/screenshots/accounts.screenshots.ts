@@ -101,6 +101,7 @@ test('team and account', async ({ app, page, context }) => {
     newPassword: 'changed elsewhere',
   });
   await page.reload();
+  await app.pressButton('Later', app.dialog);
   await openSetting(app, owner.email);
   await app.saveScreenshot('account-expired');
   await pressRow(app, 'Change password');
