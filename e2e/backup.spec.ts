@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { openSetting } from './support/accounts';
 import type { AppDriver } from './support/AppDriver';
-import { openImportExport } from './support/deviceData';
 import { expect, test } from './support/fixtures';
 
 const BACKUP_PATH = 'src/services/backup/version1Backup.jsonl';
@@ -14,7 +14,7 @@ async function restoreFile(app: AppDriver, buffer: Buffer) {
 test('a backup is restored beside its original workspace', async ({ app, page }) => {
   await app.startOffline();
   await app.addContact();
-  await openImportExport(app);
+  await openSetting(app, 'Import and export');
   const download = page.waitForEvent('download');
   await app.pressButton(/^Back up this workspace/);
 
@@ -38,4 +38,18 @@ test('a truncated backup is refused', async ({ app }) => {
   await restoreFile(app, (await readFile(BACKUP_PATH)).subarray(0, -100));
 
   await expect(app.toast).toContainText('This backup is incomplete or damaged');
+});
+
+test('without an account, the previous workspace stays reachable after a restore', async ({
+  app,
+}) => {
+  await app.startOffline();
+  await openSetting(app, 'Import and export');
+  await restoreFile(app, await readFile(BACKUP_PATH));
+  await expect(app.toast).toContainText('Backup restored');
+
+  await openSetting(app, 'Switch');
+  await app.pressButton(/^My workspace/);
+
+  await expect(app.main).toContainText('Add your first contact');
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { openSetting } from './accounts';
 import { type AppDriver, DANA_REYES } from './AppDriver';
 import type { DeviceContact } from '@/domain/deviceContacts/deviceContact';
 
@@ -29,8 +30,7 @@ export function replaceImportedPhone(contacts: DeviceContact[], phone: string): 
 }
 
 export async function openDeviceImport(app: AppDriver) {
-  await app.openDestination('Settings');
-  await app.pressButton(/^Import from this device/);
+  await openSetting(app, 'Import from this device');
 }
 
 export async function checkContacts(app: AppDriver, names: string[]) {
@@ -60,11 +60,6 @@ export async function importAndEditPhone(app: AppDriver) {
   return originalContacts;
 }
 
-export async function openImportExport(app: AppDriver) {
-  await app.openDestination('Settings');
-  await app.pressButton('Import and export');
-}
-
 /** Adds Dana Reyes twice, with different addresses, and opens the list of duplicates. */
 export async function openDuplicatePair(app: AppDriver) {
   await app.addContact({ ...DANA_REYES, 'E-mail 1': 'dana@acme.example' });
@@ -75,6 +70,6 @@ export async function openDuplicatePair(app: AppDriver) {
     'Phone 1': EDITED_PHONE,
   });
   await app.closeInspector();
-  await openImportExport(app);
+  await openSetting(app, 'Import and export');
   await app.pressButton(/^Find duplicates/);
 }

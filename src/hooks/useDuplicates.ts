@@ -58,7 +58,7 @@ export function useMergePreview(
 ): UseQueryResult<MergePreview | null> {
   return useStoreQuery({
     queryKey: duplicateQueryKeys.preview([originalId, duplicateId]),
-    topics: ['contact', 'deal', 'activity', 'route'],
+    topics: ['contact', 'route'],
     queryFn: (store) => previewMerge(store, originalId, duplicateId),
   });
 }

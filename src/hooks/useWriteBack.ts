@@ -14,15 +14,16 @@ import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
-import type { ContactDetails } from '@/domain/contacts/contact';
-import { LINKED_FIELDS } from '@/domain/deviceContacts/deviceLink';
 import type { WriteBackChange } from '@/domain/deviceContacts/writeBackChanges';
 import {
   isWriteBackPending,
   saveDeviceLinks,
   unlinkContact,
 } from '@/services/database/repositories/deviceLinks';
-import { writeBackEditedFields } from '@/services/deviceContacts/automaticWriteBack';
+import {
+  type ContactEdit,
+  writeBackEditedFields,
+} from '@/services/deviceContacts/automaticWriteBack';
 import {
   applyWriteBack,
   planWriteBack,
@@ -62,6 +63,8 @@ export function useApplyWriteBack(
   const context = useWriteBackContext();
   const queryClient = useQueryClient();
   return useMutation({
+    // One at a time, so a double tap cannot create the device contact twice.
+    scope: { id: 'writeBack' },
     mutationFn: (declinedChanges) => applyWriteBack(context, plan, declinedChanges),
     async onSuccess(isApplied, declinedChanges) {
       if (!isApplied) {
@@ -87,30 +90,24 @@ export function useUnlinkContact(): StoreMutation<string> {
   });
 }
 
-/** Returns the function to call after the user has saved `changes`. It never rejects. */
-export function useAutomaticWriteBack(): (
-  contactId: string,
-  changes: Partial<ContactDetails>,
-) => Promise<void> {
+/** Returns the function to call after the user has saved an edit. It never rejects. */
+export function useAutomaticWriteBack(): (edit: ContactEdit) => Promise<void> {
   const { t } = useI18n();
   const [{ writeBackDefault }] = useSettings();
   const context = useWriteBackContext();
   const inspector = useInspector();
 
-  return async (contactId, changes) => {
+  return async (edit) => {
     if (!writeBackDefault) {
       return;
     }
-    const editedFields = LINKED_FIELDS.filter((field) => field in changes);
-    const result = await writeBackEditedFields(context, contactId, editedFields).catch(
-      () => 'needsReview' as const,
-    );
+    const result = await writeBackEditedFields(context, edit).catch(() => 'needsReview' as const);
     if (result === 'written') {
       showToast(t('deviceContacts.writeBack.done'));
     } else if (result === 'needsReview') {
       showErrorToast(t('deviceContacts.writeBack.notWritten'), {
         label: t('deviceContacts.writeBack.review'),
-        onPress: () => inspector.pushPanel('WriteBack', { contactId }),
+        onPress: () => inspector.pushPanel('WriteBack', { contactId: edit.contactId }),
       });
     }
   };

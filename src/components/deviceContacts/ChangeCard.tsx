@@ -31,7 +31,7 @@ export function ChangeCard({ change }: { change: WriteBackChange }): ReactNode {
     <Card>
       <Row gap={12} align="flex-start">
         <IconBadge icon={FIELD_ICONS[field]} />
-        <Column fill>
+        <Column fill gap={4}>
           <Row>
             <Text variant="secondaryStrong" color="textMuted" fill>
               {t(`deviceContacts.fields.${field}`)}

@@ -1,4 +1,4 @@
-import { compact, difference, sortBy } from 'es-toolkit';
+import { compact, difference, intersection, sortBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 import type { ContactDetails } from '../contacts/contact';
 import type { DeviceContact } from './deviceContact';
@@ -54,7 +54,8 @@ function listEntryChanges(
   const entries = deviceContact ? listEntryTexts(deviceContact, field) : [];
   const deviceTexts = compact(entries.map((entry) => entry.value));
 
-  const removedTexts = difference(snapshotTexts, appTexts);
+  const keptTexts = intersection(snapshotTexts, appTexts);
+  const removedTexts = snapshotTexts.filter((text) => !findSame(keptTexts, text));
   const addedTexts = difference(appTexts, [...snapshotTexts, ...deviceTexts]);
   const appEdits = pairBySimilarity(removedTexts, addedTexts);
   const deviceEdits = pairBySimilarity(

@@ -45,6 +45,12 @@ it.each<[string, Fields, Fields, string]>([
     { address: buildAddress({ line1: 'Lindenstrasse 14' }) },
     'address',
   ],
+  [
+    'a city after the street was added',
+    { address },
+    { address: buildAddress({ line1: '' }) },
+    'address',
+  ],
   ['a name without accents', { firstName: 'Inés' }, { firstName: 'INES' }, 'name'],
   ['a name with swapped parts', {}, { firstName: 'Reyes', lastName: 'Dana' }, 'name'],
   [
@@ -75,6 +81,11 @@ it.each<[string, Fields, Fields]>([
     { firstName: 'Luis', emails: ['reyes@mail.example'] },
   ],
   ['a business and its employee', { ...BUSINESS, phones }, { company: BUSINESS.company, phones }],
+  [
+    'namesakes in one city',
+    { company: 'Acme', address },
+    { company: 'Globex', address: buildAddress({ line1: '' }) },
+  ],
   ['namesakes at different companies', { company: 'Acme' }, { company: 'Globex' }],
   [
     'branches with one hotline',

@@ -26,7 +26,7 @@ function findNameMatchReason(first: MatchFields, second: MatchFields): MatchReas
   if (first.company && first.company === second.company) {
     return 'company';
   }
-  if (hasAddress(first) && first.street === second.street && isSameLocality(first, second)) {
+  if (haveCommonAddress(first, second)) {
     return 'address';
   }
   return hasOnlyName(first) || hasOnlyName(second) ? 'name' : null;
@@ -37,10 +37,7 @@ function areIdentitiesCompatible(first: MatchFields, second: MatchFields): boole
     return areNamesCompatible(first.nameWords, second.nameWords);
   }
   // The branches of a chain share its name and its hotline, and differ in their addresses.
-  const areAddressesCompatible =
-    areValuesCompatible(first.street, second.street) &&
-    (areValuesCompatible(first.city, second.city) || isSameLocality(first, second));
-  return first.company === second.company && areAddressesCompatible;
+  return first.company === second.company && areAddressesCompatible(first, second);
 }
 
 /** "Dana Reyes" is compatible with "Dana", "D. Reyes" and "Dana M. Reyes". */
@@ -75,21 +72,31 @@ function haveCommonPhone(first: MatchFields, second: MatchFields): boolean {
   );
 }
 
-function isSameLocality(first: MatchFields, second: MatchFields): boolean {
-  return first.postalCode && second.postalCode
-    ? first.postalCode === second.postalCode
-    : hasAddress(second) && first.city === second.city;
+/** A city alone identifies a person only if the companies do not differ. */
+function haveCommonAddress(first: MatchFields, second: MatchFields): boolean {
+  const hasCommonValue = (field: 'street' | 'city' | 'postalCode'): boolean =>
+    first[field] !== '' && first[field] === second[field];
+  const hasCommonLocality = hasCommonValue('city') || hasCommonValue('postalCode');
+  return (
+    areAddressesCompatible(first, second) &&
+    (hasCommonValue('street') ||
+      (hasCommonLocality && areValuesCompatible(first.company, second.company)))
+  );
+}
+
+/** Prefers the postal code, because a city has different names in different languages. */
+function areAddressesCompatible(first: MatchFields, second: MatchFields): boolean {
+  const localityField = first.postalCode && second.postalCode ? 'postalCode' : 'city';
+  return (
+    areValuesCompatible(first.street, second.street) &&
+    areValuesCompatible(first[localityField], second[localityField])
+  );
 }
 
 function areValuesCompatible(first: string, second: string): boolean {
   return !first || !second || first === second;
 }
 
-function hasAddress({ street, city, postalCode }: MatchFields): boolean {
-  return Boolean(street || city || postalCode);
-}
-
-function hasOnlyName(fields: MatchFields): boolean {
-  const { company, phones, emails } = fields;
-  return !company && !hasAddress(fields) && phones.length === 0 && emails.length === 0;
+function hasOnlyName({ company, street, city, postalCode, phones, emails }: MatchFields): boolean {
+  return ![company, street, city, postalCode, ...phones, ...emails].some(Boolean);
 }

@@ -3,7 +3,7 @@ import { AddressBookGate } from '@/components/deviceContacts/AddressBookGate';
 import { CandidateSelection } from '@/components/deviceContacts/CandidateSelection';
 import { DeviceImportResult } from '@/components/deviceContacts/DeviceImportResult';
 import { ImportStep } from '@/components/deviceContacts/ImportStep';
-import { LimitedAccessBanner } from '@/components/deviceContacts/LimitedAccessBanner';
+import { LimitedAccessBanner } from '@/components/deviceContacts/LimitedAccess';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ReadableColumn, Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/context/I18nContext';
@@ -48,7 +48,7 @@ function ImportFlow({ isLimited }: { isLimited: boolean }): ReactNode {
   }
   return (
     <ReadableColumn>
-      {isLimited && <LimitedAccessBanner message={t('deviceContacts.limited.message')} />}
+      {isLimited && <LimitedAccessBanner />}
       <CandidateSelection checkedIds={checkedIds} onChange={setCheckedIds} onImport={startImport} />
     </ReadableColumn>
   );

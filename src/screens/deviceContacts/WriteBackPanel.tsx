@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { AddressBookGate } from '@/components/deviceContacts/AddressBookGate';
-import { LimitedAccessBanner } from '@/components/deviceContacts/LimitedAccessBanner';
-import { UnlinkButton } from '@/components/deviceContacts/UnlinkButton';
+import { HiddenContactState } from '@/components/deviceContacts/LimitedAccess';
 import { WriteBackReview } from '@/components/deviceContacts/WriteBackReview';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Panel, PanelBody } from '@/components/ui/Panel';
+import { Panel } from '@/components/ui/Panel';
 import { QueryView } from '@/components/ui/QueryView';
 import { useI18n } from '@/context/I18nContext';
 import { formatContactName } from '@/domain/contacts/names';
@@ -34,12 +33,7 @@ function WriteBackContent({ contactId }: { contactId: string }): ReactNode {
           return <EmptyState icon="trash-outline" tone="neutral" title={t('contacts.notFound')} />;
         }
         if (!plan.isWritable) {
-          return (
-            <PanelBody>
-              <LimitedAccessBanner message={t('deviceContacts.writeBack.hidden')} />
-              {plan.link && <UnlinkButton contactId={contactId} />}
-            </PanelBody>
-          );
+          return <HiddenContactState contactId={contactId} isLinked={plan.link !== null} />;
         }
         // Other changes discard the choices that were made for the previous ones.
         return <WriteBackReview key={JSON.stringify(plan.changes)} plan={plan} />;

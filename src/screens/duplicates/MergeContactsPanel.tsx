@@ -55,7 +55,7 @@ interface MergeFormProps {
 function MergeForm({ preview, isMerging, onMerge }: MergeFormProps): ReactNode {
   const { t } = useI18n();
   const [choices, setChoices] = useState<Partial<Record<MergeField, 'target' | 'source'>>>({});
-  const { target, source, dealCount, activityCount, teammateRouteCount } = preview;
+  const { target, source, teammateRouteCount } = preview;
   const conflicts = listMergeConflicts(target, source);
   const sourceFields = conflicts
     .map((conflict) => conflict.field)
@@ -92,10 +92,7 @@ function MergeForm({ preview, isMerging, onMerge }: MergeFormProps): ReactNode {
             <ContactOverview contact={buildMergedFields(target, source, sourceFields)} />
           </Card>
           <Text variant="secondary" color="textMuted">
-            {t('duplicates.merge.records', {
-              deals: t('contacts.deletion.dealCount', { count: dealCount }),
-              activities: t('contacts.deletion.activityCount', { count: activityCount }),
-            })}
+            {t('duplicates.merge.records')}
           </Text>
         </Section>
         {teammateRouteCount > 0 && (

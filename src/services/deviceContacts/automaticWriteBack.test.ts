@@ -11,8 +11,13 @@ beforeEach(async () => {
 });
 
 async function saveCompany(company: string) {
+  const original = await device.getContact();
   await device.editContact({ company });
-  return writeBackEditedFields(device, (await device.getContact()).id, ['company']);
+  return writeBackEditedFields(device, {
+    contactId: original.id,
+    original,
+    edited: { ...original, company },
+  });
 }
 
 it('writes the edited field', async () => {
@@ -28,6 +33,13 @@ it('leaves the synced edit of a teammate pending', async () => {
 
   expect(device.state.contacts[0]?.lastName).toBe('Reyes');
   expect(await device.isPending()).toBe(true);
+});
+
+it('does not write a field that was already pending', async () => {
+  await device.editContact({ company: 'Initech' });
+
+  expect(await saveCompany('Initech Europe')).toBe('needsReview');
+  expect(device.state.contacts).toEqual([DEVICE_DANA]);
 });
 
 it('does not replace a value that changed on the device', async () => {

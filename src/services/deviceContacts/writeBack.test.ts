@@ -1,3 +1,5 @@
+import { difference } from 'es-toolkit';
+import fc from 'fast-check';
 import { unlinkContact } from '../database/repositories/deviceLinks';
 import { applyWriteBack, planWriteBack } from './writeBack';
 import { buildDeviceContact, buildEntries } from '@dev/fakes/fakeAddressBook';
@@ -178,4 +180,35 @@ it('removes nothing from the matching device contact of an unlinked contact', as
   await writeAllChanges();
 
   expect(device.state.contacts).toEqual([DEVICE_DANA]);
+});
+
+it('removes no phone from the device that the user has not removed in the app', async () => {
+  const phoneList = fc.shuffledSubarray([MOBILE_PHONE, WORK_PHONE, NEW_PHONE, DEVICE_PHONE, '110']);
+  const toAddressBook = (phones: string[]) =>
+    buildAddressBook(Object.fromEntries(phones.entries()));
+  await fc.assert(
+    fc.asyncProperty(
+      phoneList,
+      phoneList,
+      phoneList,
+      async (importedPhones, appPhones, devicePhones) => {
+        device = await createTestDevice(toAddressBook(importedPhones));
+        await device.importAll();
+        await device.editContact({ phones: appPhones });
+        device.state.contacts = toAddressBook(devicePhones);
+        const plan = await getPlan();
+
+        await applyWriteBack(
+          device,
+          plan,
+          plan.changes.filter((change) => change.isConflict),
+        );
+
+        const expectedPhones = difference(devicePhones, difference(importedPhones, appPhones));
+        const storedPhones = device.state.contacts[0]?.phones.map((entry) => entry.value);
+        expect(storedPhones).toEqual(expect.arrayContaining(expectedPhones));
+      },
+    ),
+    { seed: 7, numRuns: 60 },
+  );
 });

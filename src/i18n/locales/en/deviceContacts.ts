@@ -77,8 +77,8 @@ export const deviceContacts = {
     upToDateMessage: 'Your address book already has every change made in Pinroute.',
     missing: 'This contact is not in your address book. You can add it with these details.',
     create: 'Add to address book',
-    hidden:
-      'Pinroute cannot see this contact. Share it with Pinroute, or allow full access to add it to your address book.',
+    hiddenTitle: 'Pinroute cannot see this contact',
+    hiddenMessage: 'Share it with Pinroute, or allow full access to add it to your address book.',
     unlink: 'Unlink from address book',
     unlinked: 'This contact is no longer linked to your address book',
   },

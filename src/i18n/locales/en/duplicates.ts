@@ -20,7 +20,7 @@ export const duplicates = {
     conflict: 'These details differ. Choose which to keep.',
     name: 'Name',
     result: 'After the merge',
-    records: 'The merged contact keeps %{deals}, %{activities}, all tags and your route stops.',
+    records: 'The deals, activities, tags and route stops of both contacts are kept.',
     teammateRoutes: {
       one: '%{count} route of a teammate loses this stop, because only its owner can change it.',
       other:

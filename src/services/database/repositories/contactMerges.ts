@@ -5,7 +5,6 @@ import { findRecord, listActiveRecords, listRecords } from '../recordReads';
 import { deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import { routes } from '../schema/routes';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { countDependentRecords, type DependentRecordCounts } from './contacts';
 import { listDeviceLinks, saveDeviceLinks } from './deviceLinks';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
 import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
@@ -17,7 +16,7 @@ type ChildEntityName = {
   [Name in EntityName]: EntityFields[Name] extends { contactId: string } ? Name : never;
 }[EntityName];
 
-export interface MergePreview extends DependentRecordCounts {
+export interface MergePreview {
   /** The contact that remains. */
   target: Contact;
   /** The contact that the merge deletes. */
@@ -51,12 +50,11 @@ export async function previewMerge(
   if (!original || !duplicate) {
     return null;
   }
-  const counts = await countDependentRecords(store, [originalId, duplicateId]);
   const originalRouteCount = await countTeammateRoutes(store, originalId);
   const duplicateRouteCount = await countTeammateRoutes(store, duplicateId);
   return duplicateRouteCount > originalRouteCount
-    ? { ...counts, target: duplicate, source: original, teammateRouteCount: originalRouteCount }
-    : { ...counts, target: original, source: duplicate, teammateRouteCount: duplicateRouteCount };
+    ? { target: duplicate, source: original, teammateRouteCount: originalRouteCount }
+    : { target: original, source: duplicate, teammateRouteCount: duplicateRouteCount };
 }
 
 export function mergeContacts(
