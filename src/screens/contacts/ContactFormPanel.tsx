@@ -51,11 +51,12 @@ export function ContactFormPanel({ contact, initialDetails = {}, onCreated }: Pr
   }
 
   async function saveChanges(id: string, details: ContactDetails): Promise<void> {
+    const original = fromContactFormValues(initialValues);
     // Only edited fields are written, so a teammate's change that synced meanwhile survives.
-    const changes = pickChangedFields(fromContactFormValues(initialValues), details);
+    const changes = pickChangedFields(original, details);
     await updateContact.mutateAsync({ id, changes });
     inspector.popPanel();
-    void writeBackChanges(id, changes);
+    void writeBackChanges({ contactId: id, original, edited: details });
   }
 
   async function submitForm(values: ContactFormValues): Promise<void> {
