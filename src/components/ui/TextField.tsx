@@ -19,6 +19,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setText] = useImmediateText(inputProps.value);
   return (
     <Field label={label} hint={hint} error={error} fill={fill} isFocused={isFocused}>
       <TextInput
@@ -28,6 +29,11 @@ export function TextField({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline]}
+        value={text}
+        onChangeText={(typedText) => {
+          setText(typedText);
+          inputProps.onChangeText?.(typedText);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);
@@ -40,4 +46,18 @@ export function TextField({
       {trailing}
     </Field>
   );
+}
+
+/**
+ * In a sheet, `value` passes through a portal and arrives one render after the keystroke. The
+ * native input would restore the old text meanwhile, which moves the cursor and ends IME input.
+ */
+function useImmediateText(value = ''): [string, (text: string) => void] {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [text, setText];
 }
