@@ -1,14 +1,19 @@
 import { useExternalLinks } from './useExternalLinks';
-import { useUpdateRoute } from './useRoutes';
+import { useStoreMutation } from './useStoreMutation';
 import { useToday } from './useToday';
 import { useUndoableRouteEdit } from './useUndoableRouteEdit';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
+import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { getDirectionsDestination } from '@/domain/contacts/links';
 import { buildDeparture, skipRemainingStops } from '@/domain/routes/driving';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { updateStop } from '@/domain/routes/stopEdits';
+import {
+  completeCheckIn,
+  findScheduledVisit,
+} from '@/services/database/repositories/routeCheckIns';
 
 export interface RouteDriving {
   startRoute: () => Promise<void>;
@@ -24,7 +29,8 @@ export function useRouteDriving(plan: RoutePlan): RouteDriving {
   const inspector = useInspector();
   const requestConfirmation = useConfirmation();
   const { openDirections } = useExternalLinks();
-  const routeUpdate = useUpdateRoute(plan.id);
+  const store = useWorkspaceStore();
+  const checkInCompletion = useStoreMutation(completeCheckIn);
   const applyUndoableEdit = useUndoableRouteEdit(plan);
 
   function confirmMoveToToday(): Promise<boolean> {
@@ -51,13 +57,13 @@ export function useRouteDriving(plan: RoutePlan): RouteDriving {
       }),
     showDirections: ({ contact, name }) =>
       openDirections(getDirectionsDestination(contact) ?? name),
-    checkIn: ({ contactId }) =>
+    checkIn: async ({ contactId }) =>
       inspector.openPanel('ActivityForm', {
         contactId,
         type: 'visit',
         title: t('routes.driving.checkIn'),
-        onSaved: () =>
-          routeUpdate.mutate((current) => updateStop(current, contactId, { status: 'visited' })),
+        activity: await findScheduledVisit(store, contactId),
+        onSaved: (visit) => checkInCompletion.mutate({ routeId: plan.id, visit }),
       }),
     skipStop: ({ contactId, name }) =>
       applyUndoableEdit({

@@ -108,6 +108,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
         <StopSheet
           plan={plan}
           stop={selectedStop}
+          schedule={schedule}
           onClose={() => setSelectedContactId(undefined)}
         />
       )}

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import type { RouteStop } from '@/domain/routes/route';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
+import { getVisitStart, type Schedule } from '@/domain/routes/schedule';
 import { moveStop, updateStop } from '@/domain/routes/stopEdits';
 import { useUpdateRoute } from '@/hooks/useRoutes';
 
@@ -16,11 +17,12 @@ const DWELL_MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60, 75, 90, 120, 180, 240];
 interface Props {
   plan: RoutePlan;
   stop: PlanStop;
+  schedule: Schedule | null;
   onClose: () => void;
 }
 
 /** Edits a stop of the user's own route. Each change is stored at once. */
-export function StopSheet({ plan, stop, onClose }: Props): ReactNode {
+export function StopSheet({ plan, stop, schedule, onClose }: Props): ReactNode {
   const { t, formatDuration } = useI18n();
   const routeUpdate = useUpdateRoute(plan.id);
   const index = plan.stops.indexOf(stop);
@@ -52,6 +54,7 @@ export function StopSheet({ plan, stop, onClose }: Props): ReactNode {
               <TimeField
                 label={t('routes.stop.appointment')}
                 value={stop.appointmentTime}
+                suggestion={getVisitStart(plan, schedule, stop)}
                 fill
                 onChange={(appointmentTime) => changeStop({ appointmentTime })}
                 onClear={() => changeStop({ appointmentTime: null })}

@@ -3,6 +3,7 @@ import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { findRouteDraft, getRoutePlan, listOwnRoutePlans } from './routePlans';
 import { createRoute, type NewRoute, updateRoute } from './routes';
 import { listVisits } from './routeVisits';
+import { isPlanned } from '@/domain/activities/activity';
 import { type LocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
 import { buildStop, type RouteStop } from '@/domain/routes/route';
 import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
@@ -51,7 +52,7 @@ export function planRouteForVisits(store: WorkspaceStore, date: LocalDate): Prom
     const range = { ownerId: store.userId, firstDate: date, lastDate: date };
     const visits = await listVisits(transaction, range);
     const stops = visits
-      .filter((visit) => Date.parse(visit.at) > store.getDeviceTime())
+      .filter((visit) => isPlanned(visit, store.getDeviceTime()))
       .map((visit) => buildStop(visit.contactId, toLocalTime(new Date(visit.at))));
     const startTime = suggestStartTime(date, stops, new Date(store.getDeviceTime()));
     const plans = await listOwnRoutePlans(transaction, date);
