@@ -159,11 +159,36 @@ test('skipping the last pending stop completes the route', async ({ app }) => {
   await route.addDraftStop('Alfa', '415 Mission Street', 'San Francisco');
   await app.pressButton('In route');
   await app.pressButton('Save route');
-  await app.pressButton('Start route');
+  await app.openDestination('Today');
+  await app.pressButton('Start route', route.drivingCard);
 
   await route.selectDrivingAction('Skip this stop');
 
   await expect(route.drivingCard).toContainText('Route done');
+});
+
+test('Duplicate opens a copy on the chosen date', async ({ app }) => {
+  const route = new RouteDriver(app);
+  await route.openDemoRoute('Today');
+  const originalNames = await route.listStopNames();
+
+  await app.pressButton('More actions');
+  await app.selectMenuItem('Duplicate');
+  await app.sheet.locator('input').fill('2040-03-12');
+  await app.pressButton('Done', app.sheet);
+
+  await expect(app.main.getByRole('heading', { name: 'Monday, March 12' })).toBeVisible();
+  await route.expectStopNames(originalNames);
+});
+
+test('Delete returns to the list, without the route', async ({ app }) => {
+  await new RouteDriver(app).openDemoRoute('Tomorrow');
+
+  await app.pressButton('More actions');
+  await app.selectMenuItem('Delete');
+
+  await expect(app.getButton(/· Today/)).toBeVisible();
+  await expect(app.getButton(/· Tomorrow/)).toBeHidden();
 });
 
 test('a day toggle hides that day in Week view', { tag: '@phone' }, async ({ app }) => {

@@ -45,7 +45,7 @@ test('route editor and Week view', async ({ app, page, context }) => {
   await app.pressButton('Back');
   await route.openStop(2);
   await app.saveScreenshot('route-stop');
-  await app.pressButton('Move down');
+  await app.setDateTimeField('Appointment', '10:00');
   await app.pressButton('Close', app.sheet);
   await app.saveScreenshot('route-late');
   await page.route('**/route', (request) => request.abort());

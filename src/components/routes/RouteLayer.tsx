@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { StartBadge, StopBadge } from './StopBadge';
+import { StartBadge, STOP_BADGE_SIZE, StopBadge } from './StopBadge';
 import { createStyles } from '@/components/ui/createStyles';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -17,11 +17,14 @@ import {
 import type { MapMarkerProps } from '@/services/device/map';
 
 const BADGE_ANCHOR = { x: 0.5, y: 0.5 };
+const COMPACT_BADGE_SIZE = 18;
 
 interface Props {
   plan: RoutePlan;
   /** A weekday's color. Defaults to the primary color. */
   color?: string;
+  /** Uses smaller markers and a thinner line, for a map with several routes. */
+  isCompact?: boolean;
   /** Draws the start marker elsewhere, while the user is choosing a new start point. */
   start?: Coordinates | null;
   onPressStop: (stop: PlanStop) => void;
@@ -31,6 +34,7 @@ interface Props {
 export function RouteLayer({
   plan,
   color,
+  isCompact,
   start = getStartCoordinates(plan),
   onPressStop,
 }: Props): ReactNode {
@@ -38,20 +42,20 @@ export function RouteLayer({
   const { colors } = useTheme();
   const { Polyline } = useAdapters().map;
   const { points, isStraight } = useMemo(() => getRouteLine(plan), [plan]);
+  const badgeSize = isCompact ? COMPACT_BADGE_SIZE : STOP_BADGE_SIZE;
   return (
     <>
       {points.length > 1 && (
         <Polyline
-          key={String(isStraight)}
           points={points}
           color={color ?? colors.primary}
-          width={isStraight ? 3 : 5}
+          width={isStraight || isCompact ? 3 : 5}
           isDashed={isStraight}
         />
       )}
       {start && (
         <BadgeMarker coordinates={start} label={t('routes.start.title')} zIndex={1}>
-          <StartBadge />
+          <StartBadge size={badgeSize} />
         </BadgeMarker>
       )}
       {plan.stops.map(
@@ -64,7 +68,7 @@ export function RouteLayer({
               zIndex={2}
               onPress={() => onPressStop(stop)}
             >
-              <StopBadge number={index + 1} status={stop.status} color={color} />
+              <StopBadge number={index + 1} status={stop.status} color={color} size={badgeSize} />
             </BadgeMarker>
           ),
       )}
@@ -74,20 +78,22 @@ export function RouteLayer({
 
 function BadgeMarker({ children, ...marker }: Omit<MapMarkerProps, 'anchor'>): ReactNode {
   const { Marker } = useAdapters().map;
-  const { isDark } = useTheme();
   const styles = useStyles();
   return (
-    <Marker key={String(isDark)} {...marker} anchor={BADGE_ANCHOR}>
-      <View style={styles.outline}>{children}</View>
+    <Marker {...marker} anchor={BADGE_ANCHOR}>
+      <View style={styles.touchTarget}>
+        <View style={styles.outline}>{children}</View>
+      </View>
     </Marker>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  outline: {
-    margin: 4,
-    padding: 3,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.pinOutline,
+  touchTarget: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
+  outline: { padding: 2, borderRadius: RADIUS.round, backgroundColor: colors.pinOutline },
 }));

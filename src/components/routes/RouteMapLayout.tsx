@@ -10,26 +10,31 @@ import { useI18n } from '@/context/I18nContext';
 import { useLayout } from '@/hooks/useLayout';
 
 export const ROUTE_PANEL_PADDING = 16;
+const PHONE_MAP_HEIGHTS = { small: '32%', medium: '44%', large: '68%' } as const;
 
 interface Props {
   /** A phone may omit it, which gives the panel the whole screen. */
   map: ReactNode;
   /** Floats over the top left corner of the map. */
   mapControl?: ReactNode;
-  /** Enlarges a phone's map for as long as the user has to work in it. */
-  needsLargeMap?: boolean;
+  phoneMapSize?: keyof typeof PHONE_MAP_HEIGHTS;
   children: ReactNode;
 }
 
 /** A panel beside a map on a tablet, and below it on a phone. */
-export function RouteMapLayout({ map, mapControl, needsLargeMap, children }: Props): ReactNode {
+export function RouteMapLayout({
+  map,
+  mapControl,
+  phoneMapSize = 'small',
+  children,
+}: Props): ReactNode {
   const { t } = useI18n();
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const phoneInsets = { paddingTop: map ? 0 : insets.top, paddingBottom: insets.bottom };
-  const phoneMapStyle = isExpanded || needsLargeMap ? styles.largePhoneMap : styles.phoneMap;
+  const phoneMapStyle = { height: PHONE_MAP_HEIGHTS[isExpanded ? 'large' : phoneMapSize] };
 
   return (
     <View style={isPhone ? styles.phone : styles.tablet}>
@@ -41,7 +46,7 @@ export function RouteMapLayout({ map, mapControl, needsLargeMap, children }: Pro
           {map}
           <Row justify="space-between" style={[styles.controls, { top: isPhone ? insets.top : 0 }]}>
             <View>{mapControl}</View>
-            {isPhone && !needsLargeMap && (
+            {isPhone && phoneMapSize !== 'large' && (
               <IconButton
                 icon={isExpanded ? 'contract-outline' : 'expand-outline'}
                 label={t(isExpanded ? 'routes.editor.collapseMap' : 'routes.editor.expandMap')}
@@ -72,8 +77,6 @@ const useStyles = createStyles(({ colors }) => ({
   tabletMap: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.panel },
   phone: { flex: 1, flexDirection: 'column-reverse' },
   phonePanel: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
-  phoneMap: { height: '32%' },
-  largePhoneMap: { height: '68%' },
   controls: {
     position: 'absolute',
     left: 0,

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
@@ -14,49 +13,61 @@ interface Props {
   status: RouteStop['status'];
   /** A weekday's color. Defaults to the primary color. */
   color?: string;
+  size?: number;
 }
 
-export function StopBadge({ number, status, color }: Props): ReactNode {
+export function StopBadge({ number, status, color, size = STOP_BADGE_SIZE }: Props): ReactNode {
   const { colors } = useTheme();
-  const styles = useStyles();
   const contentColor = color ? 'onBrand' : 'onPrimary';
   if (status === 'skipped') {
     return (
-      <View style={[styles.badge, styles.skipped]}>
-        <Icon name="play-skip-forward" size={14} color="textMuted" />
-      </View>
+      <Disc size={size} color={colors.surfaceVariant}>
+        <Icon name="play-skip-forward" size={size / 2} color="textMuted" />
+      </Disc>
     );
   }
   return (
-    <View style={[styles.badge, { backgroundColor: color ?? colors.primary }]}>
+    <Disc size={size} color={color ?? colors.primary}>
       {status === 'visited' ? (
-        <Icon name="checkmark" size={18} color={contentColor} />
+        <Icon name="checkmark-sharp" size={size * 0.65} color={contentColor} />
       ) : (
-        <Text variant="bodyStrong" color={contentColor} allowFontScaling={false}>
+        <Text
+          variant={size < STOP_BADGE_SIZE ? 'caption' : 'bodyStrong'}
+          color={contentColor}
+          allowFontScaling={false}
+        >
           {number}
         </Text>
       )}
-    </View>
+    </Disc>
   );
 }
 
-export function StartBadge(): ReactNode {
-  const styles = useStyles();
+export function StartBadge({ size = STOP_BADGE_SIZE }: { size?: number }): ReactNode {
+  const { colors } = useTheme();
   return (
-    <View style={[styles.badge, styles.start]}>
-      <Icon name="home" size={15} color="surface" />
-    </View>
+    <Disc size={size} color={colors.text}>
+      <Icon name="home" size={size / 2} color="surface" />
+    </Disc>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  badge: {
-    width: STOP_BADGE_SIZE,
-    height: STOP_BADGE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-  },
-  skipped: { backgroundColor: colors.surfaceVariant },
-  start: { backgroundColor: colors.text },
-}));
+function Disc({
+  size,
+  color,
+  children,
+}: {
+  size: number;
+  color: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: RADIUS.round, backgroundColor: color }}
+    >
+      {children}
+    </Column>
+  );
+}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { getWeekdayColor } from './weekdayColors';
 import { WeekdayRouteLayers } from './WeekdayRouteLayers';
-import { PIN_ANCHOR, PinShape } from '@/components/map/PinShape';
+import { PIN_ANCHOR } from '@/components/map/PinShape';
 import { RouteMap } from '@/components/routes/RouteMap';
+import { SmallPin } from '@/components/routes/SmallPin';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -45,7 +46,7 @@ function VisitPin({ visit: { at, contact } }: { visit: ActivitySummary }): React
         anchor={PIN_ANCHOR}
         onPress={() => inspector.openPanel('Contact', { contactId: contact.id })}
       >
-        <PinShape color={getWeekdayColor(date)} />
+        <SmallPin color={getWeekdayColor(date)} />
       </Marker>
     )
   );

@@ -11,6 +11,7 @@ export function WeekdayRouteLayers({ plans }: { plans: RoutePlan[] }): ReactNode
     <RouteLayer
       key={plan.id}
       plan={plan}
+      isCompact
       color={getWeekdayColor(plan.date)}
       onPressStop={() => openRoute(plan.id)}
     />

@@ -48,12 +48,18 @@ export function WeekScreen({
       icon="calendar-outline"
       title={t('routes.week.emptyTitle')}
       message={t('routes.week.emptyMessage')}
+      action={{
+        label: t('routes.list.openMap'),
+        icon: 'map-outline',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+      }}
     />
   );
 
   return (
     <RouteMapLayout
       map={<WeekMap days={shownDays} />}
+      phoneMapSize="medium"
       mapControl={coversEditor && <RouteViewTabs value="week" onSwitch={navigation.goBack} />}
     >
       <WeekHeader firstDate={firstDate} onChange={(date) => navigation.setParams({ date })} />

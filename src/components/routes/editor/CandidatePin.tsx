@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
+import { SmallPin } from '../SmallPin';
 import { PIN_ANCHOR, PinShape } from '@/components/map/PinShape';
-import { Column } from '@/components/ui/Stack';
 import { NO_DEAL_COLOR } from '@/constants/colors';
-import { TOUCH_TARGET } from '@/constants/theme';
 import { useAdapters } from '@/context/ServicesContext';
 import { useStage } from '@/hooks/useStages';
 import type { StopCandidate } from '@/services/database/repositories/stopCandidates';
-
-const FADED_SIZE = 32;
 
 interface Props {
   record: StopCandidate;
@@ -27,13 +24,7 @@ export function CandidatePin({ record, isSelected, onPress }: Props): ReactNode 
       anchor={PIN_ANCHOR}
       onPress={onPress}
     >
-      <Column
-        align="center"
-        justify="flex-end"
-        style={{ width: TOUCH_TARGET, height: TOUCH_TARGET, opacity: isSelected ? 1 : 0.55 }}
-      >
-        <PinShape color={color} size={isSelected ? TOUCH_TARGET : FADED_SIZE} />
-      </Column>
+      {isSelected ? <PinShape color={color} /> : <SmallPin color={color} opacity={0.55} />}
     </Marker>
   );
 }

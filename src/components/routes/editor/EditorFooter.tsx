@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ROUTE_PANEL_PADDING } from '../RouteMapLayout';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,8 @@ import type { RoutePlan } from '@/domain/routes/routePlan';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useOptimizeRemainingStops } from '@/hooks/useRouteOptimization';
 import { useUndoableRouteEdit } from '@/hooks/useUndoableRouteEdit';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface Props {
   plan: RoutePlan;
@@ -36,8 +38,17 @@ function PlanningButtons({ plan, isOptimizing, onOptimize }: Props): ReactNode {
   const { t } = useI18n();
   const { startRoute } = useRouteDriving(plan);
   const applyUndoableEdit = useUndoableRouteEdit(plan);
+  const saveTime = useRef(0);
+
+  // Start replaces Save in the same position, so a double tap on Save would start the route.
+  function startSavedRoute(): void {
+    if (Date.now() - saveTime.current > DOUBLE_TAP_INTERVAL_MS) {
+      void startRoute();
+    }
+  }
 
   function saveDraft(): void {
+    saveTime.current = Date.now();
     applyUndoableEdit({
       changes: { status: 'planned', date: plan.date },
       message: t('routes.editor.saved'),
@@ -57,7 +68,7 @@ function PlanningButtons({ plan, isOptimizing, onOptimize }: Props): ReactNode {
       {plan.status === 'draft' ? (
         <Button label={t('routes.editor.save')} icon="checkmark" fill onPress={saveDraft} />
       ) : (
-        <Button label={t('routes.driving.start')} icon="navigate" fill onPress={startRoute} />
+        <Button label={t('routes.driving.start')} icon="navigate" fill onPress={startSavedRoute} />
       )}
     </>
   );

@@ -68,7 +68,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
     <RouteMapLayout
       map={<EditorMap plan={plan} startPicker={startPicker} onPressStop={openStop} />}
       mapControl={<RouteViewTabs value="day" onSwitch={() => openWeek(plan.date)} />}
-      needsLargeMap={startPicker.step === 'map'}
+      phoneMapSize={startPicker.step === 'map' ? 'large' : 'small'}
     >
       <EditorHeader plan={plan} schedule={schedule} />
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.body}>

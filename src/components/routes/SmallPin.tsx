@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { PinShape } from '@/components/map/PinShape';
+import { Column } from '@/components/ui/Stack';
+import { TOUCH_TARGET } from '@/constants/theme';
+
+const PIN_SIZE = 32;
+
+/** A pin that leaves the emphasis to the routes, in a touch target of full size. */
+export function SmallPin({ color, opacity }: { color: string; opacity?: number }): ReactNode {
+  return (
+    <Column
+      align="center"
+      justify="flex-end"
+      style={{ width: TOUCH_TARGET, height: TOUCH_TARGET, opacity }}
+    >
+      <PinShape color={color} size={PIN_SIZE} />
+    </Column>
+  );
+}
