@@ -9,6 +9,7 @@ import type { ToastContent } from './toast';
 import { Touchable } from './Touchable';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 const TOAST_CONFIG: ToastConfig = {
   message: ({ props, isVisible }) => isVisible && <ToastCard {...(props as ToastContent)} />,
@@ -16,12 +17,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // A toast must not cover an action bar, which on a phone stands on the tab bar.
+  const barCount = useLayout().isPhone ? 2 : 1;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 40}
+      bottomOffset={insets.bottom + barCount * TAB_BAR_HEIGHT + 44}
     />
   );
 }
