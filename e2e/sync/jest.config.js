@@ -8,6 +8,8 @@ module.exports = {
   roots: ['<rootDir>/e2e/sync'],
   testMatch: ['**/*.test.ts'],
   testTimeout: appConfig.testTimeout,
+  // Some tests purge or restore the database of the server that all files share.
+  maxWorkers: 1,
   moduleNameMapper,
   transformIgnorePatterns,
   globalSetup: '<rootDir>/e2e/sync/support/globalSetup.ts',

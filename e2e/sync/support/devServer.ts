@@ -1,22 +1,19 @@
-import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import { getPythonPath, SERVER_DIRECTORY } from '../../../dev/scripts/python';
 
 const HOST = '127.0.0.1';
 const HEALTH_POLL_INTERVAL_MS = 100;
 
-export type DatabaseCommand = 'back-up' | 'restore' | 'purge-tombstones' | 'drop-connections';
+export const SHARED_DATABASE_SUFFIX = 'sync';
 
 export interface DevServer {
   apiUrl: string;
   killProcess: () => Promise<void>;
   /** Starts a killed server again, on the same port and database. */
   restartProcess: () => Promise<void>;
-  /** Runs a command of `server/dev/scratch_database.py` on this server's database. */
-  runDatabaseCommand: (command: DatabaseCommand) => Promise<void>;
 }
 
 /** Returns the address of the server that all test files share. */
@@ -54,10 +51,6 @@ export async function startDevServer(databaseSuffix: string): Promise<DevServer>
     },
     async restartProcess() {
       serverProcess = await startProcess('--keep-data');
-    },
-    async runDatabaseCommand(command) {
-      const commandArguments = ['-m', 'dev.scratch_database', databaseSuffix, command];
-      await promisify(execFile)(getPythonPath(), commandArguments, { cwd: SERVER_DIRECTORY });
     },
   };
 }

@@ -49,6 +49,8 @@ const retryRejection: Resolver = async (store, rejection, rejectionsOfRecord) =>
   }
   const updatedAt = calculateEditTime(currentRecord, await getCorrectedTime(store));
   if (rejection.isMissingOnServer) {
+    // The create contains the record's queued edits, which the server would reject before it.
+    await dequeueOps(store, await listPendingOpsOfRecords(store, [entityId]));
     const record = { ...currentRecord, updatedAt };
     await commitChanges(store, entity, [
       { op: 'upsert', payload: buildCreatePayload(record), record },
