@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { getApiUrl } from './devServer';
+import { waitUntil } from './polling';
 import { TestDevice } from './TestDevice';
 import type { ContactFields } from '@/domain/contacts/contact';
 import { logIn, registerUser } from '@/services/api/auth';
@@ -9,14 +10,20 @@ import { fetchWorkspace } from '@/services/api/workspaces';
 import { createRecords } from '@/services/database/recordWrites';
 import { buildContactFields, updateContact } from '@/services/database/repositories/contacts';
 import { findWorkspace, saveSharedWorkspace } from '@/services/database/repositories/workspaces';
+import type { SqlConnection } from '@/services/device/sqlite';
 import { uploadSoloWorkspace } from '@/services/sync/soloUpload';
 import { claimWorkspace } from '@/services/sync/workspaceClaim';
+import { connectToDevServer } from '@dev/testing/devApiServer';
 import { addContact, createTestStore } from '@dev/testing/testStore';
 
 export const PASSWORD = 'correct horse battery';
 
-export async function installAndRegister(name: string, apiUrl = getApiUrl()) {
-  const device = await TestDevice.installApp(apiUrl);
+export async function installAndRegister(
+  name: string,
+  apiUrl = getApiUrl(),
+  connection?: SqlConnection,
+) {
+  const device = await TestDevice.installApp(apiUrl, connection);
   const credentials = { email: `${randomUUID()}@example.com`, password: PASSWORD };
   const auth = await registerUser(device.apiClient, { ...credentials, name, language: 'en' });
   await device.session.startSession(auth);
@@ -35,8 +42,8 @@ export async function signIn(device: TestDevice, { email }: { email: string }) {
 }
 
 /** Returns a new installation with the account and workspace of `device`, before its first pull. */
-export async function installSecondDevice(device: TestDevice) {
-  const secondDevice = await TestDevice.installApp(device.apiUrl);
+export async function installSecondDevice(device: TestDevice, connection?: SqlConnection) {
+  const secondDevice = await TestDevice.installApp(device.apiUrl, connection);
   await signIn(secondDevice, device.account);
   await openWorkspace(secondDevice, device.workspaceId);
   return secondDevice;
@@ -60,8 +67,9 @@ export async function createOwner(apiUrl = getApiUrl()) {
 export async function joinWorkspace(device: TestDevice, owner: TestDevice) {
   const { email } = device.account;
   await createInvite(owner.apiClient, owner.workspaceId, { email });
-  const inbox = await device.apiClient.get('/dev/mail', { params: { to: email } });
-  await acceptInvite(device.apiClient, { code: inbox.data.at(-1).code });
+  const { getMailedCode } = connectToDevServer(device.apiUrl);
+  await waitUntil(async () => (await getMailedCode(email)) !== '');
+  await acceptInvite(device.apiClient, { code: await getMailedCode(email) });
   await openWorkspace(device, owner.workspaceId);
 }
 

@@ -15,7 +15,7 @@ class Device:
         self.cursor = None
         self.records = {entity: {} for entity in ENTITIES}
 
-    def send_request(self, *ops):
+    def send_request(self, *ops, **request_fields):
         """Return the HTTP response without storing it, as if it were lost."""
         body = {
             "workspaceId": self.workspace_id,
@@ -23,14 +23,14 @@ class Device:
             "cursor": self.cursor,
             "ops": ops,
         }
-        return self.send_body(json.dumps(body))
+        return self.send_body(json.dumps(body | request_fields))
 
     def send_body(self, body):
         headers = self.account.headers | {"Content-Type": "application/json"}
         return self.client.post("/sync", content=body, headers=headers)
 
-    def sync_page(self, *ops):
-        response = self.send_request(*ops)
+    def sync_page(self, *ops, **request_fields):
+        response = self.send_request(*ops, **request_fields)
         assert response.status_code == 200, response.text
         page = response.json()
         self.cursor = page["cursor"]

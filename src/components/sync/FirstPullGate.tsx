@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SyncActionButton } from './SyncActionButton';
-import { SyncProgress } from './SyncProgress';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryView } from '@/components/ui/QueryView';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -41,7 +41,7 @@ function FirstPullProgress(): ReactNode {
           </Text>
         </Column>
       </Column>
-      <SyncProgress label={t('sync.firstPull.progress')} progress={pullProgress ?? 0} />
+      <ProgressBar label={t('sync.firstPull.progress')} progress={pullProgress ?? 0} />
       {failure && <SyncActionButton />}
     </ScrollView>
   );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { SyncActionButton } from './SyncActionButton';
-import { SyncProgress } from './SyncProgress';
 import { SyncStatusCard } from './SyncStatusCard';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { calculateProgress, deriveSyncCondition, type SyncSummary } from '@/domain/sync/syncStatus';
@@ -17,7 +17,7 @@ export function SyncOverview({ summary }: { summary: SyncSummary }): ReactNode {
   return (
     <Column gap={16}>
       <SyncStatusCard condition={condition}>
-        {progress !== null && <SyncProgress label={t('sync.status.syncing')} progress={progress} />}
+        {progress !== null && <ProgressBar label={t('sync.status.syncing')} progress={progress} />}
         {(progress === null || activity.failure) && <SyncActionButton />}
       </SyncStatusCard>
       <ListGroup>

@@ -2,7 +2,7 @@ import { getNotificationUrl } from '../api/sync';
 import type { SyncOptions } from './syncWorkspace';
 
 export const MIN_RECONNECT_DELAY_MS = 1000;
-export const MAX_RECONNECT_DELAY_MS = 60_000;
+const MAX_RECONNECT_DELAY_MS = 60_000;
 const ACCESS_CLOSE_CODES = [4401, 4403];
 
 export interface RevisionSocketOptions extends Pick<SyncOptions, 'apiClient' | 'session'> {
