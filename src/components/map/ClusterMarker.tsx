@@ -12,7 +12,7 @@ interface Props {
 
 export function ClusterMarker({ cluster, stages, onPress }: Props): ReactNode {
   const { t } = useI18n();
-  const records = cluster.pins.flatMap((pin) => pin.records);
+  const { records } = cluster;
   return (
     <GroupMarker
       coordinates={cluster}

@@ -1,18 +1,15 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ClusterMarker } from './ClusterMarker';
 import { type PinHandlers, PinMarker } from './PinMarker';
 import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { containsPoint, type Region } from '@/domain/geo/region';
-import {
-  groupRecordsByPosition,
-  type Pin,
-  type PinCluster,
-  type PinRecord,
-} from '@/domain/map/pins';
+import { calculateCellSize, groupRecordsByCell } from '@/domain/map/pinGrid';
+import { isAtOnePosition, type Pin, type PinCluster, type PinRecord } from '@/domain/map/pins';
 import { updatePinWindow } from '@/domain/map/pinWindow';
 import type { Stage } from '@/domain/stages/stage';
-import type { MapViewProps } from '@/services/device/map';
+import { CLUSTER_RADIUS, type MapViewProps } from '@/services/device/map';
 
 interface Props
   extends PinHandlers, Omit<MapViewProps, 'theme' | 'pins' | 'renderPin' | 'renderCluster'> {
@@ -32,32 +29,42 @@ export function ClusteredPinMap({
 }: Props): ReactNode {
   const theme = useTheme();
   const { MapView } = useAdapters().map;
+  const cellFraction = CLUSTER_RADIUS / useWindowDimensions().width;
   const [pinWindow, setPinWindow] = useState(() => updatePinWindow(null, mapProps.initialRegion));
+  const [cellSize, setCellSize] = useState(() =>
+    calculateCellSize(mapProps.initialRegion, cellFraction),
+  );
 
-  const pins = useMemo(
-    () => groupRecordsByPosition(records.filter((record) => containsPoint(pinWindow, record))),
-    [records, pinWindow],
-  );
-  const renderPin = useCallback(
-    (pin: Pin) => (
-      <PinMarker
-        records={pin.records}
-        stages={stages}
-        onPinPress={onPinPress}
-        onPinDragEnd={onPinDragEnd}
-      />
-    ),
-    [stages, onPinPress, onPinDragEnd],
-  );
+  // The cluster index is slow to build, so it gets one pin for records that it would merge anyway.
+  const pins = useMemo(() => {
+    const windowRecords = records.filter((record) => containsPoint(pinWindow, record));
+    return groupRecordsByCell(windowRecords, cellSize);
+  }, [records, pinWindow, cellSize]);
+
   const renderCluster = useCallback(
     (cluster: PinCluster) => (
       <ClusterMarker cluster={cluster} stages={stages} onPress={onClusterPress} />
     ),
     [stages, onClusterPress],
   );
+  const renderPin = useCallback(
+    (pin: Pin) =>
+      isAtOnePosition(pin.records) ? (
+        <PinMarker
+          records={pin.records}
+          stages={stages}
+          onPinPress={onPinPress}
+          onPinDragEnd={onPinDragEnd}
+        />
+      ) : (
+        renderCluster({ lat: pin.lat, lng: pin.lng, records: pin.records })
+      ),
+    [stages, onPinPress, onPinDragEnd, renderCluster],
+  );
 
   function handleRegionChange(region: Region): void {
     setPinWindow(updatePinWindow(pinWindow, region));
+    setCellSize(calculateCellSize(region, cellFraction));
     mapProps.onRegionChange?.(region);
   }
 

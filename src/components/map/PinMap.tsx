@@ -75,7 +75,9 @@ export function PinMap({ records, camera, padding }: Props): ReactNode {
     }
   });
 
-  const zoomToCluster = useLatestCallback(({ pins }: PinCluster) => camera.fitPoints(pins));
+  const zoomToCluster = useLatestCallback((cluster: PinCluster) =>
+    camera.fitPoints(cluster.records),
+  );
   const pinProps = { stages, onPinPress, onPinDragEnd };
 
   return (

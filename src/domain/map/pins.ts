@@ -17,39 +17,31 @@ export interface PinRecord extends RecordReference, Coordinates {
   stageId: string | null;
 }
 
-/** All records at one position. No zoom level separates them, so they share one marker. */
+/** Records that are too close together for separate markers at the current zoom. */
 export interface Pin extends Coordinates {
   id: string;
   records: [PinRecord, ...PinRecord[]];
 }
 
 export interface PinCluster extends Coordinates {
-  pins: Pin[];
+  records: PinRecord[];
 }
 
 export type PinIndex = Supercluster<{ pin: Pin }>;
 
-/** Five decimals of a degree are about one meter. */
-const POSITION_PRECISION = 1e5;
+/** In degrees, about one meter. */
+export const POSITION_RESOLUTION = 1e-5;
 
 export function getLayer({ dealId }: RecordReference): MapLayer {
   return dealId === null ? 'contacts' : 'deals';
 }
 
 export function getPositionKey({ lat, lng }: Coordinates): string {
-  return `${Math.round(lat * POSITION_PRECISION)},${Math.round(lng * POSITION_PRECISION)}`;
+  return `${Math.round(lat / POSITION_RESOLUTION)},${Math.round(lng / POSITION_RESOLUTION)}`;
 }
 
-export function groupRecordsByPosition(records: PinRecord[]): Pin[] {
-  const pinsById = new Map<string, Pin>();
-  for (const record of records) {
-    const id = getPositionKey(record);
-    const pin = pinsById.get(id);
-    if (pin) {
-      pin.records.push(record);
-    } else {
-      pinsById.set(id, { id, lat: record.lat, lng: record.lng, records: [record] });
-    }
-  }
-  return [...pinsById.values()];
+/** True when no zoom level separates `records`. */
+export function isAtOnePosition(records: Pin['records']): boolean {
+  const positionKey = getPositionKey(records[0]);
+  return records.every((record) => getPositionKey(record) === positionKey);
 }

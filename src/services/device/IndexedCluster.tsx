@@ -1,3 +1,4 @@
+import { flatMap } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import type Supercluster from 'supercluster';
 import type { MapViewProps } from './map';
@@ -17,8 +18,12 @@ const IndexedCluster = memo(function IndexedCluster({
   lng,
   renderCluster,
 }: Props): ReactNode {
-  const pins = index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.pin);
-  return renderCluster?.({ lat, lng, pins });
+  const leaves = index.getLeaves(clusterId, Infinity);
+  return renderCluster?.({
+    lat,
+    lng,
+    records: flatMap(leaves, (leaf) => leaf.properties.pin.records),
+  });
 });
 
 export function renderClusterFeature(

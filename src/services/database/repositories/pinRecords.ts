@@ -1,9 +1,9 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { isActiveRecord } from '../conditions';
+import { isActiveRecord, isInWorkspace } from '../conditions';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
+import { stages } from '../schema/stages';
 import type { WorkspaceStore } from '../workspaceStore';
-import { MOST_ADVANCED_STAGE_ID } from './contactList';
 import { isVisibleDeal } from './dealSummaries';
 import { matchesContactFilter, matchesDealFilter } from './filterConditions';
 import { formatContactName } from '@/domain/contacts/names';
@@ -16,35 +16,49 @@ export const POSITION_COLUMNS = {
   lng: sql<number>`${contacts.lng}`,
 };
 
+type ContactRow = [
+  id: string,
+  lat: number,
+  lng: number,
+  firstName: string,
+  lastName: string,
+  company: string | null,
+];
+
+/** Reads rows as arrays: Drizzle's mapping to objects would add half to the time of 10,000 pins. */
 export async function listContactPins(
   store: WorkspaceStore,
   filter: RecordFilter,
 ): Promise<PinRecord[]> {
-  const rows = await store.database.orm
-    .select({
-      ...POSITION_COLUMNS,
-      contactId: contacts.id,
-      firstName: contacts.firstName,
-      lastName: contacts.lastName,
-      company: contacts.company,
-      stageId: MOST_ADVANCED_STAGE_ID,
-    })
-    .from(contacts)
-    .where(
-      and(
-        isActiveRecord(store, contacts),
-        isNotNull(contacts.lat),
-        matchesContactFilter(store, filter),
-      ),
-    );
-  return rows.map((row) => ({
-    contactId: row.contactId,
+  const stageIdsByContact = await getMostAdvancedStageIds(store);
+  const condition = and(
+    isActiveRecord(store, contacts),
+    isNotNull(contacts.lat),
+    matchesContactFilter(store, filter),
+  );
+  const rows = await store.database.orm.values<ContactRow>(
+    sql`SELECT id, lat, lng, first_name, last_name, company FROM ${contacts} WHERE ${condition}`,
+  );
+  return rows.map(([contactId, lat, lng, firstName, lastName, company]) => ({
+    contactId,
     dealId: null,
-    label: formatContactName(row),
-    lat: row.lat,
-    lng: row.lng,
-    stageId: row.stageId,
+    label: formatContactName({ firstName, lastName, company }),
+    lat,
+    lng,
+    stageId: stageIdsByContact.get(contactId) ?? null,
   }));
+}
+
+/** The rows are in stage order, so the last one of each contact remains in the map. */
+async function getMostAdvancedStageIds(store: WorkspaceStore): Promise<Map<string, string>> {
+  const rows = await store.database.orm.values<[contactId: string, stageId: string]>(sql`
+    SELECT ${deals.contactId}, ${stages.id} FROM ${stages}
+    CROSS JOIN ${deals} ON ${deals.stageId} = ${stages.id}
+    WHERE ${isInWorkspace(store, stages)} AND ${isActiveRecord(store, deals)}
+      AND ${deals.status} = 'open'
+    ORDER BY ${stages.order}
+  `);
+  return new Map(rows);
 }
 
 export function listDealPins(store: WorkspaceStore, filter: RecordFilter): Promise<PinRecord[]> {
