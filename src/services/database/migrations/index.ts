@@ -2,6 +2,7 @@ import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
 import { CREATE_DEAL_INDEXES } from './createDealIndexes';
 import { CREATE_DEVICE_LINKS } from './createDeviceLinks';
 import { CREATE_IMPORT_TABLES } from './createImportTables';
+import { CREATE_POSITION_INDEX } from './createPositionIndex';
 import { CREATE_RECORD_TABLES } from './createRecordTables';
 import { CREATE_SYNC_TABLES } from './createSyncTables';
 import { CREATE_WORKSPACE_TABLES } from './createWorkspaceTables';
@@ -18,4 +19,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_DEVICE_LINKS,
   CREATE_DEAL_INDEXES,
   CREATE_IMPORT_TABLES,
+  CREATE_POSITION_INDEX,
 ];
