@@ -83,7 +83,8 @@ test("shows a linked activity in the deal's timeline", async ({ app, page }) => 
   await app.pressButton('Add deal');
   await app.fillFields({ Title: 'Fleet tracking', Value: '48000' });
   await app.pressButton('Save');
-  await app.pressButton('Back', app.inspector);
+  await expect(app.getButton('Mark won')).toBeVisible();
+  await app.closeInspector();
   await app.pressButton('Log activity');
 
   await app.pressButton('Deal');

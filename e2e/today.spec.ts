@@ -1,18 +1,20 @@
-import { logActivity, setClockToTuesdayMorning } from './support/activitySteps';
+import {
+  type ActivityInput,
+  logActivity,
+  setClockToTuesdayMorning,
+  signInWithTeammateActivity,
+} from './support/activitySteps';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
-async function openTodayWithActivity(app: AppDriver, input: Parameters<typeof logActivity>[1]) {
+async function openTodayWithActivity(app: AppDriver, input: ActivityInput) {
+  await setClockToTuesdayMorning(app);
+  await app.startOffline();
   await app.addContact();
   await logActivity(app, input);
   await app.closeInspector();
   await app.openDestination('Today');
 }
-
-test.beforeEach(async ({ app }) => {
-  await setClockToTuesdayMorning(app);
-  await app.startOffline();
-});
 
 test('Undo reopens a completed follow-up', { tag: '@phone' }, async ({ app }) => {
   await openTodayWithActivity(app, { note: 'Send the quote', followUpDue: '2027-01-12' });
@@ -42,7 +44,20 @@ test("today's visit opens its contact", async ({ app }) => {
   await expect(app.inspector.getByRole('heading', { name: 'Dana Reyes' })).toBeVisible();
 });
 
+test("a teammate's follow-up appears only under Team", async ({ app, browser, page }) => {
+  const teammateApp = await signInWithTeammateActivity(app, browser, { followUpDue: '2027-03-01' });
+  await app.openDestination('Today');
+
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await expect(app.getButton(/^Follow up on the call .* Tom Okafor$/)).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Mine' }).click();
+  await expect(app.main).toContainText('No open follow-ups');
+  await teammateApp.page.close();
+});
+
 test('denied reminders link to the system settings', async ({ app, page }) => {
+  await app.startOffline();
   await app.setPermission('notifications', 'denied');
   await app.openDestination('Today');
   await app.pressButton('Reminders');

@@ -1,10 +1,13 @@
-import { logActivity, setClockToTuesdayMorning } from '../support/activitySteps';
+import {
+  logActivity,
+  setClockToTuesdayMorning,
+  signInWithTeammateActivity,
+} from '../support/activitySteps';
 import { DANA_REYES } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 
-test.beforeEach(({ app }) => setClockToTuesdayMorning(app));
-
 test('Today with a territory', async ({ app, page }) => {
+  await setClockToTuesdayMorning(app);
   await app.loadDemoTerritory();
   await app.openDestination('Today');
   await expect(app.main).toContainText('Overdue');
@@ -47,6 +50,7 @@ test('empty Today, reminders and quick add', async ({ app, page }) => {
 });
 
 test('timeline, activity form and the offer to log', async ({ app }) => {
+  await setClockToTuesdayMorning(app);
   await app.startOffline();
   await app.addContact({ ...DANA_REYES, 'Phone 1': '(415) 555-0142' });
   await logActivity(app, { type: 'Visit', note: 'Site survey', time: '15:00' });
@@ -63,4 +67,19 @@ test('timeline, activity form and the offer to log', async ({ app }) => {
   await app.openDestination('Today');
   await expect(app.getButton('Plan route')).toBeVisible();
   await app.saveScreenshot('today-without-route');
+});
+
+test('Today in a shared workspace', async ({ app, browser, page }) => {
+  const teammateApp = await signInWithTeammateActivity(app, browser, {
+    note: 'Confirm the site survey',
+    followUpDue: '2027-01-04',
+  });
+  await app.openDestination('Today');
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await expect(app.main).toContainText('Confirm the site survey');
+  await app.saveScreenshot('today-team');
+  await app.pressButton(/^Confirm the site survey/);
+  await expect(app.inspector).toContainText('overdue');
+  await app.saveScreenshot('activity-timeline-team');
+  await teammateApp.page.close();
 });

@@ -1,7 +1,9 @@
-import type { AppDriver } from './AppDriver';
+import type { Browser } from '@playwright/test';
+import { createTeam, signInToMap } from './accounts';
+import { AppDriver } from './AppDriver';
 import { expect } from './fixtures';
 
-interface ActivityInput {
+export interface ActivityInput {
   type?: string;
   note?: string;
   date?: string;
@@ -28,4 +30,19 @@ export async function logActivity(app: AppDriver, input: ActivityInput) {
   }
   await app.pressButton('Save');
   await expect(app.getButton('Log activity', app.inspector)).toBeVisible();
+}
+
+/** Signs `app` in to a team whose other member, Tom Okafor, logs an activity on his own device. */
+export async function signInWithTeammateActivity(
+  app: AppDriver,
+  browser: Browser,
+  input: ActivityInput,
+) {
+  const { owner, member } = await createTeam();
+  await signInToMap(app, owner);
+  const teammateApp = await AppDriver.launchApp(await browser.newPage());
+  await signInToMap(teammateApp, member);
+  await teammateApp.addContact({ Company: 'Acme Logistics' });
+  await logActivity(teammateApp, input);
+  return teammateApp;
 }
