@@ -14,8 +14,8 @@ import { useContact } from '@/hooks/useContacts';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { type LogOffer, useLogOffer } from '@/hooks/useLogOffer';
 
-/** Leaves room below the bar for the tab bar and a toast. */
-const BOTTOM_OFFSET = TAB_BAR_HEIGHT + 100;
+/** Leaves room below the bar for the tab bar and a two-line toast. */
+const BOTTOM_OFFSET = TAB_BAR_HEIGHT + 116;
 
 /** Offers to log the last call or e-mail. It stays on every screen until it is answered. */
 export function LogOfferBar(): ReactNode {
