@@ -3,6 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { InMemoryApiServer } from '../fakes/apiServer/inMemoryApiServer';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
+import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { openMemoryConnection } from '../fakes/nodeSqlite';
 import { createTestStore } from './testStore';
@@ -44,6 +45,7 @@ export async function renderApp({
         ...createNativeAdapters(),
         openSqlConnection: async () => connection,
         connectivity,
+        notifications: createFakeNotifications(),
         secureStorage: createFakeSecureStorage(),
         ...adapters,
       }}
