@@ -112,3 +112,10 @@ test('a deleted account cannot sign in', async ({ app, page }) => {
 
   await expect(page.getByText('The e-mail address or the password is wrong.')).toBeVisible();
 });
+
+test('a test login opens the demo team with one tap', async ({ app }) => {
+  await app.pressButton('Luis');
+  await app.openDestination('Settings');
+
+  await expect(app.main).toContainText('Bay Area Sales');
+});

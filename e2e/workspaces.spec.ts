@@ -1,4 +1,4 @@
-import { buildUniqueEmail, createTestUser } from '../dev/testing/testUsers';
+import { buildUniqueEmail, createTestTeam, createTestUser } from '../dev/testing/testUsers';
 import { createInvite } from '../src/services/api/invites';
 import { fetchWorkspaces } from '../src/services/api/workspaces';
 import {
@@ -61,6 +61,27 @@ test('the owner removes a member', async ({ app }) => {
 
   await expect(app.main).not.toContainText(member.email);
   expect(await fetchWorkspaces(member.apiClient)).toEqual([]);
+});
+
+test('a removal names the member who was chosen to receive the records', async ({ app, page }) => {
+  const names = ['Nora Fischer', 'Tom Okafor', 'Sam Weiss'];
+  const [owner, member, assignee] = await Promise.all(
+    names.map((name) => createTestUser(server, name)),
+  );
+  await createTestTeam(server, owner, [member, assignee]);
+  await signInToMap(app, owner);
+  await openSetting(app, 'Workspace settings');
+  await app.pressButton('Actions for Tom Okafor');
+  await app.selectMenuItem('Remove from workspace');
+  await pressRow(app, 'Give their records to');
+  await page.getByRole('radio', { name: 'Sam Weiss' }).click();
+  const response = page.waitForResponse(
+    (candidate) => candidate.request().method() === 'DELETE' && candidate.ok(),
+  );
+
+  await app.pressButton('Remove');
+
+  expect((await response).url()).toContain(`/members/${member.id}?reassignTo=${assignee.id}`);
 });
 
 test('after a transfer the former owner loses the settings and can leave', async ({ app }) => {

@@ -9,6 +9,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useActiveWorkspace } from '@/hooks/useSession';
 
@@ -30,7 +31,8 @@ export function AccountLayout({
   const { t } = useI18n();
   const styles = useStyles();
   const { isPhone, hasInspectorColumn: isWide } = useLayout();
-  const hasHero = !isPhone || showsHeroOnPhone;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const hasHero = !isPhone || (showsHeroOnPhone && !isKeyboardVisible);
   const isInShell = useActiveWorkspace() !== null && !isPhone;
   return (
     <SafeAreaView

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { updateProfile } from '@/services/api/account';
 import { logIn } from '@/services/api/auth';
+import { createInvite } from '@/services/api/invites';
 import { fetchWorkspace } from '@/services/api/workspaces';
 import { findWorkspace, listVisibleWorkspaces } from '@/services/database/repositories/workspaces';
 import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
@@ -16,7 +17,8 @@ beforeEach(async () => {
 });
 
 async function pressText(text: string) {
-  fireEvent.press((await screen.findAllByText(text)).at(-1));
+  const topmostElement = (await screen.findAllByText(text)).at(-1);
+  await act(async () => fireEvent.press(topmostElement));
 }
 
 async function fillField(label: string, value: string) {
@@ -25,7 +27,7 @@ async function fillField(label: string, value: string) {
 
 async function openSettings() {
   const store = await renderApp({ apiServer, adapters: { secureStorage: user.secureStorage } });
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressText('Settings');
   return store;
 }
 
@@ -113,4 +115,20 @@ test('switches to a shared workspace and renames it on the server', async () => 
 
   await screen.findByText('Workspace saved');
   expect(await fetchWorkspace(user.apiClient, workspaceId)).toMatchObject({ name: 'West Coast' });
+});
+
+test('joins a team with a typed code', async () => {
+  const owner = await createTestUser(apiServer, 'Tom Okafor');
+  await createInvite(owner.apiClient, await createTestTeam(apiServer, owner), {
+    email: user.email,
+  });
+  await openSettings();
+  await pressText('Switch workspace');
+
+  await pressText('Join a team');
+  await fillField('Invite code', await apiServer.getMailedCode(user.email));
+  await pressText('Join');
+
+  expect(await screen.findByText('You joined North Sales')).toBeOnTheScreen();
+  expect(await screen.findByText('Add your first contact')).toBeOnTheScreen();
 });
