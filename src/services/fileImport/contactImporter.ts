@@ -2,8 +2,12 @@ import { groupBy, isEqual, zip } from 'es-toolkit';
 import type { TagImporter } from './tagImporter';
 import type { ContactFields } from '@/domain/contacts/contact';
 import { buildManualPosition } from '@/domain/contacts/position';
-import { createMatchIndex, type MatchIndex } from '@/domain/duplicates/matchIndex';
 import { buildContactChange, completeContact } from '@/domain/fileImport/contactChanges';
+import {
+  createImportMatchIndex,
+  type ImportMatchIndex,
+  type IndexedContact,
+} from '@/domain/fileImport/importMatchIndex';
 import type { RowOutcome } from '@/domain/fileImport/importRun';
 import type { ImportedContact } from '@/domain/fileImport/records/readContact';
 import { readRecordBatches } from '@/services/database/recordBatches';
@@ -15,12 +19,6 @@ import {
   logImportChanges,
 } from '@/services/database/repositories/importChanges';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
-
-interface IndexedContact {
-  /** Empty until the contact's batch is stored. */
-  id: string;
-  fields: ContactFields;
-}
 
 interface RowMatch {
   row: ContactFields;
@@ -39,9 +37,9 @@ export async function createContactImporter(
   runId: string,
   tagImporter: TagImporter,
 ): Promise<ContactImporter> {
-  const index = createMatchIndex<IndexedContact>();
+  const index = createImportMatchIndex();
   await readRecordBatches(store, 'contact', (contacts) =>
-    contacts.forEach((contact) => index.addContact(contact, { id: contact.id, fields: contact })),
+    contacts.forEach((contact) => index.addContact({ id: contact.id, fields: contact })),
   );
 
   const buildFields = ({ coordinates, tagNames, ...details }: ImportedContact): ContactFields =>
@@ -69,11 +67,11 @@ export async function createContactImporter(
 }
 
 /** Adds the row to `index`, so that later rows of the file match it too. */
-function matchRow(index: MatchIndex<IndexedContact>, row: ContactFields): RowMatch {
-  const contact = index.findMatch(row)?.value;
+function matchRow(index: ImportMatchIndex, row: ContactFields): RowMatch {
+  const contact = index.findContact(row);
   if (!contact) {
     const newContact = { id: '', fields: row };
-    index.addContact(row, newContact);
+    index.addContact(newContact);
     return { row, contact: newContact, outcome: 'created' };
   }
   const completedFields = completeContact(contact.fields, row);
@@ -81,7 +79,7 @@ function matchRow(index: MatchIndex<IndexedContact>, row: ContactFields): RowMat
     return { row, contact, outcome: 'unchanged' };
   }
   contact.fields = completedFields;
-  index.addContact(completedFields, contact);
+  index.addContact(contact);
   return { row, contact, outcome: 'updated' };
 }
 

@@ -36,9 +36,21 @@ test('fills the empty fields of a match and overwrites none', async () => {
 });
 
 test('keeps the pin of a match', async () => {
-  const { id } = await addContact(store, { lat: 1, lng: 2, geocodeStatus: 'manual' });
-  await importFile(store, 'Name,Lat,Lng\nDana Reyes,37.8,-122.4');
+  const { id } = await addContact(store, {
+    company: 'Acme',
+    lat: 1,
+    lng: 2,
+    geocodeStatus: 'manual',
+  });
+  await importFile(store, 'Name,Company,Lat,Lng\nDana Reyes,Acme,37.8,-122.4');
   expect(await findRecord(store, 'contact', id)).toMatchObject({ lat: 1, lng: 2 });
+});
+
+test('stores each branch once when only coordinates tell them apart', async () => {
+  const content = 'Company,Lat,Lng\nHarbor Tools,37.8,-122.4\nHarbor Tools,37.3,-121.9';
+  await importFile(store, content);
+  await importFile(store, content);
+  expect(await listActiveRecords(store, 'contact')).toHaveLength(2);
 });
 
 test('creates only the tags that do not exist in any letter case', async () => {

@@ -19,6 +19,7 @@ export function createCsvRowReader(columns: CsvColumn[]): (row: CsvRow) => Sourc
   const getGroupColumns = (group: string): CsvColumn[] =>
     addressColumns.filter(({ header }) => getAddressGroup(header) === group);
   const ungroupedColumns = getGroupColumns('');
+  const sharedColumns = [...otherColumns, ...ungroupedColumns];
   const addressGroups = [ungroupedColumns, ...ADDRESS_GROUPS.map(getGroupColumns)].filter(
     (group) => group.length > 0,
   );
@@ -32,11 +33,8 @@ export function createCsvRowReader(columns: CsvColumn[]): (row: CsvRow) => Sourc
     if (error) {
       return { rowNumber, values: {}, error };
     }
-    const rowColumns = new Set([
-      ...otherColumns,
-      ...selectAddressGroup(addressGroups, cells),
-      ...ungroupedColumns,
-    ]);
+    const group = selectAddressGroup(addressGroups, cells);
+    const rowColumns = group === ungroupedColumns ? sharedColumns : [...group, ...sharedColumns];
     return { rowNumber, values: readValues(rowColumns, cells) };
   };
 }
@@ -66,12 +64,13 @@ function selectAddressGroup(groups: CsvColumn[][], cells: string[]): CsvColumn[]
   return findGroup(['street', 'address']) ?? findGroup(['city', 'postalCode', 'latitude']) ?? [];
 }
 
-function readValues(columns: Iterable<CsvColumn>, cells: string[]): FieldValues {
+function readValues(columns: CsvColumn[], cells: string[]): FieldValues {
   const values: FieldValues = {};
   for (const { field, index } of columns) {
     const text = readCell(cells[index] ?? '');
     if (field && text) {
-      values[field] = (values[field] ?? []).concat(LIST_FIELDS.has(field) ? splitList(text) : text);
+      const texts = LIST_FIELDS.has(field) ? splitList(text) : [text];
+      values[field] = values[field]?.concat(texts) ?? texts;
     }
   }
   return values;
