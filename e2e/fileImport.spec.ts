@@ -70,6 +70,14 @@ test(
   },
 );
 
+test('asks before going back discards an edited mapping', async ({ app }) => {
+  await chooseImportFile(app, CONTACT_FILE);
+  await selectSheetOption(app, /^Company/, 'Tags');
+  await app.pressButton('Back');
+  await app.pressButton('Discard', app.dialog);
+  await expect(app.getButton('Choose a file')).toBeVisible();
+});
+
 test('explains how to save a workbook as CSV, and then accepts that file', async ({ app }) => {
   await chooseImportFile(app, 'PK', 'customers.xlsx');
   await expect(app.main).toContainText('Save the spreadsheet as CSV first');

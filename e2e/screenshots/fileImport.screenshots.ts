@@ -37,6 +37,7 @@ test('contact import', async ({ app, page }) => {
   await app.pressButton('Undo import');
   await app.saveScreenshot('import-undo');
   await app.pressButton('Undo import', app.dialog);
+  await expect(page.getByRole('heading', { name: 'Import undone' })).toBeVisible();
   await app.saveScreenshot('import-undone');
 });
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ImportButton } from '@/components/fileImport/ImportButton';
 import { PreviewContent } from '@/components/fileImport/PreviewContent';
@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useI18n } from '@/context/I18nContext';
 import { ImportFileError } from '@/domain/fileImport/importIssues';
-import type { ImportChoices } from '@/domain/fileImport/importPreview';
+import { useImportChoices } from '@/hooks/useImportChoices';
 import {
   type ImportFile,
   useChooseImportFile,
@@ -25,7 +25,7 @@ export function ImportPreviewScreen(): ReactNode {
 function FilePreview({ file }: { file: ImportFile }): ReactNode {
   const { t } = useI18n();
   const { isPhone, gutter } = useLayout();
-  const [choices, setChoices] = useState<ImportChoices>({});
+  const [choices, updateChoices] = useImportChoices();
   const { data: preview, error, isPlaceholderData } = useImportPreview(file, choices);
   const header = {
     kind: 'detail',
@@ -41,11 +41,7 @@ function FilePreview({ file }: { file: ImportFile }): ReactNode {
   );
   return (
     <Screen {...header} headerActions={!isPhone && importButton}>
-      <PreviewContent
-        preview={preview}
-        choices={choices}
-        onChange={(changes) => setChoices({ ...choices, ...changes })}
-      />
+      <PreviewContent preview={preview} choices={choices} onChange={updateChoices} />
       {isPhone && (
         <View style={{ paddingHorizontal: gutter, paddingVertical: 12 }}>{importButton}</View>
       )}

@@ -38,8 +38,10 @@ export function readContactFields(
   const lastName = getText(values, 'lastName');
   const fullNameText = getText(values, 'fullName');
   const [, fullName = fullNameText, ...emailsInName] = NAME_WITH_EMAIL.exec(fullNameText) ?? [];
+  const name = firstName || lastName ? { firstName, lastName } : splitFullName(fullName.trim());
   return {
-    ...(firstName || lastName ? { firstName, lastName } : splitFullName(fullName.trim())),
+    firstName: name.firstName,
+    lastName: name.lastName,
     company: getText(values, 'company') || null,
     address: readAddress(values, defaultCountryCode, reportIssue),
     phones: readPhones(values.phone ?? [], reportIssue),

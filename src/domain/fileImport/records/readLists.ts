@@ -61,7 +61,8 @@ function extractEmails(text: string): string[] {
 function extractPhones(text: string): string[] {
   const phoneText = text.replace(/^tel:/i, '');
   const phones = phoneText.split('/').map((phone) => phone.trim());
-  return phones.every((phone) => phone.replace(/\D/g, '').length >= MIN_FULL_PHONE_DIGIT_COUNT)
+  return phones.length > 1 &&
+    phones.every((phone) => phone.replace(/\D/g, '').length >= MIN_FULL_PHONE_DIGIT_COUNT)
     ? phones
     : [phoneText];
 }

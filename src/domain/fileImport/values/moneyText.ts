@@ -49,7 +49,7 @@ export function splitMoneyText(text: string): { amountText: string; currencyLabe
 }
 
 /** Unlike typed input, a file has one decimal separator and may have more than two decimals. */
-export function parseAmountText(text: string, separator: DecimalSeparator): number | null {
+function parseAmountText(text: string, separator: DecimalSeparator): number | null {
   const [integerText = '', fractionText = '', ...otherParts] = text
     .replace(/^\+|[.,]-+$/g, '')
     .split(separator);

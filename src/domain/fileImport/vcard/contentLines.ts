@@ -1,7 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 
 const PROPERTY_START = /^(?:[\w-]+\.)?([\w-]+) *(;(?:"[^"]*"|[^:"]){0,1000})?:/;
-const QUOTED_PRINTABLE = /^[^:]*QUOTED-PRINTABLE/i;
+const QUOTED_PRINTABLE = /QUOTED-PRINTABLE/i;
 
 export interface ContentLine {
   /** In upper case, without its group. */
