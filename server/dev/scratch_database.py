@@ -3,9 +3,10 @@
 import argparse
 import sys
 import time
+from importlib import import_module
 
-from sqlalchemy import text
-from sqlmodel import Session, SQLModel
+from sqlalchemy import Connection, MetaData, Table, text
+from sqlmodel import Session
 
 from dev.database import add_database_suffix
 from dev.settings import DevSettings
@@ -21,32 +22,41 @@ BLOCKED_BACKEND_QUERY = text(
 )
 
 
+def list_tables(connection: Connection) -> list[Table]:
+    """Return each table after the tables that it references."""
+    metadata = MetaData()
+    metadata.reflect(connection)
+    return metadata.sorted_tables
+
+
 def back_up_tables(session: Session) -> None:
     connection = session.connection()
     connection.execute(text("DROP SCHEMA IF EXISTS backup CASCADE"))
     connection.execute(text("CREATE SCHEMA backup"))
-    for table in SQLModel.metadata.sorted_tables:
+    for table in list_tables(connection):
         connection.execute(text(f"CREATE TABLE backup.{table} AS TABLE {table}"))
     session.commit()
 
 
 def restore_tables(session: Session) -> None:
     connection = session.connection()
-    for table in reversed(SQLModel.metadata.sorted_tables):
+    for table in reversed(list_tables(connection)):
         connection.execute(table.delete())
-    for table in SQLModel.metadata.sorted_tables:
+    for table in list_tables(connection):
         connection.execute(text(f"INSERT INTO {table} TABLE backup.{table}"))
     start_new_epoch(session)
 
 
 def purge_all_tombstones(session: Session) -> None:
+    # Flushing a workspace resolves its foreign key to the users table.
+    import_module("pinroute.auth.models")
     purge_expired_tombstones(session, get_current_time() + TOMBSTONE_RETENTION)
 
 
 def block_next_push(session: Session) -> None:
     """Hold a push between its writes and its commit, and drop its connection when stdin ends."""
     connection = session.connection()
-    connection.execute(text("LOCK TABLE op_receipts IN EXCLUSIVE MODE"))
+    connection.execute(text("LOCK TABLE push_receipts IN EXCLUSIVE MODE"))
     print("locked", flush=True)
     while (backend_pid := connection.scalar(BLOCKED_BACKEND_QUERY)) is None:
         time.sleep(POLL_INTERVAL_SECONDS)

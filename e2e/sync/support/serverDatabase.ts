@@ -20,9 +20,17 @@ export async function blockNextPush(databaseSuffix: string) {
     stdio: ['pipe', 'pipe', 'inherit'],
   });
   const outputLines = createInterface(child.stdout)[Symbol.asyncIterator]();
-  await outputLines.next();
+
+  async function waitForLine(expectedLine: string) {
+    const { value: line } = await outputLines.next();
+    if (line !== expectedLine) {
+      throw new Error(`block-next-push must print ${expectedLine}, got ${line}`);
+    }
+  }
+
+  await waitForLine('locked');
   return {
-    waitUntilBlocked: () => outputLines.next(),
+    waitUntilBlocked: () => waitForLine('blocked'),
     async dropConnection() {
       child.stdin.end();
       await once(child, 'exit');

@@ -85,7 +85,9 @@ export async function createTeam(contactFields: Partial<ContactFields> = {}) {
   const owner = await createOwner();
   const { id: contactId } = await addContact(owner.store, contactFields);
   await owner.syncWorkspace();
-  return { owner, member: await createMember(owner), contactId };
+  const member = await createMember(owner);
+  await owner.syncWorkspace();
+  return { owner, member, contactId };
 }
 
 export async function syncInOrder(...devices: TestDevice[]) {

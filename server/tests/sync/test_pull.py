@@ -123,3 +123,16 @@ def test_malformed_cursor_is_refused(owner_device, cursor):
     response = owner_device.send_request()
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+
+
+def test_restart_pull_returns_every_record_again(owner_device, new_device):
+    page = owner_device.sync_page(restartPull=True)
+
+    assert list_ids(page) == list_ids(new_device.sync_page())
+
+
+@pytest.mark.usefixtures("two_record_pages")
+def test_cursor_revision_reaches_revision_on_final_page(new_device):
+    pages = [new_device.sync_page() for _ in range(3)]
+
+    assert [page["revision"] - page["cursorRevision"] for page in pages] == [4, 2, 0]

@@ -170,3 +170,9 @@ def test_copy_gives_a_member_no_further_permission(
     resend_records(member_device, [])
 
     assert "lost" not in new_device.pull_records()[entity]
+
+
+def test_restart_pull_still_detects_restore(restore_backup, owner_device):
+    restore_backup()
+
+    assert owner_device.sync_page(restartPull=True)["reset"] == "database_restored"

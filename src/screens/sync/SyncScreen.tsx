@@ -4,10 +4,13 @@ import { RejectionList } from '@/components/sync/RejectionList';
 import { SyncOverview } from '@/components/sync/SyncOverview';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
 import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { ReadableColumn, Screen, ScreenBody } from '@/components/ui/Screen';
+import { UploadRow } from '@/components/workspaces/UploadRow';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useSession } from '@/hooks/useSession';
 import { useRejections, useSyncSummary } from '@/hooks/useSync';
 
 export function SyncScreen(): ReactNode {
@@ -23,10 +26,22 @@ export function SyncScreen(): ReactNode {
 function SoloWorkspaceContent(): ReactNode {
   const { t } = useI18n();
   const { navigate } = useNavigation();
+  const workspace = useWorkspace();
+  const { account, isExpired } = useSession();
   return (
     <ScreenBody>
       <SyncStatusCard condition="local">
-        <Button label={t('sync.signIn')} icon="log-in-outline" onPress={() => navigate('SignIn')} />
+        {account && !isExpired ? (
+          <ListGroup>
+            <UploadRow workspace={workspace} />
+          </ListGroup>
+        ) : (
+          <Button
+            label={t('sync.signIn')}
+            icon="log-in-outline"
+            onPress={() => navigate('SignIn')}
+          />
+        )}
       </SyncStatusCard>
     </ScreenBody>
   );

@@ -25,7 +25,7 @@ export async function enqueueRecordCopies(
       const copies = records
         .filter((record) => !rejectedCreateIds.has(record.id))
         .map((record) => {
-          const payload = { ...buildCreatePayload(record), previousCursor };
+          const payload = { ...buildCreatePayload(record), updatedBy: record.updatedBy, previousCursor };
           return buildSyncOp(store, entity, { op: 'upsert', payload, record });
         });
       const [stageDeletions, otherCopies] = partition(copies, isStageDeletion);

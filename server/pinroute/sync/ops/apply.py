@@ -4,7 +4,7 @@ from pinroute.sync.merge.state import Edit, Record
 from pinroute.sync.ops import payloads
 from pinroute.sync.ops.context import PushContext
 from pinroute.sync.ops.permissions import check_permission, enforce_creator
-from pinroute.sync.ops.recovery import apply_copy, get_copy_version
+from pinroute.sync.ops.recovery import apply_copy, attribute_copy, get_copy_version
 from pinroute.sync.ops.rules import save_merged_record
 from pinroute.sync.ops.stages import check_stage_addition
 from pinroute.sync.schemas import SyncOp
@@ -35,7 +35,7 @@ def apply_sync_op(context: PushContext, op: SyncOp) -> None:
     if copy_version is None:
         apply_edit(context, previous, base, edit)
     else:
-        apply_copy(context, previous, base, edit, copy_version)
+        apply_copy(context, previous, base, attribute_copy(context, edit, options), copy_version)
 
 
 def apply_edit(context: PushContext, previous: Record | None, base: Record, edit: Edit) -> None:

@@ -8,7 +8,7 @@ from pinroute.schemas import ApiModel
 from pinroute.sync.cursor import CURSOR_PATTERN
 from pinroute.sync.entities import ENTITIES
 from pinroute.sync.errors import OpRejectedError, describe_validation_error
-from pinroute.sync.field_types import InstantText, TagIds
+from pinroute.sync.field_types import Identifier, InstantText, TagIds
 from pinroute.sync.merge.state import Edit, Record, Stamp, Values
 from pinroute.sync.ops.context import PushContext
 from pinroute.sync.schemas import SyncOp
@@ -25,6 +25,7 @@ class PayloadOptions(ApiModel):
     added_tag_ids: TagIds = Field(default_factory=list)
     removed_tag_ids: TagIds = Field(default_factory=list)
     previous_cursor: Annotated[str, StringConstraints(pattern=CURSOR_PATTERN)] | None = None
+    updated_by: Identifier | None = None
 
 
 def parse_options(op: SyncOp) -> PayloadOptions:

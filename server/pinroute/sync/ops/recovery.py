@@ -26,6 +26,17 @@ def get_copy_version(context: PushContext, options: PayloadOptions) -> HistoryVe
     return HistoryVersion(cursor.epoch, cursor.seen_revision)
 
 
+def attribute_copy(context: PushContext, copy: Edit, options: PayloadOptions) -> Edit:
+    """Keep the `updatedBy` of a change made before the restore, instead of naming the sender."""
+    if options.updated_by is None or copy.stamp.time > get_restore_time(context):
+        return copy
+    return replace(copy, user_id=options.updated_by)
+
+
+def get_restore_time(context: PushContext) -> str:
+    return format_instant(datetime.fromtimestamp(context.store.epoch / 1000, UTC))
+
+
 def apply_copy(
     context: PushContext, previous: Record | None, base: Record, copy: Edit, version: HistoryVersion
 ) -> None:
@@ -57,8 +68,7 @@ def may_send_copy(context: PushContext, previous: Record | None, base: Record) -
     if previous is not None:
         return base.entity != "route"
     # The creator may never sync again, so the workspace's owner can supply what the backup lacks.
-    restore_time = format_instant(datetime.fromtimestamp(context.store.epoch / 1000, UTC))
-    return context.is_workspace_owner and base.values["createdAt"] <= restore_time
+    return context.is_workspace_owner and base.values["createdAt"] <= get_restore_time(context)
 
 
 def substitute_missing_stage(store: RecordStore, deal: Record) -> None:

@@ -16,7 +16,7 @@ export const sync = {
   states: {
     local: {
       title: 'Only on this device',
-      message: 'Sign in and upload this workspace to back it up and share it with your team.',
+      message: 'This workspace does not sync until you upload it to your account.',
     },
     synced: {
       title: 'Everything is up to date',
