@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
 import { ContactFormFields } from '@/components/contacts/ContactFormFields';
 import { Form } from '@/components/ui/Form';
@@ -15,6 +14,7 @@ import {
 } from '@/domain/contacts/contactForm';
 import { pickChangedFields } from '@/domain/records';
 import { useCreateContact, useUpdateContact } from '@/hooks/useContacts';
+import { useDeviceCountryCode } from '@/hooks/useDeviceCountryCode';
 import { usePreference } from '@/hooks/usePreference';
 import { useAutomaticWriteBack } from '@/hooks/useWriteBack';
 
@@ -32,9 +32,8 @@ export function ContactFormPanel({ contact, initialDetails = {}, onCreated }: Pr
   const createContact = useCreateContact();
   const updateContact = useUpdateContact();
   const writeBackChanges = useAutomaticWriteBack();
-  const [{ regionCode }] = useLocales();
   const [lastCountryCode, setLastCountryCode] = usePreference<string>('lastCountryCode');
-  const deviceCountryCode = regionCode?.length === 2 ? regionCode : '';
+  const deviceCountryCode = useDeviceCountryCode();
   const [initialValues] = useState(() =>
     toContactFormValues(contact ?? initialDetails, lastCountryCode ?? deviceCountryCode),
   );
