@@ -39,13 +39,13 @@ export function TagPickerSheet({ selectedIds, onToggle, onClose }: Props): React
     }
   }
 
-  function createTag(): void {
-    findOrCreateTag.mutate(name, {
-      onSuccess: (tag) => {
-        setSearch('');
-        toggleTag(tag.id);
-      },
-    });
+  // A `mutate` callback would not run if the sheet closed first. The mutation reports a failure.
+  async function createTag(): Promise<void> {
+    const tag = await findOrCreateTag.mutateAsync(name).catch(() => null);
+    if (tag) {
+      setSearch('');
+      toggleTag(tag.id);
+    }
   }
 
   return (
