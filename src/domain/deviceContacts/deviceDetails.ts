@@ -1,4 +1,4 @@
-import { compact, uniq, uniqWith } from 'es-toolkit';
+import { compact, memoize, uniq, uniqWith } from 'es-toolkit';
 import type { Address } from '../contacts/address';
 import { type ContactDetails, MAX_EMAIL_COUNT, MAX_PHONE_COUNT } from '../contacts/contact';
 import { EMAIL_PATTERN } from '../contacts/email';
@@ -10,6 +10,7 @@ import { MAX_TEXT_LENGTH } from '../records';
 import type { DeviceAddress, DeviceContact, DeviceEntry } from './deviceContact';
 
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+const findCachedCountryCode = memoize(findCountryCode);
 
 /** Converts `contact` to values that the server accepts. The work address is preferred. */
 export function toContactDetails(contact: DeviceContact): ContactDetails {
@@ -37,7 +38,7 @@ export function toAddress(address: DeviceAddress): Address | null {
     postalCode: toFieldText(parts.postalCode ?? address.postcode),
     region: toFieldText(parts.region || address.region) || null,
   };
-  const countryCode = findCountryCode(parts.country || address.country) ?? '';
+  const countryCode = findCachedCountryCode(parts.country || address.country) ?? '';
   return Object.values(lines).some(Boolean) ? { ...lines, countryCode } : null;
 }
 

@@ -14,18 +14,27 @@ export interface MatchIndex<Value> {
   findMatch(contact: ContactDetails): Match<Value> | null;
 }
 
-/**
- * Bounds a lookup when thousands of contacts share a number. A contact that a full bucket omits is
- * still found through the keys that contain its name.
- */
+interface IndexedContact {
+  fields: MatchFields;
+  /** The name with each other value, and last the name alone. */
+  nameKeys: string[];
+  /** Each e-mail address and phone number, for a contact whose name is spelled differently. */
+  channelKeys: string[];
+}
+
+/** Bounds a lookup when thousands of contacts share a number or a name. */
 const MAX_BUCKET_SIZE = 20;
 
 export function createMatchIndex<Value>(): MatchIndex<Value> {
   const buckets = new Map<string, { fields: MatchFields; value: Value }[]>();
+  // Callers add the contact that they have just looked up, so it is normalized only once.
+  let lastLookup: { contact: ContactDetails; indexed: IndexedContact } | undefined;
 
   function addContact(contact: ContactDetails, value: Value): void {
-    const entry = { fields: buildMatchFields(contact), value };
-    for (const key of listBucketKeys(entry.fields)) {
+    const { fields, nameKeys, channelKeys } =
+      lastLookup?.contact === contact ? lastLookup.indexed : toIndexedContact(contact);
+    const entry = { fields, value };
+    for (const key of nameKeys.concat(channelKeys)) {
       const bucket = buckets.get(key);
       if (!bucket) {
         buckets.set(key, [entry]);
@@ -36,8 +45,11 @@ export function createMatchIndex<Value>(): MatchIndex<Value> {
   }
 
   function findMatch(contact: ContactDetails): Match<Value> | null {
-    const fields = buildMatchFields(contact);
-    for (const key of listBucketKeys(fields)) {
+    lastLookup = { contact, indexed: toIndexedContact(contact) };
+    const { fields, nameKeys, channelKeys } = lastLookup.indexed;
+    // A full bucket is a switchboard or a shared mailbox, which identifies nobody on its own.
+    const personalKeys = channelKeys.filter((key) => buckets.get(key)?.length !== MAX_BUCKET_SIZE);
+    for (const key of nameKeys.concat(personalKeys)) {
       for (const entry of buckets.get(key) ?? []) {
         const reason = findMatchReason(fields, entry.fields);
         if (reason) {
@@ -51,15 +63,14 @@ export function createMatchIndex<Value>(): MatchIndex<Value> {
   return { addContact, findMatch };
 }
 
-/** Lists the most specific key first. */
-function listBucketKeys(fields: MatchFields): string[] {
+function toIndexedContact(contact: ContactDetails): IndexedContact {
+  const fields = buildMatchFields(contact);
   const { name, company, street, city, postalCode, emails, phones } = fields;
   const displayName = name || company;
-  const channels = [...emails, ...phones.map((phone) => phone.slice(-MIN_PHONE_DIGIT_COUNT))];
-  const qualifiers = [...channels, street + (city || postalCode), name && company].filter(Boolean);
-  return [
-    ...qualifiers.map((qualifier) => `${displayName}|${qualifier}`),
-    ...channels,
-    displayName,
-  ];
+  const channelKeys = emails.concat(phones.map((phone) => phone.slice(-MIN_PHONE_DIGIT_COUNT)));
+  const qualifiers = channelKeys
+    .concat(street + (city || postalCode), name && company)
+    .filter(Boolean);
+  const nameKeys = qualifiers.map((qualifier) => `${displayName}|${qualifier}`).concat(displayName);
+  return { fields, nameKeys, channelKeys };
 }

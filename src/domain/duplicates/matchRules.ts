@@ -7,10 +7,12 @@ export type MatchReason = 'email' | 'phone' | 'company' | 'address' | 'name';
 export function findMatchReason(first: MatchFields, second: MatchFields): MatchReason | null {
   // Colleagues share a switchboard number or an info@ address, so the names must agree too.
   const isCompatible = areIdentitiesCompatible(first, second);
-  const identifiesContact = (email: string): boolean =>
-    isCompatible || isPersonalEmail(email, first) || isPersonalEmail(email, second);
-
-  if (first.emails.some((email) => second.emails.includes(email) && identifiesContact(email))) {
+  const hasIdentifyingEmail = first.emails.some(
+    (email) =>
+      second.emails.includes(email) &&
+      (isCompatible || isPersonalEmail(email, first) || isPersonalEmail(email, second)),
+  );
+  if (hasIdentifyingEmail) {
     return 'email';
   }
   if (!isCompatible) {
@@ -42,12 +44,12 @@ function areIdentitiesCompatible(first: MatchFields, second: MatchFields): boole
 
 /** "Dana Reyes" is compatible with "Dana", "D. Reyes" and "Dana M. Reyes". */
 function areNamesCompatible(first: string[], second: string[]): boolean {
+  if (!first.some((word) => second.includes(word))) {
+    return false;
+  }
   const firstOnly = first.filter((word) => !second.includes(word));
   const secondOnly = second.filter((word) => !first.includes(word));
-  const hasCommonWord = firstOnly.length < first.length;
-  return (
-    hasCommonWord && (areInitialsOf(firstOnly, secondOnly) || areInitialsOf(secondOnly, firstOnly))
-  );
+  return areInitialsOf(firstOnly, secondOnly) || areInitialsOf(secondOnly, firstOnly);
 }
 
 function areInitialsOf(initials: string[], words: string[]): boolean {
