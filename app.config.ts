@@ -1,7 +1,27 @@
+// Lets this file import TypeScript modules.
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { CATALOGS } from './src/i18n/catalogs';
+import { permissions } from './src/i18n/locales/en/permissions';
 
 const BRAND_COLOR = '#346556';
 const APPLICATION_ID = 'app.pinroute';
+
+const NATIVE_LOCALE_TAGS: Record<string, string> = { pt: 'pt-BR', zh: 'zh-Hans' };
+
+const locales = Object.fromEntries(
+  Object.entries(CATALOGS).map(([language, catalog]) => [
+    NATIVE_LOCALE_TAGS[language] ?? language,
+    {
+      ios: {
+        NSCameraUsageDescription: catalog.permissions.camera,
+        NSContactsUsageDescription: catalog.permissions.contacts,
+        NSLocationWhenInUseUsageDescription: catalog.permissions.location,
+        NSPhotoLibraryUsageDescription: catalog.permissions.photos,
+      },
+    },
+  ]),
+);
 
 const config: ExpoConfig = {
   name: 'Pinroute',
@@ -13,9 +33,11 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
+  locales,
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -29,7 +51,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-localization',
+    ['expo-localization', { supportedLocales: { ios: Object.keys(locales) } }],
     'expo-sqlite',
     // Absolute paths, because the dev entry loads this file from another project root.
     `${__dirname}/plugins/withoutPushEntitlement.js`,
@@ -45,15 +67,21 @@ const config: ExpoConfig = {
     [
       'expo-contacts',
       {
-        contactsPermission:
-          'Pinroute imports the contacts that you choose, and changes them only when you write them back.',
+        contactsPermission: permissions.contacts,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissions.camera,
+        photosPermission: permissions.photos,
+        microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Pinroute shows your position on the map, finds contacts nearby and starts routes there.',
+        locationWhenInUsePermission: permissions.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,

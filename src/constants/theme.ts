@@ -8,7 +8,10 @@ export interface Theme {
 }
 
 function buildTheme(isDark: boolean, colors: Colors): Theme {
-  return { isDark, colors, shadow: `0px 4px 14px ${colors.shadow}` };
+  const dropShadow = `0px 4px 14px ${colors.shadow}`;
+  // A shadow alone is invisible on a dark background.
+  const outline = `0px 0px 0px 1px ${colors.inputBorder}`;
+  return { isDark, colors, shadow: isDark ? `${outline}, ${dropShadow}` : dropShadow };
 }
 
 export const LIGHT_THEME = buildTheme(false, LIGHT_COLORS);

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Option } from '@/components/ui/OptionSheet';
 import { useI18n } from '@/context/I18nContext';
-import { getCountryNames } from '@/i18n/countries';
+import { getCountryNames } from '@/domain/countryNames';
 
 /** Every country by its ISO 3166-1 alpha-2 code, sorted by its name in the interface language. */
 export function useCountryOptions(): Option<string>[] {

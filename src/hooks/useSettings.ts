@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { usePreference } from './usePreference';
 import type { Appearance } from '@/context/ThemeContext';
 import type { DistanceUnit } from '@/domain/geo/coordinates';
-import type { Language } from '@/i18n/languages';
+import type { Language } from '@/domain/languages';
 
 export interface Settings {
   /** Null follows the device. */

@@ -5,11 +5,20 @@ interface PluralMessage {
   other: string;
 }
 
-type MessageEntries<Catalog, Prefix extends string = ''> = {
-  [Name in keyof Catalog & string]: Catalog[Name] extends string | PluralMessage
-    ? { key: `${Prefix}${Name}`; message: Catalog[Name] }
-    : MessageEntries<Catalog[Name], `${Prefix}${Name}.`>;
-}[keyof Catalog & string];
+type Translation<Source> = Source extends string
+  ? string
+  : Source extends Required<PluralMessage>
+    ? PluralMessage
+    : { [Name in keyof Source]: Translation<Source[Name]> };
+
+/** The messages of one language. A missing or unknown key is a type error. */
+export type Catalog = Translation<typeof en>;
+
+type MessageEntries<Group, Prefix extends string = ''> = {
+  [Name in keyof Group & string]: Group[Name] extends string | PluralMessage
+    ? { key: `${Prefix}${Name}`; message: Group[Name] }
+    : MessageEntries<Group[Name], `${Prefix}${Name}.`>;
+}[keyof Group & string];
 
 type Placeholders<Message> = Message extends { other: infer Text }
   ? 'count' | Placeholders<Text>

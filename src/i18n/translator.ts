@@ -1,13 +1,16 @@
 import { I18n } from 'i18n-js';
-import { CATALOGS, type Language } from './languages';
+import * as pluralRules from 'make-plural';
+import { CATALOGS } from './catalogs';
 import type { Translate } from './messages';
+import type { Language } from '@/domain/languages';
 
 const PLACEHOLDER = /%\{(\w+)\}/g;
 
 export function createTranslator(language: Language, locale: string = language): Translate {
-  const i18n = new I18n({ [language]: CATALOGS[language] }, { locale: language });
+  const i18n = new I18n({ [language]: CATALOGS[language] ?? CATALOGS.en }, { locale: language });
   const numberFormat = new Intl.NumberFormat(locale);
 
+  i18n.pluralization.register(language, (_i18n, count) => [pluralRules[language](count), 'other']);
   // A single pass, so a placeholder inside a user's text stays text.
   i18n.interpolate = (_i18n, message, values) =>
     message.replace(PLACEHOLDER, (_match, name: string) => {

@@ -1,5 +1,6 @@
 import { useDailyPurge } from '@/hooks/useDeletedRecords';
 import { useGeocodeQueue } from '@/hooks/useGeocodeQueue';
+import { useLocalizedSorting } from '@/hooks/useLocalizedSorting';
 import { useReminderScheduler, useReminderTaps } from '@/hooks/useReminders';
 import { useSyncNotices } from '@/hooks/useSyncNotices';
 
@@ -10,5 +11,6 @@ export function BackgroundTasks(): null {
   useDailyPurge();
   useReminderScheduler();
   useReminderTaps();
+  useLocalizedSorting();
   return null;
 }

@@ -3,9 +3,11 @@ import { ChoiceRow } from './ChoiceRow';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/languages';
 import { useSettings } from '@/hooks/useSettings';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 const UNITS = ['km', 'mi'] as const;
 
 export function DisplaySettings(): ReactNode {
@@ -14,6 +16,16 @@ export function DisplaySettings(): ReactNode {
   return (
     <Section title={t('settings.sections.display')}>
       <ListGroup>
+        <ChoiceRow
+          title={t('settings.language.title')}
+          icon="language-outline"
+          options={[
+            { value: 'device' as const, label: t('settings.language.device') },
+            ...LANGUAGE_OPTIONS,
+          ]}
+          value={settings.language ?? 'device'}
+          onChange={(value) => updateSettings({ language: value === 'device' ? null : value })}
+        />
         <ChoiceRow
           title={t('settings.units.title')}
           icon="speedometer-outline"

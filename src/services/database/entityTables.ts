@@ -1,6 +1,7 @@
 import type { Database } from './database';
 import { replaceRows } from './replaceRows';
 import { activities } from './schema/activities';
+import { collation } from './schema/collation';
 import { contacts } from './schema/contacts';
 import { deals } from './schema/deals';
 import { routes } from './schema/routes';
@@ -9,6 +10,8 @@ import { tags } from './schema/tags';
 import { formatContactName } from '@/domain/contacts/names';
 import { buildSearchText } from '@/domain/contacts/search';
 import type { EntityName, EntityRecord } from '@/domain/entities';
+import { DEFAULT_LANGUAGE, type Language } from '@/domain/languages';
+import { buildSortKey } from '@/domain/sortKey';
 import { normalizeText } from '@/domain/text';
 
 /** Each entity follows the entities that it references. */
@@ -33,12 +36,14 @@ export const DERIVED_COLUMNS = [
 
 type DerivedValues = Partial<Record<(typeof DERIVED_COLUMNS)[number], string | null>>;
 
-const COLUMN_DERIVERS: { [Name in EntityName]?: (record: EntityRecord<Name>) => DerivedValues } = {
-  contact: (contact) => ({
+const COLUMN_DERIVERS: {
+  [Name in EntityName]?: (record: EntityRecord<Name>, language: Language) => DerivedValues;
+} = {
+  contact: (contact, language) => ({
     searchText: buildSearchText(contact),
-    nameSortKey: normalizeText(formatContactName(contact)),
-    companySortKey: normalizeText(contact.company ?? '') || null,
-    citySortKey: normalizeText(contact.address?.city ?? '') || null,
+    nameSortKey: buildSortKey(formatContactName(contact), language),
+    companySortKey: buildSortKey(contact.company ?? '', language) || null,
+    citySortKey: buildSortKey(contact.address?.city ?? '', language) || null,
   }),
   deal: (deal) => ({ searchText: normalizeText(deal.title) }),
 };
@@ -53,7 +58,12 @@ export async function storeRecords<Name extends EntityName>(
     return;
   }
   const deriveColumns = COLUMN_DERIVERS[entity];
-  const rows = records.map((record) => ({ ...record, ...deriveColumns?.(record) }));
+  const language = await getSortLanguage(database);
+  const rows = records.map((record) => ({ ...record, ...deriveColumns?.(record, language) }));
   await replaceRows(database, ENTITY_TABLES[entity], rows);
   database.publishChange(entity);
+}
+
+export async function getSortLanguage({ orm }: Database): Promise<Language> {
+  return (await orm.select().from(collation).get())?.language ?? DEFAULT_LANGUAGE;
 }

@@ -10,6 +10,7 @@ import { runTransaction, type WorkspaceStore } from '../database/workspaceStore'
 import type { AddressBook } from '../device/addressBook';
 import { locateDeviceContact } from './locateDeviceContact';
 import type { Contact, ContactDetails } from '@/domain/contacts/contact';
+import { getCountryNames } from '@/domain/countryNames';
 import {
   type DeviceLink,
   LINKED_FIELDS,
@@ -21,9 +22,8 @@ import {
   type WriteBackChange,
 } from '@/domain/deviceContacts/writeBackChanges';
 import { adoptDeviceValues, buildDeviceEdit } from '@/domain/deviceContacts/writeBackEdits';
+import type { Language } from '@/domain/languages';
 import { pickChangedFields } from '@/domain/records';
-import { getCountryNames } from '@/i18n/countries';
-import type { Language } from '@/i18n/languages';
 
 export interface WriteBackContext {
   store: WorkspaceStore;

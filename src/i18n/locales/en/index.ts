@@ -11,6 +11,7 @@ import { errors } from './errors';
 import { fileImport } from './fileImport';
 import { map } from './map';
 import { navigation } from './navigation';
+import { permissions } from './permissions';
 import { pipeline } from './pipeline';
 import { routes } from './routes';
 import { settings } from './settings';
@@ -35,6 +36,7 @@ export const en = {
   fileImport,
   map,
   navigation,
+  permissions,
   pipeline,
   routes,
   settings,

@@ -1,4 +1,5 @@
 import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
+import { CREATE_COLLATION_TABLE } from './createCollationTable';
 import { CREATE_DEAL_INDEXES } from './createDealIndexes';
 import { CREATE_DEVICE_LINKS } from './createDeviceLinks';
 import { CREATE_IMPORT_TABLES } from './createImportTables';
@@ -20,4 +21,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_DEAL_INDEXES,
   CREATE_IMPORT_TABLES,
   CREATE_POSITION_INDEX,
+  CREATE_COLLATION_TABLE,
 ];

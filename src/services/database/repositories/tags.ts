@@ -1,13 +1,13 @@
 import { countBy, sortBy } from 'es-toolkit';
-import type { Tag } from '@/domain/tags/tag';
-import { findTagByName, pickLeastUsedColor, setTagId } from '@/domain/tags/tagRules';
-import { normalizeText } from '@/domain/text';
 import { hasAnyTag, isActiveRecord } from '../conditions';
-import { ENTITY_TABLES } from '../entityTables';
+import { ENTITY_TABLES, getSortLanguage } from '../entityTables';
 import { listActiveRecords, listRecords } from '../recordReads';
 import { createRecord, deleteRecords, updateRecords } from '../recordWrites';
 import { contacts } from '../schema/contacts';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { buildSortKey } from '@/domain/sortKey';
+import type { Tag } from '@/domain/tags/tag';
+import { findTagByName, pickLeastUsedColor, setTagId } from '@/domain/tags/tagRules';
 
 const TAGGED_ENTITIES = ['contact', 'deal'] as const;
 
@@ -19,7 +19,10 @@ export interface TagAssignment {
 }
 
 export async function listTags(store: WorkspaceStore): Promise<Tag[]> {
-  return sortBy(await listActiveRecords(store, 'tag'), [(tag): string => normalizeText(tag.name)]);
+  const language = await getSortLanguage(store.database);
+  return sortBy(await listActiveRecords(store, 'tag'), [
+    (tag): string => buildSortKey(tag.name, language),
+  ]);
 }
 
 export async function countContactsByTag(store: WorkspaceStore): Promise<Record<string, number>> {

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { useStoreMutation } from './useStoreMutation';
+import { useI18n } from '@/context/I18nContext';
+import { setSortLanguage } from '@/services/database/repositories/collation';
+
+export function useLocalizedSorting(): void {
+  const { language } = useI18n();
+  const { mutate: applyLanguage } = useStoreMutation(setSortLanguage);
+  useEffect(() => applyLanguage(language), [applyLanguage, language]);
+}
