@@ -6,7 +6,7 @@ import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import type { SyncSummary } from '@/domain/sync/syncStatus';
 
-/** Reports a rejected change, a finished upload and an ended session, on whichever screen. */
+/** Reports a rejected change, a finished upload and an ended session, outside the Sync screen. */
 export function useSyncNotices(): void {
   useSummaryToasts();
   useSignInPrompt();
@@ -14,12 +14,15 @@ export function useSyncNotices(): void {
 
 function useSummaryToasts(): void {
   const { t } = useI18n();
-  const { navigate } = useNavigation();
+  const { navigate, getState } = useNavigation();
   const summary = useSyncSummary().data;
   const previousSummaryRef = useRef(summary);
 
   const reportChanges = useEffectEvent(
     (previous: SyncSummary | undefined, current: SyncSummary) => {
+      if (getState()?.routes.at(-1)?.name === 'Sync') {
+        return;
+      }
       const viewAction = { label: t('sync.view'), onPress: () => navigate('Sync') };
       if (previous && current.rejectionCount > previous.rejectionCount) {
         showErrorToast(t('sync.rejections.notice', { count: current.rejectionCount }), viewAction);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SidebarItem } from './SidebarItem';
 import { useInspector } from '@/context/InspectorContext';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
@@ -15,5 +16,11 @@ export function SidebarSyncItem(): ReactNode {
     }
   }
 
-  return <SidebarItem label={label} icon={icon} color={navigationColor} onPress={openSyncScreen} />;
+  return (
+    <View style={styles.item}>
+      <SidebarItem label={label} icon={icon} color={navigationColor} onPress={openSyncScreen} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ item: { paddingHorizontal: 4 } });

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SyncActionButton } from './SyncActionButton';
+import { Button } from '@/components/ui/Button';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryView } from '@/components/ui/QueryView';
@@ -8,6 +10,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useSyncActivity, useSyncSummary } from '@/hooks/useSync';
 
 /** Shows progress in place of a screen that would look empty before the records have arrived. */
@@ -22,8 +25,12 @@ export function FirstPullGate({ children }: { children: ReactNode }): ReactNode 
 
 function FirstPullProgress(): ReactNode {
   const { t } = useI18n();
+  const navigation = useNavigation();
+  const { isPhone } = useLayout();
   const { name } = useWorkspace();
   const { failure, pullProgress } = useSyncActivity();
+  // After a restart, the progress is unknown until the server responds.
+  const progress = failure ? pullProgress : (pullProgress ?? 0);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Column align="center" gap={16}>
@@ -41,8 +48,14 @@ function FirstPullProgress(): ReactNode {
           </Text>
         </Column>
       </Column>
-      <ProgressBar label={t('sync.firstPull.progress')} progress={pullProgress ?? 0} />
+      {progress !== null && (
+        <ProgressBar label={t('sync.firstPull.progress')} progress={progress} />
+      )}
       {failure && <SyncActionButton />}
+      {/* The screens of the phone's More menu have no tab bar to leave by. */}
+      {isPhone && navigation.canGoBack() && (
+        <Button label={t('common.back')} variant="text" onPress={navigation.goBack} />
+      )}
     </ScrollView>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { OpenRecordButton } from './OpenRecordButton';
 import { getRecordName, listEnteredValues, translateRejectionCode } from './rejectionText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -47,6 +48,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNod
             ])}
           </Text>
         </Column>
+        {recordName && <OpenRecordButton rejection={rejection} name={recordName} />}
       </Row>
       <Banner
         icon="alert-circle-outline"

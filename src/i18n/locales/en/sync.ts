@@ -74,6 +74,7 @@ export const sync = {
       one: '%{count} change was not accepted.',
       other: '%{count} changes were not accepted.',
     },
+    open: 'Open %{name}',
     retryAll: 'Retry all',
     discard: 'Discard',
     discardAll: 'Discard all',
@@ -108,7 +109,7 @@ export const sync = {
     },
     unknownReason: 'The server did not accept this change.',
     reasons: {
-      invalid_payload: 'One of the values is not allowed. Correct it and retry.',
+      invalid_payload: 'One of the values is not allowed. Open the record to correct it.',
       invalid_reference: 'It belongs to a record that has not reached the server.',
       record_not_found: 'This record has not reached the server. Retry to send all of it.',
       record_purged: 'This record, or its contact, was permanently deleted.',
