@@ -1,20 +1,21 @@
-import { eq, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
-import { ENTITY_TABLES } from '../entityTables';
-import { findRecord, listActiveRecords, listRecords } from '../recordReads';
+import { omit, pick } from 'es-toolkit';
+import { findRecord } from '../recordReads';
 import { deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
-import { routes } from '../schema/routes';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { listDeviceLinks, saveDeviceLinks } from './deviceLinks';
+import { requestGeocode } from './contactPositions';
+import {
+  type ChildEntityName,
+  countTeammateRoutes,
+  moveChildRecords,
+  moveDeviceLinks,
+  moveStops,
+} from './contactReferences';
+import { saveDeviceLinks } from './deviceLinks';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
+import { POSITION_FIELDS } from '@/domain/contacts/position';
 import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
-import { buildMergedFields, type MergeField, mergeStops } from '@/domain/duplicates/mergeRules';
-import type { EntityFields, EntityName } from '@/domain/entities';
+import { buildMergedFields, type MergeField } from '@/domain/duplicates/mergeRules';
 import type { Route } from '@/domain/routes/route';
-
-type ChildEntityName = {
-  [Name in EntityName]: EntityFields[Name] extends { contactId: string } ? Name : never;
-}[EntityName];
 
 export interface MergePreview {
   /** The contact that remains. */
@@ -88,7 +89,7 @@ export function mergeContacts(
 export function undoMerge(store: WorkspaceStore, receipt: MergeReceipt): Promise<void> {
   return runTransaction(store, async (transaction) => {
     await restoreRecords(transaction, 'contact', [receipt.sourceId]);
-    await updateRecords(transaction, 'contact', [receipt.targetId], receipt.targetFields);
+    await restoreFields(transaction, receipt.targetId, receipt.targetFields);
     for (const [entity, ids] of Object.entries(receipt.movedIds)) {
       const edit = { contactId: receipt.sourceId };
       await updateRecords(transaction, entity as ChildEntityName, ids, edit);
@@ -100,53 +101,15 @@ export function undoMerge(store: WorkspaceStore, receipt: MergeReceipt): Promise
   });
 }
 
-async function moveChildRecords(
+async function restoreFields(
   store: WorkspaceStore,
-  entity: ChildEntityName,
-  targetId: string,
-  sourceId: string,
-): Promise<string[]> {
-  const records = await listRecords(store, entity, eq(ENTITY_TABLES[entity].contactId, sourceId));
-  const ids = records.map((record) => record.id);
-  await updateRecords(store, entity, ids, { contactId: targetId });
-  return ids;
-}
-
-async function moveStops(
-  store: WorkspaceStore,
-  targetId: string,
-  sourceId: string,
-): Promise<Route[]> {
-  const allRoutes = await listRoutesWithStop(store, sourceId);
-  const ownRoutes = allRoutes.filter((route) => route.ownerId === store.userId);
-  for (const { id, stops } of ownRoutes) {
-    await updateRecords(store, 'route', [id], { stops: mergeStops(stops, targetId, sourceId) });
+  id: string,
+  fields: Partial<ContactFields>,
+): Promise<void> {
+  if ('geocodeStatus' in fields) {
+    // The server removes a manual pin only for a reset that is sent without an address.
+    await updateRecords(store, 'contact', [id], omit(fields, POSITION_FIELDS));
+    await requestGeocode(store, id);
   }
-  return ownRoutes;
-}
-
-async function moveDeviceLinks(
-  store: WorkspaceStore,
-  targetId: string,
-  sourceId: string,
-): Promise<DeviceLink[]> {
-  const links = await listDeviceLinks(store, sourceId);
-  const changes = { contactId: targetId, linkedAt: store.getDeviceTime() };
-  await saveDeviceLinks(
-    store,
-    links.map((link) => ({ ...link, ...changes })),
-  );
-  return links;
-}
-
-async function countTeammateRoutes(store: WorkspaceStore, contactId: string): Promise<number> {
-  const allRoutes = await listRoutesWithStop(store, contactId);
-  return allRoutes.filter((route) => route.ownerId !== store.userId).length;
-}
-
-function listRoutesWithStop(store: WorkspaceStore, contactId: string): Promise<Route[]> {
-  const hasStop = sql`EXISTS (
-    SELECT 1 FROM json_each(${routes.stops}) WHERE value ->> 'contactId' = ${contactId}
-  )`;
-  return listActiveRecords(store, 'route', hasStop);
+  await updateRecords(store, 'contact', [id], fields);
 }
