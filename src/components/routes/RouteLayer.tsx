@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { StartBadge, STOP_BADGE_SIZE, StopBadge } from './StopBadge';
 import { createStyles } from '@/components/ui/createStyles';
+import { getTint } from '@/components/ui/tint';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -39,7 +40,7 @@ export function RouteLayer({
   onPressStop,
 }: Props): ReactNode {
   const { t } = useI18n();
-  const { colors } = useTheme();
+  const theme = useTheme();
   const { Polyline } = useAdapters().map;
   const { points, isStraight } = useMemo(() => getRouteLine(plan), [plan]);
   const badgeSize = isCompact ? COMPACT_BADGE_SIZE : STOP_BADGE_SIZE;
@@ -48,7 +49,7 @@ export function RouteLayer({
       {points.length > 1 && (
         <Polyline
           points={points}
-          color={color ?? colors.primary}
+          color={color ? getTint(color, theme).text : theme.colors.primary}
           width={isStraight || isCompact ? 3 : 5}
           isDashed={isStraight}
         />

@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
   tablet: { flex: 1, flexDirection: 'row', gap: SHELL_GAP },
   tabletPanel: {
     width: '50%',
-    minWidth: 370,
+    minWidth: 392,
     maxWidth: 420,
     overflow: 'hidden',
     borderWidth: 1,

@@ -1,27 +1,35 @@
-import { calculateDistanceMeters, type Coordinates } from '../geo/coordinates';
+import { sortBy } from 'es-toolkit';
+import type { Coordinates } from '../geo/coordinates';
 
 /** The least distance between two markers, as a fraction of the route's extent. */
 const MIN_SPACING_FRACTION = 0.08;
 
 /**
- * Takes up to `maxCount` of `points` in order, omitting those whose marker would overlap another
- * on a map that shows all `waypoints`.
+ * Selects up to `maxCount` of `points`, nearest to a waypoint first. It omits those whose marker
+ * would overlap another on a map that shows all `waypoints`.
  */
 export function selectSpacedPoints<Point extends Coordinates>(
   points: Point[],
   waypoints: Coordinates[],
   maxCount: number,
 ): Point[] {
-  const extentMeters = Math.max(
-    ...waypoints.flatMap((from) => waypoints.map((to) => calculateDistanceMeters(from, to))),
-  );
+  const extent = Math.max(...waypoints.flatMap((waypoint) => listDistances(waypoint, waypoints)));
   const selectedPoints: Point[] = [];
-  for (const point of points) {
-    const isClearOf = (other: Coordinates): boolean =>
-      calculateDistanceMeters(point, other) > extentMeters * MIN_SPACING_FRACTION;
-    if (selectedPoints.length < maxCount && [...waypoints, ...selectedPoints].every(isClearOf)) {
+  const entries = points.map((point) => ({
+    point,
+    distance: Math.min(...listDistances(point, waypoints)),
+  }));
+  for (const { point } of sortBy(entries, ['distance'])) {
+    const spacing = Math.min(...listDistances(point, [...waypoints, ...selectedPoints]));
+    if (selectedPoints.length < maxCount && spacing > extent * MIN_SPACING_FRACTION) {
       selectedPoints.push(point);
     }
   }
   return selectedPoints;
+}
+
+/** A planar approximation in degrees of latitude, which is enough for comparing. */
+function listDistances(from: Coordinates, points: Coordinates[]): number[] {
+  const lngScale = Math.cos((from.lat * Math.PI) / 180);
+  return points.map(({ lat, lng }) => Math.hypot(lat - from.lat, (lng - from.lng) * lngScale));
 }

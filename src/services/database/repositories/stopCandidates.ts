@@ -1,4 +1,4 @@
-import { and, between, not, type SQL, sql } from 'drizzle-orm';
+import { and, between, not, sql } from 'drizzle-orm';
 import { isActiveRecord, isOneOf } from '../conditions';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -21,7 +21,8 @@ export interface StopCandidateQuery {
 }
 
 const MAX_CANDIDATE_COUNT = 10;
-const MAX_NEAREST_COUNT = 200;
+/** The query returns one contact per cell of a grid over the route, however dense the territory. */
+const GRID_SIZE = 16;
 const MIN_SEARCH_DELTA = 0.05;
 
 /** Lists contacts near `waypoints` whose pins do not overlap. */
@@ -29,8 +30,7 @@ export async function listStopCandidates(
   store: WorkspaceStore,
   { waypoints, excludedIds }: StopCandidateQuery,
 ): Promise<StopCandidate[]> {
-  // With a single argument, SQLite's min() would be the aggregate function.
-  if (waypoints.length < 2) {
+  if (waypoints.length === 0) {
     return [];
   }
   const { lat, lng, latDelta, lngDelta } = fitRegion(waypoints, MIN_SEARCH_DELTA);
@@ -49,8 +49,10 @@ export async function listStopCandidates(
         not(isOneOf(contacts.id, excludedIds)),
       ),
     )
-    .orderBy(sql`min(${sql.join(waypoints.map(buildSquaredDistance), sql`, `)})`)
-    .limit(MAX_NEAREST_COUNT);
+    .groupBy(
+      sql`round(${contacts.lat} / ${latDelta / GRID_SIZE})`,
+      sql`round(${contacts.lng} / ${lngDelta / GRID_SIZE})`,
+    );
   const ids = selectSpacedPoints(rows, waypoints, MAX_CANDIDATE_COUNT).map((row) => row.id);
   const summaries = await listContacts(store, { ids });
   return summaries.flatMap((contact) => {
@@ -60,11 +62,4 @@ export async function listStopCandidates(
       ? { ...coordinates, contactId: contact.id, label, stageId: contact.stageId }
       : [];
   });
-}
-
-/** A planar approximation in degrees of latitude, which is enough for ranking. */
-function buildSquaredDistance({ lat, lng }: Coordinates): SQL {
-  const north = sql`(${contacts.lat} - ${lat})`;
-  const east = sql`((${contacts.lng} - ${lng}) * ${Math.cos((lat * Math.PI) / 180)})`;
-  return sql`${north} * ${north} + ${east} * ${east}`;
 }
