@@ -112,6 +112,10 @@ export class AppDriver {
       LONG_PRESS_MS,
     );
     await this.page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 8 });
+    // A sortable list applies a move on the next frame, and reorders on the one after it.
+    await this.page.evaluate(
+      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
     await this.page.mouse.up();
   }
 
