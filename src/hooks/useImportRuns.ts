@@ -11,10 +11,8 @@ import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import type { ImportPreview } from '@/domain/fileImport/importPreview';
 import { getImportStatus, type ImportRun, type ImportStatus } from '@/domain/fileImport/importRun';
-import {
-  type GeocodeProgress,
-  getGeocodeProgress,
-} from '@/services/database/repositories/importChanges';
+import type { GeocodeProgress } from '@/services/database/repositories/geocodeProgress';
+import { getGeocodeProgress } from '@/services/database/repositories/importChanges';
 import { listImportRuns } from '@/services/database/repositories/importRuns';
 import { type ImportRequest, startImport, storeImportRows } from '@/services/fileImport/runImport';
 import { undoImport } from '@/services/fileImport/undoImport';

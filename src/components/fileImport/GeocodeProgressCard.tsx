@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { GeocodeProgress } from '@/services/database/repositories/importChanges';
+import type { GeocodeProgress } from '@/services/database/repositories/geocodeProgress';
 
 export function GeocodeProgressCard({
   placedCount,

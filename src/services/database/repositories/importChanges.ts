@@ -1,6 +1,6 @@
-import { and, countDistinct, desc, eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
-import { hasAnyTag, isActiveRecord } from '../conditions';
+import { hasAnyTag } from '../conditions';
 import { listActiveRecords } from '../recordReads';
 import { createRecords } from '../recordWrites';
 import { replaceRows } from '../replaceRows';
@@ -8,19 +8,13 @@ import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import { importChanges } from '../schema/imports';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { GeocodeStatus } from '@/domain/contacts/position';
+import { countGeocodeProgress, type GeocodeProgress } from './geocodeProgress';
 import type { EntityFields, EntityRecord } from '@/domain/entities';
 
 export type ImportChange = Pick<
   typeof importChanges.$inferSelect,
   'entity' | 'entityId' | 'contactChange'
 >;
-
-export interface GeocodeProgress {
-  placedCount: number;
-  pendingCount: number;
-  failedCount: number;
-}
 
 export function logImportChanges(
   store: WorkspaceStore,
@@ -74,29 +68,12 @@ export async function popImportChanges(
 }
 
 /** Counts the contacts that the run created or changed, by the state of their pin. */
-export async function getGeocodeProgress(
-  store: WorkspaceStore,
-  runId: string,
-): Promise<GeocodeProgress> {
-  const rows = await store.database.orm
-    .select({ status: contacts.geocodeStatus, contactCount: countDistinct(contacts.id) })
+export function getGeocodeProgress(store: WorkspaceStore, runId: string): Promise<GeocodeProgress> {
+  const recordIds = store.database.orm
+    .select({ id: importChanges.entityId })
     .from(importChanges)
-    .crossJoin(contacts)
-    .where(
-      and(
-        eq(importChanges.runId, runId),
-        isActiveRecord(store, contacts),
-        eq(contacts.id, importChanges.entityId),
-      ),
-    )
-    .groupBy(contacts.geocodeStatus);
-  const getCount = (status: GeocodeStatus): number =>
-    rows.find((row) => row.status === status)?.contactCount ?? 0;
-  return {
-    placedCount: getCount('ok') + getCount('manual'),
-    pendingCount: getCount('pending'),
-    failedCount: getCount('failed'),
-  };
+    .where(eq(importChanges.runId, runId));
+  return countGeocodeProgress(store, recordIds);
 }
 
 export async function listUnusedTagIds(store: WorkspaceStore, tagIds: string[]): Promise<string[]> {
