@@ -1,5 +1,5 @@
 export const settings = {
-  sections: { display: 'Display', device: 'On this device', data: 'Your data' },
+  sections: { display: 'Display', data: 'Your data' },
   language: { title: 'Language', device: 'Same as device' },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
   units: { title: 'Distances', km: 'Kilometers', mi: 'Miles' },
