@@ -8,7 +8,7 @@ import { useAdapters } from '@/context/ServicesContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { getDecimalSeparator } from '@/domain/money/parseAmount';
 import { countContacts } from '@/services/database/repositories/contactList';
-import { countReferringRecords } from '@/services/database/repositories/contactReferences';
+import { countReferringRecords } from '@/services/database/repositories/fileContacts';
 import { buildExportFile, type ExportKind } from '@/services/fileExport/exportFiles';
 
 export function useExportCounts(): UseQueryResult<Record<ExportKind, number>> {

@@ -8,7 +8,7 @@ import type {
 } from '@/domain/fileExport/csvColumns';
 import { resolveStage } from '@/domain/stages/stage';
 import { readRecordBatches } from '@/services/database/recordBatches';
-import { listContactReferences } from '@/services/database/repositories/contactReferences';
+import { listContactReferences } from '@/services/database/repositories/fileContacts';
 import { listMembers } from '@/services/database/repositories/members';
 import { listStages } from '@/services/database/repositories/stages';
 import { listTags } from '@/services/database/repositories/tags';

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { formatPersonName } from '@/domain/contacts/names';
 import type { ImportContext } from '@/domain/fileImport/importPreview';
 import { normalizeText } from '@/domain/text';
-import { listContactReferences } from '@/services/database/repositories/contactReferences';
+import { listContactReferences } from '@/services/database/repositories/fileContacts';
 import { listStages } from '@/services/database/repositories/stages';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 
