@@ -3,14 +3,14 @@ import { findRecord } from '../recordReads';
 import { deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { requestGeocode } from './contactPositions';
+import { saveDeviceLinks } from './deviceLinks';
 import {
   type ChildEntityName,
   countTeammateRoutes,
   moveChildRecords,
   moveDeviceLinks,
   moveStops,
-} from './contactReferences';
-import { saveDeviceLinks } from './deviceLinks';
+} from './mergeReferences';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
 import { POSITION_FIELDS } from '@/domain/contacts/position';
 import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';

@@ -1,70 +1,39 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq } from 'drizzle-orm';
+import { isActiveRecord } from '../conditions';
 import { ENTITY_TABLES } from '../entityTables';
-import { listActiveRecords, listRecords } from '../recordReads';
-import { updateRecords } from '../recordWrites';
-import { routes } from '../schema/routes';
+import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
-import { listDeviceLinks, saveDeviceLinks } from './deviceLinks';
-import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
-import { mergeStops } from '@/domain/duplicates/mergeRules';
-import type { EntityFields, EntityName } from '@/domain/entities';
-import type { Route } from '@/domain/routes/route';
+import type { ContactReference } from '@/domain/fileExport/csvColumns';
 
-/** The entities with a `contactId`. A new one fails to compile until a merge moves it too. */
-export type ChildEntityName = {
-  [Name in EntityName]: EntityFields[Name] extends { contactId: string } ? Name : never;
-}[EntityName];
-
-export async function moveChildRecords(
+/** Returns the fields by which a file refers to each contact, the newest contact first. */
+export function listContactReferences(
   store: WorkspaceStore,
-  entity: ChildEntityName,
-  targetId: string,
-  sourceId: string,
-): Promise<string[]> {
-  const records = await listRecords(store, entity, eq(ENTITY_TABLES[entity].contactId, sourceId));
-  const ids = records.map((record) => record.id);
-  await updateRecords(store, entity, ids, { contactId: targetId });
-  return ids;
+): Promise<(ContactReference & { id: string })[]> {
+  const { id, firstName, lastName, company, emails } = contacts;
+  return store.database.orm
+    .select({ id, firstName, lastName, company, emails })
+    .from(contacts)
+    .where(isActiveRecord(store, contacts))
+    .orderBy(desc(id));
 }
 
-export async function moveStops(
+/** Counts the records that refer to a contact that is not deleted. */
+export async function countReferringRecords(
   store: WorkspaceStore,
-  targetId: string,
-  sourceId: string,
-): Promise<Route[]> {
-  const allRoutes = await listRoutesWithStop(store, sourceId);
-  const ownRoutes = allRoutes.filter((route) => route.ownerId === store.userId);
-  for (const { id, stops } of ownRoutes) {
-    await updateRecords(store, 'route', [id], { stops: mergeStops(stops, targetId, sourceId) });
-  }
-  return ownRoutes;
-}
-
-export async function moveDeviceLinks(
-  store: WorkspaceStore,
-  targetId: string,
-  sourceId: string,
-): Promise<DeviceLink[]> {
-  const links = await listDeviceLinks(store, sourceId);
-  const changes = { contactId: targetId, linkedAt: store.getDeviceTime() };
-  await saveDeviceLinks(
-    store,
-    links.map((link) => ({ ...link, ...changes })),
-  );
-  return links;
-}
-
-export async function countTeammateRoutes(
-  store: WorkspaceStore,
-  contactId: string,
+  entity: 'deal' | 'activity',
 ): Promise<number> {
-  const allRoutes = await listRoutesWithStop(store, contactId);
-  return allRoutes.filter((route) => route.ownerId !== store.userId).length;
-}
-
-function listRoutesWithStop(store: WorkspaceStore, contactId: string): Promise<Route[]> {
-  const hasStop = sql`EXISTS (
-    SELECT 1 FROM json_each(${routes.stops}) WHERE value ->> 'contactId' = ${contactId}
-  )`;
-  return listActiveRecords(store, 'route', hasStop);
+  const table = ENTITY_TABLES[entity];
+  const row = await store.database.orm
+    .select({ recordCount: count() })
+    .from(contacts)
+    .crossJoin(table)
+    .where(
+      and(
+        isActiveRecord(store, contacts),
+        isActiveRecord(store, table),
+        eq(table.contactId, contacts.id),
+      ),
+    )
+    .get();
+  return row?.recordCount ?? 0;
 }
