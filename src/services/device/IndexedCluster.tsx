@@ -1,4 +1,4 @@
-import { flatMap } from 'es-toolkit';
+import { attempt, flatMap } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import type Supercluster from 'supercluster';
 import type { MapViewProps } from './map';
@@ -18,7 +18,11 @@ const IndexedCluster = memo(function IndexedCluster({
   lng,
   renderCluster,
 }: Props): ReactNode {
-  const leaves = index.getLeaves(clusterId, Infinity);
+  // A pan that ends during a rebuild makes the native library report clusters of the old index.
+  const [, leaves] = attempt(() => index.getLeaves(clusterId, Infinity));
+  if (!leaves) {
+    return null;
+  }
   return renderCluster?.({
     lat,
     lng,

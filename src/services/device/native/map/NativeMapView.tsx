@@ -18,7 +18,10 @@ import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from './conver
 import { buildGoogleMapStyle } from './googleMapStyle';
 import { createMapHandle } from './mapHandle';
 import { IsDarkContext } from './NativeMarker';
+import { useStablePinOrder } from './pinOrder';
 import type { Pin, PinIndex } from '@/domain/map/pins';
+
+const NO_PINS: Pin[] = [];
 
 // The clustering library rebuilds its index whenever its children change, so the unclustered
 // overlays reach it through context.
@@ -38,7 +41,13 @@ function ClusteredPin({ pin, renderPin }: ClusteredPinProps): ReactNode {
   return renderPin?.(pin);
 }
 
-export function NativeMapView({ ref, pins, renderPin, theme, ...props }: MapViewProps): ReactNode {
+export function NativeMapView({
+  ref,
+  pins = NO_PINS,
+  renderPin,
+  theme,
+  ...props
+}: MapViewProps): ReactNode {
   const mapRef = useRef<MapView | null>(null);
   const indexRef = useRef<PinIndex | null>(null);
   const [isReady, setIsReady] = useState(false);
@@ -51,14 +60,15 @@ export function NativeMapView({ ref, pins, renderPin, theme, ...props }: MapView
   );
 
   const mapStyle = useMemo(() => buildGoogleMapStyle(theme), [theme]);
+  const orderedPins = useStablePinOrder(pins);
   const mapChildren = useMemo(
     () => [
-      ...(pins ?? []).map((pin) => (
+      ...orderedPins.map((pin) => (
         <ClusteredPin key={pin.id} pin={pin} coordinate={toLatLng(pin)} renderPin={renderPin} />
       )),
       <Overlays key="overlays" />,
     ],
-    [pins, renderPin],
+    [orderedPins, renderPin],
   );
 
   return (
