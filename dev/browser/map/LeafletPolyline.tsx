@@ -11,6 +11,7 @@ export function LeafletPolyline({ points, color, width, isDashed }: MapPolylineP
       weight: width,
       dashArray: isDashed ? '8 12' : undefined,
       interactive: false,
+      smoothFactor: 0.3,
     }).addTo(map);
     return () => void line.remove();
   }, [map, points, color, width, isDashed]);
