@@ -63,10 +63,10 @@ export const DARK_COLORS: Colors = {
   backdrop: '#00000099',
   shadow: '#00000066',
   ripple: '#FFFFFF1A',
-  mapLand: '#232A27',
-  mapRoad: '#323B37',
-  mapPark: '#22382C',
-  mapWater: '#15262F',
+  mapLand: '#161B19',
+  mapRoad: '#252C29',
+  mapPark: '#182A21',
+  mapWater: '#12242E',
 };
 
 /** The colors of stages, tags and weekdays. */
