@@ -1,5 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import type { TestUser } from '../../dev/testing/testUsers';
+import { createTeam, signInToMap } from '../support/accounts';
 import { expect } from '../support/fixtures';
 import { test } from '../support/PipelineDriver';
+import { buildDefaultStages } from '@/domain/stages/defaultStages';
+import { common } from '@/i18n/locales/en/common';
+import { postSync } from '@/services/api/sync';
+
+function uploadDefaultStages({ apiClient }: TestUser, workspaceId: string) {
+  const updatedAt = new Date().toISOString();
+  return postSync(apiClient, {
+    workspaceId,
+    deviceId: randomUUID(),
+    ops: buildDefaultStages((key) => common.defaultStages[key]).map((stage) => ({
+      id: randomUUID(),
+      entity: 'stage',
+      entityId: randomUUID(),
+      op: 'upsert',
+      payload: { ...stage, createdAt: updatedAt },
+      updatedAt,
+    })),
+  });
+}
 
 test('pipeline and deal inspector', async ({ app, page, pipeline }) => {
   await app.loadDemoTerritory();
@@ -21,15 +43,20 @@ test('pipeline and deal inspector', async ({ app, page, pipeline }) => {
   await app.saveScreenshot('deal-form');
   await app.pressButton('Cancel');
   await app.pressButton('Mark won');
+  await expect(app.getButton('Reopen')).toBeVisible();
   await app.saveScreenshot('deal-won');
   await app.pressButton('Reopen');
   await app.pressButton('Mark lost');
   await app.sheet.getByRole('checkbox', { name: 'Price' }).click();
   await app.saveScreenshot('deal-lost-reason');
   await app.pressButton('Mark lost', app.sheet);
+  await expect(app.getButton('Reopen')).toBeVisible();
   await app.saveScreenshot('deal-lost');
-  await app.closeInspector();
+});
 
+test('closed deals, filters and stages', async ({ app, page, pipeline }) => {
+  await app.loadDemoTerritory();
+  await app.openDestination('Pipeline');
   for (const name of ['Won', 'Lost']) {
     await page.getByRole('tab', { name }).click();
     await app.saveScreenshot(`pipeline-${name.toLowerCase()}`);
@@ -73,4 +100,22 @@ test('empty pipeline and invalid input', async ({ app, pipeline }) => {
   }
   await pipeline.selectStageAction('Qualified', 'Delete');
   await app.saveScreenshot('stage-minimum');
+});
+
+test('pipeline of a team member', async ({ app, pipeline }) => {
+  const { owner, member, workspaceId } = await createTeam();
+  await signInToMap(app, member);
+  await app.addContact({ Company: 'Acme Logistics' });
+  await app.closeInspector();
+  await app.openDestination('Pipeline');
+  await app.pressButton('New deal');
+  await expect(app.inspector).toContainText('No stages yet');
+  await app.saveScreenshot('deal-form-no-stages');
+  await app.closeInspector();
+
+  await uploadDefaultStages(owner, workspaceId);
+  await pipeline.addDeal({ title: 'Warehouse scanners' });
+  await app.saveScreenshot('pipeline-team');
+  await pipeline.openStageSettings();
+  await app.saveScreenshot('stages-read-only');
 });

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { OutcomeBadge } from '@/components/deals/OutcomeBadge';
-import { formatOutcome } from '@/components/deals/outcomeText';
 import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { formatCustomerName } from '@/domain/contacts/names';
+import { toLocalDate } from '@/domain/dates';
 import { joinNonEmpty } from '@/domain/text';
 import { useDealSelection } from '@/hooks/useDealSelection';
 import { useLayout } from '@/hooks/useLayout';
@@ -28,7 +28,7 @@ export function ClosedDealList({ query }: { query: PipelineQuery }): ReactNode {
 }
 
 const ClosedDealCard = memo(function ClosedDealCard({ deal }: { deal: DealSummary }): ReactNode {
-  const i18n = useI18n();
+  const { formatMoney, formatRelativeDate } = useI18n();
   const { isSelected, openDeal } = useDealSelection(deal.id);
   return (
     <Card isSelected={isSelected} onPress={openDeal}>
@@ -44,10 +44,10 @@ const ClosedDealCard = memo(function ClosedDealCard({ deal }: { deal: DealSummar
         </Column>
         <Column style={{ maxWidth: '40%' }}>
           <Text variant="bodyStrong" align="right">
-            {i18n.formatMoney(deal.value, deal.currency)}
+            {formatMoney(deal.value, deal.currency)}
           </Text>
           <Text variant="secondary" color="textMuted" align="right">
-            {formatOutcome(i18n, deal)}
+            {deal.closedAt && formatRelativeDate(toLocalDate(new Date(deal.closedAt)))}
           </Text>
         </Column>
       </Row>

@@ -13,6 +13,7 @@ import { COLUMN_PADDING } from './BoardColumn';
 import { useBoardDrag } from './BoardDragContext';
 import type { BoardScroll } from './useBoardScroll';
 import { Card } from '@/components/ui/Card';
+import { useTheme } from '@/context/ThemeContext';
 import type { LocalDate } from '@/domain/dates';
 import {
   type BoardGeometry,
@@ -34,6 +35,7 @@ export function DragOverlay(props: Props): ReactNode {
 
 /** Follows the pointer, scrolls the board at its edges and reports the column under the pointer. */
 function DraggedCard({ geometry, scroll, ...card }: Props & BoardCardProps): ReactNode {
+  const { colors } = useTheme();
   const { store, position } = useBoardDrag();
   const { scrollRef, scrollOffset } = scroll;
 
@@ -79,7 +81,7 @@ function DraggedCard({ geometry, scroll, ...card }: Props & BoardCardProps): Rea
   const width = geometry.columnWidth - 2 * COLUMN_PADDING;
   return (
     <Animated.View aria-hidden style={[styles.card, { width }, animatedStyle]}>
-      <Card isFloating>
+      <Card isFloating style={{ borderColor: colors.inputBorder }}>
         <BoardCardContent {...card} />
       </Card>
     </Animated.View>

@@ -25,9 +25,20 @@ export function StageDeletionSheet({ stage, stages, dealCount, onClose }: Props)
   const [selectedId, setSelectedId] = useState(
     otherStages.findLast(({ order }) => order < stage.order)?.id,
   );
+  const refusedTitle = t('stages.deletion.refusedTitle', { name: stage.name });
+
+  if (otherStages.length < MIN_STAGE_COUNT) {
+    return (
+      <Sheet title={refusedTitle} onClose={onClose}>
+        <SheetBody>
+          <RefusalBanner message={t('stages.tooFew', { min: MIN_STAGE_COUNT })} />
+        </SheetBody>
+      </Sheet>
+    );
+  }
+
   const targetStageId = resolveStage(otherStages, selectedId).id;
   const holdsDeals = dealCount > 0;
-  const refusedTitle = t('stages.deletion.refusedTitle', { name: stage.name });
 
   // After a refusal the sheet stays open, and its refetched props explain the reason.
   function closeIfDeleted(result: StageDeletionResult): void {
@@ -40,16 +51,6 @@ export function StageDeletionSheet({ stage, stages, dealCount, onClose }: Props)
   function submitDeletion(): void {
     const deletion = { id: stage.id, targetStageId: holdsDeals ? targetStageId : undefined };
     deleteStage.mutate(deletion, { onSuccess: closeIfDeleted });
-  }
-
-  if (otherStages.length < MIN_STAGE_COUNT) {
-    return (
-      <Sheet title={refusedTitle} onClose={onClose}>
-        <SheetBody>
-          <RefusalBanner message={t('stages.tooFew', { min: MIN_STAGE_COUNT })} />
-        </SheetBody>
-      </Sheet>
-    );
   }
 
   return (

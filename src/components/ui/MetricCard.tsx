@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from './createStyles';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 import { Text } from './Text';
 import { RADIUS } from '@/constants/theme';
 
@@ -31,7 +31,7 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
       <Text variant="secondaryStrong" color={mutedColor}>
         {label}
       </Text>
-      <Row gap={0} align="baseline" wrap style={styles.values}>
+      <View style={styles.values}>
         <Text
           variant={isCompact ? 'title' : 'metric'}
           color={isHero ? 'onBrand' : 'text'}
@@ -49,7 +49,7 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
             {value}
           </Text>
         ))}
-      </Row>
+      </View>
     </Column>
   );
 }
@@ -65,7 +65,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   hero: { borderColor: colors.brand, backgroundColor: colors.brand },
-  compact: { paddingHorizontal: 12, paddingVertical: 12 },
+  compact: { paddingHorizontal: 12, paddingVertical: 8 },
   ring: {
     position: 'absolute',
     top: -32,
@@ -77,5 +77,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.round,
     opacity: 0.08,
   },
-  values: { columnGap: 8 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 8 },
 }));

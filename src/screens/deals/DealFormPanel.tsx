@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { DealFormFields } from '@/components/deals/DealFormFields';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Form } from '@/components/ui/Form';
 import { FormPanel } from '@/components/ui/FormPanel';
-import { PanelLoader } from '@/components/ui/Panel';
+import { Panel, PanelLoader } from '@/components/ui/Panel';
 import { showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -32,7 +33,20 @@ export function DealFormPanel(props: Props): ReactNode {
   const { t } = useI18n();
   return (
     <PanelLoader query={useStages()} notFoundTitle={t('errors.loadFailed')}>
-      {(stages) => <DealForm {...props} stages={stages} />}
+      {(stages) =>
+        stages.length > 0 ? (
+          <DealForm {...props} stages={stages} />
+        ) : (
+          // A workspace that this device has just joined has no stages before its first sync.
+          <Panel title={t('deals.new')}>
+            <EmptyState
+              icon="albums-outline"
+              title={t('stages.notSynced.title')}
+              message={t('stages.notSynced.message')}
+            />
+          </Panel>
+        )
+      }
     </PanelLoader>
   );
 }

@@ -15,6 +15,10 @@ export const stages = {
   saved: 'Stage saved',
   tooMany: 'A pipeline can have up to %{max} stages.',
   tooFew: 'A pipeline needs at least %{min} stages.',
+  notSynced: {
+    title: 'No stages yet',
+    message: 'You can add deals as soon as this workspace’s stages have synced.',
+  },
   deletion: {
     title: 'Delete %{name}?',
     message: 'This stage holds no deals. Its column is removed from the pipeline.',

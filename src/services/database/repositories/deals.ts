@@ -1,11 +1,13 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import { getCorrectedTime } from '../commitChanges';
-import { findRecord, listActiveRecords, listRecords } from '../recordReads';
+import { listActiveRecords, listRecords } from '../recordReads';
 import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import { activities } from '../schema/activities';
+import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { isVisibleDeal } from './dealSummaries';
 import { listStages } from './stages';
 import type { Deal, DealFields } from '@/domain/deals/deal';
 import {
@@ -51,9 +53,9 @@ export function buildDealFields(store: WorkspaceStore, stages: Stage[], deal: Ne
 
 /** Returns null when the deal or its contact is missing or deleted. */
 export async function findDeal(store: WorkspaceStore, id: string): Promise<Deal | null> {
-  const deal = await findRecord(store, 'deal', id);
-  const contact = deal && (await findRecord(store, 'contact', deal.contactId));
-  return contact ? deal : null;
+  const hasContact = sql`EXISTS (SELECT 1 FROM ${contacts} WHERE ${isVisibleDeal(store)})`;
+  const [deal] = await listRecords(store, 'deal', and(eq(deals.id, id), hasContact));
+  return deal ?? null;
 }
 
 /** Open deals come first, then the newest. */
