@@ -43,10 +43,10 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it up to Android 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },

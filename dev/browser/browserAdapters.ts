@@ -6,10 +6,11 @@ import { openNativeSqlConnection } from '@/services/device/native/nativeSqlite';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { DEMO_USER_LOCATION } from '../demo/towns';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
-import { browserAddressBook } from './browserAddressBook';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
+import { browserAddressBook } from './browserAddressBook';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { browserPhotoPicker, browserPhotoStorage } from './browserPhotos';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletPolyline } from './map/LeafletPolyline';
@@ -28,6 +29,8 @@ export function createBrowserAdapters(): Adapters {
     notifications: createFakeNotifications(
       () => getSimulatedPermission('notifications') === 'granted',
     ),
+    photoPicker: browserPhotoPicker,
+    photoStorage: browserPhotoStorage,
     secureStorage: fakeSecureStorage,
   };
 }

@@ -18,6 +18,7 @@ from pinroute.error_handlers import register_error_handlers
 from pinroute.geocoding import endpoints as geocoding_endpoints
 from pinroute.geocoding.geocoder import Geocoder
 from pinroute.mail.mailer import Mailer
+from pinroute.photos import endpoints as photo_endpoints
 from pinroute.rate_limiter import RateLimiter
 from pinroute.routing import endpoints as routing_endpoints
 from pinroute.routing.router import Router
@@ -58,6 +59,7 @@ def create_app(settings: Settings, geocoder: Geocoder, router: Router, mailer: M
     app.include_router(geocoding_endpoints.router)
     app.include_router(routing_endpoints.router)
     app.include_router(sync_endpoints.router)
+    app.include_router(photo_endpoints.router)
     return app
 
 

@@ -33,6 +33,10 @@ class Settings(DatabaseSettings):
     mail_outbox_poll_seconds: int = 60
     max_body_bytes: int = 10 * 1024 * 1024
 
+    max_photo_bytes: int = 5 * 1024 * 1024
+    max_photos_per_activity: int = 100
+    max_workspace_photo_bytes: int = 50 * 1024 * 1024 * 1024
+
     jwt_secret: JwtSecret
     access_token_ttl_seconds: int = 15 * 60
     refresh_token_ttl_days: int = 90
@@ -52,6 +56,8 @@ class Settings(DatabaseSettings):
     # Per user.
     invite_rate_limit: RateLimit = "300/day"
     invite_accept_rate_limit: RateLimit = "30/hour"
+    photo_upload_rate_limit: RateLimit = "300/minute"
+    photo_download_rate_limit: RateLimit = "1200/minute"
 
 
 class ProductionSettings(Settings):

@@ -1,6 +1,7 @@
 import type { ActivityFields } from './activities/activity';
 import type { ContactFields } from './contacts/contact';
 import type { DealFields } from './deals/deal';
+import type { PhotoFields } from './photos/photo';
 import type { RecordMetadata } from './records';
 import type { RouteFields } from './routes/route';
 import type { StageFields } from './stages/stage';
@@ -14,6 +15,7 @@ export interface EntityFields {
   activity: ActivityFields;
   tag: TagFields;
   route: RouteFields;
+  photo: PhotoFields;
 }
 
 export type EntityName = keyof EntityFields;

@@ -17,6 +17,9 @@ const ROUTES: RouteHandlers = {
   'POST /geocode': () => throwHttpError(404, 'address_not_found'),
   'POST /route': () => throwHttpError(503, 'router_unavailable'),
   'POST /route/week': () => throwHttpError(503, 'router_unavailable'),
+  // It stores no files either. The tests in e2e/sync transfer photos with the real server.
+  'PUT /workspaces/{workspaceId}/photos/{photoId}': () => throwHttpError(409, 'photo_storage_full'),
+  'GET /workspaces/{workspaceId}/photos/{photoId}': () => throwHttpError(404, 'photo_not_found'),
 };
 
 /** The API for Jest. It replaces axios's transport, so it needs no socket and no real timers. */
@@ -61,7 +64,8 @@ export class InMemoryApiServer {
     this.requests.push({ route, accessToken });
     try {
       const { handler, pathParameters } = matchRoute(route);
-      const requestBody: unknown = config.data && JSON.parse(config.data);
+      const requestBody: unknown =
+        typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
       const body = handler({ state: this.state, body: requestBody, pathParameters, accessToken });
       return { status: body === undefined ? 204 : 200, body };
     } catch (error) {

@@ -1,7 +1,7 @@
 import type { ServerState } from './serverState';
 import type { paths } from '@/services/api/generated/schema';
 
-type Method = 'get' | 'post' | 'patch' | 'delete';
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type Json<Body> = { content: { 'application/json': Body } };
 
 type RouteEntry = {

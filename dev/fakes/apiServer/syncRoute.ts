@@ -29,6 +29,7 @@ export const handleSync: RouteHandlers['POST /sync'] = (request) => {
       activities: listRecords('activity'),
       tags: listRecords('tag'),
       routes: listRecords('route'),
+      photos: listRecords('photo'),
     },
     workspace: workspace.details,
     cursor: String(cursorRevision),

@@ -9,7 +9,7 @@ from pydantic import create_model
 
 from pinroute.sync import records
 
-EntityName = Literal["contact", "deal", "stage", "activity", "tag", "route"]
+EntityName = Literal["contact", "deal", "stage", "activity", "tag", "route", "photo"]
 
 
 class RecordKey(NamedTuple):
@@ -54,4 +54,5 @@ ENTITIES: dict[EntityName, Entity] = {
     "activity": Entity("activities", records.ActivityFields, records.ActivityRecord),
     "tag": Entity("tags", records.TagFields, records.TagRecord),
     "route": Entity("routes", records.RouteFields, records.RouteRecord),
+    "photo": Entity("photos", records.PhotoFields, records.PhotoRecord),
 }

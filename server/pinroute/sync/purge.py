@@ -40,6 +40,9 @@ def purge_workspace(session: Session, workspace_id: UUID, is_expired: ColumnElem
     contact_ids = {key.id for key in keys if key.entity == "contact"}
     if contact_ids:
         keys += purge_records(session, workspace, has_field_value("contactId", contact_ids))
+    activity_ids = {key.id for key in keys if key.entity == "activity"}
+    if activity_ids:
+        keys += purge_records(session, workspace, has_field_value("activityId", activity_ids))
 
     store = RecordStore(session, workspace_id, get_current_epoch(session))
     remove_stops(store, contact_ids)

@@ -84,6 +84,11 @@ class ActivityFields(SyncModel):
     author_id: Identifier
 
 
+class PhotoFields(SyncModel):
+    activity_id: Identifier
+    is_uploaded: bool = False
+
+
 class TagFields(SyncModel):
     name: TagName
     color: HexColor
@@ -144,6 +149,10 @@ class StageRecord(StageFields, RecordMetadata):
 
 
 class ActivityRecord(ActivityFields, RecordMetadata):
+    pass
+
+
+class PhotoRecord(PhotoFields, RecordMetadata):
     pass
 
 

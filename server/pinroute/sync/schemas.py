@@ -77,6 +77,7 @@ class SyncChanges(ApiModel):
     activities: list[records.ActivityRecord]
     tags: list[records.TagRecord]
     routes: list[records.RouteRecord]
+    photos: list[records.PhotoRecord]
 
 
 class SyncPageInfo(ApiModel):

@@ -22,6 +22,7 @@ DEFAULT_PAYLOADS = {
     },
     "stage": {"name": "Lead", "order": 0, "defaultProbability": 10},
     "activity": {"contactId": "dana", "type": "call", "at": "2024-03-04T09:00:00.000Z", "note": ""},
+    "photo": {"activityId": "visit"},
     "tag": {"name": "VIP", "color": "#16A34A"},
     "route": {"date": "2024-03-05", "startTime": "09:00", "stops": [], "status": "planned"},
 }

@@ -23,6 +23,7 @@ const ENTITY_ICONS: Record<EntityName, IconName> = {
   activity: 'document-text-outline',
   tag: 'pricetag-outline',
   route: 'navigate-outline',
+  photo: 'image-outline',
 };
 
 export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNode {

@@ -4,6 +4,7 @@ import { activities } from './schema/activities';
 import { collation } from './schema/collation';
 import { contacts } from './schema/contacts';
 import { deals } from './schema/deals';
+import { photos } from './schema/photos';
 import { routes } from './schema/routes';
 import { stages } from './schema/stages';
 import { tags } from './schema/tags';
@@ -22,6 +23,7 @@ export const ENTITY_TABLES = {
   deal: deals,
   activity: activities,
   route: routes,
+  photo: photos,
 } satisfies { [Name in EntityName]: { $inferSelect: EntityRecord<Name> } };
 
 export const ENTITY_NAMES = Object.keys(ENTITY_TABLES) as EntityName[];

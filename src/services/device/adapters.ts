@@ -6,6 +6,7 @@ import type { Links } from './links';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NotificationsAdapter } from './notifications';
+import type { PhotoPicker, PhotoStorage } from './photos';
 import type { SecureStorage } from './secureStorage';
 import type { SqlConnection } from './sqlite';
 
@@ -20,5 +21,7 @@ export interface Adapters {
   location: LocationAdapter;
   map: MapAdapter;
   notifications: NotificationsAdapter;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
   secureStorage: SecureStorage;
 }

@@ -1,8 +1,9 @@
-import { GEOCODE_RETRY_INTERVAL_MS, startGeocodeQueue } from './geocodeQueue';
+import { startGeocodeQueue } from './geocodeQueue';
 import { ApiError } from '@/services/api/apiError';
 import { findRecord } from '@/services/database/recordReads';
 import { setManualPosition } from '@/services/database/repositories/contactPositions';
 import { updateContact } from '@/services/database/repositories/contacts';
+import { RETRY_INTERVAL_MS } from '@/services/retryingQueue';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { addContact, buildAddress, createTestStore } from '@dev/testing/testStore';
 
@@ -75,7 +76,7 @@ test('retries 60 s after a network error', async () => {
 
   await startQueue();
 
-  expect((await getContactAfter(GEOCODE_RETRY_INTERVAL_MS - 1)).geocodeStatus).toBe('pending');
+  expect((await getContactAfter(RETRY_INTERVAL_MS - 1)).geocodeStatus).toBe('pending');
   expect((await getContactAfter(1)).geocodeStatus).toBe('ok');
 });
 

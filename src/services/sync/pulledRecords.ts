@@ -17,6 +17,7 @@ const CHANGE_KEYS = {
   deal: 'deals',
   activity: 'activities',
   route: 'routes',
+  photo: 'photos',
 } as const satisfies Record<EntityName, keyof SyncResponse['changes']>;
 
 /** Above this, comparing the records costs more than storing them. */

@@ -14,11 +14,15 @@ from pinroute.sync.ops.stages import get_first_stage_id
 from pinroute.sync.schemas import SyncOp
 from pinroute.sync.store import RecordStore
 
-PARENT_FIELDS: dict[str, EntityName] = {"contactId": "contact", "dealId": "deal"}
+PARENT_FIELDS: dict[str, EntityName] = {
+    "contactId": "contact",
+    "dealId": "deal",
+    "activityId": "activity",
+}
 
 
 def list_parent_keys(op: SyncOp) -> list[RecordKey]:
-    """Return the contact and the deal that the unvalidated payload names, for preloading."""
+    """Return the parent records that the unvalidated payload names, for preloading."""
     return [
         RecordKey(entity, op.payload[name])
         for name, entity in PARENT_FIELDS.items()
@@ -35,6 +39,8 @@ def resolve_references(context: PushContext, previous: Record | None, merged: Re
 
     if has_changed("contactId") and not get_target(store, "contact", values["contactId"]):
         raise OpRejectedError("record_purged", f"contact {values['contactId']} was purged")
+    if has_changed("activityId") and not get_target(store, "activity", values["activityId"]):
+        raise OpRejectedError("record_purged", f"activity {values['activityId']} was purged")
     if has_changed("dealId") and not get_target(store, "deal", values["dealId"]):
         values["dealId"] = None
     if has_changed("stageId") and is_deleted(store, "stage", values["stageId"]):

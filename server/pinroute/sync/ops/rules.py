@@ -16,7 +16,10 @@ def save_merged_record(context: PushContext, previous: Record | None, merged: Re
     store = context.store
     was_deleted = previous is not None and previous.is_deleted
     is_deletion = previous is not None and not was_deleted and merged.is_deleted
+    is_restore = was_deleted and not merged.is_deleted
 
+    if merged.entity == "photo":
+        enforce_photo_fields(previous, merged)
     resolve_references(context, previous, merged)
     check_merged_values(merged)
     if merged.entity == "stage" and is_deletion:
@@ -27,8 +30,17 @@ def save_merged_record(context: PushContext, previous: Record | None, merged: Re
         stages.move_deals_to_first_stage(store, merged.id)
     if merged.entity == "tag" and is_deletion:
         remove_tag_from_records(store, merged.id)
-    if merged.entity == "contact" and was_deleted and not merged.is_deleted:
+    if merged.entity == "contact" and is_restore:
         context.restored_contact_ids.add(merged.id)
+    if merged.entity == "activity" and is_restore:
+        resend_photos(store, {merged.id})
+
+
+def enforce_photo_fields(previous: Record | None, photo: Record) -> None:
+    """Only an upload sets `isUploaded`, and no op moves a photo to another activity."""
+    photo.values["isUploaded"] = previous is not None and previous.values["isUploaded"]
+    if previous is not None:
+        photo.values["activityId"] = previous.values["activityId"]
 
 
 def check_merged_values(record: Record) -> None:
@@ -54,5 +66,12 @@ def remove_tag_from_records(store: RecordStore, tag_id: str) -> None:
 def resend_contact_records(store: RecordStore, contact_ids: set[str]) -> None:
     """Give restored contacts' records a new revision, for devices that already purged them."""
     is_linked = has_field_value("contactId", contact_ids)
-    for record in store.find_records("deal", is_linked) + store.find_records("activity", is_linked):
+    activities = store.find_records("activity", is_linked)
+    for record in store.find_records("deal", is_linked) + activities:
         store.save_record(record)
+    resend_photos(store, {activity.id for activity in activities})
+
+
+def resend_photos(store: RecordStore, activity_ids: set[str]) -> None:
+    for photo in store.find_records("photo", has_field_value("activityId", activity_ids)):
+        store.save_record(photo)

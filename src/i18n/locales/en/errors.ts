@@ -36,6 +36,12 @@ export const errors = {
     invite_not_found: 'This invite has already been accepted or revoked.',
     invalid_invite_code: 'This code is wrong, used or expired. Ask the owner for a new invite.',
     invalid_cursor: 'The server could not continue syncing from where this device stopped.',
+    photo_not_found: 'This photo is not on the server.',
+    invalid_photo: 'The server cannot read this photo.',
+    photo_too_large: 'This photo is larger than the server allows.',
+    too_many_photos: 'This activity has too many photos. Delete some and try again.',
+    photo_storage_full:
+      'This workspace has used up its photo storage. Ask whoever runs your server for more.',
     address_not_found: 'This address could not be found.',
     geocoder_unavailable: 'Addresses cannot be looked up right now. Try again in a few minutes.',
     start_unreachable: 'No road is near the start point. Choose another one.',

@@ -12,6 +12,7 @@ import { fileImport } from './fileImport';
 import { map } from './map';
 import { navigation } from './navigation';
 import { permissions } from './permissions';
+import { photos } from './photos';
 import { pipeline } from './pipeline';
 import { routes } from './routes';
 import { settings } from './settings';
@@ -37,6 +38,7 @@ export const en = {
   map,
   navigation,
   permissions,
+  photos,
   pipeline,
   routes,
   settings,

@@ -88,6 +88,7 @@ export const sync = {
       activity: 'Activity',
       tag: 'Tag',
       route: 'Route',
+      photo: 'Photo',
     },
     fields: {
       firstName: 'First name',

@@ -3,6 +3,7 @@ import { CREATE_COLLATION_TABLE } from './createCollationTable';
 import { CREATE_DEAL_INDEXES } from './createDealIndexes';
 import { CREATE_DEVICE_LINKS } from './createDeviceLinks';
 import { CREATE_IMPORT_TABLES } from './createImportTables';
+import { CREATE_PHOTO_TABLES } from './createPhotoTables';
 import { CREATE_POSITION_INDEX } from './createPositionIndex';
 import { CREATE_RECORD_TABLES } from './createRecordTables';
 import { CREATE_SYNC_TABLES } from './createSyncTables';
@@ -22,4 +23,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_IMPORT_TABLES,
   CREATE_POSITION_INDEX,
   CREATE_COLLATION_TABLE,
+  CREATE_PHOTO_TABLES,
 ];

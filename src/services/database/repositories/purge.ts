@@ -12,7 +12,7 @@ import { getRetentionCutoff } from '@/domain/retention';
 
 /**
  * Erases the records that were deleted more than 30 days ago, with everything that belongs to a
- * purged contact. It queues no op, because the server and every other device do the same.
+ * purged contact or activity. It queues no op, because the server and other devices do the same.
  */
 export function purgeExpiredRecords(store: WorkspaceStore): Promise<void> {
   return runTransaction(store, async (transaction) => {
@@ -31,11 +31,16 @@ export function purgeExpiredRecords(store: WorkspaceStore): Promise<void> {
       const isExpired = and(eq(table.deleted, true), lt(table.deletedAt, cutoff));
       const hasPurgedContact =
         'contactId' in table ? isOneOf(table.contactId, purgedIds.contact ?? []) : undefined;
+      const hasPurgedActivity =
+        'activityId' in table ? isOneOf(table.activityId, purgedIds.activity ?? []) : undefined;
       const rows = await database.orm
         .delete(table)
-        .where(and(isInWorkspace(store, table), or(isExpired, hasPurgedContact)))
+        .where(and(isInWorkspace(store, table), or(isExpired, hasPurgedContact, hasPurgedActivity)))
         .returning({ id: table.id });
       purgedIds[entity] = rows.map((row) => row.id);
+    }
+    if (purgedIds.photo?.length) {
+      database.publishChange('photo');
     }
 
     await database.orm

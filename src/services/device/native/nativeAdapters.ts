@@ -9,6 +9,7 @@ import { nativeFiles } from './nativeFiles';
 import { nativeLinks } from './nativeLinks';
 import { nativeLocation } from './nativeLocation';
 import { createNativeNotifications } from './nativeNotifications';
+import { nativePhotoPicker, nativePhotoStorage } from './nativePhotos';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { openNativeSqlConnection } from './nativeSqlite';
 
@@ -23,6 +24,8 @@ export function createNativeAdapters(): Adapters {
     location: nativeLocation,
     map: { MapView: NativeMapView, Marker: NativeMarker, Polyline: NativePolyline },
     notifications: createNativeNotifications(),
+    photoPicker: nativePhotoPicker,
+    photoStorage: nativePhotoStorage,
     secureStorage: nativeSecureStorage,
   };
 }
