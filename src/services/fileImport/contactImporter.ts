@@ -42,12 +42,21 @@ export async function createContactImporter(
     contacts.forEach((contact) => index.addContact({ id: contact.id, fields: contact })),
   );
 
-  const buildFields = ({ coordinates, tagNames, ...details }: ImportedContact): ContactFields =>
-    buildContactFields(store, {
-      ...details,
-      ...(coordinates && buildManualPosition(details.address, coordinates)),
-      tagIds: tagImporter.getTagIds(tagNames),
+  function buildFields(row: ImportedContact): ContactFields {
+    const { firstName, lastName, company, address, phones, emails, coordinates } = row;
+    const tagIds = tagImporter.getTagIds(row.tagNames);
+    const position = coordinates && buildManualPosition(address, coordinates);
+    return buildContactFields(store, {
+      firstName,
+      lastName,
+      company,
+      address,
+      phones,
+      emails,
+      tagIds,
+      ...position,
     });
+  }
 
   return async (transaction, rows) => {
     await tagImporter.createMissingTags(transaction, rows);
