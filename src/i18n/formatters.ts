@@ -20,6 +20,8 @@ export interface Formatters {
   formatRelativeDate: (date: LocalDate) => string;
   formatWeekday: (date: LocalDate) => string;
   formatMonth: (date: LocalDate) => string;
+  /** "January 2027". */
+  formatMonthAndYear: (date: LocalDate) => string;
   formatTime: (date: Date) => string;
   /** "Yesterday, 2:30 PM". */
   formatDateTime: (date: Date) => string;
@@ -93,6 +95,7 @@ export function createFormatters(locale: string, units: DistanceUnit, t: Transla
     formatRelativeDate,
     formatWeekday: createDateFormatter({ weekday: 'short' }),
     formatMonth: createDateFormatter({ month: 'short' }),
+    formatMonthAndYear: createDateFormatter({ month: 'long', year: 'numeric' }),
     formatTime: (date) => timeFormat.format(date),
     formatDateTime: (date) =>
       t('common.dateAndTime', {

@@ -51,12 +51,12 @@ function calculateTotals(groups: DealGroup[]): DealTotals {
   };
 }
 
-function sumValues(groups: DealGroup[]): number {
+export function sumValues(groups: Pick<DealGroup, 'valueCents'>[]): number {
   return fromCents(sumBy(groups, (group) => group.valueCents));
 }
 
 /** Rounds once, to the cent. Cents times a percentage can exceed `Number.MAX_SAFE_INTEGER`. */
-function sumWeightedValues(groups: Pick<DealGroup, 'valueCents' | 'probability'>[]): number {
+export function sumWeightedValues(groups: Pick<DealGroup, 'valueCents' | 'probability'>[]): number {
   const total = groups.reduce(
     (sum, { valueCents, probability }) => sum + BigInt(valueCents) * BigInt(probability),
     0n,

@@ -9,6 +9,7 @@ import { deviceContacts } from './deviceContacts';
 import { duplicates } from './duplicates';
 import { errors } from './errors';
 import { fileImport } from './fileImport';
+import { insights } from './insights';
 import { map } from './map';
 import { navigation } from './navigation';
 import { permissions } from './permissions';
@@ -35,6 +36,7 @@ export const en = {
   duplicates,
   errors,
   fileImport,
+  insights,
   map,
   navigation,
   permissions,

@@ -87,24 +87,24 @@ export function listActivities(
   );
 }
 
+/** Like `isVisibleActivity`, for a query that does not join `contacts`. */
+export function isCountedActivity(store: WorkspaceStore): SQL | undefined {
+  // Few contacts are deleted, so excluding them is much faster than joining every contact.
+  const deletedContactIds = store.database.orm
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(and(isInWorkspace(store, contacts), eq(contacts.deleted, true)));
+  return and(
+    isActiveRecord(store, activities),
+    notInArray(activities.contactId, deletedContactIds),
+  );
+}
+
 export function countActivities(
   store: WorkspaceStore,
   condition: SQL | undefined,
 ): Promise<number> {
-  const { orm } = store.database;
-  // Few contacts are deleted, so excluding them is much faster than joining every contact.
-  const deletedContactIds = orm
-    .select({ id: contacts.id })
-    .from(contacts)
-    .where(and(isInWorkspace(store, contacts), eq(contacts.deleted, true)));
-  return orm.$count(
-    activities,
-    and(
-      isActiveRecord(store, activities),
-      notInArray(activities.contactId, deletedContactIds),
-      condition,
-    ),
-  );
+  return store.database.orm.$count(activities, and(isCountedActivity(store), condition));
 }
 
 /** Returns the appointments that match `condition`, earliest first. */

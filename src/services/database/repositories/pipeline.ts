@@ -84,7 +84,7 @@ function matchesPipelineQuery(store: WorkspaceStore, query: PipelineQuery): SQL 
   );
 }
 
-function isInColumn(store: WorkspaceStore, columnId: string): SQL {
+export function isInColumn(store: WorkspaceStore, columnId: string): SQL {
   return sql`${deals.stageId} IN (
     SELECT ${stages.id} FROM ${stages}
     WHERE ${isInWorkspace(store, stages)} AND ${selectColumnId(store, stages.id)} = ${columnId}
@@ -92,7 +92,7 @@ function isInColumn(store: WorkspaceStore, columnId: string): SQL {
 }
 
 /** Deals of a stage that another device deleted are in the first column, where sync moves them. */
-function selectColumnId(store: WorkspaceStore, stageId: SQLiteColumn): SQL<string> {
+export function selectColumnId(store: WorkspaceStore, stageId: SQLiteColumn): SQL<string> {
   const activeIds = sql`SELECT ${stages.id} FROM ${stages} WHERE ${isActiveRecord(store, stages)}`;
   return sql`CASE WHEN ${stageId} IN (${activeIds}) THEN ${stageId}
     ELSE (${activeIds} ORDER BY ${stages.order}, ${stages.id} LIMIT 1) END`;
