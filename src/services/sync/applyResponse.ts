@@ -33,7 +33,7 @@ export function applyResponse(store: WorkspaceStore, exchange: SyncExchange): Pr
     await saveSharedWorkspace(transaction, response.workspace);
     await applyResults(transaction, exchange);
     const hasStaleRecords = await applyReset(transaction, exchange);
-    await applyChanges(transaction, response, hasStaleRecords);
+    await applyChanges(transaction, exchange, hasStaleRecords);
     await updateSyncState(transaction, { cursor: response.cursor, needsFullPull: false });
 
     const clockOffsetMs = calculateClockOffset(response.serverTime, exchange);
@@ -97,7 +97,7 @@ async function applyReset(
 
 async function applyChanges(
   store: WorkspaceStore,
-  response: SyncResponse,
+  { ops, response }: SyncExchange,
   hasStaleRecords: boolean,
 ): Promise<void> {
   for (const entity of ENTITY_NAMES) {
@@ -105,7 +105,7 @@ async function applyChanges(
     if (records.length === 0) {
       continue;
     }
-    await storePulledRecords(store, entity, records);
+    await storePulledRecords(store, entity, records, ops);
     await markPresentOnServer(store, entity, records);
     if (hasStaleRecords) {
       await unmarkStaleRecords(store, entity, records);

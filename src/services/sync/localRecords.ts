@@ -10,7 +10,7 @@ import type { SyncOp } from '@/domain/sync/syncOp';
 
 type RecordKey = Pick<SyncOp, 'entity' | 'entityId'>;
 
-function listRecordIds(keys: RecordKey[], entity: EntityName): string[] {
+export function listRecordIds(keys: RecordKey[], entity: EntityName): string[] {
   return keys.filter((key) => key.entity === entity).map((key) => key.entityId);
 }
 

@@ -3,10 +3,11 @@ import type { SyncResponse } from '../api/sync';
 import { storeRecords } from '../database/entityTables';
 import { getRecordsById } from '../database/recordReads';
 import type { WorkspaceStore } from '../database/workspaceStore';
-import { groupOpsByRecordId } from './localRecords';
+import { groupOpsByRecordId, listRecordIds } from './localRecords';
 import { listPendingOpsOfRecords } from './opQueue';
 import type { EntityName, EntityRecord } from '@/domain/entities';
 import { applyOp } from '@/domain/sync/applyOp';
+import type { SyncOp } from '@/domain/sync/syncOp';
 
 type PulledRecord = EntityRecord<EntityName>;
 
@@ -20,9 +21,6 @@ const CHANGE_KEYS = {
   photo: 'photos',
 } as const satisfies Record<EntityName, keyof SyncResponse['changes']>;
 
-/** Above this, comparing the records costs more than storing them. */
-const MAX_COMPARED_RECORD_COUNT = 50;
-
 export function getPulledRecords(response: SyncResponse, entity: EntityName): PulledRecord[] {
   // A server older than the app omits the entities that it does not know.
   return response.changes[CHANGE_KEYS[entity]] ?? [];
@@ -33,12 +31,12 @@ export async function storePulledRecords(
   store: WorkspaceStore,
   entity: EntityName,
   pulledRecords: PulledRecord[],
+  pushedOps: SyncOp[],
 ): Promise<void> {
   const ids = pulledRecords.map((record) => record.id);
   const opsByRecordId = groupOpsByRecordId(await listPendingOpsOfRecords(store, ids), entity);
   // The server returns each pushed record. Storing an unchanged one would refetch every screen.
-  const comparedIds = ids.length <= MAX_COMPARED_RECORD_COUNT ? ids : [];
-  const storedRecordsById = await getRecordsById(store, entity, comparedIds);
+  const storedRecordsById = await getRecordsById(store, entity, listRecordIds(pushedOps, entity));
   const changedRecords = pulledRecords
     .map((record) => opsByRecordId[record.id]?.reduce(applyOp, record) ?? record)
     .filter((record) => !isEqual(record, storedRecordsById.get(record.id)));
