@@ -1,6 +1,7 @@
-import { compact, delay, groupBy, partition } from 'es-toolkit';
+import { delay, omit, partition, pick } from 'es-toolkit';
 import { IMPORT_BATCH_SIZE } from './runImport';
-import type { ContactFields } from '@/domain/contacts/contact';
+import type { Contact } from '@/domain/contacts/contact';
+import { POSITION_FIELDS } from '@/domain/contacts/position';
 import { revertContactChange } from '@/domain/fileImport/contactChanges';
 import { getRecordsById } from '@/services/database/recordReads';
 import { deleteRecords, updateRecords } from '@/services/database/recordWrites';
@@ -25,25 +26,39 @@ async function revertBatch(transaction: WorkspaceStore, runId: string): Promise<
   const changes = await popImportChanges(transaction, runId, IMPORT_BATCH_SIZE);
   const [edits, creations] = partition(changes, ({ contactChange }) => contactChange !== null);
 
-  const editsById = groupBy(edits, ({ entityId }) => entityId);
-  await updateRecords(
-    transaction,
-    'contact',
-    await listStoredIds(transaction, 'contact', edits),
-    (contact) =>
-      compact(
-        (editsById[contact.id] ?? []).map(({ contactChange }) => contactChange),
-      ).reduce<ContactFields>(
-        (fields, change) => ({ ...fields, ...revertContactChange(fields, change) }),
-        contact,
-      ),
-  );
+  await revertContactEdits(transaction, edits);
   for (const entity of ['deal', 'contact'] as const) {
     await deleteRecords(transaction, entity, await listStoredIds(transaction, entity, creations));
   }
   const tagIds = await listStoredIds(transaction, 'tag', creations);
   await deleteRecords(transaction, 'tag', await listUnusedTagIds(transaction, tagIds));
   return changes.length > 0;
+}
+
+async function revertContactEdits(
+  transaction: WorkspaceStore,
+  edits: ImportChange[],
+): Promise<void> {
+  const contactsById = await getRecordsById(
+    transaction,
+    'contact',
+    edits.map(({ entityId }) => entityId),
+  );
+  for (const { entityId, contactChange } of edits) {
+    const contact = contactsById.get(entityId);
+    if (contact && contactChange) {
+      contactsById.set(entityId, { ...contact, ...revertContactChange(contact, contactChange) });
+    }
+  }
+  const ids = [...contactsById.keys()];
+  const getRevertedContact = (contact: Contact): Contact => contactsById.get(contact.id) ?? contact;
+  // The server removes a manual pin only for a reset that is sent without an address.
+  await updateRecords(transaction, 'contact', ids, (contact) =>
+    omit(getRevertedContact(contact), POSITION_FIELDS),
+  );
+  await updateRecords(transaction, 'contact', ids, (contact) =>
+    pick(getRevertedContact(contact), POSITION_FIELDS),
+  );
 }
 
 /** Omits the records whose tombstone has been purged since the import. */
