@@ -1,0 +1,41 @@
+import { intersection, uniq } from 'es-toolkit';
+import { type Analysis, listMentions, listRecordMentions } from '../analysis';
+import type { Command } from '../command';
+import { type Mention, RANKS } from '../names/findMentions';
+import { listContactIds, resolveContact } from '../names/resolveTarget';
+import { isProperNoun } from '../text/commandText';
+import { getDate } from '../values/findDates';
+import { toLocalDate } from '@/domain/dates';
+
+export function buildPlanRoute(analysis: Analysis): Command<'planRoute'> {
+  const mentions = intersection(
+    listRecordMentions(analysis),
+    listMentions(analysis, 'person', 'company'),
+  ).filter((mention) => mention.rank > RANKS.ordinaryWord || isProperNoun(analysis.text, mention));
+  const stops = groupByStop(mentions).map((group) => resolveContact(analysis, group));
+  const defaultDate = stops.length > 0 ? toLocalDate(analysis.context.referenceTime) : null;
+  return {
+    intent: 'planRoute',
+    date: getDate(analysis.dates, 'future') ?? defaultDate,
+    contactIds: uniq(stops.flatMap((stop) => stop.contactId ?? [])),
+    unresolvedStops: stops.filter((stop) => stop.contactId === null),
+  };
+}
+
+/** Consecutive mentions of one contact, as in "Dana at Acme", are one stop. */
+function groupByStop(mentions: Mention[]): Mention[][] {
+  const groups: Mention[][] = [];
+  for (const mention of mentions) {
+    const group = groups.at(-1);
+    if (
+      group?.every(
+        (other) => intersection(listContactIds(other), listContactIds(mention)).length > 0,
+      )
+    ) {
+      group.push(mention);
+    } else {
+      groups.push([mention]);
+    }
+  }
+  return groups;
+}

@@ -1,0 +1,77 @@
+import { type Analysis, listConcepts, listMentions } from '../analysis';
+import { isCapitalized, isProperNoun } from '../text/commandText';
+import { getGap, getLength, maskSpans, type TextSpan } from '../text/spans';
+import { isCjk, splitWords } from '../text/words';
+import { type Mention, RANKS } from './findMentions';
+
+/** Two characters of one script. Hiragana is left out, because it spells the grammar. */
+const SAME_SCRIPT_PAIR = /^([\u3400-\u9fff]{2}|[\u30a1-\u30fc]{2}|[\uac00-\ud7af]{2})$/;
+
+/** False when the text may name someone who is not in the workspace, so the user must be asked. */
+export function isCertain(analysis: Analysis, mention: Mention): boolean {
+  if (mention.rank === RANKS.ordinaryWord && !isProperNoun(analysis.text, mention)) {
+    return false;
+  }
+  const foreignWords = listForeignWords(analysis, mention);
+  const foreignNames = foreignWords.filter((word) => isProperNoun(analysis.text, word));
+  if (listMentions(analysis, 'person', 'company').length === 0 && foreignNames.length > 0) {
+    return false;
+  }
+  return (
+    mention.rank === RANKS.fullName ||
+    !(
+      isSimilarFirstName(mention) ||
+      foreignWords.some((word) => continuesName(analysis, mention, word)) ||
+      foreignNames.some((word) => isEmployer(analysis, mention, word))
+    )
+  );
+}
+
+/** The words that are neither vocabulary nor part of a name that agrees with `mention`. */
+function listForeignWords(
+  { text, concepts, mentions, dates }: Analysis,
+  mention: Mention,
+): TextSpan[] {
+  const contactIds = new Set(mention.matches.map(({ name }) => name.contactId));
+  const agreeingMentions = mentions.filter(({ matches }) =>
+    matches.some(({ name }) => name.contactId === null || contactIds.has(name.contactId)),
+  );
+  const remainder = maskSpans(text.normalized, [...concepts, ...agreeingMentions, ...dates]);
+  return splitWords(remainder).filter((word) => !/\d/.test(word.text));
+}
+
+/** "Mario" is more likely another person than a misspelled "Maria". */
+function isSimilarFirstName({ matches }: Mention): boolean {
+  return matches.every(
+    (match) =>
+      match.name.kind === 'person' && match.hasFirstKey && match.typoCount === match.keyCount,
+  );
+}
+
+/** True for the "Smith" of "Dana Smith", when `mention` is the "Dana" of Dana Reyes. */
+function continuesName({ text }: Analysis, mention: Mention, word: TextSpan): boolean {
+  const isAfter = word.start >= mention.end;
+  const boundary = isAfter ? mention.end : word.end;
+  const separator = text.normalized.slice(boundary, boundary + getGap(mention, word));
+  if (!/^[ -]?$/.test(separator)) {
+    return false;
+  }
+  const replacesPart = mention.matches.every((match) =>
+    isAfter ? !match.hasLastKey : !match.hasFirstKey,
+  );
+  if (isCjk(word.text)) {
+    const isAttached = SAME_SCRIPT_PAIR.test(text.normalized.slice(boundary - 1, boundary + 1));
+    return isAttached && (replacesPart || getLength(mention) === 1);
+  }
+  return (
+    isProperNoun(text, word) ||
+    (replacesPart && isCapitalized(text, word) === isProperNoun(text, mention))
+  );
+}
+
+/** True for the "Globex" of "Dana from Globex". */
+function isEmployer(analysis: Analysis, mention: Mention, word: TextSpan): boolean {
+  return listConcepts(analysis, 'employer', 'affiliation').some(
+    (marker) => marker.start === mention.end + 1 && marker.end + 1 === word.start,
+  );
+}

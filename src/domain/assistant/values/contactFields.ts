@@ -1,0 +1,124 @@
+import { type Analysis, listConcepts } from '../analysis';
+import { getOriginalText, isProperNoun } from '../text/commandText';
+import { containsSpan, getLength, type Span } from '../text/spans';
+import { isCjk, splitWords } from '../text/words';
+import type { Concept } from '../vocabulary/vocabulary';
+import { listSegments, trimSpan } from './freeText';
+
+type TextAnalysis = Pick<Analysis, 'text' | 'concepts'>;
+type ContactSpans = Partial<Record<'name' | 'company' | 'address', Span>>;
+
+const FIELD_MARKERS: Concept[] = [
+  'named',
+  'employer',
+  'employerSuffix',
+  'addressLabel',
+  'channelLabel',
+];
+const COMMAND_WORDS: Concept[] = ['create', 'log', 'contact', 'polite'];
+const HOUSE_NUMBER = /(?<![a-z])\d+[a-d]?(?![a-z\d])/i;
+
+/** Assigns the free text of a "create contact" command to the name, the company and the address. */
+export function findContactFields(analysis: TextAnalysis, channels: Span[]): ContactSpans {
+  const commandWords = listConcepts(analysis, ...COMMAND_WORDS);
+  // Away from the command, these words belong to a name, like "New York" or "Mark".
+  const modifiers = listConcepts(analysis, 'new', 'set', 'meeting').filter(
+    (word) =>
+      word.start === 0 ||
+      (!isProperNoun(analysis.text, word) &&
+        commandWords.some(
+          ({ concept, start }) =>
+            concept === 'contact' && start >= word.end && start <= word.end + 1,
+        )),
+  );
+  const delimiters = [
+    ...channels,
+    ...commandWords,
+    ...modifiers,
+    ...listConcepts(analysis, ...FIELD_MARKERS),
+  ];
+  const segments = listSegments(analysis, delimiters);
+  const followsMarker = (segment: Span, concept: Concept): boolean => {
+    const gap = { start: segments[segments.indexOf(segment) - 1]?.end ?? 0, end: segment.start };
+    return listConcepts(analysis, concept).some((marker) => containsSpan(gap, marker));
+  };
+
+  const street = segments
+    .slice(1)
+    .find(
+      (segment) =>
+        followsMarker(segment, 'addressLabel') ||
+        HOUSE_NUMBER.test(getOriginalText(analysis.text, segment)),
+    );
+  const address = street && extendAddress(analysis, street, segments, delimiters);
+  const others = segments.filter((segment) => !address || !containsSpan(address, segment));
+  const company = others.find((segment, index) => {
+    const next = others[index + 1];
+    return followsMarker(segment, 'employer') || (next && followsMarker(next, 'employerSuffix'));
+  });
+  const [name, unlabeledCompany] = others.filter((segment) => segment !== company);
+  if (!name || company) {
+    return { name, company, address };
+  }
+  const parts = splitNameAndCompany(analysis, name);
+  return {
+    name: parts.name ?? unlabeledCompany,
+    company: parts.company ?? unlabeledCompany,
+    address,
+  };
+}
+
+/** An address runs across commas up to the next field. In "Rua Augusta, 15" it starts earlier. */
+function extendAddress(
+  analysis: TextAnalysis,
+  street: Span,
+  segments: Span[],
+  delimiters: Span[],
+): Span {
+  const isBareNumber = /^\d+$/.test(getOriginalText(analysis.text, street));
+  const first = (isBareNumber && segments.slice(1)[segments.indexOf(street) - 2]) || street;
+  const limit = Math.min(
+    ...delimiters.map(({ start }) => start).filter((start) => start >= street.end),
+  );
+  return { start: first.start, end: (segments.findLast(({ end }) => end <= limit) ?? street).end };
+}
+
+function splitNameAndCompany(analysis: TextAnalysis, segment: Span): ContactSpans {
+  const { start, end } = segment;
+  const listInside = (concept: Concept): Span[] =>
+    listConcepts(analysis, concept).filter((match) => containsSpan(segment, match));
+  const listWordsBefore = (index: number): string[] =>
+    analysis.text.normalized.slice(start, index).trim().split(' ');
+
+  // "Van" is a part of the name in "Jan van Dijk", and introduces the company after a full name.
+  const affiliation = listInside('affiliation').find(
+    (marker) => listWordsBefore(trimSpan(analysis, { start, end: marker.start }).end).length >= 2,
+  );
+  if (affiliation) {
+    return {
+      name: trimSpan(analysis, { start, end: affiliation.start }),
+      company: trimSpan(analysis, { start: affiliation.end, end }),
+    };
+  }
+  const companyType = listInside('companyType').at(-1);
+  if (!companyType) {
+    return { name: segment };
+  }
+  const words = splitWords(analysis.text.normalized.slice(start, end)).map((word) => ({
+    start: start + word.start,
+    end: start + word.end,
+  }));
+  const company = words.find((word) => containsSpan(word, companyType));
+  if (
+    !company ||
+    !isCjk(getOriginalText(analysis.text, company)) ||
+    getLength(company) === getLength(companyType)
+  ) {
+    return { company: segment };
+  }
+  const name = trimSpan(
+    analysis,
+    company.start === start ? { start: company.end, end } : { start, end: company.start },
+  );
+  return { name: getLength(name) > 0 ? name : undefined, company };
+}

@@ -1,0 +1,25 @@
+import { de } from './de';
+import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { it } from './it';
+import { ja } from './ja';
+import { ko } from './ko';
+import { nl } from './nl';
+import { pt } from './pt';
+import type { Vocabulary } from './vocabulary';
+import { zh } from './zh';
+import type { Language } from '@/domain/languages';
+
+export const VOCABULARIES: Record<Language, Vocabulary> = {
+  en,
+  fr,
+  de,
+  it,
+  es,
+  nl,
+  pt,
+  zh,
+  ko,
+  ja,
+};

@@ -1,0 +1,57 @@
+import { useRef, useState } from 'react';
+import { useRecordIndex } from './useAssistantRecords';
+import { showErrorToast } from '@/components/ui/toast';
+import { useI18n } from '@/context/I18nContext';
+import { useWorkspace, useWorkspaceStore } from '@/context/WorkspaceContext';
+import type { Exchange } from '@/domain/assistant/conversation';
+import type { RecordIndex } from '@/domain/assistant/names/recordIndex';
+import { parseCommand } from '@/domain/assistant/parseCommand';
+
+export interface Conversation {
+  exchanges: Exchange[];
+  /** Undefined until the first index is built. */
+  index: RecordIndex | undefined;
+  /** Resolves to false when the records could not be read. */
+  submitText: (text: string) => Promise<boolean>;
+  updateExchange: (id: number, changes: Partial<Exchange>) => void;
+  clearExchanges: () => void;
+}
+
+export function useConversation(): Conversation {
+  const { t, language } = useI18n();
+  const { currency } = useWorkspace();
+  const { userId, getDeviceTime } = useWorkspaceStore();
+  const { data, isFetching, isError, refetch } = useRecordIndex();
+  const [exchanges, setExchanges] = useState<Exchange[]>([]);
+  const nextId = useRef(0);
+
+  async function getCurrentIndex(): Promise<RecordIndex | undefined> {
+    if (data && !isFetching && !isError) {
+      return data;
+    }
+    const query = await refetch({ cancelRefetch: false });
+    return query.isError ? undefined : query.data;
+  }
+
+  return {
+    exchanges,
+    index: data,
+    async submitText(text) {
+      const index = await getCurrentIndex();
+      if (!index) {
+        showErrorToast(t('assistant.loadFailed'));
+        return false;
+      }
+      const referenceTime = new Date(getDeviceTime());
+      const result = parseCommand(text, { index, language, referenceTime, currency, userId });
+      const exchange = { id: nextId.current++, text, result, choices: [], outcome: null };
+      setExchanges((previous) => [...previous, exchange]);
+      return true;
+    },
+    updateExchange: (id, changes) =>
+      setExchanges((previous) =>
+        previous.map((exchange) => (exchange.id === id ? { ...exchange, ...changes } : exchange)),
+      ),
+    clearExchanges: () => setExchanges([]),
+  };
+}
