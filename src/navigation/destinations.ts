@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { TabParamList } from './types';
 import type { IconName } from '@/components/ui/Icon';
+import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { RoutesScreen } from '@/screens/routes/RoutesScreen';
@@ -26,6 +27,12 @@ export const PRIMARY_DESTINATIONS: Destination[] = [
 /** The destinations in the phone's More menu. */
 export const SECONDARY_DESTINATIONS: Destination[] = [
   { name: 'Routes', component: RoutesScreen, icon: 'navigate-outline', activeIcon: 'navigate' },
+  {
+    name: 'Assistant',
+    component: AssistantScreen,
+    icon: 'sparkles-outline',
+    activeIcon: 'sparkles',
+  },
   { name: 'Settings', component: SettingsScreen, icon: 'settings-outline', activeIcon: 'settings' },
 ];
 

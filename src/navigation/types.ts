@@ -7,6 +7,7 @@ export type TabParamList = {
   Contacts: undefined;
   Routes: undefined;
   Pipeline: undefined;
+  Assistant: undefined;
   Settings: undefined;
 };
 
