@@ -5,6 +5,7 @@ export const today = {
     dueToday: 'Due today',
     upcoming: 'Upcoming',
     appointments: 'Today’s schedule',
+    dueVisits: 'Visit due',
     deals: 'Deals that need attention',
   },
   noFollowUps: {
