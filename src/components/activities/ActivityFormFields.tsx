@@ -4,6 +4,7 @@ import { ActivityDealField } from './ActivityDealField';
 import { ActivityTypePicker } from './ActivityTypePicker';
 import { FollowUpDateField } from './FollowUpDateField';
 import { ContactPickerField } from '@/components/contacts/ContactPickerField';
+import { PhotosField } from '@/components/photos/PhotosField';
 import { DateField, TimeField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/Form';
 import { Row } from '@/components/ui/Stack';
@@ -14,7 +15,13 @@ import type { ActivityFormValues } from '@/domain/activities/activityForm';
 
 const MIN_LENGTH_FOR_COUNTER = MAX_NOTE_LENGTH * 0.9;
 
-export function ActivityFormFields({ hasContactField }: { hasContactField: boolean }): ReactNode {
+interface Props {
+  /** Null for a new activity. */
+  activityId: string | null;
+  hasContactField: boolean;
+}
+
+export function ActivityFormFields({ activityId, hasContactField }: Props): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
   const { values, errors, touched, setValues } = useFormikContext<ActivityFormValues>();
@@ -55,6 +62,7 @@ export function ActivityFormFields({ hasContactField }: { hasContactField: boole
         }
         multiline
       />
+      <PhotosField activityId={activityId} />
       <Row align="flex-start">
         <DateField
           label={t('activities.form.date')}

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { TimelineRow } from './TimelineRow';
+import { TimelinePhotos } from '@/components/photos/TimelinePhotos';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/Section';
@@ -34,13 +35,15 @@ export function ActivityTimeline(scope: ActivityScope): ReactNode {
               </Text>
             )}
             {activities.slice(0, rowLimit).map((activity) => (
-              <TimelineRow
-                key={activity.id}
-                activity={activity}
-                currentTimeMs={currentMinute}
-                showsDeal={!scope.dealId}
-                onPress={() => inspector.pushPanel('ActivityForm', { activity })}
-              />
+              <Fragment key={activity.id}>
+                <TimelineRow
+                  activity={activity}
+                  currentTimeMs={currentMinute}
+                  showsDeal={!scope.dealId}
+                  onPress={() => inspector.pushPanel('ActivityForm', { activity })}
+                />
+                <TimelinePhotos activityId={activity.id} />
+              </Fragment>
             ))}
             {activities.length > rowLimit && (
               <Button

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityFormFields } from '@/components/activities/ActivityFormFields';
 import { DeleteActivityButton } from '@/components/activities/DeleteActivityButton';
+import type { PhotoFormValues } from '@/components/photos/PhotosField';
 import { Form } from '@/components/ui/Form';
 import { FormPanel } from '@/components/ui/FormPanel';
 import { showToast } from '@/components/ui/toast';
@@ -15,10 +16,11 @@ import {
   toActivityFormValues,
 } from '@/domain/activities/activityForm';
 import { formatContactName } from '@/domain/contacts/names';
+import { NO_PHOTO_CHANGES } from '@/domain/photos/photo';
 import { pickChangedFields } from '@/domain/records';
-import { useCreateActivity, useUpdateActivity } from '@/hooks/useActivities';
 import { useContact } from '@/hooks/useContacts';
 import { useLogOffer } from '@/hooks/useLogOffer';
+import { useSaveActivityWithPhotos } from '@/hooks/usePhotos';
 
 /** The inherited props preset a new activity. Without `contactId`, the form asks for a contact. */
 interface Props extends Partial<ActivityDetails> {
@@ -32,31 +34,23 @@ interface Props extends Partial<ActivityDetails> {
 export function ActivityFormPanel({ activity, title, onSaved, ...preset }: Props): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
-  const createActivity = useCreateActivity();
-  const updateActivity = useUpdateActivity();
+  const saveActivity = useSaveActivityWithPhotos();
   const [logOffer, setLogOffer] = useLogOffer();
   const [initialValues] = useState(() => toActivityFormValues(activity ?? preset, new Date()));
   const contact = useContact(initialValues.contactId || null).data;
 
-  async function saveNewActivity(details: ActivityDetails): Promise<Activity> {
-    const newActivity = await createActivity.mutateAsync(details);
-    if (logOffer?.contactId === details.contactId && logOffer.type === details.type) {
+  async function submitForm({
+    photoChanges,
+    ...values
+  }: ActivityFormValues & PhotoFormValues): Promise<void> {
+    const details = fromActivityFormValues(values);
+    const changes = pickChangedFields(fromActivityFormValues(initialValues), details);
+    const savedActivity = await saveActivity.mutateAsync(
+      activity ? { original: activity, changes, photoChanges } : { details, photoChanges },
+    );
+    if (!activity && logOffer?.contactId === details.contactId && logOffer.type === details.type) {
       setLogOffer(null);
     }
-    return newActivity;
-  }
-
-  async function saveChanges(original: Activity, details: ActivityDetails): Promise<Activity> {
-    const changes = pickChangedFields(fromActivityFormValues(initialValues), details);
-    await updateActivity.mutateAsync({ id: original.id, changes });
-    return { ...original, ...changes };
-  }
-
-  async function submitForm(values: ActivityFormValues): Promise<void> {
-    const details = fromActivityFormValues(values);
-    const savedActivity = await (activity
-      ? saveChanges(activity, details)
-      : saveNewActivity(details));
     inspector.popPanel();
     showToast(t('activities.form.saved'));
     onSaved?.(savedActivity);
@@ -64,7 +58,7 @@ export function ActivityFormPanel({ activity, title, onSaved, ...preset }: Props
 
   return (
     <Form
-      initialValues={initialValues}
+      initialValues={{ ...initialValues, photoChanges: NO_PHOTO_CHANGES }}
       validationSchema={buildActivityFormSchema(t)}
       onSubmit={submitForm}
     >
@@ -77,7 +71,10 @@ export function ActivityFormPanel({ activity, title, onSaved, ...preset }: Props
           )
         }
       >
-        <ActivityFormFields hasContactField={initialValues.contactId === ''} />
+        <ActivityFormFields
+          activityId={activity?.id ?? null}
+          hasContactField={initialValues.contactId === ''}
+        />
       </FormPanel>
     </Form>
   );

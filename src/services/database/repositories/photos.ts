@@ -1,0 +1,109 @@
+import { and, asc, desc, eq, isNotNull, isNull, not, notExists, type SQL } from 'drizzle-orm';
+import { isActiveRecord, isInWorkspace, isOneOf } from '../conditions';
+import { deleteRecords, restoreRecords } from '../recordWrites';
+import { photoFiles, photos } from '../schema/photos';
+import { syncOps } from '../schema/syncOps';
+import type { WorkspaceStore } from '../workspaceStore';
+import type { LocalPhoto } from '@/domain/photos/photo';
+
+const LOCAL_PHOTO_COLUMNS = {
+  id: photos.id,
+  isUploaded: photos.isUploaded,
+  fileName: photoFiles.fileName,
+  errorCode: photoFiles.errorCode,
+};
+
+export const IS_FILE_OF_PHOTO = and(
+  eq(photoFiles.workspaceId, photos.workspaceId),
+  eq(photoFiles.photoId, photos.id),
+);
+
+const NEEDS_UPLOAD = and(
+  eq(photos.isUploaded, false),
+  isNotNull(photoFiles.photoId),
+  isNull(photoFiles.errorCode),
+);
+const NEEDS_DOWNLOAD = and(eq(photos.isUploaded, true), isNull(photoFiles.photoId));
+
+/** Returns an activity's photos, oldest first. */
+export function listPhotos(store: WorkspaceStore, activityId: string): Promise<LocalPhoto[]> {
+  return store.database.orm
+    .select(LOCAL_PHOTO_COLUMNS)
+    .from(photos)
+    .leftJoin(photoFiles, IS_FILE_OF_PHOTO)
+    .where(and(isActiveRecord(store, photos), eq(photos.activityId, activityId)))
+    .orderBy(asc(photos.id));
+}
+
+/** Returns the newest photo to upload, or else the newest to download. */
+export async function findNextTransfer(
+  store: WorkspaceStore,
+  skippedIds: string[],
+): Promise<LocalPhoto | undefined> {
+  const { orm } = store.database;
+  // The server accepts a file only for a record that it has.
+  const pendingOps = orm
+    .select({ id: syncOps.id })
+    .from(syncOps)
+    .where(
+      and(
+        isInWorkspace(store, syncOps),
+        eq(syncOps.userId, store.userId),
+        eq(syncOps.entityId, photos.id),
+      ),
+    );
+  const isCandidate = and(
+    isActiveRecord(store, photos),
+    not(isOneOf(photos.id, skippedIds)),
+    notExists(pendingOps),
+  );
+  const findNewest = (condition: SQL | undefined): Promise<LocalPhoto | undefined> =>
+    orm
+      .select(LOCAL_PHOTO_COLUMNS)
+      .from(photos)
+      .leftJoin(photoFiles, IS_FILE_OF_PHOTO)
+      .where(and(condition, isCandidate))
+      .orderBy(desc(photos.id))
+      .limit(1)
+      .get();
+  return (await findNewest(NEEDS_UPLOAD)) ?? findNewest(NEEDS_DOWNLOAD);
+}
+
+/** Queues no op: the server has set the field itself. */
+export async function markPhotoUploaded(store: WorkspaceStore, id: string): Promise<void> {
+  await store.database.orm
+    .update(photos)
+    .set({ isUploaded: true })
+    .where(and(isInWorkspace(store, photos), eq(photos.id, id)));
+  store.database.publishChange('photo');
+}
+
+/** Takes the photo out of the queue until `retryFailedUploads`. */
+export async function markUploadFailed(
+  store: WorkspaceStore,
+  id: string,
+  errorCode: string,
+): Promise<void> {
+  await store.database.orm
+    .update(photoFiles)
+    .set({ errorCode })
+    .where(and(isInWorkspace(store, photoFiles), eq(photoFiles.photoId, id)));
+  store.database.publishChange('photo');
+}
+
+/** Retries all of them, because a limit that refused one photo has refused the later ones too. */
+export async function retryFailedUploads(store: WorkspaceStore): Promise<void> {
+  await store.database.orm
+    .update(photoFiles)
+    .set({ errorCode: null })
+    .where(and(isInWorkspace(store, photoFiles), isNotNull(photoFiles.errorCode)));
+  store.database.publishChange('photo');
+}
+
+export function deletePhoto(store: WorkspaceStore, id: string): Promise<void> {
+  return deleteRecords(store, 'photo', [id]);
+}
+
+export function restorePhoto(store: WorkspaceStore, id: string): Promise<void> {
+  return restoreRecords(store, 'photo', [id]);
+}
