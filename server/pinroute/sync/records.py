@@ -43,6 +43,7 @@ class ContactFields(SyncModel):
     emails: Annotated[list[EmailAddress], Field(max_length=20)]
     tag_ids: TagIds = Field(default_factory=list)
     owner_id: Identifier
+    visit_interval_weeks: Annotated[int, Field(ge=1, le=52)] | None = None
     lat: Latitude | None = None
     lng: Longitude | None = None
     geocode_status: Literal["pending", "ok", "failed", "manual"] | None = None

@@ -14,6 +14,8 @@ INVALID_FIELDS = [
     ("contact", {"address": {"city": "\x00"}}),
     ("contact", {"lat": float("nan"), "lng": 0, "geocodeStatus": "manual"}),
     ("contact", {"geocodeStatus": "ok"}),
+    ("contact", {"visitIntervalWeeks": 0}),
+    ("contact", {"visitIntervalWeeks": 53}),
     ("contact", {"addedTagIds": ["\x00"]}),
     ("contact", {"createdAt": "\ud800"}),
     ("contact", {"previousCursor": "0.0.0.0\n"}),

@@ -1,5 +1,6 @@
 import { isPlainObject, isString } from 'es-toolkit';
 import { ACTIVITY_TYPES } from '../activities/activity';
+import { isVisitInterval } from '../visits/visitInterval';
 
 export type Validator = (value: unknown) => boolean;
 
@@ -37,6 +38,7 @@ export const FIELD_VALIDATORS: Record<string, Validator> = {
   type: (value) => ACTIVITY_TYPES.some((type) => type === value),
   address: isAddress,
   positionAddress: isAddress,
+  visitIntervalWeeks: isVisitInterval,
   phones: isListOf(isString),
   emails: isListOf(isString),
   tagIds: isListOf(isString),

@@ -21,6 +21,8 @@ export interface ContactDetails extends ContactName {
 export interface ContactFields extends ContactDetails, ContactPosition {
   tagIds: string[];
   ownerId: string;
+  /** Null for a contact without regular visits. */
+  visitIntervalWeeks: number | null;
 }
 
 export type Contact = ContactFields & RecordMetadata;

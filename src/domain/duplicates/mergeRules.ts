@@ -47,6 +47,7 @@ export function buildMergedFields(
     address,
     ...getMergedPosition(target, source, address),
     tagIds: union(target.tagIds, source.tagIds).slice(0, MAX_TAGS_PER_RECORD),
+    visitIntervalWeeks: target.visitIntervalWeeks ?? source.visitIntervalWeeks,
   };
 }
 

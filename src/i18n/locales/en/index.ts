@@ -22,6 +22,7 @@ import { stages } from './stages';
 import { sync } from './sync';
 import { tags } from './tags';
 import { today } from './today';
+import { visits } from './visits';
 import { workspaces } from './workspaces';
 
 export const en = {
@@ -49,5 +50,6 @@ export const en = {
   sync,
   tags,
   today,
+  visits,
   workspaces,
 } as const;

@@ -1,3 +1,4 @@
+import { ADD_VISIT_INTERVAL } from './addVisitInterval';
 import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
 import { CREATE_COLLATION_TABLE } from './createCollationTable';
 import { CREATE_DEAL_INDEXES } from './createDealIndexes';
@@ -24,4 +25,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_POSITION_INDEX,
   CREATE_COLLATION_TABLE,
   CREATE_PHOTO_TABLES,
+  ADD_VISIT_INTERVAL,
 ];

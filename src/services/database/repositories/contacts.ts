@@ -19,6 +19,7 @@ export function buildContactFields(store: WorkspaceStore, contact: NewContact): 
   return {
     tagIds: [],
     ownerId: store.userId,
+    visitIntervalWeeks: null,
     ...buildInitialPosition(contact.address),
     ...contact,
   };

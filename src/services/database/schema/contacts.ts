@@ -1,4 +1,4 @@
-import { real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { recordColumns } from './recordColumns';
 import type { Address } from '@/domain/contacts/address';
 import type { GeocodePrecision, GeocodeStatus } from '@/domain/contacts/position';
@@ -13,6 +13,7 @@ export const contacts = sqliteTable('contacts', {
   emails: text('emails', { mode: 'json' }).$type<string[]>().notNull(),
   tagIds: text('tag_ids', { mode: 'json' }).$type<string[]>().notNull(),
   ownerId: text('owner_id').notNull(),
+  visitIntervalWeeks: integer('visit_interval_weeks'),
   lat: real('lat'),
   lng: real('lng'),
   geocodeStatus: text('geocode_status').$type<GeocodeStatus>(),
