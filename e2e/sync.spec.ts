@@ -1,4 +1,11 @@
-import { getHeading, pressRow, signInToMap, submitCredentials } from './support/accounts';
+import { randomUUID } from 'node:crypto';
+import {
+  getHeading,
+  openSetting,
+  pressRow,
+  signInToMap,
+  submitCredentials,
+} from './support/accounts';
 import { AppDriver } from './support/AppDriver';
 import { API_URL } from './support/environment';
 import { test as baseTest, expect } from './support/fixtures';
@@ -11,10 +18,11 @@ import {
   invalidatePushedEmails,
   openDanaReyes,
   openSyncScreen,
+  SYNC_URL,
 } from './support/syncSteps';
 import { installAndRegister, PASSWORD } from './sync/support/team';
 import { changePassword } from '@/services/api/account';
-import { deleteWorkspace } from '@/services/api/workspaces';
+import { createWorkspace, deleteWorkspace } from '@/services/api/workspaces';
 import { SYNC_INTERVAL_MS } from '@/services/sync/syncScheduler';
 
 const test = baseTest.extend<{ teammateApp: AppDriver }>({
@@ -77,6 +85,23 @@ test('an offline edit is counted, and sent on reconnect', async ({ app, context 
 
   await owner.syncWorkspace();
   expect(await owner.readRecord('contact', contactId)).toMatchObject({ company: 'Harbor Tools' });
+});
+
+test('an unsent edit is sent after a switch to another workspace', async ({ app, page }) => {
+  const { owner, member, contactId } = await createSyncedTeam();
+  await signInToMap(app, getCredentials(member));
+  await createWorkspace(member.apiClient, { id: randomUUID(), name: 'South', currency: 'EUR' });
+  await page.route(SYNC_URL, (route) => route.abort());
+  await openDanaReyes(app);
+  await editOpenContact(app, { Company: 'Harbor Tools' });
+  await openSetting(app, 'Switch');
+  await page.unroute(SYNC_URL);
+
+  await pressRow(app, 'South');
+
+  await expect
+    .poll(() => owner.syncWorkspace().then(() => owner.readRecord('contact', contactId)))
+    .toMatchObject({ company: 'Harbor Tools' });
 });
 
 test('the first pull shows progress in place of the empty state @phone', async ({ app, page }) => {

@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import axios, { type AxiosResponse } from 'axios';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
@@ -23,6 +24,9 @@ import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 
 // Node 20 has no global WebSocket.
 Object.assign(globalThis, { WebSocket });
+
+/** Below uvicorn's 5 s, so that no request reuses a socket that the server is closing. */
+const IDLE_SOCKET_TIMEOUT_MS = 2000;
 
 /** Stands between a device and the server. `forwardRequest` sends the request on. */
 export type SyncInterceptor = (
@@ -126,6 +130,7 @@ export class TestDevice {
 
   private createInterceptedClient() {
     const client = createApiClient(this.apiUrl);
+    client.defaults.httpAgent = new Agent({ keepAlive: true, timeout: IDLE_SOCKET_TIMEOUT_MS });
     const sendRequest = axios.getAdapter('http');
     client.defaults.adapter = async (config) => {
       if (config.url !== '/sync' || !this.interceptSync) {
