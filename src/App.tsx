@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { PhotoTasks } from '@/components/photos/PhotoTasks';
 import { AppFrame } from '@/components/ui/AppFrame';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { createQueryClient } from '@/config/queryClient';
@@ -48,6 +49,7 @@ function StartedApp({ services }: { services: Services }): ReactNode {
   const [settings] = useSettings();
   return (
     <QueryClientProvider client={queryClient}>
+      <PhotoTasks />
       <AppFrame settings={settings}>
         <RootNavigator />
       </AppFrame>

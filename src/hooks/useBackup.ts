@@ -12,11 +12,11 @@ import { buildBackupFile } from '@/services/backup/writeBackup';
 /** Writes a backup of the open workspace and offers it in the share sheet. */
 export function useShareBackup(): UseMutationResult<void, Error, void> {
   const { t } = useI18n();
-  const { files } = useAdapters();
+  const { files, photoStorage } = useAdapters();
   const store = useWorkspaceStore();
   const workspace = useWorkspace();
   return useMutation({
-    mutationFn: () => files.shareFile(buildBackupFile(store, workspace)),
+    mutationFn: () => files.shareFile(buildBackupFile(store, workspace, photoStorage)),
     onError: () => showErrorToast(t('backup.createFailed')),
   });
 }
@@ -35,6 +35,7 @@ export function useRestoreBackup(): UseMutationResult<void, Error, void> {
     }
     const workspaceId = await restoreBackup(database, file, {
       buildName: (name) => (usedNames?.includes(name) ? t('backup.restoredName', { name }) : name),
+      photoStorage: adapters.photoStorage,
       defaultStages: buildDefaultStages((key) => t(`common.defaultStages.${key}`)),
     });
     await openWorkspace(workspaceId);

@@ -19,6 +19,7 @@ import { startSyncScheduler } from '@/services/sync/syncScheduler';
 import { readSyncSummary } from '@/services/sync/syncSummary';
 import { syncWorkspace } from '@/services/sync/syncWorkspace';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
+import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
 import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 
@@ -37,6 +38,7 @@ export type SyncInterceptor = (
 /** One installation of the app without its interface: the real database, session and sync code. */
 export class TestDevice {
   readonly connectivity = createFakeConnectivity();
+  readonly photoStorage = createFakePhotoStorage();
   readonly preferences = createStore<Record<string, unknown>>(() => ({}));
   readonly activity = createActivityStore();
   readonly wipedWorkspaces: Workspace[] = [];

@@ -6,6 +6,7 @@ from typing import Literal
 from uuid import uuid4
 
 from tests.factories import PASSWORD, Account, generate_email
+from tests.photos.uploads import build_files
 from tests.sync.ops import build_create
 
 BERLIN = {"lat": 52.52, "lng": 13.40}
@@ -22,6 +23,7 @@ class Scenario:
     teammate_reset_code: str
     invite_id: str
     invite_code: str
+    photo_id: str
 
 
 @dataclass(frozen=True)
@@ -30,6 +32,7 @@ class RouteCase:
     build_body: Callable[[Scenario], dict] | None = None
     # True if the owner of a shared workspace must transfer it first.
     refuses_owner: bool = False
+    files: dict | None = None
 
 
 WEBSOCKET_PATH = "/sync/notifications"
@@ -109,6 +112,8 @@ ROUTE_CASES = {
     ),
     "POST /workspaces/{workspaceId}/invites/{inviteId}/resend": RouteCase("owner"),
     "DELETE /workspaces/{workspaceId}/invites/{inviteId}": RouteCase("owner"),
+    "PUT /workspaces/{workspaceId}/photos/{photoId}": RouteCase("member", files=build_files()),
+    "GET /workspaces/{workspaceId}/photos/{photoId}": RouteCase("member"),
     "POST /sync": RouteCase(
         "member",
         lambda scenario: {
@@ -125,7 +130,10 @@ def build_request_line(route, scenario):
     """Return the method and the URL of `route`."""
     method, path = route.split()
     return method, path.format(
-        workspaceId=scenario.workspace_id, userId=scenario.teammate.id, inviteId=scenario.invite_id
+        workspaceId=scenario.workspace_id,
+        userId=scenario.teammate.id,
+        inviteId=scenario.invite_id,
+        photoId=scenario.photo_id,
     )
 
 
@@ -134,5 +142,6 @@ def call_route(client, route, scenario, account):
     return client.request(
         *build_request_line(route, scenario),
         json=build_body(scenario) if build_body else None,
+        files=ROUTE_CASES[route].files,
         headers=account.headers if account else {},
     )

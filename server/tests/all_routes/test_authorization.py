@@ -107,6 +107,8 @@ def test_unknown_workspace_is_not_reported_as_an_ended_membership(client, scenar
         ("DELETE /workspaces/{workspaceId}/members/{userId}", "member_not_found"),
         ("POST /workspaces/{workspaceId}/invites/{inviteId}/resend", "invite_not_found"),
         ("DELETE /workspaces/{workspaceId}/invites/{inviteId}", "invite_not_found"),
+        ("PUT /workspaces/{workspaceId}/photos/{photoId}", "photo_not_found"),
+        ("GET /workspaces/{workspaceId}/photos/{photoId}", "photo_not_found"),
     ],
 )
 def test_id_from_another_workspace_is_not_found(

@@ -14,9 +14,12 @@ export interface BackupHeader {
   workspace: Pick<Workspace, 'name' | 'currency'>;
 }
 
-/** A backup is JSON Lines: the header, one line per record, and the number of records. */
+/** A backup is JSON Lines: the header, one line per record and per JPEG, and their number. */
 export type BackupLine =
-  BackupHeader | { entity: EntityName; record: object } | { recordCount: number };
+  | BackupHeader
+  | { entity: EntityName; record: object }
+  | { photoId: string; jpeg: string }
+  | { recordCount: number };
 
 export type BackupErrorCode = 'not_a_backup' | 'newer_version' | 'damaged';
 

@@ -13,6 +13,7 @@ import { restoreBackup } from './restoreBackup';
 import { buildBackupFile } from './writeBackup';
 import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { createPickedFile, writeBlob } from '@dev/fakes/blobFile';
+import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
 import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 /** Never edit this file: it stands for the backups that users already have. */
@@ -28,6 +29,7 @@ async function restoreContent(content: string | Blob) {
   const file = createPickedFile('backup.jsonl', new Blob([content]));
   const workspaceId = await restoreBackup(store.database, file, {
     buildName: (name) => name,
+    photoStorage: createFakePhotoStorage(),
     defaultStages: buildDefaultStages((key) => key),
   });
   const workspace = await findWorkspace(store.database, workspaceId);
@@ -35,7 +37,9 @@ async function restoreContent(content: string | Blob) {
 }
 
 function writeBackup() {
-  return writeBlob(buildBackupFile(store, { name: 'Test workspace', currency: 'EUR' }));
+  return writeBlob(
+    buildBackupFile(store, { name: 'Test workspace', currency: 'EUR' }, createFakePhotoStorage()),
+  );
 }
 
 async function readPortableRecords(workspaceStore: WorkspaceStore) {

@@ -1,30 +1,50 @@
+import { partition } from 'es-toolkit';
 import type { Database } from '../database/database';
 import { ENTITY_NAMES, storeRecords } from '../database/entityTables';
 import { createRecords } from '../database/recordWrites';
 import { listStages } from '../database/repositories/stages';
 import { createSoloWorkspace } from '../database/repositories/workspaces';
 import type { WorkspaceStore } from '../database/workspaceStore';
+import { reconcilePhotoFiles } from '../photos/photoCleanup';
+import { storePhotoFile } from '../photos/storePhotoFile';
 import { parseHeader, parseRecord } from './parseLines';
+import { isPhotoLine, parsePhotoLine } from './photoLines';
 import { readLines } from './readLines';
 import { BackupError, parseBackupLine } from '@/domain/backup/backupFormat';
 import type { StageFields } from '@/domain/stages/stage';
 import type { PickedFile } from '@/services/device/files';
+import type { PhotoStorage } from '@/services/device/photos';
 
 export interface RestoreOptions {
   /** Derives the new workspace's name from the name in the backup. */
   buildName: (originalName: string) => string;
   /** For a backup without stages, as written before a shared workspace's first sync. */
   defaultStages: StageFields[];
+  photoStorage: PhotoStorage;
 }
 
 /**
  * Creates a solo workspace from `file` and returns its id. A failure restores nothing. No SyncOps
  * are queued for the records, because uploading a solo workspace queues all of them.
  */
-export function restoreBackup(
+export async function restoreBackup(
   database: Database,
   file: PickedFile,
-  { buildName, defaultStages }: RestoreOptions,
+  options: RestoreOptions,
+): Promise<string> {
+  try {
+    return await restoreWorkspace(database, file, options);
+  } catch (error) {
+    // The rollback does not remove the photo files that were already written.
+    await reconcilePhotoFiles(database, options.photoStorage);
+    throw error;
+  }
+}
+
+function restoreWorkspace(
+  database: Database,
+  file: PickedFile,
+  { buildName, defaultStages, photoStorage }: RestoreOptions,
 ): Promise<string> {
   return database.runTransaction(async (transaction) => {
     let store: WorkspaceStore | undefined;
@@ -41,7 +61,11 @@ export function restoreBackup(
       if (lines.at(-1)?.recordCount !== undefined) {
         expectedCount = lines.pop()?.recordCount;
       }
-      await storeRecordLines(store, lines);
+      const [photoLines, recordLines] = partition(lines, isPhotoLine);
+      await storeRecordLines(store, recordLines);
+      for (const line of photoLines) {
+        await storePhotoFile(store, photoStorage, parsePhotoLine(line));
+      }
       recordCount += lines.length;
     });
 

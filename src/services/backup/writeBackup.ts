@@ -1,7 +1,9 @@
 import { omit, pick } from 'es-toolkit';
 import { ENTITY_NAMES } from '../database/entityTables';
 import { readRecordBatches } from '../database/recordBatches';
+import { listPhotoFiles } from '../database/repositories/photoFiles';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
+import { buildPhotoLine } from './photoLines';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -12,10 +14,12 @@ import { toLocalDate } from '@/domain/dates';
 import type { EntityName } from '@/domain/entities';
 import type { RecordMetadata } from '@/domain/records';
 import type { SharedFile } from '@/services/device/files';
+import type { PhotoStorage } from '@/services/device/photos';
 
 export function buildBackupFile(
   store: WorkspaceStore,
   workspace: BackupHeader['workspace'],
+  photoStorage: PhotoStorage,
 ): SharedFile {
   const currentDate = new Date(store.getDeviceTime());
   const header: BackupHeader = {
@@ -27,16 +31,21 @@ export function buildBackupFile(
   return {
     name: `${BACKUP_FORMAT}-${toLocalDate(currentDate)}.jsonl`,
     mimeType: 'application/octet-stream',
-    // One transaction, so a sync cannot add a deal after its contact's table was written.
-    writeContent: (appendText) =>
-      runTransaction(store, async (transaction) => {
-        appendText(formatBackupLine(header));
-        let recordCount = 0;
+    async writeContent(appendText) {
+      appendText(formatBackupLine(header));
+      let recordCount = 0;
+      // One transaction, so a sync cannot add a deal after its contact's table was written.
+      const photoFiles = await runTransaction(store, async (transaction) => {
         for (const entity of ENTITY_NAMES) {
           recordCount += await writeRecords(transaction, entity, appendText);
         }
-        appendText(formatBackupLine({ recordCount }));
-      }),
+        return listPhotoFiles(transaction);
+      });
+      for (const photoFile of photoFiles) {
+        appendText(formatBackupLine(await buildPhotoLine(photoStorage, photoFile)));
+      }
+      appendText(formatBackupLine({ recordCount: recordCount + photoFiles.length }));
+    },
   };
 }
 
