@@ -10,19 +10,18 @@ const chromiumPath =
     .map((name) => which.sync(name, { nothrow: true }))
     .find((path) => path !== null);
 
-const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([device, viewport]) =>
-  (['light', 'dark'] as const).map((colorScheme): Project => ({
-    name: `screenshots-${device}-${colorScheme}`,
-    testMatch: '*.screenshots.ts',
-    timeout: 180_000,
-    use: { viewport, colorScheme },
-  })),
-);
+const screenshotProjects = Object.entries(VIEWPORTS).map(([device, viewport]): Project => ({
+  name: `screenshots-${device}`,
+  testMatch: '*.screenshots.ts',
+  timeout: 400_000,
+  use: { viewport },
+}));
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

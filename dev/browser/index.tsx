@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 import { App } from '@/App';
 import { registerRootComponent } from 'expo';
 import { DemoOptions } from '../demo/DemoOptions';

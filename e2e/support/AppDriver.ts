@@ -1,5 +1,6 @@
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { API_URL } from './environment';
+import { captureVariants } from './screenCapture';
 
 const MORE_MENU_DESTINATIONS = ['Routes', 'Assistant', 'Settings'];
 const LONG_PRESS_MS = 700;
@@ -134,12 +135,9 @@ export class AppDriver {
   }
 
   async saveScreenshot(name: string, { keepsPointer = false } = {}) {
-    const variant = test.info().project.name.replace('screenshots-', '');
     if (!keepsPointer) {
       await this.page.mouse.move(0, 0);
     }
-    // Ripples and map tiles have no completion event.
-    await this.page.waitForTimeout(500);
-    await this.page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+    await captureVariants(this.page, name);
   }
 }

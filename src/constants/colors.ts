@@ -44,7 +44,7 @@ export const DARK_COLORS: Colors = {
   primary: '#7FD1B0',
   onPrimary: '#0D1F19',
   primaryContainer: '#204036',
-  avatar: '#204036',
+  avatar: '#2B5245',
   onAvatar: '#C9E4D4',
   background: '#121514',
   surface: '#1E2422',

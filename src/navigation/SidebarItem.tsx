@@ -39,7 +39,13 @@ export function SidebarItem({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  item: { alignItems: 'center', gap: 4, paddingVertical: 9, borderRadius: RADIUS.card },
+  item: {
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 4,
+    paddingVertical: 9,
+    borderRadius: RADIUS.card,
+  },
   indicator: {
     width: 52,
     height: 34,

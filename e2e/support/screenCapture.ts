@@ -1,0 +1,59 @@
+import { appendFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
+import { listClippedTexts } from './clippedText';
+
+const VARIANTS = {
+  light: { colorScheme: 'light', locale: 'en-US' },
+  de: { colorScheme: 'light', locale: 'de-DE' },
+  ja: { colorScheme: 'light', locale: 'ja-JP' },
+  dark: { colorScheme: 'dark', locale: 'en-US' },
+} as const;
+
+type VariantName = keyof typeof VARIANTS;
+
+const VARIANT_NAMES = (process.env.SCREENSHOT_VARIANTS?.split(',') ??
+  Object.keys(VARIANTS)) as VariantName[];
+
+/** Saves the current state in each variant, by changing the device's appearance and language. */
+export async function captureVariants(page: Page, stateName: string) {
+  const device = test.info().project.name.replace('screenshots-', '');
+  for (const variantName of VARIANT_NAMES) {
+    const path = `screenshots/${device}-${variantName}/${stateName}.png`;
+    await applyVariant(page, variantName);
+    // Ripples and map tiles have no completion event.
+    await page.waitForTimeout(variantName === VARIANT_NAMES[0] ? 500 : 200);
+    await page.screenshot({ path });
+    if (VARIANTS[variantName].locale === 'en-US') {
+      expect.soft(await listSeriousViolations(page), `accessibility of ${path}`).toEqual([]);
+    } else {
+      const lines = (await page.evaluate(listClippedTexts)).map((text) => `${path}\t${text}\n`);
+      appendFileSync('screenshots/clipped-text.tsv', lines.join(''));
+    }
+  }
+  await applyVariant(page, 'light');
+}
+
+async function applyVariant(page: Page, variantName: VariantName) {
+  const { colorScheme, locale } = VARIANTS[variantName];
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate((language) => {
+    if (navigator.languages[0] !== language) {
+      Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
+      window.dispatchEvent(new Event('languagechange'));
+    }
+  }, locale);
+}
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
+}
