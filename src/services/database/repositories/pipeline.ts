@@ -44,7 +44,6 @@ export function listPipelineDeals(
   const pageIds = store.database.orm
     .select({ id: deals.id })
     .from(deals)
-    .crossJoin(contacts)
     .where(matchesPipelineQuery(store, query))
     .orderBy(...order)
     .limit(page.limit)
@@ -66,7 +65,6 @@ export async function getPipelineTotals(
       valueCents: sql<number>`sum(${deals.value})`,
     })
     .from(deals)
-    .crossJoin(contacts)
     .where(matchesPipelineQuery(store, query))
     .groupBy(deals.stageId, deals.currency, deals.probability);
   return calculatePipelineTotals(groups);
@@ -75,13 +73,29 @@ export async function getPipelineTotals(
 function matchesPipelineQuery(store: WorkspaceStore, query: PipelineQuery): SQL | undefined {
   const { status, stageId, closedSince, search = '', filter = EMPTY_FILTER } = query;
   return and(
-    isVisibleDeal(store),
+    isActiveRecord(store, deals),
     status && eq(deals.status, status),
     stageId ? isInColumn(store, stageId) : undefined,
     closedSince ? gte(deals.closedAt, closedSince) : undefined,
-    matchesSearch(sql`${deals.searchText} || ' ' || ${contacts.searchText}`, search),
-    matchesDealFilter(store, filter),
+    matchesDealFilter(store, { ...filter, tagIds: [] }),
+    hasActiveContact(
+      store,
+      and(
+        matchesSearch(sql`${deals.searchText} || ' ' || ${contacts.searchText}`, search),
+        matchesDealFilter(store, { ...EMPTY_FILTER, tagIds: filter.tagIds }),
+      ),
+    ),
   );
+}
+
+/** Without a `condition`, excluding the few deleted contacts spares a lookup for every deal. */
+function hasActiveContact(store: WorkspaceStore, condition: SQL | undefined): SQL {
+  return condition
+    ? sql`EXISTS (SELECT 1 FROM ${contacts} WHERE ${and(isVisibleDeal(store), condition)})`
+    : sql`${deals.contactId} NOT IN (
+        SELECT ${contacts.id} FROM ${contacts}
+        WHERE ${isInWorkspace(store, contacts)} AND ${contacts.deleted} = 1
+      )`;
 }
 
 export function isInColumn(store: WorkspaceStore, columnId: string): SQL {
