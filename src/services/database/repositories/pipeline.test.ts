@@ -102,6 +102,28 @@ test('applies the filter to the totals', async () => {
   expect((await getPipelineTotals(store, { filter })).value).toEqual({ EUR: 900 });
 });
 
+test('filters by an open follow-up', async () => {
+  const deal = await addDeal(store, { title: 'Scanners' });
+  await addActivity(store, { dealId: deal.id, followUpDue: '2027-03-01' });
+  await addDeal(store);
+
+  expect(await listTitles({ filter: { ...EMPTY_FILTER, hasOpenFollowUp: true } })).toEqual([
+    'Scanners',
+  ]);
+});
+
+test('filters by a tag of the deal or of its contact', async () => {
+  const tagIds = ['tag-1'];
+  await addDeal(store, { title: 'Scanners', tagIds });
+  await addDeal(store, { title: 'Printers', contactId: (await addContact(store, { tagIds })).id });
+  await addDeal(store);
+
+  expect(await listTitles({ filter: { ...EMPTY_FILTER, tagIds } })).toEqual([
+    'Printers',
+    'Scanners',
+  ]);
+});
+
 test('shows a deal whose stage no longer exists in the first stage', async () => {
   const deletedStage = await getStageByName(store, 'Proposal');
   await addDeal(store, { title: 'Scanners', stageId: deletedStage.id });
