@@ -30,8 +30,11 @@ const COMMAND_BUILDERS: Record<
 export function parseCommand(input: string, context: ParserContext): ParseResult {
   const analysis = analyzeText(input.slice(0, MAX_COMMAND_LENGTH), context);
   const noted = splitNote(analysis);
-  // "Called Dana about the price?" is a question, although its question mark is in the note.
-  const readsWholeText = !noted || (!noted.isVerbatim && hasConcept(analysis, 'questionMark'));
-  const intent = readsWholeText ? detectIntent(analysis) : noted.intent;
+  const wholeIntent = detectIntent(analysis);
+  // What looks like a note can be the end of a question, or of a list of stops.
+  const continuesCommand =
+    hasConcept(analysis, 'questionMark') ||
+    (wholeIntent === 'planRoute' && !hasConcept(analysis, 'past'));
+  const intent = noted && (noted.isVerbatim || !continuesCommand) ? noted.intent : wholeIntent;
   return intent ? COMMAND_BUILDERS[intent](analysis, noted) : { intent: 'unknown' };
 }

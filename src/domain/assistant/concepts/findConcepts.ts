@@ -29,6 +29,7 @@ const LOANWORDS: Concept[] = [
   'negotiation',
   'closing',
   'companyType',
+  'industry',
   'thousand',
   'million',
   'questionMark',
@@ -56,6 +57,8 @@ const CORRECTABLE: Concept[] = [
 ];
 
 const MIN_CORRECTABLE_LENGTH = 4;
+/** A shorter stem is one edit away from too many unrelated words. */
+const LONG_STEM = /^\*?([a-z]{5,})\*?$/;
 
 /** Returns English when it covers more of `text` than the vocabulary of `language` does. */
 export function selectVocabulary(text: string, language: Language): Vocabulary {
@@ -84,12 +87,13 @@ export function findConcepts(text: string, vocabulary: Vocabulary): ConceptMatch
 export function findMisspelledConcept(word: TextSpan, vocabulary: Vocabulary): ConceptMatch | null {
   const isMisspellingOf = (term: string): boolean =>
     term[0] === word.text[0] &&
+    /^[a-z]+$/.test(term) &&
     Math.min(term.length, word.text.length) >= MIN_CORRECTABLE_LENGTH &&
     isOneEditApart(word.text, term);
   const match = compileVocabulary(vocabulary).concepts.find(
     ({ concept, terms }) =>
       CORRECTABLE.includes(concept) &&
-      terms.some((term) => isMisspellingOf(term.replace(/[* ]/g, ''))),
+      terms.some((term) => isMisspellingOf(term.replace(LONG_STEM, '$1'))),
   );
   return match ? { ...word, concept: match.concept, count: 1 } : null;
 }

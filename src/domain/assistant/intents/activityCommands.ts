@@ -1,4 +1,11 @@
-import { type Analysis, hasConcept, listConcepts, listMentions } from '../analysis';
+import { endOfDay } from 'date-fns';
+import {
+  type Analysis,
+  hasConcept,
+  listConcepts,
+  listMentions,
+  listUnknownWords,
+} from '../analysis';
 import type { Command, Target } from '../command';
 import { resolveContact, resolveDeal } from '../names/resolveTarget';
 import { getDate } from '../values/findDates';
@@ -15,13 +22,17 @@ export function buildLogActivity(
   const { referenceTime } = analysis.context;
   const head = noted?.head ?? analysis;
   const activityType = getActivityType(head);
-  const isPast = hasConcept(head, 'past', 'log') && !hasConcept(head, 'plan');
+  const isPast = hasConcept(head, 'past', 'log', 'note') && !hasConcept(head, 'plan');
   const dueDates = listDueDates(analysis);
-  const noteDates = analysis.dates.filter(
-    ({ days }) => !isPast || !days || days.past <= referenceTime,
+  // A future day in a note says when something else happens.
+  const pastDates = (noted?.isVerbatim ? head : analysis).dates.filter(
+    ({ days, start }) =>
+      !days ||
+      days[noted && start >= noted.note.start ? 'future' : 'past'] <= endOfDay(referenceTime),
   );
-  const datedByHead = head.dates.length > 0 || noted?.isVerbatim || activityType === 'note';
-  const dates = (datedByHead ? head.dates : noteDates).filter(
+  const commandDates = head.dates.length > 0 || noted?.isVerbatim ? head.dates : analysis.dates;
+  const isBackdated = activityType === 'note' || (isPast && head.dates.length === 0);
+  const dates = (isBackdated ? pastDates : commandDates).filter(
     ({ start }) => start !== dueDates[0]?.start,
   );
   const date = getDate(dates, isPast ? 'past' : 'future') ?? toLocalDate(referenceTime);
@@ -63,7 +74,10 @@ function getActivityType(analysis: Analysis): ActivityType | null {
     ...listConcepts(analysis, 'conversation'),
     ...listConcepts(analysis, 'note'),
   ];
-  return match ? (ACTIVITY_TYPES.find((type) => type === match.concept) ?? 'call') : null;
+  if (match) {
+    return ACTIVITY_TYPES.find((type) => type === match.concept) ?? 'call';
+  }
+  return listUnknownWords(analysis).length > 0 ? 'note' : null;
 }
 
 /** The "Friday" of "called Dana today, follow up on Friday". */

@@ -1,10 +1,10 @@
-import { compact, maxBy } from 'es-toolkit';
+import { compact, maxBy, partition } from 'es-toolkit';
 import { type Analysis, hasConcept, listConcepts, listMentions } from '../analysis';
 import type { Command } from '../command';
 import { RANKS } from '../names/findMentions';
 import { listLabels, listStageLabels } from '../names/resolveLabels';
 import { listContactIds, resolveContact, resolveDeal } from '../names/resolveTarget';
-import { getLength } from '../text/spans';
+import { getLength, overlapsAny } from '../text/spans';
 import { findAmounts } from '../values/findAmounts';
 import { getDate } from '../values/findDates';
 import { findQuotation, listSegments, readSpan } from '../values/freeText';
@@ -14,11 +14,16 @@ import { MAX_TEXT_LENGTH } from '@/domain/records';
 
 /** A smaller number without a currency is a quantity in the title, as in "20 scanners". */
 const MIN_BARE_VALUE = 100;
+const MAX_DATE_LABEL_GAP = 4;
 
 export function buildMoveDeal(analysis: Analysis): Command<'moveDeal'> {
   const target = resolveDeal(analysis);
-  const labels = listStageLabels(analysis);
-  // "From Lead to Proposal" names the destination last in every supported language.
+  const [origins, destinations] = partition(listStageLabels(analysis), ({ start }) =>
+    listConcepts(analysis, 'employer', 'affiliation').some(
+      (preposition) => preposition.end + 1 === start,
+    ),
+  );
+  const labels = destinations.length > 0 ? destinations : origins;
   const label = labels.findLast(({ isComplete }) => isComplete) ?? labels.at(-1);
   return {
     intent: 'moveDeal',
@@ -55,8 +60,15 @@ export function buildCreateDeal(analysis: Analysis): Command<'createDeal'> {
       amounts.filter(({ value }) => value >= MIN_BARE_VALUE),
       ({ value }) => value,
     );
-  const stage = listLabels(analysis, 'stage').findLast(({ isComplete }) => isComplete);
+  // In "closing March 31", the word introduces the date.
+  const dateLabels = listConcepts(analysis, 'closing').filter((word) =>
+    dates.some(({ start }) => start > word.end && start <= word.end + MAX_DATE_LABEL_GAP),
+  );
+  const stage = listLabels(analysis, 'stage').findLast(
+    (label) => label.isComplete && !overlapsAny(label, dateLabels),
+  );
   const commandWords = [
+    ...dateLabels,
     ...listConcepts(analysis, 'create', 'log', 'named', 'stage', 'close', 'polite'),
     listConcepts(analysis, 'new')[0],
     listConcepts(analysis, 'deal')[0],

@@ -18,28 +18,32 @@ import { findAmounts } from '../values/findAmounts';
 import { getDate } from '../values/findDates';
 import type { Concept } from '../vocabulary/vocabulary';
 import { type Evidence, INTENT_RULES } from './intentRules';
+import { listStops } from './routeCommand';
 import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 import { toLocalDate } from '@/domain/dates';
 
 export function detectIntent(analysis: Analysis): Intent | null {
-  if (isRefused(analysis)) {
+  if (hasConcept(analysis, 'negation')) {
     return null;
   }
   const evidence = collectEvidence(analysis);
-  return INTENT_RULES.find((rule) => rule.matches(evidence))?.intent ?? null;
+  const intent = INTENT_RULES.find((rule) => rule.matches(evidence))?.intent;
+  return intent && isSupportedRequest(intent, evidence) ? intent : null;
 }
 
-/** True for a negated command, an unsupported one and a question. */
-function isRefused(analysis: Analysis): boolean {
-  const has = (...names: Concept[]): boolean => hasConcept(analysis, ...names);
-  const isRequest =
-    has('polite') || (has('create', 'log', 'move', 'set', 'plan', 'show') && !has('past'));
-  return (
-    has('negation') ||
-    (has('unsupported') && !has('filter')) ||
-    (has('question') && !has('map', 'show')) ||
-    (has('questionMark') && !isRequest)
-  );
+function isSupportedRequest(intent: Intent, { has }: Evidence): boolean {
+  if (has('unsupported')) {
+    return intent === 'filterMap' && has('filter');
+  }
+  // "Where are my VIPs?" and "What is the best route?" are answered by the action itself.
+  if (
+    (intent === 'filterMap' && has('map', 'show', 'filter')) ||
+    (intent === 'planRoute' && has('route') && has('plan'))
+  ) {
+    return true;
+  }
+  const isImperative = has('create', 'log', 'move', 'set', 'plan') && !has('past');
+  return !has('question') && (!has('questionMark') || has('polite') || isImperative);
 }
 
 function collectEvidence(analysis: Analysis): Evidence {
@@ -47,9 +51,13 @@ function collectEvidence(analysis: Analysis): Evidence {
   const stages = listStageLabels(analysis);
   const tags = listMentions(analysis, 'tag');
   const records = listRecordMentions(analysis);
+  const createdObject = findCreatedObject(analysis);
+  // In "add a deal called Scanners", "called" is no call.
+  const nameMarkers = createdObject === 'deal' ? listConcepts(analysis, 'named') : [];
   return {
     has: (...names) => hasConcept(analysis, ...names),
-    createdObject: findCreatedObject(analysis),
+    createdObject,
+    hasSeveralContacts: listStops(analysis).length > 1,
     hasRecord: records.length > 0,
     hasRecordName: records.some(({ rank }) => rank >= RANKS.partialName),
     hasKnownContact: resolveContact(analysis).contactId !== null,
@@ -61,7 +69,9 @@ function collectEvidence(analysis: Analysis): Evidence {
     hasStageName: stages.some((stage) => stage.isComplete),
     hasTag: tags.some(({ matches }) => matches.some((match) => match.isComplete)),
     hasOutcome: listConcepts(analysis, 'won', 'lost').some((word) => !overlapsAny(word, stages)),
-    hasActivity: listConcepts(analysis, ...ACTIVITY_TYPES, 'conversation').length > 0,
+    hasActivity: listConcepts(analysis, ...ACTIVITY_TYPES, 'conversation').some(
+      (word) => !overlapsAny(word, nameMarkers),
+    ),
     hasAmount: findAmounts(analysis).length > 0,
     hasDate: dates.length > 0,
     hasFutureDate: (getDate(dates, 'future') ?? '') > toLocalDate(context.referenceTime),

@@ -10,6 +10,7 @@ export interface Evidence {
   hasRecord: boolean;
   hasRecordName: boolean;
   hasKnownContact: boolean;
+  hasSeveralContacts: boolean;
   hasUnknownName: boolean;
   /** A phone number or an e-mail address. */
   hasChannel: boolean;
@@ -72,8 +73,10 @@ export const INTENT_RULES: IntentRule[] = [
   {
     intent: 'addTag',
     example: 'tag Dana as Gold',
-    matches: ({ has, hasTag, hasOutcome, hasStageName }) =>
-      has('tag') && (hasTag || !(hasOutcome || hasStageName || has('followUp'))),
+    matches: ({ has, hasTag, hasOutcome, hasStageName, hasRecord }) =>
+      has('tag') &&
+      (hasTag || hasRecord || has('create', 'set', 'role')) &&
+      (hasTag || !(hasOutcome || hasStageName || has('followUp'))),
   },
   {
     intent: 'moveDeal',
@@ -105,7 +108,15 @@ export const INTENT_RULES: IntentRule[] = [
   {
     intent: 'planRoute',
     example: "organize tomorrow's visits",
-    matches: ({ has }) => has('plan') && has('stops'),
+    matches: ({ has, hasDate, hasRecord, hasUnknownName }) =>
+      (has('plan') && has('stops') && !(hasRecord && has('visit'))) ||
+      (hasDate && !hasRecord && !hasUnknownName && has('plan') && !has('call', 'email', 'meeting')),
+  },
+  {
+    intent: 'planRoute',
+    example: 'visit Acme and Initech on Friday',
+    matches: ({ has, hasSeveralContacts, hasDate }) =>
+      hasSeveralContacts && (has('visit', 'stops') || (hasDate && has('show'))),
   },
   {
     intent: 'addFollowUp',
@@ -119,9 +130,19 @@ export const INTENT_RULES: IntentRule[] = [
   {
     intent: 'logActivity',
     example: 'meeting with Dana today',
-    matches: ({ has, hasActivity, hasRecord, hasDate, hasUnknownName }) =>
+    matches: ({
+      has,
+      hasActivity,
+      hasRecord,
+      hasDate,
+      hasFutureDate,
+      hasUnknownName,
+      hasChannel,
+    }) =>
       hasActivity &&
-      !has('move', 'show') &&
+      !hasChannel &&
+      !has('show') &&
+      !(has('move') && hasFutureDate) &&
       (has('log', 'create', 'plan', 'note') ||
         ((hasRecord || hasUnknownName || has('past')) && (hasDate || !has('outreach')))),
   },
@@ -136,14 +157,16 @@ export const INTENT_RULES: IntentRule[] = [
   {
     intent: 'addTag',
     example: 'Dana is a VIP',
-    matches: ({ has, hasTag, hasRecord, hasStageName }) =>
-      hasTag && !hasStageName && (hasRecord || has('set')) && !has('show', 'map', 'filter'),
+    matches: ({ has, hasTag, hasRecord, hasStage, hasStageName, hasChannel }) =>
+      (hasTag ? !hasStageName : has('set') && has('role') && !hasStage && !hasChannel) &&
+      (hasRecord || has('set')) &&
+      !has('show', 'map', 'filter'),
   },
   {
     intent: 'createContact',
     example: 'add Priya Nair from Globex',
     matches: ({ has, createdObject, hasKnownContact, hasUnknownName, hasChannel }) =>
-      has('create', 'new', 'log') &&
+      (has('create', 'new', 'log') || (has('set') && has('contact'))) &&
       createdObject === null &&
       !hasKnownContact &&
       (hasChannel || hasUnknownName || has('employer', 'employerSuffix', 'companyType')),
@@ -168,6 +191,15 @@ export const INTENT_RULES: IntentRule[] = [
       !hasRecordName &&
       has('deal', 'contact') &&
       (hasStageName || hasTag || (hasAmount && has('minimum', 'maximum'))),
+  },
+  {
+    intent: 'addFollowUp',
+    example: 'try Dana again next week',
+    matches: ({ has, hasRecordName, hasFutureDate, hasActivity }) =>
+      hasRecordName &&
+      hasFutureDate &&
+      !hasActivity &&
+      !has('move', 'set', 'show', 'close', 'log', 'past'),
   },
   {
     intent: 'logActivity',

@@ -1,5 +1,5 @@
 import { intersection, uniq } from 'es-toolkit';
-import { type Analysis, listMentions, listRecordMentions } from '../analysis';
+import { type Analysis, hasConcept, listMentions } from '../analysis';
 import type { Command } from '../command';
 import { type Mention, RANKS } from '../names/findMentions';
 import { listContactIds, resolveContact } from '../names/resolveTarget';
@@ -8,11 +8,7 @@ import { getDate } from '../values/findDates';
 import { toLocalDate } from '@/domain/dates';
 
 export function buildPlanRoute(analysis: Analysis): Command<'planRoute'> {
-  const mentions = intersection(
-    listRecordMentions(analysis),
-    listMentions(analysis, 'person', 'company'),
-  ).filter((mention) => mention.rank > RANKS.ordinaryWord || isProperNoun(analysis.text, mention));
-  const stops = groupByStop(mentions).map((group) => resolveContact(analysis, group));
+  const stops = listStops(analysis).map((group) => resolveContact(analysis, group));
   const defaultDate = stops.length > 0 ? toLocalDate(analysis.context.referenceTime) : null;
   return {
     intent: 'planRoute',
@@ -23,7 +19,13 @@ export function buildPlanRoute(analysis: Analysis): Command<'planRoute'> {
 }
 
 /** Consecutive mentions of one contact, as in "Dana at Acme", are one stop. */
-function groupByStop(mentions: Mention[]): Mention[][] {
+export function listStops(analysis: Analysis): Mention[][] {
+  const mentions = listMentions(analysis, 'person', 'company').filter(
+    (mention) =>
+      mention.rank > RANKS.fragment ||
+      isProperNoun(analysis.text, mention) ||
+      (mention.rank === RANKS.fragment && hasConcept(analysis, 'route')),
+  );
   const groups: Mention[][] = [];
   for (const mention of mentions) {
     const group = groups.at(-1);

@@ -60,8 +60,7 @@ function takesNote(intent: Intent, head: Analysis): boolean {
 
 function namesSomeone(head: Analysis): boolean {
   return (
-    listRecordMentions(head).some(
-      (mention) => mention.rank > RANKS.ordinaryWord || isProperNoun(head.text, mention),
-    ) || listUnknownWords(head).some((word) => isProperNoun(head.text, word))
+    listRecordMentions(head).some(({ rank }) => rank > RANKS.ordinaryWord) ||
+    listUnknownWords(head).some((word) => isProperNoun(head.text, word))
   );
 }

@@ -1,19 +1,26 @@
 import { type Analysis, listConcepts, listMentions } from '../analysis';
-import { isCapitalized, isProperNoun } from '../text/commandText';
+import { type CommandText, isCapitalized, isProperNoun } from '../text/commandText';
 import { getGap, getLength, maskSpans, type TextSpan } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
 import { type Mention, RANKS } from './findMentions';
+import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 
 /** Two characters of one script. Hiragana is left out, because it spells the grammar. */
 const SAME_SCRIPT_PAIR = /^([\u3400-\u9fff]{2}|[\u30a1-\u30fc]{2}|[\uac00-\ud7af]{2})$/;
 
 /** False when the text may name someone who is not in the workspace, so the user must be asked. */
 export function isCertain(analysis: Analysis, mention: Mention): boolean {
-  if (mention.rank === RANKS.ordinaryWord && !isProperNoun(analysis.text, mention)) {
+  if (mention.rank === RANKS.ordinaryWord && !isUsedAsName(analysis, mention)) {
     return false;
   }
   const foreignWords = listForeignWords(analysis, mention);
-  const foreignNames = foreignWords.filter((word) => isProperNoun(analysis.text, word));
+  const foreignNames = foreignWords.filter(
+    (word) =>
+      isProperNoun(analysis.text, word) ||
+      listConcepts(analysis, 'employerSuffix', 'companyType', 'industry').some(
+        (suffix) => word.start < suffix.start && suffix.start <= word.end,
+      ),
+  );
   if (listMentions(analysis, 'person', 'company').length === 0 && foreignNames.length > 0) {
     return false;
   }
@@ -27,6 +34,15 @@ export function isCertain(analysis: Analysis, mention: Mention): boolean {
   );
 }
 
+/** True for the "mark" of "called mark", and false for that of "please mark it as won". */
+function isUsedAsName(analysis: Analysis, mention: Mention): boolean {
+  const predecessors = listConcepts(analysis, ...ACTIVITY_TYPES, 'tag', 'employer');
+  return (
+    isProperNoun(analysis.text, mention) ||
+    predecessors.some(({ end }) => end + 1 === mention.start)
+  );
+}
+
 /** The words that are neither vocabulary nor part of a name that agrees with `mention`. */
 function listForeignWords(
   { text, concepts, mentions, dates }: Analysis,
@@ -36,7 +52,8 @@ function listForeignWords(
   const agreeingMentions = mentions.filter(({ matches }) =>
     matches.some(({ name }) => name.contactId === null || contactIds.has(name.contactId)),
   );
-  const remainder = maskSpans(text.normalized, [...concepts, ...agreeingMentions, ...dates]);
+  const terms = concepts.filter(({ concept }) => concept !== 'industry');
+  const remainder = maskSpans(text.normalized, [...terms, ...agreeingMentions, ...dates]);
   return splitWords(remainder).filter((word) => !/\d/.test(word.text));
 }
 
@@ -65,8 +82,14 @@ function continuesName({ text }: Analysis, mention: Mention, word: TextSpan): bo
   }
   return (
     isProperNoun(text, word) ||
-    (replacesPart && isCapitalized(text, word) === isProperNoun(text, mention))
+    (replacesPart && isCapitalized(text, word) === isDeliberatelyCapitalized(text, mention))
   );
+}
+
+/** A keyboard capitalizes the first word by itself, so "Dana smith" is a lowercase name. */
+function isDeliberatelyCapitalized(text: CommandText, mention: Mention): boolean {
+  const isPerson = mention.matches.some(({ name }) => name.kind === 'person');
+  return isCapitalized(text, mention) && (!isPerson || /.\p{Lu}/u.test(text.original));
 }
 
 /** True for the "Globex" of "Dana from Globex". */

@@ -56,7 +56,9 @@ function isPlausible(match: NameMatch): boolean {
 
 function getRank(text: CommandText, match: NameMatch): number {
   if (match.isWeak) {
-    return RANKS.ordinaryWord;
+    return match.name.kind === 'person' && isProperNoun(text, match)
+      ? RANKS.fragment
+      : RANKS.ordinaryWord;
   }
   if (match.typoCount === match.keyCount || getLength(match) === 1) {
     return RANKS.fragment;

@@ -51,9 +51,16 @@ function matchWord({ text, start, end }: TextSpan, index: RecordIndex): KeyMatch
         );
   return [
     { key: exactKey, start, end, isMisspelled: false, isWeak: isNumber || text.length === 1 },
-    ...similarKeys.map((key) => {
+    ...[...similarKeys, ...listLabelStems(text, index)].map((key) => {
       const isWeak = Math.min(key.length, text.length) <= MIN_MISSPELLED_LENGTH;
       return { key, start, end, isMisspelled: true, isWeak };
     }),
   ];
+}
+
+/** Finds the tag "Retail" in "retailers". People's names are not inflected this way. */
+function listLabelStems(word: string, index: RecordIndex): string[] {
+  return [word.slice(0, -2), word.slice(0, -3)].filter((stem) =>
+    index.namesByKey.get(stem)?.some(({ contactId }) => contactId === null),
+  );
 }

@@ -26,7 +26,11 @@ export function findNameMatches(
   for (const match of keyMatches) {
     for (const name of index.namesByKey.get(match.key) ?? []) {
       const run = runsByName.get(name)?.at(-1);
-      if (run && NAME_SEPARATOR.test(text.slice(run.at(-1)?.end, match.start))) {
+      if (
+        run &&
+        !isRepetition(name, run, match) &&
+        NAME_SEPARATOR.test(text.slice(run.at(-1)?.end, match.start))
+      ) {
         run.push(match);
       } else {
         appendValue(runsByName, name, [match]);
@@ -70,4 +74,9 @@ function trimWeakMatches(run: KeyMatch[]): KeyMatch[] {
   const isOrdinaryWord = (match: KeyMatch): boolean =>
     match.isWeak && !isCjk(match.key) && !/\d/.test(match.key);
   return dropRightWhile(dropWhile(run, isOrdinaryWord), isOrdinaryWord);
+}
+
+/** True for the second word of "mark Mark", unless the name itself repeats the key. */
+function isRepetition({ keys }: IndexedName, run: KeyMatch[], { key }: KeyMatch): boolean {
+  return run.some((match) => match.key === key) && keys.indexOf(key) === keys.lastIndexOf(key);
 }

@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { type Analysis, listConcepts, listMentions } from '../analysis';
 import { findConcepts } from '../concepts/findConcepts';
 import { overlapsAny, type Span } from '../text/spans';
+import { VOCABULARIES } from '../vocabulary';
 import { normalizeText } from '@/domain/text';
 
 /** A stage or a tag in the text. */
@@ -22,7 +23,8 @@ export function listLabels(analysis: Analysis, kind: 'stage' | 'tag'): Label[] {
 
 /** Finds stages by name, and the default stages also by a synonym or a translation. */
 export function listStageLabels(analysis: Analysis): Label[] {
-  const { context, vocabulary } = analysis;
+  const { context } = analysis;
+  const vocabulary = VOCABULARIES[context.language];
   const labels = listLabels(analysis, 'stage');
   const synonyms = listConcepts(analysis, 'lead', 'qualified', 'proposal', 'negotiation', 'closing')
     .filter((synonym) => !overlapsAny(synonym, listMentions(analysis, 'stage', 'tag')))

@@ -1,8 +1,15 @@
 import { intersection, orderBy, union, uniq } from 'es-toolkit';
 import { type Analysis, listRecordMentions } from '../analysis';
 import type { Target } from '../command';
+import { getGap } from '../text/spans';
 import { isCertain } from './certainty';
 import { type Mention, RANKS } from './findMentions';
+
+/** Text about a contact often names others in passing. Text about a deal rarely does. */
+const CONFLICT_RANKS = { contact: RANKS.fullName, deal: RANKS.partialName };
+
+/** Leaves room for a possessive ending and a space. */
+const MAX_QUALIFIER_GAP = 3;
 
 interface Resolution {
   ids: string[];
@@ -13,7 +20,7 @@ export function resolveContact(
   analysis: Analysis,
   mentions = listRecordMentions(analysis),
 ): Target {
-  const resolution = intersectMentions(analysis, mentions, listContactIds, RANKS.fullName);
+  const resolution = intersectMentions(analysis, mentions, listContactIds, 'contact');
   const contactId = getOnlyId(resolution);
   return {
     entity: 'contact',
@@ -36,7 +43,7 @@ export function resolveDeal(analysis: Analysis): Target {
     analysis,
     listRecordMentions(analysis),
     listDealIds,
-    RANKS.partialName,
+    'deal',
   );
   const openIds = ids.filter((id) => deals.get(id)?.status === 'open');
   const deal = deals.get(getOnlyId({ ids: openIds, isReliable }) ?? '');
@@ -60,13 +67,13 @@ function getOnlyId({ ids, isReliable }: Resolution): string | null {
 
 /**
  * Narrows the records of the best mention by the other mentions. One that contradicts it makes the
- * result unreliable if it reaches the best mention's rank or `conflictRank`.
+ * result unreliable if it reaches the best mention's rank or the entity's conflict rank.
  */
 function intersectMentions(
   analysis: Analysis,
   mentions: Mention[],
   listIds: (mention: Mention) => string[],
-  conflictRank: number,
+  entity: Target['entity'],
 ): Resolution {
   const [best, ...others] = orderBy(mentions, ['rank'], ['desc']);
   if (!best) {
@@ -78,10 +85,21 @@ function intersectMentions(
     const sharedIds = intersection(ids, listIds(other));
     if (sharedIds.length > 0) {
       ids = sharedIds;
-    } else if (other.rank >= Math.min(best.rank, conflictRank)) {
+    } else if (
+      other.rank >= Math.min(best.rank, CONFLICT_RANKS[entity]) ||
+      (entity === 'deal' && qualifiesMention(other, best))
+    ) {
       ids = union(ids, listIds(other));
       isReliable = false;
     }
   }
   return { ids, isReliable };
+}
+
+/** True for the "renewal" of "the Acme renewal". */
+function qualifiesMention(qualifier: Mention, mention: Mention): boolean {
+  return (
+    getGap(qualifier, mention) <= MAX_QUALIFIER_GAP &&
+    qualifier.matches.some(({ name, typoCount }) => name.kind === 'deal' && typoCount === 0)
+  );
 }

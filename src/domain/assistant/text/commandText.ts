@@ -1,6 +1,8 @@
 import type { Span } from './spans';
 import { normalizeText } from '@/domain/text';
 
+const SENTENCE_START = /^[¿¡]?$|[!?] [¿¡]?$/;
+
 /** Matching runs on `normalized`. Values that get stored are cut from `original`. */
 export interface CommandText {
   original: string;
@@ -26,5 +28,5 @@ export function isCapitalized(text: CommandText, span: Span): boolean {
 
 /** A capital letter suggests a name only after the first word. */
 export function isProperNoun(text: CommandText, span: Span): boolean {
-  return span.start > 0 && isCapitalized(text, span);
+  return isCapitalized(text, span) && !SENTENCE_START.test(text.normalized.slice(0, span.start));
 }

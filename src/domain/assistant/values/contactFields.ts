@@ -1,6 +1,6 @@
 import { type Analysis, listConcepts } from '../analysis';
 import { getOriginalText, isProperNoun } from '../text/commandText';
-import { containsSpan, getLength, type Span } from '../text/spans';
+import { containsSpan, getGap, getLength, type Span } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
 import type { Concept } from '../vocabulary/vocabulary';
 import { listSegments, trimSpan } from './freeText';
@@ -56,7 +56,10 @@ export function findContactFields(analysis: TextAnalysis, channels: Span[]): Con
     const next = others[index + 1];
     return followsMarker(segment, 'employer') || (next && followsMarker(next, 'employerSuffix'));
   });
-  const [name, unlabeledCompany] = others.filter((segment) => segment !== company);
+  const [name, unlabeledCompany] = keepProperNouns(
+    analysis,
+    others.filter((segment) => segment !== company),
+  );
   if (!name || company) {
     return { name, company, address };
   }
@@ -66,6 +69,21 @@ export function findContactFields(analysis: TextAnalysis, channels: Span[]): Con
     company: parts.company ?? unlabeledCompany,
     address,
   };
+}
+
+/** If the user capitalizes names, the lowercase words around them are not part of any name. */
+function keepProperNouns({ text }: TextAnalysis, segments: Span[]): Span[] {
+  const words = splitWords(text.normalized).filter(
+    (word) => isCjk(word.text) || /\p{Lu}/u.test(getOriginalText(text, word)),
+  );
+  const names = segments.flatMap((segment) => {
+    const [first, ...others] = words.filter((word) => getGap(word, segment) < 0);
+    const last = others.at(-1) ?? first;
+    return first && last && (last.start > 0 || isCjk(last.text))
+      ? { start: Math.max(first.start, segment.start), end: Math.min(last.end, segment.end) }
+      : [];
+  });
+  return names.length > 0 ? names : segments;
 }
 
 /** An address runs across commas up to the next field. In "Rua Augusta, 15" it starts earlier. */
@@ -85,8 +103,8 @@ function extendAddress(
 
 function splitNameAndCompany(analysis: TextAnalysis, segment: Span): ContactSpans {
   const { start, end } = segment;
-  const listInside = (concept: Concept): Span[] =>
-    listConcepts(analysis, concept).filter((match) => containsSpan(segment, match));
+  const listInside = (...names: Concept[]): Span[] =>
+    listConcepts(analysis, ...names).filter((match) => containsSpan(segment, match));
   const listWordsBefore = (index: number): string[] =>
     analysis.text.normalized.slice(start, index).trim().split(' ');
 
@@ -100,7 +118,7 @@ function splitNameAndCompany(analysis: TextAnalysis, segment: Span): ContactSpan
       company: trimSpan(analysis, { start: affiliation.end, end }),
     };
   }
-  const companyType = listInside('companyType').at(-1);
+  const companyType = listInside('companyType', 'industry').at(-1);
   if (!companyType) {
     return { name: segment };
   }

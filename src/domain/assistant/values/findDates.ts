@@ -14,6 +14,8 @@ const GROUPED_NUMBER = /\d+(?:[., ]\d{3})+(?!\d)/g;
 const NUMBER_OR_NOON = /[\d一二两三四五六七八九十]|noon/;
 /** "At 3" means the afternoon, because nobody visits a customer before this hour. */
 const FIRST_BUSINESS_HOUR = 7;
+/** A date that passed this recently does not mean the same date next year. */
+const RECENT_DAY_COUNT = 30;
 
 export function findDates(analysis: Analysis): DateMatch[] {
   const { text, mentions, context } = analysis;
@@ -82,7 +84,10 @@ function readDays(components: ParsedComponents, today: Date): DateMatch['days'] 
 
 /** A logged activity can be a planned one, so only the future tense changes the year. */
 function inferYears(day: Date, today: Date): DateMatch['days'] {
-  return { past: day, future: differenceInCalendarDays(day, today) < 0 ? addYears(day, 1) : day };
+  return {
+    past: day,
+    future: differenceInCalendarDays(today, day) > RECENT_DAY_COUNT ? addYears(day, 1) : day,
+  };
 }
 
 function formatTime(

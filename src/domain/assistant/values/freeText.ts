@@ -52,9 +52,15 @@ export function readSpan(
 }
 
 function listFunctionWords(analysis: TextAnalysis): Analysis['concepts'] {
-  return listConcepts(analysis, 'connector', 'filler', 'polite', 'past', 'questionMark').filter(
-    (word) => !isProperNoun(analysis.text, word),
-  );
+  return listConcepts(
+    analysis,
+    'connector',
+    'filler',
+    'polite',
+    'past',
+    'questionMark',
+    'honorific',
+  ).filter((word) => word.concept === 'honorific' || !isProperNoun(analysis.text, word));
 }
 
 function hasContent(analysis: TextAnalysis, { start, end }: Span): boolean {

@@ -49,6 +49,11 @@ type Marker =
   | 'employerSuffix'
   /** Ends a company's name, like "GmbH". */
   | 'companyType'
+  /** Ends a company's name and distinguishes it, like "Industries". */
+  | 'industry'
+  | 'honorific'
+  /** The "as" of "mark as". */
+  | 'role'
   | 'addressLabel'
   | 'channelLabel';
 
@@ -56,7 +61,7 @@ type OtherWord =
   /** Speaking to someone by unstated means. */
   | 'conversation'
   | 'mine'
-  /** An article, preposition, particle or honorific. */
+  /** An article, a preposition or a particle. */
   | 'connector'
   /** Any other common word, which is listed so that it is not taken for a name. */
   | 'filler';
