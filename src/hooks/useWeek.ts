@@ -9,11 +9,15 @@ import { listVisits } from '@/services/database/repositories/routeVisits';
 
 const MONDAY: Day = 1;
 
-/** The first day of the week that contains `date`, by the device's calendar. */
-export function useWeekStart(date: LocalDate): LocalDate {
+export function useFirstWeekday(): Day {
   const [{ firstWeekday }] = useCalendars();
   // Sunday is 1 in expo-localization and 0 in date-fns.
-  return getWeekStart(date, firstWeekday ? ((firstWeekday - 1) as Day) : MONDAY);
+  return firstWeekday ? ((firstWeekday - 1) as Day) : MONDAY;
+}
+
+/** The first day of the week that contains `date`, by the device's calendar. */
+export function useWeekStart(date: LocalDate): LocalDate {
+  return getWeekStart(date, useFirstWeekday());
 }
 
 export function useWeekRecords(ownerId: string, firstDate: LocalDate): UseQueryResult<WeekRecords> {

@@ -6,6 +6,8 @@ import { DealFormPanel } from '@/screens/deals/DealFormPanel';
 import { DealPanel } from '@/screens/deals/DealPanel';
 import { WriteBackPanel } from '@/screens/deviceContacts/WriteBackPanel';
 import { MergeContactsPanel } from '@/screens/duplicates/MergeContactsPanel';
+import { FigureActivitiesPanel } from '@/screens/insights/FigureActivitiesPanel';
+import { FigureDealsPanel } from '@/screens/insights/FigureDealsPanel';
 import { NearbyPanel } from '@/screens/map/NearbyPanel';
 import { PinListPanel } from '@/screens/map/PinListPanel';
 import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
@@ -14,6 +16,8 @@ import { UnplacedPanel } from '@/screens/map/UnplacedPanel';
 const DETAIL_PANELS = {
   Contact: ContactPanel,
   Deal: DealPanel,
+  FigureActivities: FigureActivitiesPanel,
+  FigureDeals: FigureDealsPanel,
   Nearby: NearbyPanel,
   PinList: PinListPanel,
   Unplaced: UnplacedPanel,

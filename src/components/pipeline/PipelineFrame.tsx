@@ -13,6 +13,8 @@ const MIN_WIDTH_FOR_ONE_ROW = 820;
 
 interface Props {
   tabs: ReactNode;
+  /** False hides the search and `filterButton`. */
+  isSearchable: boolean;
   filterButton: ReactNode;
   search: string;
   onSearchChange: (search: string) => void;
@@ -25,6 +27,7 @@ interface Props {
  */
 export function PipelineFrame({
   tabs,
+  isSearchable,
   filterButton,
   search,
   onSearchChange,
@@ -37,7 +40,7 @@ export function PipelineFrame({
   const [width, setWidth] = useState(windowWidth);
   const [isSearchRequested, setIsSearchRequested] = useState(false);
   const fitsOneRow = width >= MIN_WIDTH_FOR_ONE_ROW * fontScale;
-  const isSearchVisible = !isPhone || isSearchRequested || search !== '';
+  const isSearchVisible = isSearchable && (!isPhone || isSearchRequested || search !== '');
   const newDeal = { label: t('deals.new'), onPress: () => inspector.openPanel('DealForm', {}) };
   const searchField = (
     <SearchField
@@ -62,13 +65,15 @@ export function PipelineFrame({
         headerActions={
           isPhone ? (
             <Row>
-              <IconButton
-                icon={isSearchVisible ? 'close' : 'search-outline'}
-                label={t(isSearchVisible ? 'pipeline.closeSearch' : 'pipeline.search')}
-                background="surface"
-                onPress={toggleSearch}
-              />
-              {filterButton}
+              {isSearchable && (
+                <IconButton
+                  icon={isSearchVisible ? 'close' : 'search-outline'}
+                  label={t(isSearchVisible ? 'pipeline.closeSearch' : 'pipeline.search')}
+                  background="surface"
+                  onPress={toggleSearch}
+                />
+              )}
+              {isSearchable && filterButton}
               <IconButton {...newDeal} icon="add" color="onPrimary" background="primary" />
             </Row>
           ) : (
@@ -76,10 +81,10 @@ export function PipelineFrame({
               {fitsOneRow && (
                 <>
                   {tabs}
-                  <View style={styles.inlineSearch}>{searchField}</View>
+                  {isSearchVisible && <View style={styles.inlineSearch}>{searchField}</View>}
                 </>
               )}
-              {filterButton}
+              {isSearchable && filterButton}
               <Button {...newDeal} icon="add" />
             </Row>
           )

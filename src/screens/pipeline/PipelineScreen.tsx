@@ -5,24 +5,39 @@ import { PipelineFrame } from '@/components/pipeline/PipelineFrame';
 import { NO_CRITERIA, type PipelineView } from '@/components/pipeline/pipelineView';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useI18n } from '@/context/I18nContext';
-import { DEAL_STATUSES } from '@/domain/deals/deal';
+import { DEAL_STATUSES, type DealStatus } from '@/domain/deals/deal';
+import { DEFAULT_INSIGHTS_FILTER } from '@/domain/insights/insightsFilter';
 import { usePipelineTotals } from '@/hooks/usePipeline';
+import { InsightsTab } from '@/screens/insights/InsightsTab';
 
 export function PipelineScreen(): ReactNode {
   const { t } = useI18n();
   const [view, setView] = useState<PipelineView>({ status: 'open', ...NO_CRITERIA });
+  const [showsInsights, setShowsInsights] = useState(false);
+  const [insightsFilter, setInsightsFilter] = useState(DEFAULT_INSIGHTS_FILTER);
   const resultCount = usePipelineTotals(view).data?.dealCount;
   const changeView = (changes: Partial<PipelineView>): void => setView({ ...view, ...changes });
+
+  function selectTab(tab: DealStatus | 'insights'): void {
+    setShowsInsights(tab === 'insights');
+    if (tab !== 'insights') {
+      changeView({ status: tab });
+    }
+  }
 
   return (
     <PipelineFrame
       tabs={
         <SegmentedTabs
-          options={DEAL_STATUSES.map((value) => ({ value, label: t(`deals.status.${value}`) }))}
-          value={view.status}
-          onChange={(status) => changeView({ status })}
+          options={[
+            ...DEAL_STATUSES.map((value) => ({ value, label: t(`deals.status.${value}`) })),
+            { value: 'insights', label: t('insights.title') },
+          ]}
+          value={showsInsights ? 'insights' : view.status}
+          onChange={selectTab}
         />
       }
+      isSearchable={!showsInsights}
       search={view.search}
       onSearchChange={(search) => changeView({ search })}
       filterButton={
@@ -33,9 +48,13 @@ export function PipelineScreen(): ReactNode {
         />
       }
     >
-      {(width) => (
-        <PipelineContent key={view.status} view={view} width={width} onChange={changeView} />
-      )}
+      {(width) =>
+        showsInsights ? (
+          <InsightsTab filter={insightsFilter} onFilterChange={setInsightsFilter} />
+        ) : (
+          <PipelineContent key={view.status} view={view} width={width} onChange={changeView} />
+        )
+      }
     </PipelineFrame>
   );
 }

@@ -100,7 +100,7 @@ function hasActiveContact(store: WorkspaceStore, condition: SQL | undefined): SQ
       )`;
 }
 
-export function isInColumn(store: WorkspaceStore, columnId: string): SQL {
+function isInColumn(store: WorkspaceStore, columnId: string): SQL {
   return sql`${deals.stageId} IN (
     SELECT ${stages.id} FROM ${stages}
     WHERE ${isInWorkspace(store, stages)} AND ${selectColumnId(store, stages.id)} = ${columnId}
