@@ -205,3 +205,20 @@ test('a day toggle hides that day in Week view', { tag: '@phone' }, async ({ app
 
   await expect(stopMarker).toBeHidden();
 });
+
+test('dragging a stop to the edge of the list scrolls it', async ({ app, page }) => {
+  const route = new RouteDriver(app);
+  await page.setViewportSize({ width: 1366, height: 560 });
+  await route.openDemoRoute('Tomorrow');
+  const startRow = app.getButton('Office Start point');
+  const footer = (await app.getButton('Start route').boundingBox())!;
+
+  await route.stops
+    .first()
+    .getByLabel(/^Drag to reorder/)
+    .hover();
+  await page.mouse.down();
+  await page.mouse.move(footer.x, footer.y, { steps: 20 });
+
+  await expect(startRow).not.toBeInViewport();
+});

@@ -67,3 +67,13 @@ test('denied reminders link to the system settings', async ({ app, page }) => {
   await expect(app.sheet).toContainText('Notifications are off for Pinroute.');
   expect(await app.captureOpenedUrl(() => app.pressButton('Open settings'))).toBe('settings:');
 });
+
+test('Plan route turns a planned visit into an appointment stop', async ({ app }) => {
+  await openTodayWithActivity(app, { type: 'Visit', time: '15:00' });
+
+  await app.pressButton('Plan route');
+
+  const stop = app.main.getByRole('listitem', { name: 'Stop 1: Acme Logistics' });
+  await expect(stop).toContainText(/3:00\sPM/);
+  await expect(stop.getByRole('img', { name: 'Appointment' })).toBeVisible();
+});

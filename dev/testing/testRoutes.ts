@@ -1,5 +1,5 @@
 import { encode } from '@mapbox/polyline';
-import { sortBy, sumBy } from 'es-toolkit';
+import { difference, sortBy, sumBy } from 'es-toolkit';
 import { addContact, createTestStore } from './testStore';
 import type { Contact } from '@/domain/contacts/contact';
 import type { Coordinates } from '@/domain/geo/coordinates';
@@ -22,6 +22,9 @@ import { refreshPath } from '@/services/routing/refreshPath';
 export const ROUTE_DATE = '2030-03-12';
 export const UNREACHABLE_KILOMETER = 999;
 const DEGREES_PER_KILOMETER = 0.009;
+const VISITS_PER_DAY = 2;
+
+type RoutingRequest = ApiSchemas['RouteRequest'] | ApiSchemas['WeekRequest'];
 
 export function buildRoadPoint(kilometer: number): Coordinates {
   return { lat: 0, lng: kilometer * DEGREES_PER_KILOMETER };
@@ -76,18 +79,15 @@ export async function buildMeasuredPlan(
   return { ...plan, ...(await refreshPath(store, createRoutingClient().client, plan)) };
 }
 
-/** Creates a client whose `/route` orders stops outward, and a list of the requests that it sent. */
-export function createRoutingClient(): {
-  client: ApiClient;
-  requests: ApiSchemas['RouteRequest'][];
-} {
-  const requests: ApiSchemas['RouteRequest'][] = [];
+/** Creates a client that orders stops outward, and a list of the requests that it sent. */
+export function createRoutingClient(): { client: ApiClient; requests: RoutingRequest[] } {
+  const requests: RoutingRequest[] = [];
   const client = createApiClient('');
   client.defaults.adapter = async (config) => {
-    const request: ApiSchemas['RouteRequest'] = JSON.parse(config.data);
+    const request: RoutingRequest = JSON.parse(config.data);
     requests.push(request);
     return {
-      data: buildRouteResponse(request),
+      data: 'visits' in request ? buildWeekResponse(request) : buildRouteResponse(request),
       status: 200,
       statusText: 'OK',
       headers: {},
@@ -114,6 +114,33 @@ function buildRouteResponse(request: ApiSchemas['RouteRequest']): ApiSchemas['Ro
     ),
     endOffsetSeconds: 0,
     lateAppointments: [],
+  };
+}
+
+/** Fills each day with the first visits that it may take. */
+function buildWeekResponse({
+  start,
+  days,
+  visits,
+}: ApiSchemas['WeekRequest']): ApiSchemas['WeekResponse'] {
+  let remainingVisits = visits;
+  const itineraries = days.map((_, dayIndex) => {
+    const allowedVisits = remainingVisits.filter(
+      (visit) => (visit.dayIndex ?? dayIndex) === dayIndex,
+    );
+    const stops = sortBy(allowedVisits.slice(0, VISITS_PER_DAY), ['lng']);
+    remainingVisits = difference(remainingVisits, stops);
+    return {
+      ...buildRouteResponse({ start, stops }),
+      order: stops.map((stop) => visits.indexOf(stop)),
+    };
+  });
+  return {
+    days: itineraries,
+    unplannedVisits: remainingVisits.map((visit) => ({
+      visitIndex: visits.indexOf(visit),
+      reason: 'no_capacity',
+    })),
   };
 }
 

@@ -47,6 +47,7 @@ test('route editor and Week view', async ({ app, page, context }) => {
   await app.saveScreenshot('route-stop');
   await app.setDateTimeField('Appointment', '10:00');
   await app.pressButton('Close', app.sheet);
+  await app.main.getByText(/^Too late/).scrollIntoViewIfNeeded();
   await app.saveScreenshot('route-late');
   await page.route('**/route', (request) => request.abort());
   await route.openStop(0);
@@ -54,6 +55,24 @@ test('route editor and Week view', async ({ app, page, context }) => {
   await app.saveScreenshot('route-error');
   await context.setOffline(true);
   await app.saveScreenshot('route-offline');
+});
+
+test('unreachable stop and late appointment', async ({ app }) => {
+  const route = new RouteDriver(app);
+  await app.startOffline();
+  for (const [company, street, city] of [
+    ['Acme Logistics', '1 Market Street', 'San Francisco'],
+    ['Valley Foods', '1 Infinite Loop', 'Cupertino'],
+    ['Adler Optik', 'Pariser Platz 1', 'Berlin'],
+  ]) {
+    await route.addDraftStop(company, street, city);
+    await app.closeInspector();
+  }
+  await app.openDestination('Map');
+  await app.pressButton('Plan route');
+  await route.setAppointment(1, '10:00');
+  await app.main.getByText(/^No road leads to Adler Optik/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('route-warnings');
 });
 
 test('driving', async ({ app }) => {

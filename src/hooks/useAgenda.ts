@@ -21,7 +21,7 @@ export function useAgenda(filter: AgendaFilter): ExpandableAgenda {
   const [limits, setLimits] = useState(INITIAL_SECTION_LIMITS);
   const agendaQuery = useStoreQuery({
     queryKey: ['agenda', filter, limits],
-    topics: ACTIVITY_TOPICS,
+    topics: [...ACTIVITY_TOPICS, 'route'],
     // A hidden tab stays mounted, and would otherwise refetch after every write.
     enabled: useIsFocused(),
     queryFn: (store) => loadAgenda(store, filter, limits),

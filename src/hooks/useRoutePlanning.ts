@@ -6,6 +6,7 @@ import { hasRefusals } from '@/domain/routes/stopAddition';
 import {
   addContactsToDraft,
   addContactsToRoute,
+  insertContactIntoRoute,
   planRouteForContacts,
   planRouteForVisits,
   type RouteAddition,
@@ -30,6 +31,13 @@ export function useAddToRoute(routeId: string): (contactIds: string[]) => void {
   const showAdditionToast = useAdditionToast();
   return useStoreMutation(async (store, contactIds: string[]) =>
     showAdditionToast(await addContactsToRoute(store, { routeId, contactIds })),
+  ).mutate;
+}
+
+export function useInsertIntoRoute(routeId: string): (contactId: string) => void {
+  const showAdditionToast = useAdditionToast();
+  return useStoreMutation(async (store, contactId: string) =>
+    showAdditionToast(await insertContactIntoRoute(store, { routeId, contactId })),
   ).mutate;
 }
 

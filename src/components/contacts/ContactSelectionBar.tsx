@@ -2,9 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { ActionBarFrame } from '@/components/ui/ActionBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { Menu } from '@/components/ui/Menu';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/toast';
+import { VisitIntervalSheet } from '@/components/visits/VisitIntervalSheet';
 import { useOwnerOptions } from '@/components/workspaces/OwnerField';
 import { useI18n } from '@/context/I18nContext';
 import { useContactDeletion } from '@/hooks/useContactDeletion';
@@ -24,7 +26,7 @@ export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactN
   const addToRouteDraft = useAddToRouteDraft();
   const assignContacts = useAssignContacts();
   const deleteWithConfirmation = useContactDeletion();
-  const [openSheet, setOpenSheet] = useState<'tags' | 'owner' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'tags' | 'interval' | 'owner' | null>(null);
   const count = ids.length;
   const buttonProps = { color: 'onNavigation', background: null, disabled: count === 0 } as const;
 
@@ -33,6 +35,11 @@ export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactN
       { ids, ownerId },
       { onSuccess: () => showToast(t('contacts.selection.assigned', { count })) },
     );
+  }
+
+  function deleteSelection(): void {
+    const title = t('contacts.deletion.titleWithCount', { count });
+    void deleteWithConfirmation({ ids, title, onDeleted: onClear });
   }
 
   return (
@@ -53,28 +60,39 @@ export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactN
           label={t('contacts.selection.tag')}
           onPress={() => setOpenSheet('tags')}
         />
-        {ownerOptions.length > 0 && (
-          <IconButton
-            {...buttonProps}
-            icon="person-outline"
-            label={t('contacts.selection.assign')}
-            onPress={() => setOpenSheet('owner')}
-          />
-        )}
-        <IconButton
-          {...buttonProps}
-          icon="trash-outline"
-          label={t('common.delete')}
-          onPress={() =>
-            deleteWithConfirmation({
-              ids,
-              title: t('contacts.deletion.titleWithCount', { count }),
-              onDeleted: onClear,
-            })
-          }
+        <Menu
+          items={[
+            {
+              icon: 'repeat-outline',
+              label: t('visits.interval.set'),
+              onPress: () => setOpenSheet('interval'),
+            },
+            ownerOptions.length > 0 && {
+              icon: 'person-outline',
+              label: t('contacts.selection.assign'),
+              onPress: () => setOpenSheet('owner'),
+            },
+            {
+              icon: 'trash-outline',
+              label: t('common.delete'),
+              isDestructive: true,
+              onPress: deleteSelection,
+            },
+          ]}
+          renderAnchor={(openMenu) => (
+            <IconButton
+              {...buttonProps}
+              icon="ellipsis-horizontal"
+              label={t('common.moreActions')}
+              onPress={openMenu}
+            />
+          )}
         />
       </Row>
       {openSheet === 'tags' && <SharedTagsSheet ids={ids} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'interval' && (
+        <VisitIntervalSheet contactIds={ids} onClose={() => setOpenSheet(null)} />
+      )}
       {openSheet === 'owner' && (
         <OptionSheet
           title={t('contacts.selection.assign')}

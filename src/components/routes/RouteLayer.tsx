@@ -13,7 +13,7 @@ import {
   getStartCoordinates,
   isRoutable,
   type PlanStop,
-  type RoutePlan,
+  type PlanFields,
 } from '@/domain/routes/routePlan';
 import type { MapMarkerProps } from '@/services/device/map';
 
@@ -21,7 +21,7 @@ const BADGE_ANCHOR = { x: 0.5, y: 0.5 };
 const COMPACT_BADGE_SIZE = 18;
 
 interface Props {
-  plan: RoutePlan;
+  plan: PlanFields;
   /** A weekday's color. Defaults to the primary color. */
   color?: string;
   /** Uses smaller markers and a thinner line, for a map with several routes. */
@@ -54,11 +54,7 @@ export function RouteLayer({
           isDashed={isStraight}
         />
       )}
-      {start && (
-        <BadgeMarker coordinates={start} label={t('routes.start.title')} zIndex={1}>
-          <StartBadge size={badgeSize} />
-        </BadgeMarker>
-      )}
+      {start && <StartMarker coordinates={start} size={badgeSize} />}
       {plan.stops.map(
         (stop, index) =>
           isRoutable(stop) && (
@@ -74,6 +70,21 @@ export function RouteLayer({
           ),
       )}
     </>
+  );
+}
+
+export function StartMarker({
+  coordinates,
+  size,
+}: {
+  coordinates: Coordinates;
+  size?: number;
+}): ReactNode {
+  const { t } = useI18n();
+  return (
+    <BadgeMarker coordinates={coordinates} label={t('routes.start.title')} zIndex={1}>
+      <StartBadge size={size} />
+    </BadgeMarker>
   );
 }
 

@@ -10,7 +10,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useLayout } from '@/hooks/useLayout';
 
 export const ROUTE_PANEL_PADDING = 16;
-const PHONE_MAP_HEIGHTS = { small: '32%', medium: '44%', large: '68%' } as const;
+const PHONE_MAP_HEIGHTS = { small: '32%', large: '68%' } as const;
 
 interface Props {
   /** A phone may omit it, which gives the panel the whole screen. */

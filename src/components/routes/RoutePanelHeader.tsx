@@ -13,7 +13,7 @@ interface Props {
   /** Follows the subtitle. */
   badge?: ReactNode;
   hasBackButton?: boolean;
-  actions: ReactNode;
+  actions?: ReactNode;
 }
 
 export function RoutePanelHeader({

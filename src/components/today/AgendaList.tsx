@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AgendaDealCard } from './AgendaDealCard';
 import { type AgendaRow, buildAgendaRows } from './agendaRows';
 import { AppointmentCard } from './AppointmentCard';
+import { DueVisitCard } from './DueVisitCard';
 import { FollowUpCard } from './FollowUpCard';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Section';
@@ -45,6 +46,8 @@ export function AgendaList({
         return <FollowUpCard followUp={row.followUp} status={row.status} />;
       case 'appointment':
         return <AppointmentCard appointment={row.appointment} />;
+      case 'dueVisit':
+        return <DueVisitCard contact={row.contact} />;
       case 'deal':
         return <AgendaDealCard deal={row.deal} />;
       case 'showMore':

@@ -67,7 +67,7 @@ export function AgendaView({ filter, ...listProps }: Props): ReactNode {
           sections={
             hasTwoColumns
               ? ['overdue', 'dueToday', 'upcoming']
-              : ['overdue', 'dueToday', 'appointments', 'deals', 'upcoming']
+              : ['overdue', 'dueToday', 'appointments', 'dueVisits', 'deals', 'upcoming']
           }
           header={hasTwoColumns ? undefined : summary}
           emptyState={noFollowUps}
@@ -75,7 +75,7 @@ export function AgendaView({ filter, ...listProps }: Props): ReactNode {
         {hasTwoColumns && (
           <AgendaList
             {...listProps}
-            sections={['appointments', 'deals']}
+            sections={['appointments', 'dueVisits', 'deals']}
             emptyState={
               <EmptyState
                 icon="calendar-clear-outline"

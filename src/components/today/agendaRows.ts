@@ -1,6 +1,7 @@
 import type { ActivitySummary } from '@/domain/activities/activity';
 import type { DueStatus, FollowUp } from '@/domain/activities/followUps';
 import type { SectionName } from '@/domain/today/agenda';
+import type { DueContact } from '@/domain/visits/dueDate';
 import type { Agenda } from '@/services/database/repositories/agenda';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
 
@@ -9,6 +10,7 @@ export type AgendaRow = { key: string } & (
   | { kind: 'showMore'; section: SectionName }
   | { kind: 'followUp'; followUp: FollowUp; status: DueStatus }
   | { kind: 'appointment'; appointment: ActivitySummary }
+  | { kind: 'dueVisit'; contact: DueContact }
   | { kind: 'deal'; deal: DealSummary }
 );
 
@@ -36,6 +38,12 @@ function buildItemRows(agenda: Agenda, section: SectionName): AgendaRow[] {
         key: `appointment/${appointment.id}`,
         kind: 'appointment',
         appointment,
+      }));
+    case 'dueVisits':
+      return agenda.dueVisits.items.map((contact) => ({
+        key: `dueVisit/${contact.id}`,
+        kind: 'dueVisit',
+        contact,
       }));
     case 'deals':
       return agenda.deals.items.map((deal) => ({ key: `deal/${deal.id}`, kind: 'deal', deal }));

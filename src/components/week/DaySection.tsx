@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getWeekdayColor } from './weekdayColors';
+import { DayHeader } from './DayHeader';
 import { ACTIVITY_ICONS } from '@/components/activities/activityIcons';
 import { RoutePhasePill } from '@/components/routes/RoutePhasePill';
 import { describeTravel } from '@/components/routes/travelText';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { ColorDot } from '@/components/ui/Pill';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { formatCustomerName } from '@/domain/contacts/names';
@@ -25,20 +23,13 @@ export function DaySection({ day }: { day: WeekDay }): ReactNode {
   const { openRoute } = useRouteNavigation();
   return (
     <Column role="group" aria-label={formatLongDate(day.date)} gap={8} style={styles.section}>
-      <Row gap={10}>
-        <ColorDot color={getWeekdayColor(day.date)} size={12} />
-        <Column fill>
-          <Text role="heading" variant="bodyStrong">
-            {formatLongDate(day.date)}
-          </Text>
-          <Text variant="secondary" color="textMuted">
-            {joinNonEmpty([
-              t('routes.week.visitCount', { count: countVisits(day) }),
-              describeTravel(sumTravel(day.plans), i18n),
-            ])}
-          </Text>
-        </Column>
-      </Row>
+      <DayHeader
+        date={day.date}
+        details={[
+          t('routes.week.visitCount', { count: countVisits(day) }),
+          describeTravel(sumTravel(day.plans), i18n),
+        ]}
+      />
       <ListGroup>
         {day.plans.map((plan) => (
           <ListRow

@@ -8,30 +8,37 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
-import { parseLocalDate } from '@/domain/dates';
-import { hasRecords, type WeekDay } from '@/domain/week/week';
+import { type LocalDate, parseLocalDate } from '@/domain/dates';
 
 interface Props {
-  day: WeekDay;
-  isShown: boolean;
+  date: LocalDate;
+  isChecked: boolean;
+  /** Marks a day that has routes or visits. Omit it to leave no room for the dot. */
+  hasDot?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-/** Shows or hides one day. A dot marks a day that has routes or visits. */
-export function DayToggle({ day, isShown, onPress }: Props): ReactNode {
+export function DayToggle({ date, isChecked, hasDot, disabled, onPress }: Props): ReactNode {
   const { formatLongDate, formatNumber, formatWeekday } = useI18n();
   const theme = useTheme();
   const { textMuted, border, surface } = theme.colors;
-  const tint = isShown
-    ? getTint(getWeekdayColor(day.date), theme)
+  const tint = isChecked
+    ? getTint(getWeekdayColor(date), theme)
     : { text: textMuted, border, background: surface };
   return (
     <Touchable
       role="checkbox"
-      aria-label={formatLongDate(day.date)}
-      aria-checked={isShown}
+      aria-label={formatLongDate(date)}
+      aria-checked={isChecked}
+      disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.toggle, { borderColor: tint.border, backgroundColor: tint.background }]}
+      style={[
+        styles.toggle,
+        { borderColor: tint.border, backgroundColor: tint.background },
+        hasDot !== undefined && styles.withDot,
+        disabled && styles.disabled,
+      ]}
     >
       <Text
         variant="caption"
@@ -39,16 +46,16 @@ export function DayToggle({ day, isShown, onPress }: Props): ReactNode {
         maxFontSizeMultiplier={1.2}
         style={{ color: tint.text }}
       >
-        {formatWeekday(day.date)}
+        {formatWeekday(date)}
       </Text>
       <Text
         variant="title"
         maxFontSizeMultiplier={1.2}
-        style={[{ color: tint.text }, !isShown && styles.hidden]}
+        style={[{ color: tint.text }, !isChecked && styles.hidden]}
       >
-        {formatNumber(parseLocalDate(day.date).getDate())}
+        {formatNumber(parseLocalDate(date).getDate())}
       </Text>
-      {hasRecords(day) && <ColorDot color={tint.text} size={6} />}
+      {hasDot && <ColorDot color={tint.text} size={6} />}
     </Touchable>
   );
 }
@@ -56,11 +63,12 @@ export function DayToggle({ day, isShown, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   toggle: {
     flex: 1,
-    minHeight: 64,
     alignItems: 'center',
     paddingVertical: 7,
     borderWidth: 1,
     borderRadius: RADIUS.input,
   },
+  withDot: { minHeight: 64 },
+  disabled: { opacity: 0.45 },
   hidden: { textDecorationLine: 'line-through' },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { describeWeek } from './weekText';
 import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/context/I18nContext';
 import { addLocalDays, type LocalDate } from '@/domain/dates';
-import { DAYS_PER_WEEK, getWeekEnd } from '@/domain/week/week';
+import { DAYS_PER_WEEK } from '@/domain/week/week';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStart } from '@/hooks/useWeek';
 
@@ -13,15 +14,13 @@ interface Props {
 }
 
 export function WeekHeader({ firstDate, onChange }: Props): ReactNode {
-  const { t, formatDate } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const currentWeekStart = useWeekStart(useToday());
   return (
     <RoutePanelHeader
       title={t('routes.week.title')}
-      subtitle={t('routes.week.range', {
-        first: formatDate(firstDate),
-        last: formatDate(getWeekEnd(firstDate)),
-      })}
+      subtitle={describeWeek(firstDate, i18n)}
       actions={
         <>
           {firstDate !== currentWeekStart && (

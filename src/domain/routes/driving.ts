@@ -1,15 +1,15 @@
 import { toLocalDate, toLocalTime } from '../dates';
-import type { Route, RouteChanges, RouteStatus } from './route';
-import type { PlanStop, RoutePlan } from './routePlan';
+import type { RouteChanges, RouteFields, RouteStatus } from './route';
+import type { PlanFields, PlanStop, RoutePlan } from './routePlan';
 
 /** The stored status, with a planned route that was started told apart. */
 export type RoutePhase = RouteStatus | 'driving';
 
-export function getRoutePhase({ status, startedAt }: Route): RoutePhase {
+export function getRoutePhase({ status, startedAt }: RouteFields): RoutePhase {
   return status === 'planned' && startedAt !== null ? 'driving' : status;
 }
 
-export function findNextStop(plan: RoutePlan): PlanStop | null {
+export function findNextStop(plan: PlanFields): PlanStop | null {
   return plan.stops.find((stop) => stop.status === 'pending') ?? null;
 }
 

@@ -47,6 +47,18 @@ export type Route = RouteFields & RecordMetadata;
 
 export type RouteChanges = Partial<RouteFields>;
 
+export type StartFields = Pick<
+  RouteFields,
+  'startLat' | 'startLng' | 'startLabel' | 'returnToStart'
+>;
+
+export const NO_START: StartFields = {
+  startLat: null,
+  startLng: null,
+  startLabel: '',
+  returnToStart: false,
+};
+
 export interface StartPoint extends Coordinates {
   /** Empty for a position that has no name, such as a point on the map. */
   label: string;
@@ -56,11 +68,8 @@ export function buildRouteFields(
   fields: Pick<RouteFields, 'ownerId' | 'date'> & RouteChanges,
 ): RouteFields {
   return {
-    startLat: null,
-    startLng: null,
-    startLabel: '',
+    ...NO_START,
     startTime: DEFAULT_START_TIME,
-    returnToStart: false,
     stops: [],
     orderSource: 'added',
     distanceMeters: null,

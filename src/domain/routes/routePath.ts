@@ -1,7 +1,7 @@
 import { decode, encode } from '@mapbox/polyline';
 import type { Coordinates } from '../geo/coordinates';
 import type { RouteFields, RouteLeg } from './route';
-import { getOrigin, isRoutable, type PlanStop, type RoutePlan } from './routePlan';
+import { getOrigin, isRoutable, type PlanStop, type PlanFields } from './routePlan';
 
 export type PathFields = Pick<
   RouteFields,
@@ -27,7 +27,7 @@ export interface RoutePath extends RouteLeg {
 const KEY_SEPARATOR = ' ';
 
 /** The points that the path connects, in order. Empty when no stop can be routed. */
-export function listWaypoints(plan: RoutePlan): Coordinates[] {
+export function listWaypoints(plan: PlanFields): Coordinates[] {
   const origin = getOrigin(plan);
   const stopPoints = plan.stops.filter(isRoutable).map((stop) => stop.coordinates);
   if (!origin || stopPoints.length === 0) {
@@ -36,12 +36,12 @@ export function listWaypoints(plan: RoutePlan): Coordinates[] {
   return plan.returnToStart ? [origin, ...stopPoints, origin] : [origin, ...stopPoints];
 }
 
-export function encodeWaypoints(plan: RoutePlan): string {
+export function encodeWaypoints(plan: PlanFields): string {
   return encode(listWaypoints(plan).map(({ lat, lng }) => [lat, lng]));
 }
 
 /** The stops of `plan` must be in the order of `itinerary`. */
-export function buildPathFields(plan: RoutePlan, itinerary: Itinerary): PathFields {
+export function buildPathFields(plan: PlanFields, itinerary: Itinerary): PathFields {
   const { contactIds, distanceMeters, durationSeconds, polyline, legs } = itinerary;
   const unreachableIndexes = plan.stops
     .filter(isRoutable)
@@ -51,7 +51,7 @@ export function buildPathFields(plan: RoutePlan, itinerary: Itinerary): PathFiel
 }
 
 /** Returns the stored path, or null if it was computed for other coordinates or another order. */
-export function getCurrentPath(plan: RoutePlan): RoutePath | null {
+export function getCurrentPath(plan: PlanFields): RoutePath | null {
   const { distanceMeters, durationSeconds, polyline, legs, pathKey } = plan;
   if (
     distanceMeters === null ||
@@ -79,12 +79,12 @@ export function getCurrentPath(plan: RoutePlan): RoutePath | null {
   };
 }
 
-export function needsPath(plan: RoutePlan): boolean {
+export function needsPath(plan: PlanFields): boolean {
   return plan.stops.some(isRoutable) && getCurrentPath(plan) === null;
 }
 
 /** The line along the roads while the path is current, and straight lines otherwise. */
-export function getRouteLine(plan: RoutePlan): { points: Coordinates[]; isStraight: boolean } {
+export function getRouteLine(plan: PlanFields): { points: Coordinates[]; isStraight: boolean } {
   const path = getCurrentPath(plan);
   return path
     ? { points: decode(path.polyline).map(([lat, lng]) => ({ lat, lng })), isStraight: false }

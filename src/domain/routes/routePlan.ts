@@ -2,7 +2,8 @@ import { compact, sortBy, uniq } from 'es-toolkit';
 import type { Contact } from '../contacts/contact';
 import { formatCustomerName } from '../contacts/names';
 import { type Coordinates, getCoordinates } from '../geo/coordinates';
-import type { Route, RouteStop } from './route';
+import type { RecordMetadata } from '../records';
+import type { Route, RouteFields, RouteStop, StartFields } from './route';
 
 export interface PlanStop extends RouteStop {
   contact: Contact;
@@ -15,9 +16,20 @@ export interface RoutableStop extends PlanStop {
   coordinates: Coordinates;
 }
 
-/** A route whose stops are in order and joined with their contacts. */
-export interface RoutePlan extends Route {
+/** A route, saved or not, whose stops are in order and joined with their contacts. */
+export interface PlanFields extends RouteFields {
   stops: PlanStop[];
+}
+
+export interface RoutePlan extends PlanFields, RecordMetadata {}
+
+export function buildPlanStop(stop: RouteStop, contact: Contact): PlanStop {
+  return {
+    ...stop,
+    contact,
+    name: formatCustomerName(contact),
+    coordinates: getCoordinates(contact),
+  };
 }
 
 /** Omits the stops of deleted contacts, except from a route that is done. */
@@ -27,14 +39,12 @@ export function buildRoutePlan(route: Route, contactsById: Map<string, Contact>)
     if (!contact || (contact.deleted && route.status !== 'done')) {
       return [];
     }
-    return [
-      { ...stop, contact, name: formatCustomerName(contact), coordinates: getCoordinates(contact) },
-    ];
+    return [buildPlanStop(stop, contact)];
   });
   return { ...route, stops };
 }
 
-export function getStartCoordinates(route: Route): Coordinates | null {
+export function getStartCoordinates(route: StartFields): Coordinates | null {
   return getCoordinates({ lat: route.startLat, lng: route.startLng });
 }
 
@@ -43,7 +53,7 @@ export function isRoutable(stop: PlanStop): stop is RoutableStop {
 }
 
 /** Where the path begins: the start point or, until one is chosen, the first stop. */
-export function getOrigin(plan: RoutePlan): Coordinates | null {
+export function getOrigin(plan: PlanFields): Coordinates | null {
   return getStartCoordinates(plan) ?? plan.stops.find(isRoutable)?.coordinates ?? null;
 }
 

@@ -4,7 +4,7 @@ import { type LocalDate, type LocalTime, parseLocalDate, toLocalDate, toLocalTim
 import { findNextStop, getRoutePhase } from './driving';
 import { DEFAULT_START_TIME, type RouteLeg, type RouteStop } from './route';
 import { getCurrentPath } from './routePath';
-import type { PlanStop, RoutePlan } from './routePlan';
+import type { PlanStop, PlanFields } from './routePlan';
 
 const FIRST_LEG_ALLOWANCE_MINUTES = 45;
 
@@ -27,7 +27,7 @@ export interface Schedule {
  * Returns null without a current path. On a route that is being driven, the next stop is reached
  * no earlier than `now`, which delays the stops after it.
  */
-export function calculateSchedule(plan: RoutePlan, now: Date): Schedule | null {
+export function calculateSchedule(plan: PlanFields, now: Date): Schedule | null {
   const path = getCurrentPath(plan);
   if (!path) {
     return null;
@@ -59,13 +59,13 @@ export function calculateSchedule(plan: RoutePlan, now: Date): Schedule | null {
   return { timingsByContactId, end: addSeconds(departure, path.returnLeg?.durationSeconds ?? 0) };
 }
 
-export function sumDwellSeconds(plan: RoutePlan): number {
+export function sumDwellSeconds(plan: PlanFields): number {
   return sumBy(plan.stops, (stop) => (stop.status === 'skipped' ? 0 : stop.dwellMinutes * 60));
 }
 
 /** Without a schedule, only the time of an appointment is known. */
 export function getVisitStart(
-  plan: RoutePlan,
+  plan: PlanFields,
   schedule: Schedule | null,
   stop: RouteStop,
 ): Date | null {
@@ -77,7 +77,7 @@ export function getLateMinutes(schedule: Schedule | null, stop: RouteStop): numb
   return schedule?.timingsByContactId.get(stop.contactId)?.lateMinutes ?? 0;
 }
 
-export function listLateStops(plan: RoutePlan, schedule: Schedule | null): PlanStop[] {
+export function listLateStops(plan: PlanFields, schedule: Schedule | null): PlanStop[] {
   return plan.stops.filter(
     (stop) => stop.status === 'pending' && getLateMinutes(schedule, stop) > 0,
   );

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { RouteChanges, RouteStop } from './route';
-import { listContactIds, type PlanStop, type RoutePlan } from './routePlan';
+import { listContactIds, type PlanFields, type PlanStop, type RoutePlan } from './routePlan';
 
 /** Sorts `stops` like `contactIds`. Stops that it omits keep their order, at the end. */
 export function sortStops(stops: PlanStop[], contactIds: string[]): PlanStop[] {
@@ -8,11 +8,15 @@ export function sortStops(stops: PlanStop[], contactIds: string[]): PlanStop[] {
   return sortBy(stops, [(stop) => indexesById.get(stop.contactId) ?? contactIds.length]);
 }
 
-export function arrangeStops(plan: RoutePlan, contactIds: string[]): RouteChanges {
+export function arrangeStops(plan: PlanFields, contactIds: string[]): Partial<PlanFields> {
   return { stops: sortStops(plan.stops, contactIds), orderSource: 'manual' };
 }
 
-export function moveStop(plan: RoutePlan, contactId: string, targetIndex: number): RouteChanges {
+export function moveStop(
+  plan: PlanFields,
+  contactId: string,
+  targetIndex: number,
+): Partial<PlanFields> {
   const contactIds = listContactIds(plan.stops).filter((id) => id !== contactId);
   contactIds.splice(targetIndex, 0, contactId);
   return arrangeStops(plan, contactIds);

@@ -10,7 +10,7 @@ export interface AgendaFilter {
   scope: AgendaScope;
 }
 
-export type SectionName = DueStatus | 'appointments' | 'deals';
+export type SectionName = DueStatus | 'appointments' | 'dueVisits' | 'deals';
 
 export type SectionLimits = Record<SectionName, number>;
 
@@ -19,6 +19,7 @@ export const INITIAL_SECTION_LIMITS: SectionLimits = {
   dueToday: 25,
   upcoming: 5,
   appointments: 50,
+  dueVisits: 3,
   deals: 5,
 };
 

@@ -4,7 +4,12 @@ import type { ActivitySummary } from '../activities/activity';
 import { addLocalDays, type LocalDate, parseLocalDate, toLocalDate } from '../dates';
 import type { RouteLeg } from '../routes/route';
 import { getCurrentPath, needsPath } from '../routes/routePath';
-import { listContactIds, type PlanStop, type RoutePlan } from '../routes/routePlan';
+import {
+  listContactIds,
+  type PlanFields,
+  type PlanStop,
+  type RoutePlan,
+} from '../routes/routePlan';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -26,9 +31,12 @@ export function getWeekEnd(firstDate: LocalDate): LocalDate {
   return addLocalDays(firstDate, DAYS_PER_WEEK - 1);
 }
 
+export function listWeekDates(firstDate: LocalDate): LocalDate[] {
+  return range(DAYS_PER_WEEK).map((dayIndex) => addLocalDays(firstDate, dayIndex));
+}
+
 export function groupByDay(firstDate: LocalDate, records: WeekRecords): WeekDay[] {
-  return range(DAYS_PER_WEEK).map((dayIndex) => {
-    const date = addLocalDays(firstDate, dayIndex);
+  return listWeekDates(firstDate).map((date) => {
     const plans = records.plans.filter((plan) => plan.date === date);
     const stopIds = listContactIds(listUnskippedStops(plans));
     const visits = records.visits.filter(
@@ -47,7 +55,7 @@ export function countVisits({ plans, visits }: WeekDay): number {
 }
 
 /** Returns null without routes, and while one lacks its path, since the sum would be too low. */
-export function sumTravel(plans: RoutePlan[]): RouteLeg | null {
+export function sumTravel(plans: PlanFields[]): RouteLeg | null {
   if (plans.length === 0 || plans.some(needsPath)) {
     return null;
   }

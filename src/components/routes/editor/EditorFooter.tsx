@@ -1,8 +1,6 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { ROUTE_PANEL_PADDING } from '../RouteMapLayout';
+import { RoutePanelFooter } from '../RoutePanelFooter';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { findNextStop, getRoutePhase } from '@/domain/routes/driving';
 import type { RoutePlan } from '@/domain/routes/routePlan';
@@ -24,13 +22,13 @@ export function EditorFooter(props: Props): ReactNode {
     return null;
   }
   return (
-    <Row align="stretch" style={styles.footer}>
+    <RoutePanelFooter>
       {phase === 'driving' ? (
         <RemainingStopsButton plan={props.plan} />
       ) : (
         <PlanningButtons {...props} />
       )}
-    </Row>
+    </RoutePanelFooter>
   );
 }
 
@@ -88,5 +86,3 @@ function RemainingStopsButton({ plan }: { plan: RoutePlan }): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { padding: ROUTE_PANEL_PADDING, paddingTop: 8 } });

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { RouteLayer } from '../RouteLayer';
 import { RouteMap } from '../RouteMap';
 import { CandidatePin } from './CandidatePin';
+import { StartPointBar } from './StartPointBar';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
 import { listWaypoints } from '@/domain/routes/routePath';
@@ -24,20 +25,9 @@ export function EditorMap({ plan, startPicker, onPressStop }: Props): ReactNode 
   const [selectedContactId, setSelectedContactId] = useState<string>();
   const selectedCandidate = candidates.find(({ contactId }) => contactId === selectedContactId);
   const clearSelection = (): void => setSelectedContactId(undefined);
-  const { step, mapPoint, chooseStart, closePicker, moveMapPoint } = startPicker;
+  const { step, mapPoint, moveMapPoint } = startPicker;
   const isChoosingStart = step === 'map';
 
-  const startBar = (
-    <ActionBar
-      title={t('routes.start.title')}
-      subtitle={t('routes.start.mapHint')}
-      action={{
-        label: t('routes.start.confirm'),
-        onPress: () => mapPoint && chooseStart({ ...mapPoint, label: '' }),
-      }}
-      dismissAction={{ label: t('common.cancel'), onPress: closePicker }}
-    />
-  );
   const candidateBar = selectedCandidate && (
     <ActionBar
       title={selectedCandidate.label}
@@ -52,7 +42,7 @@ export function EditorMap({ plan, startPicker, onPressStop }: Props): ReactNode 
   return (
     <RouteMap
       points={listWaypoints(plan)}
-      bar={isChoosingStart ? startBar : candidateBar}
+      bar={isChoosingStart ? <StartPointBar picker={startPicker} /> : candidateBar}
       onPress={isChoosingStart ? moveMapPoint : clearSelection}
     >
       {!isChoosingStart &&

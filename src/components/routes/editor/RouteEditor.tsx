@@ -5,6 +5,7 @@ import { DrivingCard } from '../DrivingCard';
 import { ROUTE_PANEL_PADDING, RouteMapLayout } from '../RouteMapLayout';
 import { RouteTotals } from '../RouteTotals';
 import { RouteViewTabs } from '../RouteViewTabs';
+import { AlongTheWay } from './AlongTheWay';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
 import { EditorMap } from './EditorMap';
@@ -18,7 +19,12 @@ import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { findNextStop } from '@/domain/routes/driving';
 import { getCurrentPath } from '@/domain/routes/routePath';
-import { getStartCoordinates, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
+import {
+  getOrigin,
+  getStartCoordinates,
+  type PlanStop,
+  type RoutePlan,
+} from '@/domain/routes/routePlan';
 import { calculateSchedule, sumDwellSeconds } from '@/domain/routes/schedule';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
@@ -40,7 +46,11 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
   const isOwnRoute = useIsOwnRoute(plan);
   const routeUpdate = useUpdateRoute(plan.id);
   const optimization = useOptimizeRoute(plan.id);
-  const startPicker = useStartPointPicker(plan);
+  const startPicker = useStartPointPicker({
+    origin: getOrigin(plan),
+    returnToStart: plan.returnToStart,
+    saveChanges: routeUpdate.mutate,
+  });
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [selectedContactId, setSelectedContactId] = useState<string>();
   const selectedStop = plan.stops.find((stop) => stop.contactId === selectedContactId);
@@ -95,6 +105,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
           onPressStart={() => startPicker.openPicker()}
           onPressStop={openStop}
         />
+        <AlongTheWay plan={plan} />
       </Animated.ScrollView>
       {isOwnRoute && (
         <EditorFooter
@@ -103,7 +114,10 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
           onOptimize={optimizeOrder}
         />
       )}
-      <StartPointSheets plan={plan} picker={startPicker} />
+      <StartPointSheets
+        picker={startPicker}
+        countryCode={plan.stops[0]?.contact.address?.countryCode}
+      />
       {selectedStop && (
         <StopSheet
           plan={plan}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { ScheduleWarnings } from '../ScheduleWarnings';
 import { Banner } from '@/components/ui/Banner';
 import { useI18n } from '@/context/I18nContext';
 import { getCurrentPath } from '@/domain/routes/routePath';
-import { findUnplacedStop, joinStopNames, type RoutePlan } from '@/domain/routes/routePlan';
-import { listLateStops, type Schedule } from '@/domain/routes/schedule';
+import { findUnplacedStop, type RoutePlan } from '@/domain/routes/routePlan';
+import type { Schedule } from '@/domain/routes/schedule';
 import { allowsStraightLineOrder } from '@/domain/routes/straightLineOrder';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMapNavigation } from '@/hooks/useMapNavigation';
@@ -25,8 +26,6 @@ export function RouteNotices({
   const ownerName = useMemberName(plan.ownerId);
   const { startPinPlacement } = useMapNavigation();
   const unplacedStop = findUnplacedStop(plan);
-  const unreachableStops = getCurrentPath(plan)?.unreachableStops ?? [];
-  const lateStops = listLateStops(plan, schedule);
 
   return (
     <>
@@ -64,23 +63,7 @@ export function RouteNotices({
           ]}
         />
       )}
-      {unreachableStops.length > 0 && (
-        <Banner
-          icon="alert-circle"
-          tone="warning"
-          message={t('routes.notices.unreachable', { names: joinStopNames(unreachableStops) })}
-        />
-      )}
-      {lateStops.length > 0 && (
-        <Banner
-          icon="alarm-outline"
-          tone="warning"
-          message={t('routes.notices.late', {
-            count: lateStops.length,
-            names: joinStopNames(lateStops),
-          })}
-        />
-      )}
+      <ScheduleWarnings plan={plan} schedule={schedule} />
     </>
   );
 }

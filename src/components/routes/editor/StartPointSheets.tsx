@@ -10,19 +10,18 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { getCoordinates } from '@/domain/geo/coordinates';
-import type { RoutePlan } from '@/domain/routes/routePlan';
-import { useUpdateRoute } from '@/hooks/useRoutes';
 import type { StartPointPicker } from '@/hooks/useStartPointPicker';
 import { useLocateUser } from '@/hooks/useUserLocation';
 import type { ContactSummary } from '@/services/database/repositories/contactList';
 
 interface Props {
-  plan: RoutePlan;
   picker: StartPointPicker;
+  /** The initial country of the address form. */
+  countryCode?: string;
 }
 
-/** The sheet of the picker's current step. `EditorMap` shows the `map` step. */
-export function StartPointSheets({ plan, picker }: Props): ReactNode {
+/** The sheet of the picker's current step. `StartPointBar` shows the `map` step. */
+export function StartPointSheets({ picker, countryCode = '' }: Props): ReactNode {
   const { t } = useI18n();
   const showOptions = (): void => picker.showStep('options');
 
@@ -38,11 +37,11 @@ export function StartPointSheets({ plan, picker }: Props): ReactNode {
 
   switch (picker.step) {
     case 'options':
-      return <StartOptionsSheet plan={plan} picker={picker} />;
+      return <StartOptionsSheet picker={picker} />;
     case 'address':
       return (
         <StartAddressSheet
-          countryCode={plan.stops[0]?.contact.address?.countryCode ?? ''}
+          countryCode={countryCode}
           onFound={picker.chooseStart}
           onClose={showOptions}
         />
@@ -60,10 +59,9 @@ export function StartPointSheets({ plan, picker }: Props): ReactNode {
   }
 }
 
-function StartOptionsSheet({ plan, picker }: Props): ReactNode {
+function StartOptionsSheet({ picker }: Props): ReactNode {
   const { t } = useI18n();
   const locateUser = useLocateUser();
-  const routeUpdate = useUpdateRoute(plan.id);
 
   function startAtUserLocation(): void {
     locateUser.mutate(undefined, {
@@ -108,8 +106,8 @@ function StartOptionsSheet({ plan, picker }: Props): ReactNode {
           <SwitchRow
             title={t('routes.start.returnToStart')}
             icon="repeat-outline"
-            value={plan.returnToStart}
-            onChange={(returnToStart) => routeUpdate.mutate({ returnToStart })}
+            value={picker.returnToStart}
+            onChange={picker.setReturnToStart}
           />
         </ListGroup>
         <Text variant="secondary" color="textMuted">

@@ -2,20 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { StopBadge } from '../StopBadge';
+import { StopTimes } from '../StopTimes';
 import { LegRow } from './LegRow';
 import { TimelineCard } from './TimelineCard';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { getStartCoordinates, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
-import {
-  findStopProblem,
-  getLateMinutes,
-  getVisitStart,
-  type Schedule,
-} from '@/domain/routes/schedule';
+import { findStopProblem, type Schedule } from '@/domain/routes/schedule';
 import { useIsRouteEditable } from '@/hooks/useRoutes';
 
 interface StopProps {
@@ -70,35 +64,6 @@ export function StopRow({
   );
 }
 
-function StopTimes({ plan, stop, schedule }: StopProps): ReactNode {
-  const { t, formatDuration, formatTime } = useI18n();
-  const visitStart = getVisitStart(plan, schedule, stop);
-  const lateMinutes = getLateMinutes(schedule, stop);
-  const isLate = lateMinutes > 0;
-  return (
-    <Column align="flex-end" style={styles.times}>
-      {visitStart && (
-        <Row gap={4}>
-          {stop.appointmentTime !== null && (
-            <View role="img" aria-label={t('routes.stop.appointment')}>
-              <Icon name="lock-closed" size={13} color={isLate ? 'warning' : 'primary'} />
-            </View>
-          )}
-          <Text variant="bodyStrong" color={isLate ? 'warning' : 'text'} shrink>
-            {formatTime(visitStart)}
-          </Text>
-        </Row>
-      )}
-      <Text variant="secondary" color={isLate ? 'warning' : 'textMuted'} align="right">
-        {isLate
-          ? t('routes.stop.late', { duration: formatDuration(lateMinutes * 60) })
-          : formatDuration(stop.dwellMinutes * 60)}
-      </Text>
-    </Column>
-  );
-}
-
 const styles = StyleSheet.create({
   handle: { flex: 1, width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  times: { maxWidth: '40%' },
 });

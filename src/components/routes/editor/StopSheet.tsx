@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { DwellField } from '../DwellField';
+import { StopOrderButtons } from '../StopOrderButtons';
 import { StopActions } from './StopActions';
-import { Button } from '@/components/ui/Button';
 import { TimeField } from '@/components/ui/DateField';
-import { SelectField } from '@/components/ui/SelectField';
 import { Sheet, SheetBody } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -11,8 +11,6 @@ import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { getVisitStart, type Schedule } from '@/domain/routes/schedule';
 import { moveStop, updateStop } from '@/domain/routes/stopEdits';
 import { useUpdateRoute } from '@/hooks/useRoutes';
-
-const DWELL_MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60, 75, 90, 120, 180, 240];
 
 interface Props {
   plan: RoutePlan;
@@ -23,7 +21,7 @@ interface Props {
 
 /** Edits a stop of the user's own route. Each change is stored at once. */
 export function StopSheet({ plan, stop, schedule, onClose }: Props): ReactNode {
-  const { t, formatDuration } = useI18n();
+  const { t } = useI18n();
   const routeUpdate = useUpdateRoute(plan.id);
   const index = plan.stops.indexOf(stop);
 
@@ -41,12 +39,7 @@ export function StopSheet({ plan, stop, schedule, onClose }: Props): ReactNode {
         {stop.status === 'pending' && (
           <>
             <Row align="flex-end">
-              <SelectField
-                label={t('routes.stop.dwell')}
-                options={DWELL_MINUTE_OPTIONS.map((value) => ({
-                  value,
-                  label: formatDuration(value * 60),
-                }))}
+              <DwellField
                 value={stop.dwellMinutes}
                 fill
                 onChange={(dwellMinutes) => changeStop({ dwellMinutes })}
@@ -60,24 +53,7 @@ export function StopSheet({ plan, stop, schedule, onClose }: Props): ReactNode {
                 onClear={() => changeStop({ appointmentTime: null })}
               />
             </Row>
-            <Row align="stretch">
-              <Button
-                label={t('routes.stop.moveUp')}
-                icon="arrow-up"
-                variant="outlined"
-                disabled={index === 0}
-                fill
-                onPress={() => moveToIndex(index - 1)}
-              />
-              <Button
-                label={t('routes.stop.moveDown')}
-                icon="arrow-down"
-                variant="outlined"
-                disabled={index === plan.stops.length - 1}
-                fill
-                onPress={() => moveToIndex(index + 1)}
-              />
-            </Row>
+            <StopOrderButtons index={index} stopCount={plan.stops.length} onMove={moveToIndex} />
           </>
         )}
         <StopActions plan={plan} stop={stop} onClose={onClose} />

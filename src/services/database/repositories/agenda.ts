@@ -13,9 +13,11 @@ import {
   listFollowUps,
 } from './activityList';
 import { type DealSummary, isIdleDeal, isVisibleDeal, listDealSummaries } from './dealSummaries';
+import { joinContacts, listDueContactRows } from './dueContacts';
 import type { ActivitySummary, DateCount } from '@/domain/activities/activity';
 import type { FollowUp } from '@/domain/activities/followUps';
 import { type AgendaFilter, listRecentDates, type SectionLimits } from '@/domain/today/agenda';
+import type { DueContact } from '@/domain/visits/dueDate';
 
 export interface AgendaSection<Item> {
   /** The first items, up to the section's limit. */
@@ -29,6 +31,7 @@ export interface Agenda {
   dueToday: AgendaSection<FollowUp>;
   upcoming: AgendaSection<FollowUp>;
   appointments: AgendaSection<ActivitySummary>;
+  dueVisits: AgendaSection<DueContact>;
   deals: AgendaSection<DealSummary>;
 }
 
@@ -55,6 +58,7 @@ export async function loadAgenda(
       items: await listAppointments(store, isToday, { offset: 0, limit: limits.appointments }),
       totalCount: await countActivities(store, and(IS_APPOINTMENT, isToday)),
     },
+    dueVisits: await loadDueVisits(store, filter, limits.dueVisits),
     deals: await loadOverdueOrIdleDeals(store, filter, limits.deals),
   };
 }
@@ -75,6 +79,16 @@ export function countRecentActivities(
       ),
     })),
   );
+}
+
+async function loadDueVisits(
+  store: WorkspaceStore,
+  { today, scope }: AgendaFilter,
+  limit: number,
+): Promise<AgendaSection<DueContact>> {
+  const condition = eq(contacts.ownerId, store.userId).if(scope === 'mine');
+  const rows = await listDueContactRows(store, { date: today, condition, limit });
+  return { items: await joinContacts(store, rows), totalCount: rows[0]?.totalCount ?? 0 };
 }
 
 /** Deals past their close date come first, then the most valuable. */

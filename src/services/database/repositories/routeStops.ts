@@ -5,6 +5,8 @@ import { createRoute, type NewRoute, updateRoute } from './routes';
 import { listVisits } from './routeVisits';
 import { isPlanned } from '@/domain/activities/activity';
 import { type LocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
+import { getCoordinates } from '@/domain/geo/coordinates';
+import { insertStop } from '@/domain/routes/insertion';
 import { buildStop, type RouteStop } from '@/domain/routes/route';
 import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
 import { suggestStartTime } from '@/domain/routes/schedule';
@@ -36,6 +38,22 @@ export function addContactsToRoute(
   return runTransaction(store, async (transaction) => {
     const plan = await getRoutePlan(transaction, routeId);
     return extendRoute(transaction, plan, buildStops(contactIds));
+  });
+}
+
+/** Like `addContactsToRoute`, but at the position that adds the least distance. */
+export function insertContactIntoRoute(
+  store: WorkspaceStore,
+  { routeId, contactId }: { routeId: string; contactId: string },
+): Promise<RouteAddition> {
+  return runTransaction(store, async (transaction) => {
+    const plan = await getRoutePlan(transaction, routeId);
+    const stop = buildStop(contactId);
+    const addition = await prepareAddition(transaction, plan.stops, [stop]);
+    const [point] = addition.added.map(getCoordinates);
+    const stops = point ? insertStop(plan, stop, point) : plan.stops;
+    await updateRoute(transaction, { id: routeId, edit: replaceStops(plan, stops) });
+    return { ...addition, stops, routeId };
   });
 }
 

@@ -10,6 +10,7 @@ import {
   buildRouteFields,
   type Route,
   type RouteChanges,
+  type StartFields,
   toStoredStops,
 } from '@/domain/routes/route';
 import type { RoutePlan } from '@/domain/routes/routePlan';
@@ -18,24 +19,27 @@ import type { RoutePlan } from '@/domain/routes/routePlan';
 export type RouteEdit = RouteChanges | ((plan: RoutePlan) => RouteChanges);
 export type NewRoute = RouteChanges & { date: LocalDate };
 
+/** Returns the start point of the user's most recently changed route that has one. */
+export async function findLatestStart(store: WorkspaceStore): Promise<StartFields | null> {
+  const [start] = await store.database.orm
+    .select(pick(getTableColumns(routes), ['startLat', 'startLng', 'startLabel', 'returnToStart']))
+    .from(routes)
+    .where(
+      and(
+        isInWorkspace(store, routes),
+        eq(routes.ownerId, store.userId),
+        isNotNull(routes.startLat),
+      ),
+    )
+    .orderBy(desc(routes.updatedAt))
+    .limit(1);
+  return start ?? null;
+}
+
 /** Unless `fields` has a start point, the route starts where the user's latest route does. */
 export function createRoute(store: WorkspaceStore, fields: NewRoute): Promise<Route> {
   return runTransaction(store, async (transaction) => {
-    const latestStart = await transaction.database.orm
-      .select(
-        pick(getTableColumns(routes), ['startLat', 'startLng', 'startLabel', 'returnToStart']),
-      )
-      .from(routes)
-      .where(
-        and(
-          isInWorkspace(store, routes),
-          eq(routes.ownerId, store.userId),
-          isNotNull(routes.startLat),
-        ),
-      )
-      .orderBy(desc(routes.updatedAt))
-      .limit(1)
-      .get();
+    const latestStart = await findLatestStart(transaction);
     const stops = toStoredStops(fields.stops ?? []);
     const route = buildRouteFields({ ...latestStart, ...fields, stops, ownerId: store.userId });
     return createRecord(transaction, 'route', route);

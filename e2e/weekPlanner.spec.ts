@@ -1,0 +1,104 @@
+import { setClockToTuesdayMorning } from './support/activitySteps';
+import { expect, test } from './support/fixtures';
+import {
+  getDaySection,
+  getMovableStops,
+  openDemoPlanner,
+  openPlanner,
+  proposeRoutes,
+  setVisitInterval,
+} from './support/visitSteps';
+
+test('confirming saves one route per day, as edited', { tag: '@phone' }, async ({ app }) => {
+  await openDemoPlanner(app);
+  await proposeRoutes(app);
+  const wednesday = getDaySection(app, 'Wednesday');
+  const stopCount = await wednesday.getByRole('listitem').count();
+  await getMovableStops(app, 'Wednesday').first().click();
+  await app.pressButton('Remove stop');
+
+  await app.pressButton('Confirm week');
+
+  await expect(app.toast).toContainText('4 routes saved');
+  await expect(app.getButton(/^Route with/, wednesday)).toContainText(`${stopCount - 1} stops`);
+  await expect(app.getButton(/^Route with/, getDaySection(app, 'Thursday'))).toHaveCount(1);
+});
+
+test('a discarded proposal saves nothing', async ({ app }) => {
+  await openDemoPlanner(app);
+  await proposeRoutes(app);
+
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+
+  await expect(getDaySection(app, 'Wednesday')).toContainText('Route with 5 stops');
+  await expect(app.getButton(/^Route with/, getDaySection(app, 'Thursday'))).toHaveCount(0);
+});
+
+test('a move beyond the working hours is flagged', async ({ app }) => {
+  await setClockToTuesdayMorning(app);
+  await app.startOffline();
+  for (const street of ['1 Market Street', '415 Mission Street']) {
+    await app.addContact({ Company: street, 'Street and number': street, City: 'San Francisco' });
+    await setVisitInterval(app, 'Every week');
+  }
+  await app.closeInspector();
+  await openPlanner(app);
+  await app.setDateTimeField('Day ends', '09:45');
+  await app.pressButton('Propose routes');
+  await app.pressButton('A point on the map');
+  await app.pressButton('Start here');
+  await proposeRoutes(app);
+
+  await getMovableStops(app, 'Thursday').click();
+  await app.pressButton(/^Wednesday/, app.sheet);
+
+  await expect(getDaySection(app, 'Wednesday')).toContainText(
+    /2 stops.*ends 1\d min after your working hours/,
+  );
+});
+
+test('the working days are remembered', async ({ app, page }) => {
+  await openDemoPlanner(app);
+  await app.main.getByRole('checkbox', { name: /^Saturday/ }).click();
+
+  await page.reload();
+  await openPlanner(app);
+
+  await expect(
+    app.main
+      .getByRole('group', { name: 'Working days' })
+      .getByRole('checkbox', { name: /^Saturday/ }),
+  ).toBeChecked();
+});
+
+test('a failed request can be retried', async ({ app, page }) => {
+  await openDemoPlanner(app);
+  await page.route('**/route/week', (request) => request.abort(), { times: 1 });
+  await app.pressButton('Propose routes');
+  await expect(app.getButton('Retry')).toBeVisible();
+
+  await proposeRoutes(app);
+
+  await expect(getMovableStops(app, 'Wednesday').first()).toBeVisible();
+});
+
+test('planning is unavailable offline', async ({ app, context }) => {
+  await openDemoPlanner(app);
+
+  await context.setOffline(true);
+
+  await expect(app.main).toContainText('Planning a week needs a connection.');
+  await expect(app.getButton('Propose routes')).toBeDisabled();
+});
+
+test('without due contacts, the planner leads to Contacts', async ({ app }) => {
+  await setClockToTuesdayMorning(app);
+  await app.startOffline();
+  await openPlanner(app);
+  await expect(app.getButton('Propose routes')).toBeDisabled();
+
+  await app.pressButton('Open contacts');
+
+  await expect(app.main.getByRole('heading', { name: 'Contacts', exact: true })).toBeVisible();
+});

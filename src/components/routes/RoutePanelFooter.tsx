@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
+import { Row } from '@/components/ui/Stack';
+
+export function RoutePanelFooter({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row align="stretch" style={styles.footer}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: ROUTE_PANEL_PADDING, paddingTop: 8 } });

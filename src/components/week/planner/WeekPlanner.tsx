@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { PlannerSetup } from './PlannerSetup';
+import { ProposalReview } from './ProposalReview';
+import { QueryView } from '@/components/ui/QueryView';
+import type { LocalDate } from '@/domain/dates';
+import { NO_START, type StartFields } from '@/domain/routes/route';
+import type { WeekProposal } from '@/domain/week/proposal';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
+import { usePlannerRecords } from '@/hooks/useWeekSetup';
+import { isBackAction } from '@/navigation/backActions';
+
+interface Props {
+  firstDate: LocalDate;
+  onChangeWeek: (firstDate: LocalDate) => void;
+  onClose: () => void;
+}
+
+/** Plan my week: the settings, and then the proposal, which exists only in this state. */
+export function WeekPlanner({ firstDate, onChangeWeek, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const recordsQuery = usePlannerRecords(firstDate);
+  const [startChanges, setStartChanges] = useState<Partial<StartFields>>({});
+  const [proposal, setProposal] = useState<WeekProposal | null>(null);
+
+  usePreventRemove(true, async ({ data: { action } }) => {
+    if (proposal && !(await confirmDiscard())) {
+      return;
+    }
+    if (isBackAction(action)) {
+      onClose();
+    } else {
+      navigation.dispatch(action);
+    }
+  });
+
+  async function returnToSettings(): Promise<void> {
+    if (await confirmDiscard()) {
+      setProposal(null);
+    }
+  }
+
+  if (proposal) {
+    return (
+      <ProposalReview
+        firstDate={firstDate}
+        proposal={proposal}
+        onChange={setProposal}
+        onAdjust={returnToSettings}
+        onOutdated={() => setProposal(null)}
+        onSaved={onClose}
+      />
+    );
+  }
+  return (
+    <QueryView query={recordsQuery}>
+      {(records) => (
+        <PlannerSetup
+          firstDate={firstDate}
+          records={records}
+          start={{ ...NO_START, ...records.latestStart, ...startChanges }}
+          onChangeStart={(changes) => setStartChanges((current) => ({ ...current, ...changes }))}
+          onChangeWeek={onChangeWeek}
+          onProposed={setProposal}
+        />
+      )}
+    </QueryView>
+  );
+}
