@@ -7,7 +7,7 @@ import { type AgendaScope, INITIAL_SECTION_LIMITS } from '@/domain/today/agenda'
 import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 const TODAY = '2027-01-12';
-const NO_ITEMS = { overdue: 0, dueToday: 0, upcoming: 0, appointments: 0, deals: 0 };
+const NO_ITEMS = { overdue: 0, dueToday: 0, upcoming: 0, appointments: 0, dueVisits: 0, deals: 0 };
 
 let store: WorkspaceStore;
 
