@@ -1,5 +1,6 @@
 import type { Faker } from '@faker-js/faker';
 import { round } from 'es-toolkit';
+import { getDemoVisitInterval } from './demoVisits';
 import { DEMO_TOWNS } from './towns';
 import type { Address } from '@/domain/contacts/address';
 import { buildGeocodedPosition } from '@/domain/contacts/position';
@@ -66,6 +67,7 @@ export function buildDemoContact(faker: Faker, index: number, tagIds: string[]):
     ],
     emails: [`${firstName}@${brand}.example`.toLowerCase().replaceAll("'", '')],
     tagIds: faker.helpers.arrayElements(tagIds, { min: 0, max: 2 }),
+    visitIntervalWeeks: getDemoVisitInterval(index),
     ...buildGeocodedPosition(address, hasFailed ? null : match),
   };
 }

@@ -5,6 +5,7 @@ import { buildDemoActivity } from './demoActivities';
 import { buildDemoContact } from './demoContacts';
 import { buildDemoDeal } from './demoDeals';
 import { buildDemoRoutes } from './demoRoutes';
+import { buildRegularVisits } from './demoVisits';
 import { RECORD_COLORS } from '@/constants/colors';
 import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { en } from '@/i18n/locales/en';
@@ -26,7 +27,7 @@ export interface TerritoryOptions {
 export const DEMO_TERRITORY: TerritoryOptions = {
   contactCount: 248,
   dealCount: 60,
-  activityCount: 420,
+  activityCount: 503,
 };
 
 /** Deals precede their activities, so that some of them are idle. */
@@ -74,11 +75,11 @@ export function addDemoTerritory(store: WorkspaceStore, options = DEMO_TERRITORY
       'deal',
       range(options.dealCount).map(() => buildDemoDeal(faker, contacts, stages)),
     );
-    await createRecords(
-      transaction,
-      'activity',
-      range(options.activityCount).map(() => buildDemoActivity(faker, contacts, deals)),
+    const visits = buildRegularVisits(contacts).slice(0, options.activityCount);
+    const otherActivities = range(options.activityCount - visits.length).map(() =>
+      buildDemoActivity(faker, contacts, deals),
     );
+    await createRecords(transaction, 'activity', [...otherActivities, ...visits]);
     await createRecords(transaction, 'route', buildDemoRoutes(store.userId, contacts));
   });
 }

@@ -25,7 +25,8 @@ test('tags and deleted records', async ({ app }) => {
   await app.pressButton('Tag');
   await app.saveScreenshot('tag-picker');
   await app.pressButton('Done');
-  await app.pressButton('Delete');
+  await app.pressButton('More actions');
+  await app.selectMenuItem('Delete');
   await app.pressButton('Delete', app.dialog);
   await expect(app.toast).toBeVisible();
   await expect(app.toast).toBeHidden();

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useDeviceCountryCode } from './useDeviceCountryCode';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import type { ImportChoices } from '@/domain/fileImport/importPreview';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+import { isBackAction } from '@/navigation/backActions';
 
 /** Holds the preview's choices, and asks before going back discards an edited mapping. */
 export function useImportChoices(): [ImportChoices, (changes: ImportChoices) => void] {
@@ -15,7 +14,7 @@ export function useImportChoices(): [ImportChoices, (changes: ImportChoices) => 
   usePreventRemove(
     Boolean(choices.fieldsByColumn ?? choices.stageTargets),
     async ({ data: { action } }) => {
-      if (!BACK_ACTION_TYPES.includes(action.type) || (await confirmDiscard())) {
+      if (!isBackAction(action) || (await confirmDiscard())) {
         navigation.dispatch(action);
       }
     },

@@ -9,6 +9,9 @@ import { listContactPins, listDealPins } from '@/services/database/repositories/
 const PIN_TOPICS: ChangeTopic[] = ['contact', 'deal', 'stage'];
 
 export function getPinTopics(filter: RecordFilter): ChangeTopic[] {
+  if (filter.isVisitDue) {
+    return [...PIN_TOPICS, 'activity', 'route'];
+  }
   return filter.hasOpenFollowUp ? [...PIN_TOPICS, 'activity'] : PIN_TOPICS;
 }
 

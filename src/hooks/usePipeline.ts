@@ -9,7 +9,7 @@ import {
   type PipelineQuery,
 } from '@/services/database/repositories/pipeline';
 
-const PIPELINE_TOPICS = ['deal', 'contact', 'stage', 'activity'] as const;
+const PIPELINE_TOPICS = ['deal', 'contact', 'stage', 'activity', 'route'] as const;
 
 const pipelineQueryKeys = {
   deals: (query: PipelineQuery) => ['pipeline', 'deals', query],

@@ -26,6 +26,13 @@ export function FilterChips(props: FilterProps): ReactNode {
         isFloating
         onPress={() => onChange({ ...filter, hasOpenFollowUp: !filter.hasOpenFollowUp })}
       />
+      <Chip
+        label={t('visits.due.title')}
+        icon="repeat-outline"
+        isSelected={filter.isVisitDue}
+        isFloating
+        onPress={() => onChange({ ...filter, isVisitDue: !filter.isVisitDue })}
+      />
     </>
   );
 }

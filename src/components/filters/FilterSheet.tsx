@@ -57,6 +57,12 @@ export function FilterSheet({ resultCount, onClose, ...props }: FilterSheetProps
             value={filter.hasOpenFollowUp}
             onChange={(hasOpenFollowUp) => onChange({ ...filter, hasOpenFollowUp })}
           />
+          <SwitchRow
+            title={t('visits.due.title')}
+            icon="repeat-outline"
+            value={filter.isVisitDue}
+            onChange={(isVisitDue) => onChange({ ...filter, isVisitDue })}
+          />
         </ListGroup>
       </SheetBody>
       {isValueOpen && <ValueRangeSheet {...props} onClose={() => setIsValueOpen(false)} />}

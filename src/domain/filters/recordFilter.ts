@@ -12,6 +12,7 @@ export interface RecordFilter {
   valueRange: ValueRange | null;
   ownerIds: string[];
   hasOpenFollowUp: boolean;
+  isVisitDue: boolean;
 }
 
 export type IdCriterion = 'tagIds' | 'stageIds' | 'ownerIds';
@@ -22,6 +23,7 @@ export const EMPTY_FILTER: RecordFilter = {
   valueRange: null,
   ownerIds: [],
   hasOpenFollowUp: false,
+  isVisitDue: false,
 };
 
 export function countActiveCriteria(filter: RecordFilter): number {
@@ -31,5 +33,6 @@ export function countActiveCriteria(filter: RecordFilter): number {
     filter.valueRange !== null,
     filter.ownerIds.length > 0,
     filter.hasOpenFollowUp,
+    filter.isVisitDue,
   ].filter(Boolean).length;
 }

@@ -12,6 +12,7 @@ import { RecordTags } from '@/components/tags/RecordTags';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Panel, PanelBody, PanelLoader } from '@/components/ui/Panel';
+import { ContactVisitsCard } from '@/components/visits/ContactVisitsCard';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
@@ -48,6 +49,7 @@ export function ContactPanel({ contactId }: { contactId: string }): ReactNode {
             <WriteBackBanner contactId={contactId} />
             <PositionBanner contact={contact} />
             <ContactDetailRows contact={contact} />
+            <ContactVisitsCard contact={contact} />
             <ContactDealsSection contactId={contact.id} />
             <ActivityTimeline contactId={contactId} />
           </PanelBody>

@@ -19,6 +19,7 @@ export function buildFilterMap(analysis: Analysis): Command<'filterMap'> {
     valueRange: findValueRange(analysis),
     ownerIds: hasConcept(analysis, 'mine') ? [analysis.context.userId] : [],
     hasOpenFollowUp: hasConcept(analysis, 'followUp'),
+    isVisitDue: false,
   };
   const clearsFilter =
     countActiveCriteria(filter) === 0 && hasConcept(analysis, 'reset', 'unsupported');

@@ -6,6 +6,7 @@ import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
 import { IS_OPEN_FOLLOW_UP } from './activityList';
+import { isVisitDue } from './dueContacts';
 import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
 import type { RecordFilter } from '@/domain/filters/recordFilter';
 
@@ -22,6 +23,7 @@ export function matchesContactFilter(store: WorkspaceStore, filter: RecordFilter
     hasOpenDeal(store, matchesStageAndValue(filter)),
     isAnyOf(contacts.ownerId, filter.ownerIds),
     isInOpenFollowUps(store, contacts.id, activities.contactId).if(filter.hasOpenFollowUp),
+    isVisitDue(store).if(filter.isVisitDue),
   );
 }
 
@@ -32,6 +34,7 @@ export function matchesDealFilter(store: WorkspaceStore, filter: RecordFilter): 
     matchesStageAndValue(filter),
     isAnyOf(deals.ownerId, filter.ownerIds),
     isInOpenFollowUps(store, deals.id, activities.dealId).if(filter.hasOpenFollowUp),
+    isVisitDue(store).if(filter.isVisitDue),
   );
 }
 
