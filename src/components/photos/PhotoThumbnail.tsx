@@ -73,8 +73,8 @@ export function PendingThumbnail(): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   tile: {
-    width: 64,
-    height: 64,
+    width: 62,
+    height: 62,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.button,
