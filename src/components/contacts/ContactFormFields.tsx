@@ -5,6 +5,9 @@ import { FormTextField } from '@/components/ui/Form';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
+import type { Language } from '@/domain/languages';
+
+const FAMILY_NAME_FIRST_LANGUAGES: Language[] = ['zh', 'ko', 'ja'];
 
 // Autofill would offer the user's own name and address, not the contact's.
 const PROPER_NOUN_INPUT = {
@@ -14,23 +17,26 @@ const PROPER_NOUN_INPUT = {
 } as const;
 
 export function ContactFormFields(): ReactNode {
-  const { t } = useI18n();
+  const { t, language } = useI18n();
+  const [leadingField, trailingField] = FAMILY_NAME_FIRST_LANGUAGES.includes(language)
+    ? (['lastName', 'firstName'] as const)
+    : (['firstName', 'lastName'] as const);
   return (
     <>
       <Column gap={8}>
         <Row align="flex-start">
           <FormTextField
             {...PROPER_NOUN_INPUT}
-            name="firstName"
-            nextName="lastName"
-            label={t('contacts.form.firstName')}
+            name={leadingField}
+            nextName={trailingField}
+            label={t(`contacts.form.${leadingField}`)}
             fill
           />
           <FormTextField
             {...PROPER_NOUN_INPUT}
-            name="lastName"
+            name={trailingField}
             nextName="company"
-            label={t('contacts.form.lastName')}
+            label={t(`contacts.form.${trailingField}`)}
             fill
           />
         </Row>
