@@ -32,3 +32,36 @@ test.each([
 test('converts meters to the selected unit', () => {
   expect(formatters.formatDistance(4000)).toBe('2.5 mi');
 });
+
+describe('in other locales', () => {
+  const german = createFormatters('de-DE', 'km', createTranslator('de'));
+  const japanese = createFormatters('ja-JP', 'km', createTranslator('ja'));
+
+  test('puts the currency symbol after a German amount', () => {
+    expect(german.formatMoney(1234.5, 'EUR')).toBe('1.234,50\u00a0€');
+  });
+
+  test('puts a space before the German percent sign', () => {
+    expect(german.formatPercent(75)).toBe('75\u00a0%');
+  });
+
+  test('uses a decimal comma in a German distance', () => {
+    expect(german.formatDistance(2500)).toBe('2,5 km');
+  });
+
+  test('combines a German relative date with a 24-hour time', () => {
+    expect(german.formatDateTime(new Date(2027, 0, 11, 14, 30))).toBe('Gestern, 14:30');
+  });
+
+  test('puts the year first in a Japanese date', () => {
+    expect(japanese.formatDate('2026-12-18')).toBe('2026年12月18日');
+  });
+
+  test('uses Japanese units in a duration', () => {
+    expect(japanese.formatDuration(9000)).toBe('2時間30分');
+  });
+
+  test('joins a Japanese list with the ideographic comma', () => {
+    expect(japanese.formatList(['東京', '横浜'])).toBe('東京、横浜');
+  });
+});

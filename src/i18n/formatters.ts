@@ -5,6 +5,8 @@ import { type LocalDate, parseLocalDate, toLocalDate } from '@/domain/dates';
 import { type DistanceUnit, METERS_PER_UNIT } from '@/domain/geo/coordinates';
 
 export interface Formatters {
+  /** Hermes has no `Intl.ListFormat`, so the separator comes from the catalog. */
+  formatList: (items: string[]) => string;
   formatNumber: (value: number) => string;
   /** `percent` is 0 to 100. */
   formatPercent: (percent: number) => string;
@@ -69,6 +71,7 @@ export function createFormatters(locale: string, units: DistanceUnit, t: Transla
   }
 
   return {
+    formatList: (items) => items.join(t('common.listSeparator')),
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (percent) => percentFormat.format(percent / 100),
     formatMoney(amount, currency) {

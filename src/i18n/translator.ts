@@ -7,7 +7,7 @@ import type { Language } from '@/domain/languages';
 const PLACEHOLDER = /%\{(\w+)\}/g;
 
 export function createTranslator(language: Language, locale: string = language): Translate {
-  const i18n = new I18n({ [language]: CATALOGS[language] ?? CATALOGS.en }, { locale: language });
+  const i18n = new I18n({ [language]: CATALOGS[language] }, { locale: language });
   const numberFormat = new Intl.NumberFormat(locale);
 
   i18n.pluralization.register(language, (_i18n, count) => [pluralRules[language](count), 'other']);

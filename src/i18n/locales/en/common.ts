@@ -31,6 +31,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   dateAndTime: '%{date}, %{time}',
+  listSeparator: ', ',
   distance: { km: '%{value} km', mi: '%{value} mi' },
   duration: {
     minutes: '%{minutes} min',

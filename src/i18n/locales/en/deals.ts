@@ -32,7 +32,6 @@ export const deals = {
   form: {
     editTitle: 'Edit deal',
     saved: 'Deal saved',
-    chooseContact: 'Choose a contact',
     followsStage: 'Follows the stage until you change it.',
     useStageDefault: 'Use the stage’s %{percent}',
     titleRequired: 'Give the deal a title.',

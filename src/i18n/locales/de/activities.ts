@@ -1,0 +1,61 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: 'Aktivität erfassen',
+  quickAdd: 'Schnell hinzufügen',
+  planned: 'Geplant',
+  delete: 'Aktivität löschen',
+  deleted: 'Aktivität gelöscht',
+  types: { call: 'Anruf', meeting: 'Meeting', visit: 'Besuch', email: 'E-Mail', note: 'Notiz' },
+  form: {
+    editTitle: 'Aktivität bearbeiten',
+    type: 'Art',
+    contact: 'Kontakt',
+    contactRequired: 'Wählen Sie einen Kontakt.',
+    deal: 'Deal',
+    date: 'Datum',
+    time: 'Uhrzeit',
+    note: 'Notiz',
+    notePlaceholder: 'Details oder nächster Schritt',
+    noteLength: '%{length} von %{max} Zeichen',
+    followUpDue: 'Wiedervorlage',
+    saved: 'Aktivität gespeichert',
+  },
+  timeline: {
+    title: 'Aktivitäten',
+    empty: 'Hier erscheinen Ihre erfassten Anrufe, Besuche und Notizen.',
+    showEarlier: 'Frühere Aktivitäten anzeigen',
+  },
+  offer: {
+    call: { question: 'Diesen Anruf erfassen?', accept: 'Anruf erfassen', logged: 'Anruf erfasst' },
+    email: {
+      question: 'Diese E-Mail erfassen?',
+      accept: 'E-Mail erfassen',
+      logged: 'E-Mail erfasst',
+    },
+    dismiss: 'Nicht erfassen',
+    addNote: 'Notiz ergänzen',
+  },
+  followUp: {
+    untitled: {
+      call: 'Zum Anruf nachfassen',
+      meeting: 'Zum Meeting nachfassen',
+      visit: 'Zum Besuch nachfassen',
+      email: 'Zur E-Mail nachfassen',
+      note: 'Nachfassen',
+    },
+    overdue: {
+      one: 'Wiedervorlage seit %{count} Tag überfällig',
+      other: 'Wiedervorlage seit %{count} Tagen überfällig',
+    },
+    dueToday: 'Wiedervorlage heute',
+    dueTomorrow: 'Wiedervorlage morgen',
+    dueOn: 'Wiedervorlage am %{date}',
+    complete: 'Erledigen: %{title}',
+    done: 'Wiedervorlage erledigt',
+    snooze: 'Verschieben: %{title}',
+    snoozed: 'Wiedervorlage verschoben auf %{date}',
+    shortcuts: { tomorrow: 'Morgen', nextWeek: 'Nächste Woche' },
+    pickDate: 'Datum wählen',
+  },
+};

@@ -1,0 +1,65 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: 'Registrar actividad',
+  quickAdd: 'Añadir rápido',
+  planned: 'Planificada',
+  delete: 'Eliminar actividad',
+  deleted: 'Actividad eliminada',
+  types: { call: 'Llamada', meeting: 'Reunión', visit: 'Visita', email: 'Correo', note: 'Nota' },
+  form: {
+    editTitle: 'Editar actividad',
+    type: 'Tipo',
+    contact: 'Contacto',
+    contactRequired: 'Elige un contacto.',
+    deal: 'Oportunidad',
+    date: 'Fecha',
+    time: 'Hora',
+    note: 'Nota',
+    notePlaceholder: 'Añade detalles o el siguiente paso',
+    noteLength: '%{length} de %{max} caracteres',
+    followUpDue: 'Seguimiento',
+    saved: 'Actividad guardada',
+  },
+  timeline: {
+    title: 'Actividad',
+    empty: 'Aquí aparecen las llamadas, visitas y notas que registres.',
+    showEarlier: 'Ver actividad anterior',
+  },
+  offer: {
+    call: {
+      question: '¿Registrar esta llamada?',
+      accept: 'Registrar llamada',
+      logged: 'Llamada registrada',
+    },
+    email: {
+      question: '¿Registrar este correo?',
+      accept: 'Registrar correo',
+      logged: 'Correo registrado',
+    },
+    dismiss: 'No registrar',
+    addNote: 'Añadir nota',
+  },
+  followUp: {
+    untitled: {
+      call: 'Seguimiento de la llamada',
+      meeting: 'Seguimiento de la reunión',
+      visit: 'Seguimiento de la visita',
+      email: 'Seguimiento del correo',
+      note: 'Seguimiento',
+    },
+    overdue: {
+      one: 'Seguimiento vencido hace %{count} día',
+      other: 'Seguimiento vencido hace %{count} días',
+    },
+    dueToday: 'Seguimiento para hoy',
+    dueTomorrow: 'Seguimiento para mañana',
+    dueOn: 'Seguimiento para el %{date}',
+    complete: 'Completar: %{title}',
+    done: 'Seguimiento completado',
+    snooze: 'Posponer: %{title}',
+    snoozed: 'Seguimiento movido al %{date}',
+    shortcuts: { tomorrow: 'Mañana', nextWeek: 'Próxima semana' },
+    pickDate: 'Elegir fecha',
+  },
+};

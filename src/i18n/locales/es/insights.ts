@@ -1,0 +1,61 @@
+import type { Catalog } from '../../messages';
+
+export const insights: Catalog['insights'] = {
+  title: 'Informes',
+  filters: {
+    owner: 'Responsable: %{name}',
+    allOwners: 'Todo el equipo',
+    currency: 'Moneda: %{currency}',
+  },
+  periods: {
+    last30Days: 'Últimos 30 días',
+    last90Days: 'Últimos 90 días',
+    thisMonth: 'Este mes',
+    lastMonth: 'Mes pasado',
+    thisQuarter: 'Este trimestre',
+    lastQuarter: 'Trimestre pasado',
+    thisYear: 'Este año',
+    lastYear: 'Año pasado',
+  },
+  dateRange: '%{firstDate} – %{lastDate}',
+  shortNumber: { thousands: '%{value} mil', millions: '%{value} M', billions: '%{value} mil M' },
+  open: { title: 'Oportunidades abiertas', subtitle: 'A fecha de hoy', value: 'Valor abierto' },
+  forecast: {
+    title: 'Previsión',
+    subtitle: 'Por mes de cierre previsto, en %{currency}',
+    total: 'Total',
+    weighted: 'Ponderado',
+    month: 'Previsto para %{month}',
+    overdue: 'Vencidas',
+    later: 'Después',
+    undated: 'Sin fecha de cierre',
+  },
+  stages: { title: 'Valor abierto por etapa' },
+  results: { title: 'Resultados' },
+  outcomes: {
+    title: 'Ganadas y perdidas',
+    winRate: 'Tasa de éxito',
+    won: 'Oportunidades ganadas',
+    lost: 'Oportunidades perdidas',
+    empty: 'No se ganó ni se perdió ninguna oportunidad en este periodo.',
+  },
+  lossReasons: {
+    title: 'Motivos de pérdida',
+    unspecified: 'Sin motivo',
+    remaining: 'Otros motivos',
+    empty: 'No se perdió ninguna oportunidad en este periodo.',
+  },
+  activities: {
+    title: 'Actividades por semana',
+    listTitle: 'Actividades',
+    subtitle: 'No incluye las actividades planificadas',
+    count: { one: '%{count} actividad', other: '%{count} actividades' },
+    formerMember: 'Antiguo miembro',
+    empty: 'No se registró ninguna actividad en este periodo.',
+  },
+  noRecords: 'Ningún registro cuenta para esta cifra',
+  empty: {
+    title: 'Aún no hay informes',
+    message: 'Añade oportunidades y registra actividades para ver tu previsión y tus resultados.',
+  },
+};

@@ -1,0 +1,87 @@
+import type { Catalog } from '../../messages';
+
+export const map: Catalog['map'] = {
+  search: 'Buscar contactos y oportunidades',
+  cluster: { one: 'Grupo de %{count} marcador', other: 'Grupo de %{count} marcadores' },
+  selectedPin: 'Selección: %{name}',
+  atThisPosition: {
+    contacts: { one: '%{count} contacto aquí', other: '%{count} contactos aquí' },
+    deals: { one: '%{count} oportunidad aquí', other: '%{count} oportunidades aquí' },
+    empty: 'Aquí ya no queda nada',
+  },
+  resultCount: {
+    contacts: { one: '%{count} contacto', other: '%{count} contactos' },
+    deals: { one: '%{count} oportunidad abierta', other: '%{count} oportunidades abiertas' },
+  },
+  layers: {
+    title: 'Capas',
+    contacts: 'Contactos',
+    deals: 'Oportunidades',
+    noDeals: 'No hay oportunidades abiertas en el mapa',
+    showContacts: 'Ver contactos',
+  },
+  legend: { title: 'Colores de los marcadores', noDeal: 'Sin oportunidad' },
+  nearby: {
+    title: 'Cerca',
+    user: 'Mi ubicación',
+    mapCenter: 'Centro del mapa',
+    radius: 'Radio de %{distance}',
+    filteredCount: {
+      one: '%{count} contacto coincide con tus filtros',
+      other: '%{count} contactos coinciden con tus filtros',
+    },
+    empty: 'No hay contactos en esta zona',
+    widen: 'Buscar en un radio de %{distance}',
+    addToRoute: 'Añadir a %{name} a la ruta',
+    onRoute: '%{name} está en la ruta',
+  },
+  lasso: {
+    start: 'Lazo',
+    hint: 'Rodea los marcadores para seleccionarlos',
+    selectAll: 'Elegir visibles',
+    noPins: 'No hay marcadores en esa zona.',
+  },
+  filters: {
+    title: 'Filtros',
+    clear: 'Borrar filtros',
+    noResults: 'Ningún marcador coincide con tus filtros',
+    tagIds: 'Etiquetas',
+    stageIds: 'Etapas',
+    ownerIds: 'Responsable',
+    openFollowUp: 'Seguimiento pendiente',
+    withCount: '%{label} · %{count}',
+    showResults: { one: 'Ver %{count} resultado', other: 'Ver %{count} resultados' },
+    value: {
+      label: 'Valor',
+      title: 'Valor de la oportunidad',
+      min: 'Mínimo',
+      max: 'Máximo',
+      noLimit: 'Sin límite',
+      apply: 'Aplicar',
+      atLeast: '%{min} o más',
+      atMost: 'Hasta %{max}',
+      between: '%{min} – %{max}',
+      invalidAmount: 'Introduce un importe como %{example}.',
+      maxBelowMin: 'El máximo es menor que el mínimo.',
+    },
+  },
+  unplaced: {
+    button: 'Sin ubicar · %{count}',
+    title: 'Sin ubicar',
+    subtitle: { one: '%{count} contacto sin marcador', other: '%{count} contactos sin marcador' },
+    empty: 'Todos los contactos están en el mapa',
+  },
+  placement: {
+    pin: 'Nueva posición',
+    hint: 'Toca el mapa o arrastra el marcador',
+    keep: 'Fijar posición',
+    saved: 'Marcador guardado',
+  },
+  location: {
+    locateMe: 'Mostrar mi ubicación',
+    deniedTitle: 'El acceso a la ubicación está desactivado',
+    deniedMessage:
+      'Permítelo en Ajustes para ver dónde estás y a qué distancia están tus contactos.',
+    unavailable: 'Tu ubicación no está disponible. Comprueba que la localización esté activada.',
+  },
+};

@@ -1,0 +1,57 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: 'Noter une activité',
+  quickAdd: 'Ajout rapide',
+  planned: 'Planifié',
+  delete: 'Supprimer l’activité',
+  deleted: 'Activité supprimée',
+  types: { call: 'Appel', meeting: 'Réunion', visit: 'Visite', email: 'E-mail', note: 'Note' },
+  form: {
+    editTitle: 'Modifier l’activité',
+    type: 'Type',
+    contact: 'Contact',
+    contactRequired: 'Choisissez un contact.',
+    deal: 'Affaire',
+    date: 'Date',
+    time: 'Heure',
+    note: 'Note',
+    notePlaceholder: 'Ajoutez des détails ou la prochaine action',
+    noteLength: '%{length} sur %{max} caractères',
+    followUpDue: 'Relance',
+    saved: 'Activité enregistrée',
+  },
+  timeline: {
+    title: 'Activités',
+    empty: 'Les appels, visites et notes que vous enregistrez s’affichent ici.',
+    showEarlier: 'Voir les activités précédentes',
+  },
+  offer: {
+    call: { question: 'Noter cet appel ?', accept: 'Noter l’appel', logged: 'Appel noté' },
+    email: { question: 'Noter cet e-mail ?', accept: 'Noter l’e-mail', logged: 'E-mail noté' },
+    dismiss: 'Ne pas noter',
+    addNote: 'Ajouter une note',
+  },
+  followUp: {
+    untitled: {
+      call: 'Relancer après l’appel',
+      meeting: 'Relancer après la réunion',
+      visit: 'Relancer après la visite',
+      email: 'Relancer après l’e-mail',
+      note: 'Relancer',
+    },
+    overdue: {
+      one: 'Relance en retard de %{count} jour',
+      other: 'Relance en retard de %{count} jours',
+    },
+    dueToday: 'Relance prévue aujourd’hui',
+    dueTomorrow: 'Relance prévue demain',
+    dueOn: 'Relance prévue le %{date}',
+    complete: 'Terminer : %{title}',
+    done: 'Relance effectuée',
+    snooze: 'Reporter : %{title}',
+    snoozed: 'Relance reportée au %{date}',
+    shortcuts: { tomorrow: 'Demain', nextWeek: 'Semaine prochaine' },
+    pickDate: 'Choisir une date',
+  },
+};

@@ -1,0 +1,62 @@
+import type { Catalog } from '../../messages';
+
+export const deals: Catalog['deals'] = {
+  title: 'Affaires',
+  add: 'Ajouter une affaire',
+  new: 'Nouvelle affaire',
+  count: { one: '%{count} affaire', other: '%{count} affaires' },
+  noContactDeals: 'Pas encore d’affaire avec ce contact.',
+  showAll: { one: 'Voir %{count} affaire', other: 'Voir les %{count} affaires' },
+  notFound: 'Cette affaire a été supprimée',
+  status: { open: 'En cours', won: 'Gagnée', lost: 'Perdue' },
+  closedOn: { won: 'Gagnée le %{date}', lost: 'Perdue le %{date}' },
+  probability: 'Probabilité de %{percent}',
+  weightedValue: 'Pondéré : %{amount}',
+  stagePosition: 'Étape %{position} sur %{total}',
+  pastExpectedClose: {
+    one: 'Clôture prévue il y a %{count} jour',
+    other: 'Clôture prévue il y a %{count} jours',
+  },
+  actions: { markWon: 'Gagnée', markLost: 'Perdue', reopen: 'Rouvrir' },
+  marked: { won: 'Affaire marquée comme gagnée', lost: 'Affaire marquée comme perdue' },
+  moved: 'Passée à l’étape %{stage}',
+  reopened: 'Affaire rouverte',
+  fields: {
+    title: 'Titre',
+    contact: 'Contact',
+    value: 'Montant',
+    currency: 'Devise',
+    stage: 'Étape',
+    probability: 'Probabilité (%)',
+    expectedClose: 'Clôture prévue',
+    owner: 'Responsable',
+  },
+  form: {
+    editTitle: 'Modifier l’affaire',
+    saved: 'Affaire enregistrée',
+    followsStage: 'Suit l’étape tant que vous ne la modifiez pas.',
+    useStageDefault: 'Reprendre celle de l’étape (%{percent})',
+    titleRequired: 'Donnez un titre à l’affaire.',
+    contactRequired: 'Choisissez un contact pour cette affaire.',
+    invalidValue: 'Saisissez un montant positif ou nul, par exemple %{example}.',
+    valueTooLarge: 'Ce montant est trop élevé.',
+    invalidProbability: 'Saisissez un nombre entier de 0 à 100.',
+  },
+  lostReason: {
+    title: 'Pourquoi cette affaire est-elle perdue ?',
+    label: 'Motif (facultatif)',
+    suggestions: {
+      price: 'Prix',
+      competitor: 'Concurrent retenu',
+      budget: 'Pas de budget',
+      timing: 'Mauvais moment',
+      noResponse: 'Sans réponse',
+    },
+  },
+  deletion: {
+    title: 'Supprimer « %{title} » ?',
+    message:
+      'Vous pouvez restaurer cette affaire depuis « Suppressions récentes » pendant 30 jours.',
+    done: 'Affaire supprimée',
+  },
+};

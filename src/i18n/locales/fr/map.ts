@@ -1,0 +1,87 @@
+import type { Catalog } from '../../messages';
+
+export const map: Catalog['map'] = {
+  search: 'Chercher un contact, une affaire',
+  cluster: { one: 'Groupe de %{count} repère', other: 'Groupe de %{count} repères' },
+  selectedPin: 'Sélection : %{name}',
+  atThisPosition: {
+    contacts: { one: '%{count} contact ici', other: '%{count} contacts ici' },
+    deals: { one: '%{count} affaire ici', other: '%{count} affaires ici' },
+    empty: 'Il n’y a plus rien ici',
+  },
+  resultCount: {
+    contacts: { one: '%{count} contact', other: '%{count} contacts' },
+    deals: { one: '%{count} affaire en cours', other: '%{count} affaires en cours' },
+  },
+  layers: {
+    title: 'Calques',
+    contacts: 'Contacts',
+    deals: 'Affaires',
+    noDeals: 'Aucune affaire en cours sur la carte',
+    showContacts: 'Voir les contacts',
+  },
+  legend: { title: 'Couleurs des repères', noDeal: 'Sans affaire' },
+  nearby: {
+    title: 'À proximité',
+    user: 'Ma position',
+    mapCenter: 'Centre de la carte',
+    radius: 'Rayon de %{distance}',
+    filteredCount: {
+      one: '%{count} contact correspond à vos filtres',
+      other: '%{count} contacts correspondent à vos filtres',
+    },
+    empty: 'Aucun contact dans cette zone',
+    widen: 'Chercher dans un rayon de %{distance}',
+    addToRoute: 'Ajouter %{name} à la tournée',
+    onRoute: '%{name} est dans la tournée',
+  },
+  lasso: {
+    start: 'Lasso',
+    hint: 'Entourez des repères pour les sélectionner',
+    selectAll: 'Tous les visibles',
+    noPins: 'Il n’y a aucun repère dans cette zone.',
+  },
+  filters: {
+    title: 'Filtres',
+    clear: 'Effacer les filtres',
+    noResults: 'Aucun repère ne correspond à vos filtres',
+    tagIds: 'Étiquettes',
+    stageIds: 'Étapes',
+    ownerIds: 'Responsable',
+    openFollowUp: 'À relancer',
+    withCount: '%{label} · %{count}',
+    showResults: { one: 'Voir %{count} résultat', other: 'Voir %{count} résultats' },
+    value: {
+      label: 'Montant',
+      title: 'Montant de l’affaire',
+      min: 'Minimum',
+      max: 'Maximum',
+      noLimit: 'Sans limite',
+      apply: 'Appliquer',
+      atLeast: '%{min} ou plus',
+      atMost: 'Jusqu’à %{max}',
+      between: '%{min} – %{max}',
+      invalidAmount: 'Saisissez un montant comme %{example}.',
+      maxBelowMin: 'Le maximum est inférieur au minimum.',
+    },
+  },
+  unplaced: {
+    button: 'Sans repère · %{count}',
+    title: 'Sans repère',
+    subtitle: { one: '%{count} contact sans repère', other: '%{count} contacts sans repère' },
+    empty: 'Tous les contacts sont sur la carte',
+  },
+  placement: {
+    pin: 'Nouvelle position',
+    hint: 'Touchez la carte ou faites glisser le repère',
+    keep: 'Valider',
+    saved: 'Repère enregistré',
+  },
+  location: {
+    locateMe: 'Me localiser',
+    deniedTitle: 'L’accès à la position est désactivé',
+    deniedMessage:
+      'Autorisez-le dans les réglages pour voir où vous êtes et à quelle distance sont vos contacts.',
+    unavailable: 'Votre position est indisponible. Vérifiez que la localisation est activée.',
+  },
+};

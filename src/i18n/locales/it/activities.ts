@@ -1,0 +1,65 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: 'Registra attività',
+  quickAdd: 'Aggiunta rapida',
+  planned: 'In programma',
+  delete: 'Elimina attività',
+  deleted: 'Attività eliminata',
+  types: { call: 'Chiamata', meeting: 'Riunione', visit: 'Visita', email: 'E-mail', note: 'Nota' },
+  form: {
+    editTitle: 'Modifica attività',
+    type: 'Tipo',
+    contact: 'Contatto',
+    contactRequired: 'Scegli un contatto.',
+    deal: 'Trattativa',
+    date: 'Data',
+    time: 'Ora',
+    note: 'Nota',
+    notePlaceholder: 'Aggiungi dettagli o il prossimo passo',
+    noteLength: '%{length} di %{max} caratteri',
+    followUpDue: 'Follow-up',
+    saved: 'Attività salvata',
+  },
+  timeline: {
+    title: 'Attività',
+    empty: 'Qui compaiono le chiamate, le visite e le note che registri.',
+    showEarlier: 'Mostra attività precedenti',
+  },
+  offer: {
+    call: {
+      question: 'Registrare la chiamata tra le attività?',
+      accept: 'Registra',
+      logged: 'Chiamata registrata',
+    },
+    email: {
+      question: 'Registrare l’e-mail tra le attività?',
+      accept: 'Registra',
+      logged: 'E-mail registrata',
+    },
+    dismiss: 'Non registrare',
+    addNote: 'Aggiungi nota',
+  },
+  followUp: {
+    untitled: {
+      call: 'Follow-up della chiamata',
+      meeting: 'Follow-up della riunione',
+      visit: 'Follow-up della visita',
+      email: 'Follow-up dell’e-mail',
+      note: 'Follow-up',
+    },
+    overdue: {
+      one: 'Follow-up scaduto da %{count} giorno',
+      other: 'Follow-up scaduto da %{count} giorni',
+    },
+    dueToday: 'Follow-up per oggi',
+    dueTomorrow: 'Follow-up per domani',
+    dueOn: 'Follow-up: %{date}',
+    complete: 'Completa: %{title}',
+    done: 'Follow-up completato',
+    snooze: 'Posticipa: %{title}',
+    snoozed: 'Follow-up spostato a %{date}',
+    shortcuts: { tomorrow: 'Domani', nextWeek: 'Prossima settimana' },
+    pickDate: 'Scegli una data',
+  },
+};

@@ -1,0 +1,93 @@
+import type { Catalog } from '../../messages';
+
+export const deviceContacts: Catalog['deviceContacts'] = {
+  title: 'Contatti del dispositivo',
+  rowTitle: 'Importa da questo dispositivo',
+  rowSubtitle: 'Scegli le persone dalla rubrica',
+  fields: {
+    firstName: 'Nome',
+    lastName: 'Cognome',
+    company: 'Azienda',
+    phones: 'Telefono',
+    emails: 'E-mail',
+    address: 'Indirizzo',
+  },
+  intro: {
+    title: 'Usa la tua rubrica',
+    message: 'Pinroute ha bisogno del tuo permesso per leggere i contatti di questo dispositivo.',
+    selectionTitle: 'Scegli tu chi importare',
+    selectionMessage: 'Vengono copiati solo i contatti che selezioni.',
+    safetyTitle: 'La rubrica resta com’è',
+    safetyMessage: 'Non cambia nulla finché non vi riporti le modifiche.',
+    separationTitle: 'I dati di vendita restano in Pinroute',
+    separationMessage: 'Tag, trattative e attività non finiscono mai in rubrica.',
+  },
+  denied: {
+    title: 'L’accesso ai contatti è disattivato',
+    message:
+      'Pinroute ha bisogno dell’accesso per importare i contatti e riportare le modifiche in rubrica. Puoi consentirlo nelle impostazioni di sistema.',
+  },
+  limited: {
+    message: 'Pinroute vede solo i contatti che hai condiviso con l’app.',
+    chooseMore: 'Scegli contatti',
+  },
+  list: {
+    emptyTitle: 'Nessun contatto da importare',
+    emptyMessage: 'Pinroute non trova contatti con un nome o un’azienda su questo dispositivo.',
+    deselectAll: 'Deseleziona tutti',
+    alreadyImported: 'Già importato',
+  },
+  options: {
+    title: { one: 'Importa %{count} contatto', other: 'Importa %{count} contatti' },
+    masterTitle: 'Pinroute ha la precedenza per',
+    masterMessage:
+      'Se importi di nuovo un contatto, questi campi mantengono i valori di Pinroute. Gli altri vengono aggiornati dal dispositivo.',
+    teamNotice: 'Tutti i membri di “%{workspace}” vedranno i contatti che importi.',
+    confirm: 'Importa',
+  },
+  progress: 'Importazione dei contatti…',
+  summary: {
+    title: 'Importazione completata',
+    message: 'La rubrica non è stata modificata.',
+    createdCount: 'Nuovi contatti',
+    matchedCount: 'Abbinati a contatti esistenti',
+    refreshedCount: 'Aggiornati dal dispositivo',
+    unchangedCount: 'Invariati',
+    showContacts: 'Mostra contatti',
+    showMap: 'Mostra mappa',
+  },
+  writeBack: {
+    title: 'Riporta in rubrica',
+    action: 'Riporta in rubrica',
+    pending: 'Questo contatto ha modifiche che non sono ancora in rubrica.',
+    preview: 'In rubrica cambiano solo questi valori. Tutto il resto rimane com’è.',
+    added: 'Aggiunto',
+    removed: 'Rimosso',
+    changed: 'Modificato',
+    oldValue: 'Valore precedente: %{value}',
+    newValue: 'Nuovo valore: %{value}',
+    conflict:
+      'Questo contatto è stato modificato anche sul dispositivo. Scegli quale valore tenere.',
+    appValue: 'In Pinroute',
+    deviceValue: 'Su questo dispositivo',
+    update: 'Aggiorna rubrica',
+    done: 'Rubrica aggiornata',
+    failed: 'Impossibile aggiornare la rubrica. Le modifiche restano in Pinroute.',
+    outdated: 'Questo contatto è appena cambiato. Ricontrolla i valori.',
+    notWritten: 'Contatto salvato, ma non riportato in rubrica',
+    review: 'Controlla',
+    upToDateTitle: 'Niente da riportare',
+    upToDateMessage: 'La rubrica contiene già tutte le modifiche fatte in Pinroute.',
+    missing: 'Questo contatto non è in rubrica. Puoi aggiungerlo con questi dati.',
+    create: 'Aggiungi alla rubrica',
+    hiddenTitle: 'Pinroute non vede questo contatto',
+    hiddenMessage:
+      'Condividilo con Pinroute o consenti l’accesso completo per aggiungerlo alla rubrica.',
+    unlink: 'Scollega dalla rubrica',
+    unlinked: 'Questo contatto non è più collegato alla rubrica',
+  },
+  setting: {
+    title: 'Riporta automaticamente',
+    subtitle: 'Aggiorna la rubrica quando modifichi un contatto importato',
+  },
+};

@@ -1,0 +1,61 @@
+import type { Catalog } from '../../messages';
+
+export const insights: Catalog['insights'] = {
+  title: 'Analisi',
+  filters: {
+    owner: 'Responsabile: %{name}',
+    allOwners: 'Tutto il team',
+    currency: 'Valuta: %{currency}',
+  },
+  periods: {
+    last30Days: 'Ultimi 30 giorni',
+    last90Days: 'Ultimi 90 giorni',
+    thisMonth: 'Questo mese',
+    lastMonth: 'Mese scorso',
+    thisQuarter: 'Questo trimestre',
+    lastQuarter: 'Trimestre scorso',
+    thisYear: 'Quest’anno',
+    lastYear: 'Anno scorso',
+  },
+  dateRange: '%{firstDate} – %{lastDate}',
+  shortNumber: { thousands: '%{value}K', millions: '%{value} Mln', billions: '%{value} Mld' },
+  open: { title: 'Trattative aperte', subtitle: 'A oggi', value: 'Valore aperto' },
+  forecast: {
+    title: 'Previsione',
+    subtitle: 'Per mese di chiusura prevista, in %{currency}',
+    total: 'Totale',
+    weighted: 'Ponderato',
+    month: 'Previsto per %{month}',
+    overdue: 'Scadute',
+    later: 'Dopo',
+    undated: 'Senza data di chiusura',
+  },
+  stages: { title: 'Valore aperto per fase' },
+  results: { title: 'Risultati' },
+  outcomes: {
+    title: 'Vinte e perse',
+    winRate: 'Tasso di successo',
+    won: 'Trattative vinte',
+    lost: 'Trattative perse',
+    empty: 'Nessuna trattativa vinta o persa in questo periodo.',
+  },
+  lossReasons: {
+    title: 'Motivi di perdita',
+    unspecified: 'Nessun motivo indicato',
+    remaining: 'Altri motivi',
+    empty: 'Nessuna trattativa persa in questo periodo.',
+  },
+  activities: {
+    title: 'Attività per settimana',
+    listTitle: 'Attività',
+    subtitle: 'Escluse le attività in programma',
+    count: { one: '%{count} attività', other: '%{count} attività' },
+    formerMember: 'Ex membro',
+    empty: 'Nessuna attività registrata in questo periodo.',
+  },
+  noRecords: 'Nessuna scheda rientra in questo dato',
+  empty: {
+    title: 'Ancora nessuna analisi',
+    message: 'Aggiungi trattative e registra attività per vedere previsioni e risultati.',
+  },
+};

@@ -1,0 +1,90 @@
+import type { Catalog } from '../../messages';
+
+export const map: Catalog['map'] = {
+  search: 'Cerca contatti e trattative',
+  cluster: { one: 'Gruppo di %{count} segnaposto', other: 'Gruppo di %{count} segnaposto' },
+  selectedPin: 'Selezione: %{name}',
+  atThisPosition: {
+    contacts: { one: '%{count} contatto qui', other: '%{count} contatti qui' },
+    deals: { one: '%{count} trattativa qui', other: '%{count} trattative qui' },
+    empty: 'Qui non c’è più niente',
+  },
+  resultCount: {
+    contacts: { one: '%{count} contatto', other: '%{count} contatti' },
+    deals: { one: '%{count} trattativa aperta', other: '%{count} trattative aperte' },
+  },
+  layers: {
+    title: 'Livelli',
+    contacts: 'Contatti',
+    deals: 'Trattative',
+    noDeals: 'Nessuna trattativa aperta sulla mappa',
+    showContacts: 'Mostra contatti',
+  },
+  legend: { title: 'Colori dei segnaposto', noDeal: 'Nessuna trattativa' },
+  nearby: {
+    title: 'Dintorni',
+    user: 'La mia posizione',
+    mapCenter: 'Centro mappa',
+    radius: 'Entro %{distance}',
+    filteredCount: {
+      one: '%{count} contatto corrisponde ai filtri',
+      other: '%{count} contatti corrispondono ai filtri',
+    },
+    empty: 'Nessun contatto in questa zona',
+    widen: 'Cerca entro %{distance}',
+    addToRoute: 'Aggiungi %{name} al percorso',
+    onRoute: '%{name} è nel percorso',
+  },
+  lasso: {
+    start: 'Lazo',
+    hint: 'Cerchia i segnaposto per selezionarli',
+    selectAll: 'Seleziona visibili',
+    noPins: 'Non ci sono segnaposto in quella zona.',
+  },
+  filters: {
+    title: 'Filtri',
+    clear: 'Azzera filtri',
+    noResults: 'Nessun segnaposto corrisponde ai filtri',
+    tagIds: 'Tag',
+    stageIds: 'Fasi',
+    ownerIds: 'Responsabile',
+    openFollowUp: 'Follow-up aperto',
+    withCount: '%{label} · %{count}',
+    showResults: { one: 'Mostra %{count} risultato', other: 'Mostra %{count} risultati' },
+    value: {
+      label: 'Valore',
+      title: 'Valore della trattativa',
+      min: 'Minimo',
+      max: 'Massimo',
+      noLimit: 'Nessun limite',
+      apply: 'Applica',
+      atLeast: 'Da %{min}',
+      atMost: 'Fino a %{max}',
+      between: '%{min} – %{max}',
+      invalidAmount: 'Inserisci un importo come %{example}.',
+      maxBelowMin: 'Il massimo è inferiore al minimo.',
+    },
+  },
+  unplaced: {
+    button: 'Da posizionare · %{count}',
+    title: 'Da posizionare',
+    subtitle: {
+      one: '%{count} contatto senza segnaposto',
+      other: '%{count} contatti senza segnaposto',
+    },
+    empty: 'Tutti i contatti sono sulla mappa',
+  },
+  placement: {
+    pin: 'Nuova posizione',
+    hint: 'Tocca la mappa o trascina il segnaposto',
+    keep: 'Salva posizione',
+    saved: 'Segnaposto salvato',
+  },
+  location: {
+    locateMe: 'Mostra la mia posizione',
+    deniedTitle: 'L’accesso alla posizione è disattivato',
+    deniedMessage:
+      'Consentilo nelle impostazioni per vedere dove sei e quanto distano i tuoi contatti.',
+    unavailable: 'La tua posizione non è disponibile. Controlla che la localizzazione sia attiva.',
+  },
+};

@@ -1,0 +1,62 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: '活動を記録',
+  quickAdd: 'クイック追加',
+  planned: '予定',
+  delete: '活動を削除',
+  deleted: '活動を削除しました',
+  types: { call: '電話', meeting: '会議', visit: '訪問', email: 'メール', note: 'メモ' },
+  form: {
+    editTitle: '活動を編集',
+    type: '種類',
+    contact: '連絡先',
+    contactRequired: '連絡先を選択してください。',
+    deal: '商談',
+    date: '日付',
+    time: '時刻',
+    note: 'メモ',
+    notePlaceholder: '詳細や次のアクションを入力',
+    noteLength: '%{length}/%{max}文字',
+    followUpDue: 'フォローアップ',
+    saved: '活動を保存しました',
+  },
+  timeline: {
+    title: '活動履歴',
+    empty: '記録した電話、訪問、メモがここに表示されます。',
+    showEarlier: '以前の活動を表示',
+  },
+  offer: {
+    call: {
+      question: 'この電話を記録しますか？',
+      accept: '電話を記録',
+      logged: '電話を記録しました',
+    },
+    email: {
+      question: 'このメールを記録しますか？',
+      accept: 'メールを記録',
+      logged: 'メールを記録しました',
+    },
+    dismiss: '記録しない',
+    addNote: 'メモを追加',
+  },
+  followUp: {
+    untitled: {
+      call: '電話のフォローアップ',
+      meeting: '会議のフォローアップ',
+      visit: '訪問のフォローアップ',
+      email: 'メールのフォローアップ',
+      note: 'フォローアップ',
+    },
+    overdue: { other: 'フォローアップ期限を%{count}日超過' },
+    dueToday: 'フォローアップ期限：今日',
+    dueTomorrow: 'フォローアップ期限：明日',
+    dueOn: 'フォローアップ期限：%{date}',
+    complete: '完了にする：%{title}',
+    done: 'フォローアップを完了しました',
+    snooze: '延期する：%{title}',
+    snoozed: 'フォローアップを%{date}に変更しました',
+    shortcuts: { tomorrow: '明日', nextWeek: '来週' },
+    pickDate: '日付を選択',
+  },
+};

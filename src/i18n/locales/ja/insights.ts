@@ -1,0 +1,57 @@
+import type { Catalog } from '../../messages';
+
+export const insights: Catalog['insights'] = {
+  title: '分析',
+  filters: { owner: '担当者：%{name}', allOwners: 'すべての担当者', currency: '通貨：%{currency}' },
+  periods: {
+    last30Days: '過去30日間',
+    last90Days: '過去90日間',
+    thisMonth: '今月',
+    lastMonth: '先月',
+    thisQuarter: '今四半期',
+    lastQuarter: '前四半期',
+    thisYear: '今年',
+    lastYear: '昨年',
+  },
+  dateRange: '%{firstDate}〜%{lastDate}',
+  shortNumber: { thousands: '%{value}K', millions: '%{value}M', billions: '%{value}B' },
+  open: { title: '進行中の商談', subtitle: '本日時点', value: '進行中の金額' },
+  forecast: {
+    title: '売上予測',
+    subtitle: '完了予定月別（%{currency}）',
+    total: '合計',
+    weighted: '加重',
+    month: '%{month}に完了予定',
+    overdue: '期限超過',
+    later: '以降',
+    undated: '予定日なし',
+  },
+  stages: { title: 'ステージ別の進行中金額' },
+  results: { title: '実績' },
+  outcomes: {
+    title: '受注と失注',
+    winRate: '受注率',
+    won: '受注した商談',
+    lost: '失注した商談',
+    empty: 'この期間に受注・失注した商談はありません。',
+  },
+  lossReasons: {
+    title: '失注理由',
+    unspecified: '理由の記載なし',
+    remaining: 'その他の理由',
+    empty: 'この期間に失注した商談はありません。',
+  },
+  activities: {
+    title: '週ごとの活動数',
+    listTitle: '活動',
+    subtitle: '予定の活動は含みません',
+    count: { other: '活動%{count}件' },
+    formerMember: '元メンバー',
+    empty: 'この期間に記録された活動はありません。',
+  },
+  noRecords: 'この数値の対象となるレコードはありません',
+  empty: {
+    title: '分析データはまだありません',
+    message: '商談を追加して活動を記録すると、売上予測と実績が表示されます。',
+  },
+};

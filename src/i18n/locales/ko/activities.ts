@@ -1,0 +1,58 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: '활동 기록',
+  quickAdd: '빠른 추가',
+  planned: '예정',
+  delete: '활동 삭제',
+  deleted: '활동을 삭제했습니다',
+  types: { call: '통화', meeting: '미팅', visit: '방문', email: '이메일', note: '메모' },
+  form: {
+    editTitle: '활동 편집',
+    type: '유형',
+    contact: '연락처',
+    contactRequired: '연락처를 선택하세요.',
+    deal: '거래',
+    date: '날짜',
+    time: '시간',
+    note: '메모',
+    notePlaceholder: '세부 내용이나 다음 할 일 입력',
+    noteLength: '%{length}/%{max}자',
+    followUpDue: '후속 조치',
+    saved: '활동을 저장했습니다',
+  },
+  timeline: {
+    title: '활동',
+    empty: '기록한 통화, 방문, 메모가 여기에 표시됩니다.',
+    showEarlier: '이전 활동 보기',
+  },
+  offer: {
+    call: { question: '이 통화를 기록할까요?', accept: '통화 기록', logged: '통화를 기록했습니다' },
+    email: {
+      question: '이 이메일을 기록할까요?',
+      accept: '이메일 기록',
+      logged: '이메일을 기록했습니다',
+    },
+    dismiss: '기록 안 함',
+    addNote: '메모 추가',
+  },
+  followUp: {
+    untitled: {
+      call: '통화 후속 조치',
+      meeting: '미팅 후속 조치',
+      visit: '방문 후속 조치',
+      email: '이메일 후속 조치',
+      note: '후속 조치',
+    },
+    overdue: { other: '후속 조치 기한 %{count}일 지남' },
+    dueToday: '후속 조치 기한: 오늘',
+    dueTomorrow: '후속 조치 기한: 내일',
+    dueOn: '후속 조치 기한: %{date}',
+    complete: '완료: %{title}',
+    done: '후속 조치를 완료했습니다',
+    snooze: '미루기: %{title}',
+    snoozed: '후속 조치 기한 변경: %{date}',
+    shortcuts: { tomorrow: '내일', nextWeek: '다음 주' },
+    pickDate: '날짜 선택',
+  },
+};

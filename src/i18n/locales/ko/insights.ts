@@ -1,0 +1,61 @@
+import type { Catalog } from '../../messages';
+
+export const insights: Catalog['insights'] = {
+  title: '분석',
+  filters: {
+    owner: '담당자: %{name}',
+    allOwners: '모든 담당자',
+    currency: '통화 단위: %{currency}',
+  },
+  periods: {
+    last30Days: '최근 30일',
+    last90Days: '최근 90일',
+    thisMonth: '이번 달',
+    lastMonth: '지난달',
+    thisQuarter: '이번 분기',
+    lastQuarter: '지난 분기',
+    thisYear: '올해',
+    lastYear: '작년',
+  },
+  dateRange: '%{firstDate} ~ %{lastDate}',
+  shortNumber: { thousands: '%{value}K', millions: '%{value}M', billions: '%{value}B' },
+  open: { title: '진행 중인 거래', subtitle: '오늘 기준', value: '진행 중 금액' },
+  forecast: {
+    title: '매출 예측',
+    subtitle: '예상 마감 월별(%{currency})',
+    total: '합계',
+    weighted: '가중',
+    month: '%{month} 마감 예정',
+    overdue: '기한 지남',
+    later: '이후',
+    undated: '마감일 없음',
+  },
+  stages: { title: '단계별 진행 중 금액' },
+  results: { title: '실적' },
+  outcomes: {
+    title: '수주 및 실주',
+    winRate: '수주율',
+    won: '수주한 거래',
+    lost: '실주한 거래',
+    empty: '이 기간에 수주하거나 실주한 거래가 없습니다.',
+  },
+  lossReasons: {
+    title: '실주 사유',
+    unspecified: '사유 없음',
+    remaining: '기타 사유',
+    empty: '이 기간에 실주한 거래가 없습니다.',
+  },
+  activities: {
+    title: '주별 활동',
+    listTitle: '활동',
+    subtitle: '예정된 활동은 제외됩니다',
+    count: { other: '활동 %{count}건' },
+    formerMember: '이전 멤버',
+    empty: '이 기간에 기록된 활동이 없습니다.',
+  },
+  noRecords: '이 수치에 포함되는 항목이 없습니다',
+  empty: {
+    title: '아직 분석할 데이터가 없습니다',
+    message: '거래를 추가하고 활동을 기록하면 매출 예측과 실적을 볼 수 있습니다.',
+  },
+};

@@ -1,0 +1,62 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: 'Activiteit vastleggen',
+  quickAdd: 'Snel toevoegen',
+  planned: 'Gepland',
+  delete: 'Activiteit verwijderen',
+  deleted: 'Activiteit verwijderd',
+  types: { call: 'Gesprek', meeting: 'Meeting', visit: 'Bezoek', email: 'E-mail', note: 'Notitie' },
+  form: {
+    editTitle: 'Activiteit bewerken',
+    type: 'Soort',
+    contact: 'Contact',
+    contactRequired: 'Kies een contact.',
+    deal: 'Deal',
+    date: 'Datum',
+    time: 'Tijd',
+    note: 'Notitie',
+    notePlaceholder: 'Voeg details of de volgende stap toe',
+    noteLength: '%{length} van %{max} tekens',
+    followUpDue: 'Opvolging',
+    saved: 'Activiteit opgeslagen',
+  },
+  timeline: {
+    title: 'Activiteiten',
+    empty: 'Gesprekken, bezoeken en notities die je vastlegt, verschijnen hier.',
+    showEarlier: 'Eerdere activiteiten tonen',
+  },
+  offer: {
+    call: {
+      question: 'Dit gesprek vastleggen?',
+      accept: 'Vastleggen',
+      logged: 'Gesprek vastgelegd',
+    },
+    email: {
+      question: 'Deze e-mail vastleggen?',
+      accept: 'Vastleggen',
+      logged: 'E-mail vastgelegd',
+    },
+    dismiss: 'Niet vastleggen',
+    addNote: 'Notitie toevoegen',
+  },
+  followUp: {
+    untitled: {
+      call: 'Gesprek opvolgen',
+      meeting: 'Meeting opvolgen',
+      visit: 'Bezoek opvolgen',
+      email: 'E-mail opvolgen',
+      note: 'Opvolgen',
+    },
+    overdue: { one: 'Opvolging %{count} dag te laat', other: 'Opvolging %{count} dagen te laat' },
+    dueToday: 'Vandaag opvolgen',
+    dueTomorrow: 'Morgen opvolgen',
+    dueOn: 'Opvolgen op %{date}',
+    complete: 'Afronden: %{title}',
+    done: 'Opvolging afgerond',
+    snooze: 'Uitstellen: %{title}',
+    snoozed: 'Opvolging verplaatst naar %{date}',
+    shortcuts: { tomorrow: 'Morgen', nextWeek: 'Volgende week' },
+    pickDate: 'Datum kiezen',
+  },
+};

@@ -1,0 +1,61 @@
+import type { Catalog } from '../../messages';
+
+export const insights: Catalog['insights'] = {
+  title: 'Inzichten',
+  filters: {
+    owner: 'Eigenaar: %{name}',
+    allOwners: 'Alle eigenaren',
+    currency: 'Valuta: %{currency}',
+  },
+  periods: {
+    last30Days: 'Laatste 30 dagen',
+    last90Days: 'Laatste 90 dagen',
+    thisMonth: 'Deze maand',
+    lastMonth: 'Vorige maand',
+    thisQuarter: 'Dit kwartaal',
+    lastQuarter: 'Vorig kwartaal',
+    thisYear: 'Dit jaar',
+    lastYear: 'Vorig jaar',
+  },
+  dateRange: '%{firstDate} – %{lastDate}',
+  shortNumber: { thousands: '%{value}K', millions: '%{value} mln', billions: '%{value} mld' },
+  open: { title: 'Open deals', subtitle: 'Stand van vandaag', value: 'Open waarde' },
+  forecast: {
+    title: 'Prognose',
+    subtitle: 'Per verwachte sluitmaand, in %{currency}',
+    total: 'Totaal',
+    weighted: 'Gewogen',
+    month: 'Verwacht in %{month}',
+    overdue: 'Te laat',
+    later: 'Later',
+    undated: 'Geen sluitdatum',
+  },
+  stages: { title: 'Open waarde per fase' },
+  results: { title: 'Resultaten' },
+  outcomes: {
+    title: 'Gewonnen en verloren',
+    winRate: 'Scoringspercentage',
+    won: 'Gewonnen deals',
+    lost: 'Verloren deals',
+    empty: 'In deze periode zijn geen deals gewonnen of verloren.',
+  },
+  lossReasons: {
+    title: 'Redenen van verlies',
+    unspecified: 'Geen reden opgegeven',
+    remaining: 'Andere redenen',
+    empty: 'In deze periode zijn geen deals verloren.',
+  },
+  activities: {
+    title: 'Activiteiten per week',
+    listTitle: 'Activiteiten',
+    subtitle: 'Geplande activiteiten tellen niet mee',
+    count: { one: '%{count} activiteit', other: '%{count} activiteiten' },
+    formerMember: 'Voormalig lid',
+    empty: 'In deze periode zijn geen activiteiten vastgelegd.',
+  },
+  noRecords: 'Er telt niets mee voor dit cijfer',
+  empty: {
+    title: 'Nog geen inzichten',
+    message: 'Voeg deals toe en leg activiteiten vast om je prognose en resultaten te zien.',
+  },
+};

@@ -1,0 +1,87 @@
+import type { Catalog } from '../../messages';
+
+export const map: Catalog['map'] = {
+  search: 'Contacten en deals zoeken',
+  cluster: { one: 'Groep van %{count} pin', other: 'Groep van %{count} pins' },
+  selectedPin: 'Geselecteerd: %{name}',
+  atThisPosition: {
+    contacts: { one: '%{count} contact hier', other: '%{count} contacten hier' },
+    deals: { one: '%{count} deal hier', other: '%{count} deals hier' },
+    empty: 'Hier is niets meer',
+  },
+  resultCount: {
+    contacts: { one: '%{count} contact', other: '%{count} contacten' },
+    deals: { one: '%{count} open deal', other: '%{count} open deals' },
+  },
+  layers: {
+    title: 'Lagen',
+    contacts: 'Contacten',
+    deals: 'Deals',
+    noDeals: 'Geen open deals op de kaart',
+    showContacts: 'Contacten tonen',
+  },
+  legend: { title: 'Pinkleuren', noDeal: 'Geen deal' },
+  nearby: {
+    title: 'In de buurt',
+    user: 'Mijn locatie',
+    mapCenter: 'Midden van kaart',
+    radius: 'Binnen %{distance}',
+    filteredCount: {
+      one: '%{count} contact voldoet aan je filters',
+      other: '%{count} contacten voldoen aan je filters',
+    },
+    empty: 'Geen contacten in dit gebied',
+    widen: 'Zoeken binnen %{distance}',
+    addToRoute: '%{name} aan de route toevoegen',
+    onRoute: '%{name} staat in de route',
+  },
+  lasso: {
+    start: 'Lasso',
+    hint: 'Omcirkel pins om ze te selecteren',
+    selectAll: 'Zichtbare kiezen',
+    noPins: 'Er staan geen pins in dat gebied.',
+  },
+  filters: {
+    title: 'Filters',
+    clear: 'Filters wissen',
+    noResults: 'Geen pins voldoen aan je filters',
+    tagIds: 'Tags',
+    stageIds: 'Fasen',
+    ownerIds: 'Eigenaar',
+    openFollowUp: 'Open opvolging',
+    withCount: '%{label} · %{count}',
+    showResults: { one: '%{count} resultaat tonen', other: '%{count} resultaten tonen' },
+    value: {
+      label: 'Waarde',
+      title: 'Dealwaarde',
+      min: 'Minimum',
+      max: 'Maximum',
+      noLimit: 'Geen limiet',
+      apply: 'Toepassen',
+      atLeast: 'Vanaf %{min}',
+      atMost: 'Tot %{max}',
+      between: '%{min} – %{max}',
+      invalidAmount: 'Voer een bedrag in zoals %{example}.',
+      maxBelowMin: 'Het maximum is lager dan het minimum.',
+    },
+  },
+  unplaced: {
+    button: 'Zonder pin · %{count}',
+    title: 'Zonder pin',
+    subtitle: { one: '%{count} contact zonder pin', other: '%{count} contacten zonder pin' },
+    empty: 'Alle contacten staan op de kaart',
+  },
+  placement: {
+    pin: 'Nieuwe positie',
+    hint: 'Tik op de kaart of versleep de pin',
+    keep: 'Positie opslaan',
+    saved: 'Pin opgeslagen',
+  },
+  location: {
+    locateMe: 'Mijn locatie tonen',
+    deniedTitle: 'Toegang tot locatie staat uit',
+    deniedMessage:
+      'Sta dit toe in Instellingen om te zien waar je bent en hoe ver weg je contacten zijn.',
+    unavailable: 'Je locatie is niet beschikbaar. Controleer of locatievoorzieningen aanstaan.',
+  },
+};

@@ -1,0 +1,65 @@
+import type { Catalog } from '../../messages';
+
+export const activities: Catalog['activities'] = {
+  log: 'Registrar atividade',
+  quickAdd: 'Adição rápida',
+  planned: 'Planejada',
+  delete: 'Excluir atividade',
+  deleted: 'Atividade excluída',
+  types: { call: 'Ligação', meeting: 'Reunião', visit: 'Visita', email: 'E-mail', note: 'Nota' },
+  form: {
+    editTitle: 'Editar atividade',
+    type: 'Tipo',
+    contact: 'Contato',
+    contactRequired: 'Escolha um contato.',
+    deal: 'Negócio',
+    date: 'Data',
+    time: 'Hora',
+    note: 'Nota',
+    notePlaceholder: 'Adicione detalhes ou o próximo passo',
+    noteLength: '%{length} de %{max} caracteres',
+    followUpDue: 'Follow-up',
+    saved: 'Atividade salva',
+  },
+  timeline: {
+    title: 'Atividades',
+    empty: 'As ligações, visitas e notas que você registrar aparecem aqui.',
+    showEarlier: 'Ver atividades anteriores',
+  },
+  offer: {
+    call: {
+      question: 'Registrar esta ligação?',
+      accept: 'Registrar ligação',
+      logged: 'Ligação registrada',
+    },
+    email: {
+      question: 'Registrar este e-mail?',
+      accept: 'Registrar e-mail',
+      logged: 'E-mail registrado',
+    },
+    dismiss: 'Não registrar',
+    addNote: 'Adicionar nota',
+  },
+  followUp: {
+    untitled: {
+      call: 'Follow-up da ligação',
+      meeting: 'Follow-up da reunião',
+      visit: 'Follow-up da visita',
+      email: 'Follow-up do e-mail',
+      note: 'Follow-up',
+    },
+    overdue: {
+      one: 'Follow-up atrasado há %{count} dia',
+      other: 'Follow-up atrasado há %{count} dias',
+    },
+    dueToday: 'Follow-up para hoje',
+    dueTomorrow: 'Follow-up para amanhã',
+    dueOn: 'Follow-up para %{date}',
+    complete: 'Concluir: %{title}',
+    done: 'Follow-up concluído',
+    snooze: 'Adiar: %{title}',
+    snoozed: 'Follow-up remarcado para %{date}',
+    shortcuts: { tomorrow: 'Amanhã', nextWeek: 'Semana que vem' },
+    pickDate: 'Escolher data',
+  },
+};

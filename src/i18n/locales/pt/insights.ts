@@ -1,0 +1,61 @@
+import type { Catalog } from '../../messages';
+
+export const insights: Catalog['insights'] = {
+  title: 'Relatórios',
+  filters: {
+    owner: 'Responsável: %{name}',
+    allOwners: 'Toda a equipe',
+    currency: 'Moeda: %{currency}',
+  },
+  periods: {
+    last30Days: 'Últimos 30 dias',
+    last90Days: 'Últimos 90 dias',
+    thisMonth: 'Este mês',
+    lastMonth: 'Mês passado',
+    thisQuarter: 'Este trimestre',
+    lastQuarter: 'Trimestre passado',
+    thisYear: 'Este ano',
+    lastYear: 'Ano passado',
+  },
+  dateRange: '%{firstDate} – %{lastDate}',
+  shortNumber: { thousands: '%{value} mil', millions: '%{value} mi', billions: '%{value} bi' },
+  open: { title: 'Negócios abertos', subtitle: 'Posição de hoje', value: 'Valor em aberto' },
+  forecast: {
+    title: 'Previsão',
+    subtitle: 'Por mês de fechamento previsto, em %{currency}',
+    total: 'Total',
+    weighted: 'Ponderado',
+    month: 'Previsto para %{month}',
+    overdue: 'Atrasados',
+    later: 'Depois',
+    undated: 'Sem data de fechamento',
+  },
+  stages: { title: 'Valor em aberto por etapa' },
+  results: { title: 'Resultados' },
+  outcomes: {
+    title: 'Ganhos e perdidos',
+    winRate: 'Taxa de ganho',
+    won: 'Negócios ganhos',
+    lost: 'Negócios perdidos',
+    empty: 'Nenhum negócio foi ganho ou perdido neste período.',
+  },
+  lossReasons: {
+    title: 'Motivos de perda',
+    unspecified: 'Sem motivo informado',
+    remaining: 'Outros motivos',
+    empty: 'Nenhum negócio foi perdido neste período.',
+  },
+  activities: {
+    title: 'Atividades por semana',
+    listTitle: 'Atividades',
+    subtitle: 'Não inclui atividades planejadas',
+    count: { one: '%{count} atividade', other: '%{count} atividades' },
+    formerMember: 'Ex-membro',
+    empty: 'Nenhuma atividade foi registrada neste período.',
+  },
+  noRecords: 'Nenhum registro entra neste número',
+  empty: {
+    title: 'Nenhum relatório ainda',
+    message: 'Adicione negócios e registre atividades para ver sua previsão e seus resultados.',
+  },
+};

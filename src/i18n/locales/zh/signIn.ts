@@ -1,0 +1,43 @@
+import type { Catalog } from '../../messages';
+
+export const signIn: Catalog['signIn'] = {
+  headline: '一张地图，尽览销售区域',
+  tagline: '为外勤销售管理联系人、商机和路线，没有信号也能用。',
+  title: '欢迎',
+  titleAfterExpiry: '重新登录',
+  submit: '登录',
+  or: '或',
+  useOfflineOnly: '仅离线使用',
+  offlineExplanation: '无需账户。记录保存在此设备上；只会发送地址和站点，用于放置图钉和规划路线。',
+  soloWorkspaceName: '我的工作区',
+  soloExplanation: '在你选择上传之前，工作区只保存在此设备上。',
+  expiryExplanation: '你的记录和未发送的更改仍在此设备上。',
+  invitePending: '你收到了团队邀请。登录或创建账户即可加入。',
+  fields: {
+    name: '你的姓名',
+    email: '邮箱',
+    password: '密码',
+    currentPassword: '当前密码',
+    newPassword: '新密码',
+    passwordLength: '请至少输入 %{min} 个字符。',
+    showPassword: '显示密码',
+    hidePassword: '隐藏密码',
+  },
+  signUp: {
+    action: '创建账户',
+    title: '创建你的账户',
+    explanation: '与团队共享工作区，并在你的所有设备上使用。',
+  },
+  reset: {
+    action: '忘记密码？',
+    title: '重置密码',
+    explanation: '输入账户邮箱，我们会向你发送验证码。',
+    sendCode: '发送验证码',
+    codeTitle: '请查收邮件',
+    codeExplanation: '如果 %{email} 已注册，验证码即将送达，一小时内有效。',
+    code: '邮件中的验证码',
+    submit: '设置密码并登录',
+    resend: '重新发送验证码',
+    resent: '新验证码已发送',
+  },
+};

@@ -1,0 +1,30 @@
+import type { Catalog } from '../../messages';
+
+export const stages: Catalog['stages'] = {
+  title: '销售阶段',
+  description: '商机会依次经过这些阶段。销售漏斗可有 %{min} 到 %{max} 个阶段。',
+  ownerOnly: '只有工作区所有者可以修改阶段。',
+  add: '添加阶段',
+  edit: '编辑阶段',
+  actions: '“%{name}”的操作',
+  dragHandle: '拖动以调整%{name}的顺序',
+  moveUp: '上移',
+  moveDown: '下移',
+  name: '名称',
+  nameTaken: '已有同名阶段。',
+  defaultProbability: '默认赢率（%）',
+  defaultProbabilityHint: '适用于此阶段中未单独设置赢率的进行中商机。',
+  saved: '阶段已保存',
+  tooMany: '销售漏斗最多可有 %{max} 个阶段。',
+  tooFew: '销售漏斗至少需要 %{min} 个阶段。',
+  notSynced: { title: '暂无阶段', message: '此工作区的阶段同步完成后，即可添加商机。' },
+  deletion: {
+    title: '要删除“%{name}”吗？',
+    message: '此阶段没有商机，对应的列将从销售漏斗中移除。',
+    refusedTitle: '暂时无法删除“%{name}”',
+    refusedMessage: { other: '此阶段还有 %{count} 个商机（含赢单和输单），请先移到其他阶段。' },
+    targetStage: '将商机移至',
+    moveAndDelete: '移动并删除',
+    done: '阶段已删除',
+  },
+};
