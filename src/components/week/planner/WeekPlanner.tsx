@@ -2,7 +2,12 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { PlannerSetup } from './PlannerSetup';
 import { ProposalReview } from './ProposalReview';
-import { QueryView } from '@/components/ui/QueryView';
+import { RouteMap } from '@/components/routes/RouteMap';
+import { RouteMapLayout } from '@/components/routes/RouteMapLayout';
+import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
+import { ErrorState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
 import { NO_START, type StartFields } from '@/domain/routes/route';
 import type { WeekProposal } from '@/domain/week/proposal';
@@ -18,9 +23,10 @@ interface Props {
 
 /** Plan my week: the settings, and then the proposal, which exists only in this state. */
 export function WeekPlanner({ firstDate, onChangeWeek, onClose }: Props): ReactNode {
+  const { t } = useI18n();
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
-  const recordsQuery = usePlannerRecords(firstDate);
+  const { data: records, error, refetch } = usePlannerRecords(firstDate);
   const [startChanges, setStartChanges] = useState<Partial<StartFields>>({});
   const [proposal, setProposal] = useState<WeekProposal | null>(null);
 
@@ -53,18 +59,22 @@ export function WeekPlanner({ firstDate, onChangeWeek, onClose }: Props): ReactN
       />
     );
   }
+  if (!records) {
+    return (
+      <RouteMapLayout map={<RouteMap points={[]} />}>
+        <RoutePanelHeader title={t('visits.planner.title')} />
+        {error ? <ErrorState onRetry={refetch} /> : <Skeleton />}
+      </RouteMapLayout>
+    );
+  }
   return (
-    <QueryView query={recordsQuery}>
-      {(records) => (
-        <PlannerSetup
-          firstDate={firstDate}
-          records={records}
-          start={{ ...NO_START, ...records.latestStart, ...startChanges }}
-          onChangeStart={(changes) => setStartChanges((current) => ({ ...current, ...changes }))}
-          onChangeWeek={onChangeWeek}
-          onProposed={setProposal}
-        />
-      )}
-    </QueryView>
+    <PlannerSetup
+      firstDate={firstDate}
+      records={records}
+      start={{ ...NO_START, ...records.latestStart, ...startChanges }}
+      onChangeStart={(changes) => setStartChanges((current) => ({ ...current, ...changes }))}
+      onChangeWeek={onChangeWeek}
+      onProposed={setProposal}
+    />
   );
 }
