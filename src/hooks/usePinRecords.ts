@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useStoreQuery } from './useStoreQuery';
 import { useMapState } from '@/context/MapStateContext';
 import type { RecordFilter } from '@/domain/filters/recordFilter';
-import type { PinRecord } from '@/domain/map/pins';
+import { arePinRecordsEqual, type PinRecord } from '@/domain/map/pins';
 import type { ChangeTopic } from '@/services/database/database';
 import { listContactPins, listDealPins } from '@/services/database/repositories/pinRecords';
 
@@ -25,5 +25,6 @@ export function usePinRecords(): UseQueryResult<PinRecord[]> {
     topics: getPinTopics(filter),
     queryFn: (store) => listPins(store, filter),
     keepsPreviousData: true,
+    isEqualResult: arePinRecordsEqual,
   });
 }

@@ -45,3 +45,20 @@ export function isAtOnePosition(records: Pin['records']): boolean {
   const positionKey = getPositionKey(records[0]);
   return records.every((record) => getPositionKey(record) === positionKey);
 }
+
+export function arePinRecordsEqual(records: PinRecord[], otherRecords: PinRecord[]): boolean {
+  return (
+    records.length === otherRecords.length &&
+    records.every((record, index) => {
+      const other = otherRecords[index];
+      return (
+        record.contactId === other?.contactId &&
+        record.dealId === other.dealId &&
+        record.lat === other.lat &&
+        record.lng === other.lng &&
+        record.label === other.label &&
+        record.stageId === other.stageId
+      );
+    })
+  );
+}
