@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { GroupMarker } from './GroupMarker';
 import { useI18n } from '@/context/I18nContext';
-import type { PinCluster } from '@/domain/map/pins';
+import { arePinRecordsEqual, type PinCluster } from '@/domain/map/pins';
 import type { Stage } from '@/domain/stages/stage';
 
 interface Props {
@@ -10,7 +10,11 @@ interface Props {
   onPress: (cluster: PinCluster) => void;
 }
 
-export function ClusterMarker({ cluster, stages, onPress }: Props): ReactNode {
+export const ClusterMarker = memo(function ClusterMarker({
+  cluster,
+  stages,
+  onPress,
+}: Props): ReactNode {
   const { t } = useI18n();
   const { records } = cluster;
   return (
@@ -21,5 +25,16 @@ export function ClusterMarker({ cluster, stages, onPress }: Props): ReactNode {
       label={t('map.cluster', { count: records.length })}
       onPress={() => onPress(cluster)}
     />
+  );
+}, arePropsEqual);
+
+/** Compares `cluster` by value, because every index rebuild creates it again. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  return (
+    previous.stages === next.stages &&
+    previous.onPress === next.onPress &&
+    previous.cluster.lat === next.cluster.lat &&
+    previous.cluster.lng === next.cluster.lng &&
+    arePinRecordsEqual(previous.cluster.records, next.cluster.records)
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { GroupMarker } from './GroupMarker';
 import { PIN_ANCHOR, PinShape } from './PinShape';
 import { useI18n } from '@/context/I18nContext';
@@ -23,7 +24,8 @@ interface Props extends PinHandlers {
   isSelected?: boolean;
 }
 
-export function PinMarker({
+/** Compares `records` by value, because every index rebuild regroups them. */
+export const PinMarker = memo(function PinMarker({
   records,
   stages,
   isSelected,
@@ -65,4 +67,4 @@ export function PinMarker({
       />
     </Marker>
   );
-}
+}, isEqual);

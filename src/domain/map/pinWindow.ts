@@ -1,7 +1,8 @@
 import { containsRegion, type Region, scaleRegion } from '../geo/region';
 
-const WINDOW_SCALE = 3;
-const MIN_MARGIN_SCALE = 1.4;
+const WINDOW_SCALE = 5;
+/** The native map draws twice the viewport. A cluster that the window cuts is redrawn later. */
+const MIN_MARGIN_SCALE = 2;
 const MAX_WINDOW_SCALE = 10;
 
 /**
