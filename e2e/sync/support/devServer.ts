@@ -11,6 +11,7 @@ export const SHARED_DATABASE_SUFFIX = 'sync';
 
 export interface DevServer {
   apiUrl: string;
+  getProcessId: () => number | undefined;
   killProcess: () => Promise<void>;
   /** Starts a killed server again, on the same port and database. */
   restartProcess: () => Promise<void>;
@@ -25,8 +26,14 @@ export function getApiUrl(): string {
   return apiUrl;
 }
 
-/** Starts the dev server on a free port, with an empty database named after `databaseSuffix`. */
-export async function startDevServer(databaseSuffix: string): Promise<DevServer> {
+/**
+ * Starts the dev server on a free port, with a database named after `databaseSuffix`. The database
+ * is emptied unless `keepsData` is set.
+ */
+export async function startDevServer(
+  databaseSuffix: string,
+  { keepsData = false } = {},
+): Promise<DevServer> {
   const port = await findFreePort();
   const apiUrl = `http://${HOST}:${port}`;
 
@@ -41,9 +48,10 @@ export async function startDevServer(databaseSuffix: string): Promise<DevServer>
     return child;
   }
 
-  let serverProcess = await startProcess();
+  let serverProcess = await (keepsData ? startProcess('--keep-data') : startProcess());
   return {
     apiUrl,
+    getProcessId: () => serverProcess.pid,
     async killProcess() {
       if (serverProcess.kill('SIGKILL')) {
         await once(serverProcess, 'exit');
