@@ -1,4 +1,4 @@
-import { and, eq, inArray, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { WorkspaceStore } from './workspaceStore';
 import { parseSearchQuery } from '@/domain/contacts/search';
@@ -28,7 +28,6 @@ export function matchesSearch(searchText: SQLWrapper, query: string): SQL | unde
 
 /** Matches records with at least one of `tagIds`. An empty list matches all. */
 export function hasAnyTag(tagIdsColumn: SQLiteColumn, tagIds: string[]): SQL | undefined {
-  return tagIds.length === 0
-    ? undefined
-    : sql`EXISTS (SELECT 1 FROM json_each(${tagIdsColumn}) WHERE ${inArray(sql`value`, tagIds)})`;
+  // Searching the JSON text for the quoted id is faster than parsing it with `json_each`.
+  return or(...tagIds.map((id) => sql`instr(${tagIdsColumn}, ${JSON.stringify(id)}) > 0`));
 }

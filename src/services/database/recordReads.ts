@@ -14,13 +14,26 @@ export async function listRecords<Name extends EntityName>(
   condition?: SQL,
 ): Promise<EntityRecord<Name>[]> {
   const table: SQLiteTable = ENTITY_TABLES[entity];
-  const columns: Record<string, SQLiteColumn> = getTableColumns(table);
-  const rows: unknown[] = await store.database.orm
-    .select(omit(columns, DERIVED_COLUMNS))
+  const columns: Record<string, SQLiteColumn> = omit(getTableColumns(table), DERIVED_COLUMNS);
+  const rows = await store.database.orm
+    .select(columns)
     .from(table)
-    .where(and(isInWorkspace(store, ENTITY_TABLES[entity]), condition));
+    .where(and(isInWorkspace(store, ENTITY_TABLES[entity]), condition))
+    .values();
   // ENTITY_TABLES is checked against EntityRecord, but Drizzle cannot infer a generic table's row.
-  return rows as EntityRecord<Name>[];
+  return decodeRows(columns, rows) as EntityRecord<Name>[];
+}
+
+/** Drizzle's own mapping looks up the column's class for every value, which dominates a bulk read. */
+function decodeRows(columns: Record<string, SQLiteColumn>, rows: unknown[][]): unknown[] {
+  const fields = Object.entries(columns).map(([name, column], index) => ({ name, column, index }));
+  return rows.map((row) => {
+    const record: Record<string, unknown> = {};
+    for (const { name, column, index } of fields) {
+      record[name] = row[index] === null ? null : column.mapFromDriverValue(row[index]);
+    }
+    return record;
+  });
 }
 
 export function listActiveRecords<Name extends EntityName>(

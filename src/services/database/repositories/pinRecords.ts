@@ -25,6 +25,15 @@ type ContactRow = [
   company: string | null,
 ];
 
+type DealRow = [
+  id: string,
+  contactId: string,
+  lat: number,
+  lng: number,
+  title: string,
+  stageId: string,
+];
+
 /** Reads rows as arrays: Drizzle's mapping to objects would add half to the time of 10,000 pins. */
 export async function listContactPins(
   store: WorkspaceStore,
@@ -61,23 +70,26 @@ async function getMostAdvancedStageIds(store: WorkspaceStore): Promise<Map<strin
   return new Map(rows);
 }
 
-export function listDealPins(store: WorkspaceStore, filter: RecordFilter): Promise<PinRecord[]> {
-  return store.database.orm
-    .select({
-      ...POSITION_COLUMNS,
-      contactId: deals.contactId,
-      dealId: deals.id,
-      label: deals.title,
-      stageId: deals.stageId,
-    })
-    .from(deals)
-    .crossJoin(contacts)
-    .where(
-      and(
-        isVisibleDeal(store),
-        eq(deals.status, 'open'),
-        isNotNull(contacts.lat),
-        matchesDealFilter(store, filter),
-      ),
-    );
+export async function listDealPins(
+  store: WorkspaceStore,
+  filter: RecordFilter,
+): Promise<PinRecord[]> {
+  const condition = and(
+    isVisibleDeal(store),
+    eq(deals.status, 'open'),
+    isNotNull(contacts.lat),
+    matchesDealFilter(store, filter),
+  );
+  const rows = await store.database.orm.values<DealRow>(sql`
+    SELECT ${deals.id}, contact_id, lat, lng, title, stage_id
+    FROM ${deals} CROSS JOIN ${contacts} WHERE ${condition}
+  `);
+  return rows.map(([dealId, contactId, lat, lng, label, stageId]) => ({
+    contactId,
+    dealId,
+    label,
+    lat,
+    lng,
+    stageId,
+  }));
 }
