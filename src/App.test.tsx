@@ -4,6 +4,11 @@ import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
 import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 import { renderApp } from '@dev/testing/renderApp';
 
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
+
 afterEach(() => jest.restoreAllMocks());
 
 test('Use offline only opens an empty Google map with the native adapters', async () => {

@@ -20,10 +20,6 @@ jest.mock(
 jest.mock('expo-contacts', () => require('./mockExpoContacts'));
 // jest-expo simulates Expo Go, where expo-notifications logs a warning on import.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  getLastNotificationResponse: () => null,
-}));
 jest.mock('expo-sqlite', () => require('./mockExpoSqlite'));
 jest.mock('react-native-maps', () => require('./mockReactNativeMaps'));
 
