@@ -6,6 +6,7 @@ import { useWorkspace, useWorkspaceStore } from '@/context/WorkspaceContext';
 import type { Exchange } from '@/domain/assistant/conversation';
 import type { RecordIndex } from '@/domain/assistant/names/recordIndex';
 import { parseCommand } from '@/domain/assistant/parseCommand';
+import { loadRecordIndex } from '@/services/database/repositories/assistantRecords';
 
 export interface Conversation {
   exchanges: Exchange[];
@@ -20,31 +21,36 @@ export interface Conversation {
 export function useConversation(): Conversation {
   const { t, language } = useI18n();
   const { currency } = useWorkspace();
-  const { userId, getDeviceTime } = useWorkspaceStore();
-  const { data, isFetching, isError, refetch } = useRecordIndex();
+  const store = useWorkspaceStore();
+  const { data, isStale } = useRecordIndex();
   const [exchanges, setExchanges] = useState<Exchange[]>([]);
+  const [lastUsedIndex, setLastUsedIndex] = useState<RecordIndex>();
   const nextId = useRef(0);
 
-  async function getCurrentIndex(): Promise<RecordIndex | undefined> {
-    if (data && !isFetching && !isError) {
-      return data;
-    }
-    const query = await refetch({ cancelRefetch: false });
-    return query.isError ? undefined : query.data;
+  async function getCurrentIndex(): Promise<RecordIndex | null> {
+    // Every write cancels the query's fetch, so awaiting that fetch could yield the old index.
+    return data && !isStale ? data : loadRecordIndex(store).catch(() => null);
   }
 
   return {
     exchanges,
-    index: data,
+    index: data ?? lastUsedIndex,
     async submitText(text) {
       const index = await getCurrentIndex();
       if (!index) {
         showErrorToast(t('assistant.loadFailed'));
         return false;
       }
-      const referenceTime = new Date(getDeviceTime());
-      const result = parseCommand(text, { index, language, referenceTime, currency, userId });
+      const referenceTime = new Date(store.getDeviceTime());
+      const result = parseCommand(text, {
+        index,
+        language,
+        referenceTime,
+        currency,
+        userId: store.userId,
+      });
       const exchange = { id: nextId.current++, text, result, choices: [], outcome: null };
+      setLastUsedIndex(index);
       setExchanges((previous) => [...previous, exchange]);
       return true;
     },

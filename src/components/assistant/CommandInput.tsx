@@ -12,6 +12,7 @@ interface Props {
   submitLabel: string;
   value: string;
   maxLength: number;
+  isBusy?: boolean;
   onChange: (value: string) => void;
   onSubmit: (trimmedValue: string) => void;
 }
@@ -22,6 +23,7 @@ export function CommandInput({
   submitLabel,
   value,
   maxLength,
+  isBusy,
   onChange,
   onSubmit,
 }: Props): ReactNode {
@@ -30,7 +32,7 @@ export function CommandInput({
   const [isFocused, setIsFocused] = useState(false);
 
   function submitValue(): void {
-    if (value.trim()) {
+    if (value.trim() && !isBusy) {
       onSubmit(value.trim());
     }
   }
@@ -62,6 +64,7 @@ export function CommandInput({
         label={submitLabel}
         color="onPrimary"
         background="primary"
+        disabled={isBusy}
         onPress={submitValue}
       />
     </Row>

@@ -19,6 +19,7 @@ export function AssistantScreen(): ReactNode {
   const { gutter } = useLayout();
   const { exchanges, index, submitText, updateExchange, clearExchanges } = useConversation();
   const [draft, setDraft] = useState('');
+  const [isSending, setIsSending] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlatList<Exchange>>(null);
   const examples = useMemo(() => (index ? listExamples(language, index) : []), [language, index]);
@@ -31,10 +32,11 @@ export function AssistantScreen(): ReactNode {
 
   async function sendCommand(text: string): Promise<void> {
     Keyboard.dismiss();
-    setDraft('');
-    if (!(await submitText(text))) {
-      setDraft(text);
+    setIsSending(true);
+    if (await submitText(text)) {
+      setDraft('');
     }
+    setIsSending(false);
   }
 
   return (
@@ -94,6 +96,7 @@ export function AssistantScreen(): ReactNode {
             label={t('assistant.input')}
             submitLabel={t('assistant.send')}
             value={draft}
+            isBusy={isSending}
             maxLength={MAX_COMMAND_LENGTH}
             onChange={setDraft}
             onSubmit={sendCommand}

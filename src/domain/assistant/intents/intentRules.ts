@@ -62,7 +62,9 @@ export const INTENT_RULES: IntentRule[] = [
     matches: ({ has, createdObject, hasTag, hasAmount, hasOutcome, hasActivity }) =>
       createdObject === 'deal' &&
       !hasOutcome &&
-      (hasAmount || has('new') || !(hasTag || hasActivity || has('tag', 'move', 'followUp'))),
+      (hasAmount ||
+        (has('new') && !has('move')) ||
+        !(hasTag || hasActivity || has('tag', 'move', 'followUp'))),
   },
   {
     intent: 'planRoute',

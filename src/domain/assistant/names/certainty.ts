@@ -1,5 +1,11 @@
 import { type Analysis, listConcepts, listMentions } from '../analysis';
-import { type CommandText, isCapitalized, isProperNoun } from '../text/commandText';
+import type { ConceptMatch } from '../concepts/findConcepts';
+import {
+  type CommandText,
+  getOriginalText,
+  isCapitalized,
+  isProperNoun,
+} from '../text/commandText';
 import { getGap, getLength, maskSpans, type TextSpan } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
 import { type Mention, RANKS } from './findMentions';
@@ -7,6 +13,8 @@ import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 
 /** Two characters of one script. Hiragana is left out, because it spells the grammar. */
 const SAME_SCRIPT_PAIR = /^([\u3400-\u9fff]{2}|[\u30a1-\u30fc]{2}|[\uac00-\ud7af]{2})$/;
+
+const SHORT_CJK_NAME_LENGTH = 2;
 
 /** False when the text may name someone who is not in the workspace, so the user must be asked. */
 export function isCertain(analysis: Analysis, mention: Mention): boolean {
@@ -24,13 +32,18 @@ export function isCertain(analysis: Analysis, mention: Mention): boolean {
   if (listMentions(analysis, 'person', 'company').length === 0 && foreignNames.length > 0) {
     return false;
   }
-  return (
-    mention.rank === RANKS.fullName ||
-    !(
-      isSimilarFirstName(mention) ||
-      foreignWords.some((word) => continuesName(analysis, mention, word)) ||
-      foreignNames.some((word) => isEmployer(analysis, mention, word))
-    )
+  if (mention.rank === RANKS.fullName) {
+    // 王伟明 starts with the full name 王伟.
+    const isShortName = isPerson(mention) && getLength(mention) === SHORT_CJK_NAME_LENGTH;
+    return !(
+      isShortName &&
+      foreignWords.some((word) => word.start === mention.end && getLength(word) === 1)
+    );
+  }
+  return !(
+    isSimilarFirstName(mention) ||
+    foreignWords.some((word) => continuesName(analysis, mention, word)) ||
+    foreignNames.some((word) => isEmployer(analysis, mention, word))
   );
 }
 
@@ -52,7 +65,14 @@ function listForeignWords(
   const agreeingMentions = mentions.filter(({ matches }) =>
     matches.some(({ name }) => name.contactId === null || contactIds.has(name.contactId)),
   );
-  const terms = concepts.filter(({ concept }) => concept !== 'industry');
+  // A one-character word, like 이 or 向, is also a family name or a syllable of a given name.
+  const isNameSyllable = (term: ConceptMatch): boolean =>
+    isPerson(mention) &&
+    term.concept !== 'connector' &&
+    getLength(term) === 1 &&
+    isCjk(text.normalized.charAt(term.start)) &&
+    mention.rank < RANKS.fullName;
+  const terms = concepts.filter((term) => term.concept !== 'industry' && !isNameSyllable(term));
   const remainder = maskSpans(text.normalized, [...terms, ...agreeingMentions, ...dates]);
   return splitWords(remainder).filter((word) => !/\d/.test(word.text));
 }
@@ -78,7 +98,12 @@ function continuesName({ text }: Analysis, mention: Mention, word: TextSpan): bo
   );
   if (isCjk(word.text)) {
     const isAttached = SAME_SCRIPT_PAIR.test(text.normalized.slice(boundary - 1, boundary + 1));
-    return isAttached && (replacesPart || getLength(mention) === 1);
+    const isSpacedNamePart =
+      separator === ' ' && isPerson(mention) && getLength(word) <= SHORT_CJK_NAME_LENGTH;
+    return (
+      (isAttached && getLength(mention) === 1 && isAfter) ||
+      (replacesPart && (isAttached || (isSpacedNamePart && isCjk(getOriginalText(text, mention)))))
+    );
   }
   return (
     isProperNoun(text, word) ||
@@ -88,8 +113,7 @@ function continuesName({ text }: Analysis, mention: Mention, word: TextSpan): bo
 
 /** A keyboard capitalizes the first word by itself, so "Dana smith" is a lowercase name. */
 function isDeliberatelyCapitalized(text: CommandText, mention: Mention): boolean {
-  const isPerson = mention.matches.some(({ name }) => name.kind === 'person');
-  return isCapitalized(text, mention) && (!isPerson || /.\p{Lu}/u.test(text.original));
+  return isCapitalized(text, mention) && (!isPerson(mention) || /.\p{Lu}/u.test(text.original));
 }
 
 /** True for the "Globex" of "Dana from Globex". */
@@ -97,4 +121,8 @@ function isEmployer(analysis: Analysis, mention: Mention, word: TextSpan): boole
   return listConcepts(analysis, 'employer', 'affiliation').some(
     (marker) => marker.start === mention.end + 1 && marker.end + 1 === word.start,
   );
+}
+
+function isPerson({ matches }: Mention): boolean {
+  return matches.some(({ name }) => name.kind === 'person');
 }

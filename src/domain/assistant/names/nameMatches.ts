@@ -61,8 +61,8 @@ function describeRun(name: IndexedName, run: KeyMatch[]): NameMatch[] {
       isComplete,
       hasFirstKey: matches.some(({ key }) => key === name.keys[0]),
       hasLastKey: matches.some(({ key }) => key === name.keys.at(-1)),
-      // Two ordinary words that spell a whole name, like "Will May", do identify a record.
-      isWeak: isWeak && !(isComplete && matches.length > 1 && name.contactId !== null),
+      // Ordinary words count if they spell a whole name ("Will May") or a long tag ("Do not call").
+      isWeak: isWeak && !(isComplete && matches.length > (name.contactId === null ? 2 : 1)),
       keyCount: matches.length,
       typoCount,
     },
