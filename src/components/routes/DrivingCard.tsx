@@ -10,7 +10,7 @@ import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { parseLocalDate } from '@/domain/dates';
 import { countVisitedStops, findNextStop, getRoutePhase } from '@/domain/routes/driving';
-import { joinStopNames, type RoutePlan } from '@/domain/routes/routePlan';
+import { listStopNames, type RoutePlan } from '@/domain/routes/routePlan';
 import { calculateSchedule, getVisitStart } from '@/domain/routes/schedule';
 import { joinNonEmpty } from '@/domain/text';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
@@ -64,7 +64,7 @@ export function DrivingCard({ plan, onPress }: Props): ReactNode {
 }
 
 function useCardContent(plan: RoutePlan): CardContent {
-  const { t, formatTime } = useI18n();
+  const { t, formatList, formatTime } = useI18n();
   const now = new Date(useCurrentMinute());
   const driving = useRouteDriving(plan);
   const phase = getRoutePhase(plan);
@@ -79,7 +79,7 @@ function useCardContent(plan: RoutePlan): CardContent {
         t('routes.stopCount', { count }),
         startTime,
       ]),
-      title: joinStopNames(plan.stops),
+      title: formatList(listStopNames(plan.stops)),
       actions: [
         { label: t('routes.driving.start'), icon: 'navigate', onPress: driving.startRoute },
       ],

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
-import { joinStopNames } from '@/domain/routes/routePlan';
+import { listStopNames } from '@/domain/routes/routePlan';
 import { useRouteDeletion } from '@/hooks/useRouteDeletion';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useRouteDraft } from '@/hooks/useRoutes';
 
 /** Renders nothing while the user has no route draft. */
 export function RouteDraftBar(): ReactNode {
-  const { t } = useI18n();
+  const { t, formatList } = useI18n();
   const draft = useRouteDraft().data;
   const deletion = useRouteDeletion();
   const { openRoute } = useRouteNavigation();
@@ -16,7 +16,7 @@ export function RouteDraftBar(): ReactNode {
     draft && (
       <ActionBar
         title={t('routes.draft.title', { count: draft.stops.length })}
-        subtitle={joinStopNames(draft.stops)}
+        subtitle={formatList(listStopNames(draft.stops))}
         action={{ label: t('routes.plan'), onPress: () => openRoute(draft.id) }}
         dismissAction={{ label: t('routes.draft.discard'), onPress: () => deletion.mutate(draft) }}
       />

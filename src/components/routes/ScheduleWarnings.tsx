@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useI18n } from '@/context/I18nContext';
 import { getCurrentPath } from '@/domain/routes/routePath';
-import { joinStopNames, type PlanFields } from '@/domain/routes/routePlan';
+import { listStopNames, type PlanFields } from '@/domain/routes/routePlan';
 import { listLateStops, type Schedule } from '@/domain/routes/schedule';
 
 /** Names the stops that no road leads to, and the appointments that the route misses. */
@@ -13,7 +13,7 @@ export function ScheduleWarnings({
   plan: PlanFields;
   schedule: Schedule | null;
 }): ReactNode {
-  const { t } = useI18n();
+  const { t, formatList } = useI18n();
   const unreachableStops = getCurrentPath(plan)?.unreachableStops ?? [];
   const lateStops = listLateStops(plan, schedule);
   return (
@@ -22,7 +22,9 @@ export function ScheduleWarnings({
         <Banner
           icon="alert-circle"
           tone="warning"
-          message={t('routes.notices.unreachable', { names: joinStopNames(unreachableStops) })}
+          message={t('routes.notices.unreachable', {
+            names: formatList(listStopNames(unreachableStops)),
+          })}
         />
       )}
       {lateStops.length > 0 && (
@@ -31,7 +33,7 @@ export function ScheduleWarnings({
           tone="warning"
           message={t('routes.notices.late', {
             count: lateStops.length,
-            names: joinStopNames(lateStops),
+            names: formatList(listStopNames(lateStops)),
           })}
         />
       )}

@@ -11,7 +11,7 @@ interface Props {
 }
 
 export function TagField({ value, onChange }: Props): ReactNode {
-  const { t } = useI18n();
+  const { t, formatList } = useI18n();
   const [isOpen, setIsOpen] = useState(false);
   const tags = useTags().data?.filter((tag) => value.includes(tag.id));
   return (
@@ -19,7 +19,7 @@ export function TagField({ value, onChange }: Props): ReactNode {
       <PickerField
         label={t('tags.title')}
         icon="pricetags-outline"
-        valueText={tags?.map((tag) => tag.name).join(', ')}
+        valueText={tags && formatList(tags.map((tag) => tag.name))}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -10,7 +10,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { parseLocalDate } from '@/domain/dates';
-import { joinStopCities } from '@/domain/routes/routePlan';
+import { listStopCities } from '@/domain/routes/routePlan';
 import { joinNonEmpty } from '@/domain/text';
 import { countVisits, sumTravel, type WeekDay } from '@/domain/week/week';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
@@ -38,7 +38,7 @@ export function DaySection({ day }: { day: WeekDay }): ReactNode {
             title={t('routes.week.route', { count: plan.stops.length })}
             subtitle={joinNonEmpty([
               formatTime(parseLocalDate(plan.date, plan.startTime)),
-              joinStopCities(plan.stops),
+              i18n.formatList(listStopCities(plan.stops)),
             ])}
             trailing={<RoutePhasePill route={plan} />}
             onPress={() => openRoute(plan.id)}

@@ -57,16 +57,16 @@ export function getOrigin(plan: PlanFields): Coordinates | null {
   return getStartCoordinates(plan) ?? plan.stops.find(isRoutable)?.coordinates ?? null;
 }
 
-export function joinStopNames(stops: PlanStop[]): string {
-  return stops.map((stop) => stop.name).join(', ');
+export function listStopNames(stops: PlanStop[]): string[] {
+  return stops.map((stop) => stop.name);
 }
 
 export function listContactIds(stops: RouteStop[]): string[] {
   return stops.map((stop) => stop.contactId);
 }
 
-export function joinStopCities(stops: PlanStop[]): string {
-  return uniq(compact(stops.map((stop) => stop.contact.address?.city))).join(', ');
+export function listStopCities(stops: PlanStop[]): string[] {
+  return uniq(compact(stops.map((stop) => stop.contact.address?.city)));
 }
 
 export function findUnplacedStop(plan: RoutePlan): PlanStop | undefined {

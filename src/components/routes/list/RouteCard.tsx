@@ -12,7 +12,7 @@ import { getWeekdayColor } from '@/components/week/weekdayColors';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { getCurrentPath, listWaypoints } from '@/domain/routes/routePath';
-import { joinStopNames, type RoutePlan } from '@/domain/routes/routePlan';
+import { listStopNames, type RoutePlan } from '@/domain/routes/routePlan';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
@@ -43,7 +43,10 @@ export function RouteCard({ storedPlan }: { storedPlan: RoutePlan }): ReactNode 
             ])}
           </Text>
           <Text variant="secondary" color="textMuted" numberOfLines={1}>
-            {joinNonEmpty([isOwnRoute ? null : ownerName, joinStopNames(plan.stops)])}
+            {joinNonEmpty([
+              isOwnRoute ? null : ownerName,
+              i18n.formatList(listStopNames(plan.stops)),
+            ])}
           </Text>
         </Column>
       </Touchable>
