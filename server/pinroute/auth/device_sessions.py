@@ -4,6 +4,7 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, or_, select
 
 from pinroute.auth.access_tokens import AccessTokenClaims, create_access_token
@@ -13,6 +14,8 @@ from pinroute.auth.schemas import AuthSession, UserProfile
 from pinroute.clock import get_current_time
 from pinroute.hashing import compute_keyed_hash, hash_token
 from pinroute.settings import Settings
+
+USER_QUERY = select(User).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"))
 
 
 def start_device_session(session: Session, settings: Settings, user: User) -> AuthSession:
@@ -61,8 +64,7 @@ def revoke_device_sessions(session: Session, user_id: UUID, except_id: UUID | No
 
 
 def get_signed_in_user(session: Session, claims: AccessTokenClaims) -> User:
-    query = select(User).join(DeviceSession).where(DeviceSession.id == claims.device_session_id)
-    user = session.exec(query).first()
+    user = session.exec(USER_QUERY, params={"session_id": claims.device_session_id}).first()
     if user is None:
         raise InvalidAccessTokenError("access token belongs to a revoked session")
     return user

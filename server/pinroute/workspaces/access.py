@@ -2,10 +2,20 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
 from pinroute.workspaces.errors import MembershipEndedError, NotAMemberError, OwnerRequiredError
 from pinroute.workspaces.models import EndedMembership, Member, Workspace
+
+# Built once, because every sync runs them.
+MEMBERSHIP_QUERY = (
+    select(Workspace)
+    .join(Member)
+    .where(Workspace.id == bindparam("workspace_id"), Member.user_id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
+)
+LOCK_QUERY = select(Workspace.id).where(Workspace.id == bindparam("workspace_id")).with_for_update()
 
 
 def require_membership(
@@ -18,12 +28,8 @@ def require_membership(
     """
     if lock:
         lock_workspace(session, workspace_id)
-    workspace = session.exec(
-        select(Workspace)
-        .join(Member)
-        .where(Workspace.id == workspace_id, Member.user_id == user_id)
-        .execution_options(populate_existing=True)
-    ).first()
+    parameters = {"workspace_id": workspace_id, "user_id": user_id}
+    workspace = session.exec(MEMBERSHIP_QUERY, params=parameters).first()
     if workspace is not None:
         return workspace
     if ended_membership := session.get(EndedMembership, (workspace_id, user_id)):
@@ -43,4 +49,4 @@ def require_owner(
 
 
 def lock_workspace(session: Session, workspace_id: UUID) -> None:
-    session.exec(select(Workspace.id).where(Workspace.id == workspace_id).with_for_update())
+    session.exec(LOCK_QUERY, params={"workspace_id": workspace_id})

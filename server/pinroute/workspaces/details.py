@@ -1,10 +1,23 @@
 """Builds the representation of a workspace that its members receive."""
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, select
 
 from pinroute.auth.models import User
 from pinroute.workspaces.models import EndedMembership, Member, Workspace
 from pinroute.workspaces.schemas import FormerMember, WorkspaceDetails, WorkspaceMember
+
+MEMBERS_QUERY = (
+    select(User, Member.joined_at)
+    .join(Member)
+    .where(Member.workspace_id == bindparam("workspace_id"))
+    .order_by(col(Member.joined_at))
+)
+FORMER_MEMBERS_QUERY = (
+    select(EndedMembership.user_id, EndedMembership.user_name)
+    .where(EndedMembership.workspace_id == bindparam("workspace_id"))
+    .order_by(col(EndedMembership.ended_at))
+)
 
 
 def load_workspace_details(session: Session, workspace: Workspace) -> WorkspaceDetails:
@@ -20,12 +33,7 @@ def load_workspace_details(session: Session, workspace: Workspace) -> WorkspaceD
 
 
 def list_members(session: Session, workspace: Workspace) -> list[WorkspaceMember]:
-    rows = session.exec(
-        select(User, Member.joined_at)
-        .join(Member)
-        .where(Member.workspace_id == workspace.id)
-        .order_by(col(Member.joined_at))
-    )
+    rows = session.exec(MEMBERS_QUERY, params={"workspace_id": workspace.id})
     return [
         WorkspaceMember(
             workspace_id=workspace.id,
@@ -40,9 +48,5 @@ def list_members(session: Session, workspace: Workspace) -> list[WorkspaceMember
 
 
 def list_former_members(session: Session, workspace: Workspace) -> list[FormerMember]:
-    rows = session.exec(
-        select(EndedMembership.user_id, EndedMembership.user_name)
-        .where(EndedMembership.workspace_id == workspace.id)
-        .order_by(col(EndedMembership.ended_at))
-    )
+    rows = session.exec(FORMER_MEMBERS_QUERY, params={"workspace_id": workspace.id})
     return [FormerMember(user_id=user_id, name=name) for user_id, name in rows]
