@@ -5,7 +5,7 @@ export const deals = {
   count: { one: '%{count} deal', other: '%{count} deals' },
   noContactDeals: 'No deals with this contact yet.',
   showAll: { one: 'Show %{count} deal', other: 'Show all %{count} deals' },
-  notFound: 'This deal was deleted',
+  notFound: 'This deal has been deleted',
   status: { open: 'Open', won: 'Won', lost: 'Lost' },
   closedOn: { won: 'Won on %{date}', lost: 'Lost on %{date}' },
   probability: '%{percent} probability',
