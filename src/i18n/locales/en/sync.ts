@@ -101,7 +101,7 @@ export const sync = {
       value: 'Value',
       probability: 'Probability',
       expectedClose: 'Expected close',
-      lostReason: 'Reason lost',
+      lostReason: 'Lost reason',
       name: 'Name',
       defaultProbability: 'Probability',
       note: 'Note',
