@@ -138,7 +138,7 @@ export const de: Vocabulary = {
     filterMap: 'Zeige Deals in {stage} auf der Karte',
     moveDeal: 'Verschiebe {deal} nach {stage}',
     addFollowUp: 'Erinnere mich am Freitag, {contact} anzurufen',
-    addTag: 'Gib {contact} das Tag {tag}',
+    addTag: 'Gib {contact} das Label {tag}',
     createContact: 'Neuer Kontakt Lena Brandt von Globex',
     createDeal: 'Neuer Deal „Wartung“ für {contact}, 5.000',
     closeDeal: 'Markiere {deal} als gewonnen',

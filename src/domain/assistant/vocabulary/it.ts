@@ -123,7 +123,7 @@ export const it: Vocabulary = {
     addFollowUp: 'Ricordami di chiamare {contact} venerdì',
     addTag: 'Aggiungi il tag {tag} a {contact}',
     createContact: 'Aggiungi il contatto Giulia Ferri di Globex',
-    createDeal: 'Nuova opportunità “Assistenza” per {contact}, 5.000',
+    createDeal: 'Nuova trattativa “Assistenza” per {contact}, 5.000',
     closeDeal: 'Segna {deal} come vinta',
   },
 };

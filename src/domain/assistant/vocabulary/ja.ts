@@ -122,12 +122,12 @@ export const ja: Vocabulary = {
   examples: {
     logActivity: '今日の{contact}との電話を記録して',
     planRoute: '明日の訪問ルートを作成して',
-    filterMap: '{stage}の案件を地図に表示して',
+    filterMap: '{stage}の商談を地図に表示して',
     moveDeal: '{deal}を{stage}に移動して',
     addFollowUp: '金曜日に{contact}のフォローアップを追加して',
     addTag: '{contact}に{tag}タグを付けて',
     createContact: '青空商事の森田葵さんを連絡先に追加して',
-    createDeal: '{contact}の新規案件「保守」を金額5000で作成して',
+    createDeal: '{contact}の新規商談「保守」を金額5000で作成して',
     closeDeal: '{deal}を受注にして',
   },
 };
