@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps, useInputStyles } from './Field';
+import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -16,6 +17,7 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { t } = useI18n();
   const { colors, isDark } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -27,6 +29,10 @@ export function TextField({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        // The number pads of iOS have no return key; this label adds a button above them.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        // iOS keeps a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline]}
         value={text}

@@ -9,6 +9,7 @@ import type { ToastContent } from './toast';
 import { Touchable } from './Touchable';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 
 const TOAST_CONFIG: ToastConfig = {
@@ -17,13 +18,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   // A toast must not cover an action bar, which on a phone stands on the tab bar.
-  const barCount = useLayout().isPhone ? 2 : 1;
+  const barCount = useLayout().isPhone && !isKeyboardVisible ? 2 : 1;
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
+      // The library avoids the keyboard on iOS only; the parent view does so on both platforms.
+      avoidKeyboard={false}
       bottomOffset={insets.bottom + barCount * TAB_BAR_HEIGHT + 44}
     />
   );
