@@ -8,12 +8,15 @@ import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 interface Props<Value> {
   options: { value: Value; label: string }[];
   value: Value;
+  /** Set it inside a `Row`, whose whole width Yoga would otherwise give to the growing tabs. */
+  fitsContent?: boolean;
   onChange: (value: Value) => void;
 }
 
 export function SegmentedTabs<Value extends string | number>({
   options,
   value,
+  fitsContent,
   onChange,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
@@ -27,7 +30,7 @@ export function SegmentedTabs<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, !fitsContent && styles.growing]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -54,12 +57,12 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tab: {
     minHeight: TOUCH_TARGET,
-    flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: 2,
     paddingVertical: 4,
     borderRadius: RADIUS.input,
   },
+  growing: { flexGrow: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -31,6 +31,8 @@ export function Text({
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: align },
+        // With a fixed line height, a rounding error makes iOS shrink the text to 4 points.
+        props.adjustsFontSizeToFit && { lineHeight: undefined },
         fill && { flex: 1 },
         shrink && { flexShrink: 1 },
         style,

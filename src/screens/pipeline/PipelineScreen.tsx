@@ -7,11 +7,13 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useI18n } from '@/context/I18nContext';
 import { DEAL_STATUSES, type DealStatus } from '@/domain/deals/deal';
 import { DEFAULT_INSIGHTS_FILTER } from '@/domain/insights/insightsFilter';
+import { useLayout } from '@/hooks/useLayout';
 import { usePipelineTotals } from '@/hooks/usePipeline';
 import { InsightsTab } from '@/screens/insights/InsightsTab';
 
 export function PipelineScreen(): ReactNode {
   const { t } = useI18n();
+  const { isPhone } = useLayout();
   const [view, setView] = useState<PipelineView>({ status: 'open', ...NO_CRITERIA });
   const [showsInsights, setShowsInsights] = useState(false);
   const [insightsFilter, setInsightsFilter] = useState(DEFAULT_INSIGHTS_FILTER);
@@ -29,6 +31,7 @@ export function PipelineScreen(): ReactNode {
     <PipelineFrame
       tabs={
         <SegmentedTabs
+          fitsContent={!isPhone}
           options={[
             ...DEAL_STATUSES.map((value) => ({ value, label: t(`deals.status.${value}`) })),
             { value: 'insights', label: t('insights.title') },
