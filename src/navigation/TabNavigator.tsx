@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { DESTINATIONS } from './destinations';
 import { PhoneTabBar } from './PhoneTabBar';
 import type { TabParamList } from './types';
@@ -14,6 +15,8 @@ export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator
       backBehavior="history"
+      // On Android, react-native-maps leaks a map renderer each time its view is attached again.
+      detachInactiveScreens={Platform.OS !== 'android'}
       screenOptions={{ headerShown: false }}
       screenLayout={({ route, children }) => (
         <ErrorBoundary>

@@ -25,7 +25,8 @@ const Stack = createNativeStackNavigator<AppParamList>();
 export function WorkspaceNavigator(): ReactNode {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       layout={({ state: { routes, index }, children }) => (
         <Shell
