@@ -22,6 +22,9 @@ function restrictImports(files, forbiddenModules) {
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'formatToParts' },
+  { property: 'throwIfAborted' },
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'Intl', property: 'supportedValuesOf' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map(
