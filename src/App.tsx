@@ -1,6 +1,6 @@
 import '@/config/polyfills';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PhotoTasks } from '@/components/photos/PhotoTasks';
@@ -47,6 +47,8 @@ export function App({ adapters, apiUrl, signInFooter }: Props): ReactNode {
 function StartedApp({ services }: { services: Services }): ReactNode {
   const [queryClient] = useState(() => createQueryClient(services.database));
   const [settings] = useSettings();
+  const { setAppearance } = services.adapters;
+  useEffect(() => setAppearance(settings.appearance), [setAppearance, settings.appearance]);
   return (
     <QueryClientProvider client={queryClient}>
       <PhotoTasks />

@@ -4,6 +4,7 @@ import { encodeDestination, type Links } from '@/services/device/links';
 import type { LocationAdapter } from '@/services/device/location';
 import { openNativeSqlConnection } from '@/services/device/native/nativeSqlite';
 import type { SecureStorage } from '@/services/device/secureStorage';
+import { noop } from 'es-toolkit';
 import { DEMO_USER_LOCATION } from '../demo/towns';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
@@ -19,6 +20,7 @@ import { getSimulatedPermission } from './simulatedPermissions';
 export function createBrowserAdapters(): Adapters {
   return {
     openSqlConnection: openNativeSqlConnection,
+    setAppearance: noop,
     addressBook: browserAddressBook,
     connectivity: createBrowserConnectivity(),
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },

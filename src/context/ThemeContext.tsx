@@ -3,8 +3,7 @@ import { useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { buildPaperTheme } from '@/config/libraryThemes';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
-
-export type Appearance = 'system' | 'light' | 'dark';
+import type { Appearance } from '@/services/device/appearance';
 
 const ThemeContext = createContext<Theme>(LIGHT_THEME);
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
-import { Portal } from 'react-native-paper';
 import { InspectorProvider } from './InspectorContext';
 import { MapStateProvider } from './MapStateContext';
 import { useServices } from './ServicesContext';
 import { WorkspaceContext, WorkspaceStoreContext } from './WorkspaceContext';
 import { SyncProvider } from '@/components/sync/SyncProvider';
+import { OverlayHost } from '@/components/ui/OverlayHost';
 import type { Workspace } from '@/domain/workspaces/workspace';
 import { createWorkspaceStore } from '@/services/database/workspaceStore';
 
@@ -27,7 +27,7 @@ export function WorkspaceProvider({ workspace, userId, children }: Props): React
           <MapStateProvider>
             <SyncProvider>
               {/* Sheets and menus render here, where they can read the workspace. */}
-              <Portal.Host>{children}</Portal.Host>
+              <OverlayHost>{children}</OverlayHost>
             </SyncProvider>
           </MapStateProvider>
         </InspectorProvider>

@@ -1,8 +1,8 @@
 import { useLocales } from 'expo-localization';
 import { usePreference } from './usePreference';
-import type { Appearance } from '@/context/ThemeContext';
 import type { DistanceUnit } from '@/domain/geo/coordinates';
 import type { Language } from '@/domain/languages';
+import type { Appearance } from '@/services/device/appearance';
 
 export interface Settings {
   /** Null follows the device. */

@@ -9,6 +9,7 @@ import { showToast } from '@/components/ui/toast';
 import { VisitIntervalSheet } from '@/components/visits/VisitIntervalSheet';
 import { useOwnerOptions } from '@/components/workspaces/OwnerField';
 import { useI18n } from '@/context/I18nContext';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 import { useContactDeletion } from '@/hooks/useContactDeletion';
 import { useAssignContacts, useSharedTagIds } from '@/hooks/useContacts';
 import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
@@ -29,6 +30,7 @@ export function ContactSelectionBar({ contactIds: ids, onClear }: Props): ReactN
   const [openSheet, setOpenSheet] = useState<'tags' | 'interval' | 'owner' | null>(null);
   const count = ids.length;
   const buttonProps = { color: 'onNavigation', background: null, disabled: count === 0 } as const;
+  useScreenBackButton(onClear);
 
   function assignOwner(ownerId: string): void {
     assignContacts.mutate(

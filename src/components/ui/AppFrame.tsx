@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { ErrorBoundary } from './ErrorBoundary';
+import { OverlayHost } from './OverlayHost';
 import { Column } from './Stack';
 import { ToastHost } from './ToastHost';
 import { ConfirmProvider } from '@/context/ConfirmContext';
@@ -23,12 +23,12 @@ export function AppFrame({ settings, children }: Props): ReactNode {
       <I18nProvider language={settings?.language} units={settings?.units}>
         <ThemedRoot>
           <ErrorBoundary>
-            <Portal.Host>
+            <OverlayHost>
               <ConfirmProvider>{children}</ConfirmProvider>
-            </Portal.Host>
+            </OverlayHost>
           </ErrorBoundary>
+          <ToastHost />
         </ThemedRoot>
-        <ToastHost />
       </I18nProvider>
     </ThemeProvider>
   );

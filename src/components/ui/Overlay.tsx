@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { CoverableView } from './CoverableView';
 import { EnterTransition } from './EnterTransition';
+import { useOverlayRegistration } from './OverlayHost';
 import { useTheme } from '@/context/ThemeContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
@@ -18,23 +20,26 @@ interface Props {
  */
 export function Overlay({ isDimmed = true, style, children, onClose }: Props): ReactNode {
   const { colors } = useTheme();
+  const { isCovered } = useOverlayRegistration();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <EnterTransition
-        accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
-        style={[StyleSheet.absoluteFill, style]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.backdrop }]}
-        />
-        {children}
-      </EnterTransition>
+      <CoverableView isCovered={isCovered} style={StyleSheet.absoluteFill}>
+        <EnterTransition
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[StyleSheet.absoluteFill, style]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.backdrop }]}
+          />
+          {children}
+        </EnterTransition>
+      </CoverableView>
     </Portal>
   );
 }

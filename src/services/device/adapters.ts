@@ -1,4 +1,5 @@
 import type { AddressBook } from './addressBook';
+import type { Appearance } from './appearance';
 import type { Connectivity } from './connectivity';
 import type { DateTimePickerAdapter } from './dateTimePicker';
 import type { Files } from './files';
@@ -13,6 +14,8 @@ import type { SqlConnection } from './sqlite';
 /** The device capabilities that an entry point passes to `<App>`. */
 export interface Adapters {
   openSqlConnection: () => Promise<SqlConnection>;
+  /** Sets the appearance of what the system draws: dialogs, pickers and scroll indicators. */
+  setAppearance: (appearance: Appearance) => void;
   addressBook: AddressBook;
   connectivity: Connectivity;
   dateTimePicker: DateTimePickerAdapter;

@@ -3,6 +3,7 @@ import { NativeMapView } from './map/NativeMapView';
 import { NativeMarker } from './map/NativeMarker';
 import { NativePolyline } from './map/NativePolyline';
 import { nativeAddressBook } from './nativeAddressBook';
+import { setNativeAppearance } from './nativeAppearance';
 import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFiles } from './nativeFiles';
@@ -16,6 +17,7 @@ import { openNativeSqlConnection } from './nativeSqlite';
 export function createNativeAdapters(): Adapters {
   return {
     openSqlConnection: openNativeSqlConnection,
+    setAppearance: setNativeAppearance,
     addressBook: nativeAddressBook,
     connectivity: createNativeConnectivity(),
     dateTimePicker: nativeDateTimePicker,
