@@ -18,6 +18,15 @@ it('offers the only Dana for another family name, without selecting her', () => 
   });
 });
 
+it('asks when only one of two people with the name has a deal', () => {
+  const deals = [{ id: 'lenses', contactId: 'tomVogel', title: 'Lenses' }];
+
+  expect(parseTestCommand("Tom's deal is won", 'en', { ...records, deals })).toMatchObject({
+    dealId: null,
+    candidates: [{ id: 'lenses' }],
+  });
+});
+
 it('narrows an ambiguous name by the company', () => {
   expect(parseTestCommand('called Tom at Spree Cargo')).toMatchObject({ contactId: 'tomOkafor' });
 });

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import type { ConceptMatch } from '../concepts/findConcepts';
-import { containsSpan, type Span, type TextSpan } from '../text/spans';
+import { containsSpan, overlapsAny, type Span, type TextSpan } from '../text/spans';
 import { isCjk, isOneEditApart, splitWords } from '../text/words';
 import type { RecordIndex } from './recordIndex';
 
@@ -22,8 +22,10 @@ export function findKeyMatches(
   index: RecordIndex,
 ): KeyMatch[] {
   const isTerm = (span: Span): boolean => concepts.some((concept) => containsSpan(concept, span));
+  const connectors = concepts.filter(({ concept }) => concept === 'connector');
   return splitWords(text)
     .flatMap((word) => (isCjk(word.text) ? matchSubstrings(word, index) : matchWord(word, index)))
+    .filter((match) => !(match.isMisspelled && overlapsAny(match, connectors)))
     .map((match) => ({ ...match, isWeak: match.isWeak || isTerm(match) }));
 }
 

@@ -1,5 +1,5 @@
 import { intersection, orderBy, union, uniq } from 'es-toolkit';
-import { type Analysis, listRecordMentions } from '../analysis';
+import { type Analysis, listMentions, listRecordMentions } from '../analysis';
 import type { Target } from '../command';
 import { getGap } from '../text/spans';
 import { isCertain } from './certainty';
@@ -46,7 +46,13 @@ export function resolveDeal(analysis: Analysis): Target {
     'deal',
   );
   const openIds = ids.filter((id) => deals.get(id)?.status === 'open');
-  const deal = deals.get(getOnlyId({ ids: openIds, isReliable }) ?? '');
+  // Of two people named Tom, the one who has a deal is not necessarily the one who is meant.
+  const isPersonAmbiguous =
+    listMentions(analysis, 'person').some(({ rank }) => rank > RANKS.fragment) &&
+    resolveContact(analysis).contactId === null;
+  const deal = deals.get(
+    getOnlyId({ ids: openIds, isReliable: isReliable && !isPersonAmbiguous }) ?? '',
+  );
   return deal
     ? { entity: 'deal', contactId: deal.contactId, dealId: deal.id, candidateIds: [] }
     : {
