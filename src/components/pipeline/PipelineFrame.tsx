@@ -78,13 +78,11 @@ export function PipelineFrame({
             </Row>
           ) : (
             <Row gap={12} style={styles.actions}>
-              {fitsOneRow && (
-                <>
-                  {tabs}
-                  {isSearchVisible && <View style={styles.inlineSearch}>{searchField}</View>}
-                </>
-              )}
-              {isSearchable && filterButton}
+              {fitsOneRow && tabs}
+              <Row gap={12} style={fitsOneRow && styles.inlineCriteria}>
+                {fitsOneRow && isSearchVisible && <Column fill>{searchField}</Column>}
+                {isSearchable && filterButton}
+              </Row>
               <Button {...newDeal} icon="add" />
             </Row>
           )
@@ -106,7 +104,8 @@ export function PipelineFrame({
 
 const styles = StyleSheet.create({
   actions: { maxWidth: '84%' },
-  inlineSearch: { width: 220, flexShrink: 1 },
+  // The width is fixed so that the tabs keep their position when the criteria are hidden.
+  inlineCriteria: { width: 360, flexShrink: 1 },
   fullWidth: { width: '100%' },
   search: { flexGrow: 1, flexBasis: 200 },
   content: { paddingTop: 8 },
