@@ -18,12 +18,12 @@ interface Props {
 }
 
 export function ForecastChart({ months, seriesColors }: Props): ReactNode {
-  const { t, formatMonth, formatMonthAndYear, formatNumber } = useI18n();
+  const { t, language, formatMonth, formatMonthAndYear, formatNumber } = useI18n();
   const { getDealButtonProps } = useFigures();
   const scaleValue = createScale(months.map((figure) => figure.value));
 
   function formatShortAmount(amount: number): string {
-    const { value, unit } = abbreviateNumber(amount);
+    const { value, unit } = abbreviateNumber(amount, language);
     return unit
       ? t(`insights.shortNumber.${unit}`, { value: formatNumber(value) })
       : formatNumber(value);

@@ -1,7 +1,12 @@
+import type { Language } from '../languages';
+
+/** These languages name the powers of 10,000 (万, 億), where the others name those of 1,000. */
+const MYRIAD_LANGUAGES: Language[] = ['ja', 'ko', 'zh'];
+
 const MAGNITUDES = [
-  { unit: 'billions', divisor: 1e9 },
-  { unit: 'millions', divisor: 1e6 },
-  { unit: 'thousands', divisor: 1e3 },
+  { unit: 'thirdPower', exponent: 3 },
+  { unit: 'secondPower', exponent: 2 },
+  { unit: 'firstPower', exponent: 1 },
 ] as const;
 
 interface AbbreviatedNumber {
@@ -10,11 +15,12 @@ interface AbbreviatedNumber {
 }
 
 /** Keeps three significant digits. Hermes on iOS lacks the compact notation of `NumberFormat`. */
-export function abbreviateNumber(value: number): AbbreviatedNumber {
+export function abbreviateNumber(value: number, language: Language): AbbreviatedNumber {
+  const base = MYRIAD_LANGUAGES.includes(language) ? 10_000 : 1000;
   const roundedValue = Number(value.toPrecision(3));
-  const magnitude = MAGNITUDES.find(({ divisor }) => roundedValue >= divisor);
+  const magnitude = MAGNITUDES.find(({ exponent }) => roundedValue >= base ** exponent);
   return magnitude
-    ? { value: roundedValue / magnitude.divisor, unit: magnitude.unit }
+    ? { value: roundedValue / base ** magnitude.exponent, unit: magnitude.unit }
     : { value: Math.round(value), unit: null };
 }
 

@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Letztes Jahr',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { thousands: '%{value} Tsd.', millions: '%{value} Mio.', billions: '%{value} Mrd.' },
+  shortNumber: { firstPower: '%{value} Tsd.', secondPower: '%{value} Mio.', thirdPower: '%{value} Mrd.' },
   open: { title: 'Offene Deals', subtitle: 'Stand heute', value: 'Offener Wert' },
   forecast: {
     title: 'Prognose',

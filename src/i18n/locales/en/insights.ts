@@ -16,8 +16,8 @@ export const insights = {
     lastYear: 'Last year',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  // These label the bars of a chart, which leaves room for about seven characters.
-  shortNumber: { thousands: '%{value}K', millions: '%{value}M', billions: '%{value}B' },
+  // Powers of 1,000, or of 10,000 in ja, ko and zh. A bar has room for about seven characters.
+  shortNumber: { firstPower: '%{value}K', secondPower: '%{value}M', thirdPower: '%{value}B' },
   open: {
     title: 'Open deals',
     subtitle: 'As of today',

@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Año pasado',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { thousands: '%{value} mil', millions: '%{value} M', billions: '%{value} mil M' },
+  shortNumber: { firstPower: '%{value} mil', secondPower: '%{value} M', thirdPower: '%{value} mil M' },
   open: { title: 'Oportunidades abiertas', subtitle: 'A fecha de hoy', value: 'Valor abierto' },
   forecast: {
     title: 'Previsión',

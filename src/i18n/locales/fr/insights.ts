@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Année dernière',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { thousands: '%{value} k', millions: '%{value} M', billions: '%{value} Md' },
+  shortNumber: { firstPower: '%{value} k', secondPower: '%{value} M', thirdPower: '%{value} Md' },
   open: { title: 'Affaires en cours', subtitle: 'À ce jour', value: 'Montant en cours' },
   forecast: {
     title: 'Prévisions',

@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Anno scorso',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { thousands: '%{value}K', millions: '%{value} Mln', billions: '%{value} Mld' },
+  shortNumber: { firstPower: '%{value}K', secondPower: '%{value} Mln', thirdPower: '%{value} Mld' },
   open: { title: 'Trattative aperte', subtitle: 'A oggi', value: 'Valore aperto' },
   forecast: {
     title: 'Previsione',

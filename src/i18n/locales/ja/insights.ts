@@ -14,7 +14,7 @@ export const insights: Catalog['insights'] = {
     lastYear: '昨年',
   },
   dateRange: '%{firstDate}〜%{lastDate}',
-  shortNumber: { thousands: '%{value}K', millions: '%{value}M', billions: '%{value}B' },
+  shortNumber: { firstPower: '%{value}万', secondPower: '%{value}億', thirdPower: '%{value}兆' },
   open: { title: '進行中の商談', subtitle: '本日時点', value: '進行中の金額' },
   forecast: {
     title: '売上予測',

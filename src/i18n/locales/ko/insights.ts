@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: '작년',
   },
   dateRange: '%{firstDate} ~ %{lastDate}',
-  shortNumber: { thousands: '%{value}K', millions: '%{value}M', billions: '%{value}B' },
+  shortNumber: { firstPower: '%{value}만', secondPower: '%{value}억', thirdPower: '%{value}조' },
   open: { title: '진행 중인 거래', subtitle: '오늘 기준', value: '진행 중 금액' },
   forecast: {
     title: '매출 예측',

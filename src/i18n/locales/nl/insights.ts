@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Vorig jaar',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { thousands: '%{value}K', millions: '%{value} mln', billions: '%{value} mld' },
+  shortNumber: { firstPower: '%{value}K', secondPower: '%{value} mln', thirdPower: '%{value} mld' },
   open: { title: 'Open deals', subtitle: 'Stand van vandaag', value: 'Open waarde' },
   forecast: {
     title: 'Prognose',

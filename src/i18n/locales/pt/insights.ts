@@ -18,7 +18,7 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Ano passado',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { thousands: '%{value} mil', millions: '%{value} mi', billions: '%{value} bi' },
+  shortNumber: { firstPower: '%{value} mil', secondPower: '%{value} mi', thirdPower: '%{value} bi' },
   open: { title: 'Negócios abertos', subtitle: 'Posição de hoje', value: 'Valor em aberto' },
   forecast: {
     title: 'Previsão',

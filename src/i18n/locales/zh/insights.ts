@@ -14,7 +14,7 @@ export const insights: Catalog['insights'] = {
     lastYear: '去年',
   },
   dateRange: '%{firstDate}至%{lastDate}',
-  shortNumber: { thousands: '%{value}K', millions: '%{value}M', billions: '%{value}B' },
+  shortNumber: { firstPower: '%{value}万', secondPower: '%{value}亿', thirdPower: '%{value}万亿' },
   open: { title: '进行中的商机', subtitle: '截至今天', value: '进行中金额' },
   forecast: {
     title: '销售预测',
