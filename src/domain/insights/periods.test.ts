@@ -1,6 +1,7 @@
 import { getPeriodRange, splitIntoWeeks } from './periods';
 
 test.each([
+  ['last7Days', '2027-03-25', '2027-03-31'],
   ['last30Days', '2027-03-02', '2027-03-31'],
   ['last90Days', '2027-01-01', '2027-03-31'],
   ['thisMonth', '2027-03-01', '2027-03-31'],

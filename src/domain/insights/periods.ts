@@ -18,6 +18,7 @@ import {
 import { type LocalDate, parseLocalDate, toLocalDate } from '../dates';
 
 export const PERIODS = [
+  'last7Days',
   'last30Days',
   'last90Days',
   'thisMonth',
@@ -36,6 +37,7 @@ export interface DateRange {
 }
 
 const PERIOD_BOUNDS: Record<Period, (today: Date) => [Date, Date]> = {
+  last7Days: (today) => [subDays(today, 6), today],
   last30Days: (today) => [subDays(today, 29), today],
   last90Days: (today) => [subDays(today, 89), today],
   thisMonth: (today) => [startOfMonth(today), today],

@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: 'Währung: %{currency}',
   },
   periods: {
+    last7Days: 'Letzte 7 Tage',
     last30Days: 'Letzte 30 Tage',
     last90Days: 'Letzte 90 Tage',
     thisMonth: 'Dieser Monat',
@@ -18,7 +19,11 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Letztes Jahr',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { firstPower: '%{value} Tsd.', secondPower: '%{value} Mio.', thirdPower: '%{value} Mrd.' },
+  shortNumber: {
+    firstPower: '%{value} Tsd.',
+    secondPower: '%{value} Mio.',
+    thirdPower: '%{value} Mrd.',
+  },
   open: { title: 'Offene Deals', subtitle: 'Stand heute', value: 'Offener Wert' },
   forecast: {
     title: 'Prognose',

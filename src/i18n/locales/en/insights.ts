@@ -6,6 +6,7 @@ export const insights = {
     currency: 'Currency: %{currency}',
   },
   periods: {
+    last7Days: 'Last 7 days',
     last30Days: 'Last 30 days',
     last90Days: 'Last 90 days',
     thisMonth: 'This month',

@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: 'Moneda: %{currency}',
   },
   periods: {
+    last7Days: 'Últimos 7 días',
     last30Days: 'Últimos 30 días',
     last90Days: 'Últimos 90 días',
     thisMonth: 'Este mes',
@@ -18,7 +19,11 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Año pasado',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { firstPower: '%{value} mil', secondPower: '%{value} M', thirdPower: '%{value} mil M' },
+  shortNumber: {
+    firstPower: '%{value} mil',
+    secondPower: '%{value} M',
+    thirdPower: '%{value} mil M',
+  },
   open: { title: 'Oportunidades abiertas', subtitle: 'A fecha de hoy', value: 'Valor abierto' },
   forecast: {
     title: 'Previsión',

@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: 'Devise : %{currency}',
   },
   periods: {
+    last7Days: '7 derniers jours',
     last30Days: '30 derniers jours',
     last90Days: '90 derniers jours',
     thisMonth: 'Ce mois-ci',

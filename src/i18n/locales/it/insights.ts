@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: 'Valuta: %{currency}',
   },
   periods: {
+    last7Days: 'Ultimi 7 giorni',
     last30Days: 'Ultimi 30 giorni',
     last90Days: 'Ultimi 90 giorni',
     thisMonth: 'Questo mese',

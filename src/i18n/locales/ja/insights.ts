@@ -4,6 +4,7 @@ export const insights: Catalog['insights'] = {
   title: '分析',
   filters: { owner: '担当者：%{name}', allOwners: 'すべての担当者', currency: '通貨：%{currency}' },
   periods: {
+    last7Days: '過去7日間',
     last30Days: '過去30日間',
     last90Days: '過去90日間',
     thisMonth: '今月',

@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: '통화 단위: %{currency}',
   },
   periods: {
+    last7Days: '최근 7일',
     last30Days: '최근 30일',
     last90Days: '최근 90일',
     thisMonth: '이번 달',

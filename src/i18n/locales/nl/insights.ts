@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: 'Valuta: %{currency}',
   },
   periods: {
+    last7Days: 'Laatste 7 dagen',
     last30Days: 'Laatste 30 dagen',
     last90Days: 'Laatste 90 dagen',
     thisMonth: 'Deze maand',

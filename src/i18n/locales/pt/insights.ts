@@ -8,6 +8,7 @@ export const insights: Catalog['insights'] = {
     currency: 'Moeda: %{currency}',
   },
   periods: {
+    last7Days: 'Últimos 7 dias',
     last30Days: 'Últimos 30 dias',
     last90Days: 'Últimos 90 dias',
     thisMonth: 'Este mês',
@@ -18,7 +19,11 @@ export const insights: Catalog['insights'] = {
     lastYear: 'Ano passado',
   },
   dateRange: '%{firstDate} – %{lastDate}',
-  shortNumber: { firstPower: '%{value} mil', secondPower: '%{value} mi', thirdPower: '%{value} bi' },
+  shortNumber: {
+    firstPower: '%{value} mil',
+    secondPower: '%{value} mi',
+    thirdPower: '%{value} bi',
+  },
   open: { title: 'Negócios abertos', subtitle: 'Posição de hoje', value: 'Valor em aberto' },
   forecast: {
     title: 'Previsão',

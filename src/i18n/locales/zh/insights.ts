@@ -4,6 +4,7 @@ export const insights: Catalog['insights'] = {
   title: '分析',
   filters: { owner: '负责人：%{name}', allOwners: '全部负责人', currency: '币种：%{currency}' },
   periods: {
+    last7Days: '最近 7 天',
     last30Days: '最近 30 天',
     last90Days: '最近 90 天',
     thisMonth: '本月',
