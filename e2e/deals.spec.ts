@@ -49,6 +49,12 @@ test.describe('in the inspector', () => {
     },
   );
 
+  test('the expected close date is set without the form', async ({ app }) => {
+    await app.setDateTimeField('Set a close date', '2027-03-01');
+
+    await expect(app.getButton(/^Mar 1.*Expected close/)).toBeVisible();
+  });
+
   test('a lost deal is listed with its reason', async ({ app, page, pipeline }) => {
     await app.pressButton('Mark lost');
     await app.sheet.getByRole('checkbox', { name: 'No budget' }).click();

@@ -4,6 +4,7 @@ import { useStoreMutation } from './useStoreMutation';
 import { showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
+import type { LocalDate } from '@/domain/dates';
 import type { Deal } from '@/domain/deals/deal';
 import type { DealOutcome } from '@/domain/deals/transitions';
 import type { Stage } from '@/domain/stages/stage';
@@ -28,6 +29,7 @@ export interface DealActions {
   moveDeal: (deal: Pick<Deal, 'id' | 'stageId' | 'probability'>, stage: Stage) => void;
   closeDeal: (deal: Deal, outcome: DealOutcome) => void;
   reopenDeal: (deal: Deal) => void;
+  rescheduleDeal: (deal: Deal, date: LocalDate) => void;
   deleteDeal: (deal: Deal, onDeleted: () => void) => Promise<void>;
 }
 
@@ -71,6 +73,13 @@ export function useDealActions(): DealActions {
       reopenMutation.mutate(deal.id, {
         onSuccess: () => showUndoToast(t('deals.reopened'), () => restoreStatus(deal)),
       });
+    },
+    rescheduleDeal({ id, expectedClose }, date) {
+      const restoreDate = (): void => updateMutation.mutate({ id, changes: { expectedClose } });
+      updateMutation.mutate(
+        { id, changes: { expectedClose: date } },
+        { onSuccess: () => showUndoToast(t('deals.form.saved'), restoreDate) },
+      );
     },
     async deleteDeal(deal, onDeleted) {
       const isConfirmed = await requestConfirmation({

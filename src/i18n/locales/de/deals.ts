@@ -17,7 +17,12 @@ export const deals: Catalog['deals'] = {
     one: 'Erwarteter Abschluss, vor %{count} Tag',
     other: 'Erwarteter Abschluss, vor %{count} Tagen',
   },
-  actions: { markWon: 'Gewonnen', markLost: 'Verloren', reopen: 'Wieder öffnen' },
+  actions: {
+    markWon: 'Gewonnen',
+    markLost: 'Verloren',
+    setCloseDate: 'Abschlussdatum festlegen',
+    reopen: 'Wieder öffnen',
+  },
   marked: { won: 'Deal als gewonnen markiert', lost: 'Deal als verloren markiert' },
   moved: 'Nach „%{stage}“ verschoben',
   reopened: 'Deal wieder geöffnet',

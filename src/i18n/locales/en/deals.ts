@@ -15,7 +15,12 @@ export const deals = {
     one: 'Expected close, %{count} day ago',
     other: 'Expected close, %{count} days ago',
   },
-  actions: { markWon: 'Mark won', markLost: 'Mark lost', reopen: 'Reopen' },
+  actions: {
+    markWon: 'Mark won',
+    markLost: 'Mark lost',
+    setCloseDate: 'Set a close date',
+    reopen: 'Reopen',
+  },
   marked: { won: 'Deal marked as won', lost: 'Deal marked as lost' },
   moved: 'Moved to %{stage}',
   reopened: 'Deal reopened',

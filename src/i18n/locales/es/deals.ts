@@ -17,7 +17,12 @@ export const deals: Catalog['deals'] = {
     one: 'Cierre previsto, hace %{count} día',
     other: 'Cierre previsto, hace %{count} días',
   },
-  actions: { markWon: 'Ganada', markLost: 'Perdida', reopen: 'Reabrir' },
+  actions: {
+    markWon: 'Ganada',
+    markLost: 'Perdida',
+    setCloseDate: 'Fijar fecha de cierre',
+    reopen: 'Reabrir',
+  },
   marked: { won: 'Oportunidad marcada como ganada', lost: 'Oportunidad marcada como perdida' },
   moved: 'Movida a %{stage}',
   reopened: 'Oportunidad reabierta',

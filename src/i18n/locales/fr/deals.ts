@@ -17,7 +17,12 @@ export const deals: Catalog['deals'] = {
     one: 'Clôture prévue il y a %{count} jour',
     other: 'Clôture prévue il y a %{count} jours',
   },
-  actions: { markWon: 'Gagnée', markLost: 'Perdue', reopen: 'Rouvrir' },
+  actions: {
+    markWon: 'Gagnée',
+    markLost: 'Perdue',
+    setCloseDate: 'Définir une date de clôture',
+    reopen: 'Rouvrir',
+  },
   marked: { won: 'Affaire marquée comme gagnée', lost: 'Affaire marquée comme perdue' },
   moved: 'Passée à l’étape %{stage}',
   reopened: 'Affaire rouverte',

@@ -17,7 +17,12 @@ export const deals: Catalog['deals'] = {
     one: 'Chiusura prevista, %{count} giorno fa',
     other: 'Chiusura prevista, %{count} giorni fa',
   },
-  actions: { markWon: 'Vinta', markLost: 'Persa', reopen: 'Riapri' },
+  actions: {
+    markWon: 'Vinta',
+    markLost: 'Persa',
+    setCloseDate: 'Imposta la data di chiusura',
+    reopen: 'Riapri',
+  },
   marked: { won: 'Trattativa segnata come vinta', lost: 'Trattativa segnata come persa' },
   moved: 'Spostata in %{stage}',
   reopened: 'Trattativa riaperta',

@@ -14,7 +14,12 @@ export const deals: Catalog['deals'] = {
   weightedValue: '加重金額%{amount}',
   stagePosition: 'ステージ%{position}/%{total}',
   pastExpectedClose: { other: '完了予定日（%{count}日前）' },
-  actions: { markWon: '受注にする', markLost: '失注にする', reopen: '再開' },
+  actions: {
+    markWon: '受注にする',
+    markLost: '失注にする',
+    setCloseDate: '完了予定日を設定',
+    reopen: '再開',
+  },
   marked: { won: '商談を受注にしました', lost: '商談を失注にしました' },
   moved: '「%{stage}」に移動しました',
   reopened: '商談を再開しました',

@@ -14,7 +14,12 @@ export const deals: Catalog['deals'] = {
   weightedValue: '가중 금액 %{amount}',
   stagePosition: '%{position}/%{total}단계',
   pastExpectedClose: { other: '예상 마감일(%{count}일 전)' },
-  actions: { markWon: '수주 처리', markLost: '실주 처리', reopen: '다시 열기' },
+  actions: {
+    markWon: '수주 처리',
+    markLost: '실주 처리',
+    setCloseDate: '예상 마감일 설정',
+    reopen: '다시 열기',
+  },
   marked: { won: '거래를 수주 처리했습니다', lost: '거래를 실주 처리했습니다' },
   moved: '%{stage} 단계로 옮겼습니다',
   reopened: '거래를 다시 열었습니다',

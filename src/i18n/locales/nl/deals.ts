@@ -17,7 +17,12 @@ export const deals: Catalog['deals'] = {
     one: 'Verwachte sluitdatum, %{count} dag geleden',
     other: 'Verwachte sluitdatum, %{count} dagen geleden',
   },
-  actions: { markWon: 'Gewonnen', markLost: 'Verloren', reopen: 'Heropenen' },
+  actions: {
+    markWon: 'Gewonnen',
+    markLost: 'Verloren',
+    setCloseDate: 'Sluitdatum instellen',
+    reopen: 'Heropenen',
+  },
   marked: { won: 'Deal gemarkeerd als gewonnen', lost: 'Deal gemarkeerd als verloren' },
   moved: 'Verplaatst naar %{stage}',
   reopened: 'Deal heropend',

@@ -17,7 +17,12 @@ export const deals: Catalog['deals'] = {
     one: 'Fechamento previsto, há %{count} dia',
     other: 'Fechamento previsto, há %{count} dias',
   },
-  actions: { markWon: 'Ganho', markLost: 'Perdido', reopen: 'Reabrir' },
+  actions: {
+    markWon: 'Ganho',
+    markLost: 'Perdido',
+    setCloseDate: 'Definir data de fechamento',
+    reopen: 'Reabrir',
+  },
   marked: { won: 'Negócio marcado como ganho', lost: 'Negócio marcado como perdido' },
   moved: 'Movido para %{stage}',
   reopened: 'Negócio reaberto',

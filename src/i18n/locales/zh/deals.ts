@@ -14,7 +14,12 @@ export const deals: Catalog['deals'] = {
   weightedValue: '加权金额 %{amount}',
   stagePosition: '阶段 %{position}/%{total}',
   pastExpectedClose: { other: '预计成交日期（%{count} 天前）' },
-  actions: { markWon: '标记赢单', markLost: '标记输单', reopen: '重新打开' },
+  actions: {
+    markWon: '标记赢单',
+    markLost: '标记输单',
+    setCloseDate: '设置预计成交日期',
+    reopen: '重新打开',
+  },
   marked: { won: '商机已标记为赢单', lost: '商机已标记为输单' },
   moved: '已移至“%{stage}”',
   reopened: '商机已重新打开',
