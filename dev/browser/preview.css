@@ -2,3 +2,8 @@
 [style*='z-index: -1'] > [aria-hidden='true'] {
   visibility: hidden;
 }
+
+/* In a browser, aria-hidden leaves the panel's controls reachable with the Tab key. */
+[data-testid='covered-panel'] {
+  visibility: hidden;
+}
