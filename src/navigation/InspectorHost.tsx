@@ -1,4 +1,5 @@
 import { type ComponentType, memo, type ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { InspectorFrame } from './InspectorFrame';
 import { FORM_PANELS, PANELS } from './panels';
@@ -7,6 +8,13 @@ import { Column } from '@/components/ui/Stack';
 import { PanelContext, type PanelPresentation, useInspector } from '@/context/InspectorContext';
 import type { PanelEntry } from '@/context/inspectorStore';
 import { type Layout, useLayout } from '@/hooks/useLayout';
+
+/** With `display: 'none'`, a list would measure its rows as empty and then load every page. */
+const COVERED_PANEL_PROPS: ViewProps = {
+  'aria-hidden': true,
+  testID: 'covered-panel',
+  style: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+};
 
 export function InspectorHost({ isOverMap }: { isOverMap: boolean }): ReactNode {
   const layout = useLayout();
@@ -25,7 +33,7 @@ export function InspectorHost({ isOverMap }: { isOverMap: boolean }): ReactNode 
           key={entry.key}
           value={{ panelKey: entry.key, hasPanelBelow: index > 0, presentation }}
         >
-          <Column fill style={entry !== topEntry && { display: 'none' }}>
+          <Column fill {...(entry !== topEntry && COVERED_PANEL_PROPS)}>
             <PanelContent entry={entry} />
           </Column>
         </PanelContext>
