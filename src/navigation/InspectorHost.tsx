@@ -16,15 +16,18 @@ const COVERED_PANEL_PROPS: ViewProps = {
   style: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
 };
 
-export function InspectorHost({ isOverMap }: { isOverMap: boolean }): ReactNode {
+/** Null while the inspector is closed. */
+export function useInspectorPresentation(isOverMap: boolean): PanelPresentation | null {
   const layout = useLayout();
+  return useStore(useInspector().stack, (entries) => {
+    const topEntry = entries.at(-1);
+    return topEntry ? getPresentation(layout, isOverMap && !(topEntry.name in FORM_PANELS)) : null;
+  });
+}
+
+export function InspectorHost({ presentation }: { presentation: PanelPresentation }): ReactNode {
   const entries = useStore(useInspector().stack);
   const topEntry = entries.at(-1);
-  if (!topEntry) {
-    return null;
-  }
-
-  const presentation = getPresentation(layout, isOverMap && !(topEntry.name in FORM_PANELS));
   return (
     <InspectorFrame presentation={presentation}>
       {/* Covered panels stay mounted, so a form below keeps its input. */}
@@ -33,7 +36,7 @@ export function InspectorHost({ isOverMap }: { isOverMap: boolean }): ReactNode 
           key={entry.key}
           value={{ panelKey: entry.key, hasPanelBelow: index > 0, presentation }}
         >
-          <Column fill {...(entry !== topEntry && COVERED_PANEL_PROPS)}>
+          <Column fill collapsable={false} {...(entry !== topEntry && COVERED_PANEL_PROPS)}>
             <PanelContent entry={entry} />
           </Column>
         </PanelContext>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { InspectorHost } from './InspectorHost';
+import { InspectorHost, useInspectorPresentation } from './InspectorHost';
 import { Sidebar } from './Sidebar';
 import { LogOfferBar } from '@/components/activities/LogOfferBar';
-import { Column, Row } from '@/components/ui/Stack';
+import { CoverableView } from '@/components/ui/CoverableView';
+import { Row } from '@/components/ui/Stack';
 import { SHELL_GAP } from '@/constants/layout';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -18,6 +19,8 @@ interface Props {
 export function Shell({ activeTab, isTabCovered, children }: Props): ReactNode {
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
+  const presentation = useInspectorPresentation(activeTab === 'Map' && !isTabCovered);
+  const phoneMargins = { marginLeft: insets.left, marginRight: insets.right };
   const tabletMargins = {
     marginTop: Math.max(insets.top, SHELL_GAP),
     marginRight: Math.max(insets.right, SHELL_GAP),
@@ -25,12 +28,12 @@ export function Shell({ activeTab, isTabCovered, children }: Props): ReactNode {
     marginLeft: Math.max(insets.left, SHELL_GAP),
   };
   return (
-    <Row fill align="stretch" gap={SHELL_GAP} style={!isPhone && tabletMargins}>
+    <Row fill align="stretch" gap={SHELL_GAP} style={isPhone ? phoneMargins : tabletMargins}>
       {!isPhone && <Sidebar activeTab={activeTab} />}
-      <Column role="main" fill>
+      <CoverableView role="main" isCovered={presentation === 'screen'} style={{ flex: 1 }}>
         {children}
-      </Column>
-      <InspectorHost isOverMap={activeTab === 'Map' && !isTabCovered} />
+      </CoverableView>
+      {presentation && <InspectorHost presentation={presentation} />}
       <LogOfferBar />
     </Row>
   );

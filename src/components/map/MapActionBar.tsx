@@ -6,6 +6,7 @@ import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 
 interface Props {
   mapCenter: Coordinates;
@@ -20,6 +21,7 @@ export function MapActionBar({ mapCenter, onSelectAll }: Props): ReactNode {
   const lassoSelection = useMapState('lassoSelection');
   const setMapState = useSetMapState();
   const endLasso = (): void => setMapState({ isDrawingLasso: false, lassoSelection: null });
+  useScreenBackButton(endLasso, isDrawingLasso);
 
   if (placement) {
     return <PlacementBar {...placement} coordinates={placement.coordinates ?? mapCenter} />;

@@ -65,4 +65,7 @@ export function MapMessage({ query }: { query: UseQueryResult<PinRecord[]> }): R
   );
 }
 
-const styles = StyleSheet.create({ card: { alignSelf: 'center', borderRadius: RADIUS.panel } });
+const styles = StyleSheet.create({
+  // Without a definite width, Yoga grows the card's content to the height of the map.
+  card: { width: '100%', maxWidth: 414, alignSelf: 'center', borderRadius: RADIUS.panel },
+});

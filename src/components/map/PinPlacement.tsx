@@ -9,6 +9,7 @@ import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { formatContactName } from '@/domain/contacts/names';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { useScreenBackButton } from '@/hooks/useBackButton';
 import { useContact, useSetManualPosition } from '@/hooks/useContacts';
 import { playImpactHaptic } from '@/services/device/haptics';
 
@@ -41,6 +42,7 @@ export function PlacementBar({ contactId, coordinates }: Props): ReactNode {
   const setManualPosition = useSetManualPosition();
   const setMapState = useSetMapState();
   const endPlacement = (): void => setMapState({ placement: null });
+  useScreenBackButton(endPlacement);
 
   function keepPosition(): void {
     setManualPosition.mutate(

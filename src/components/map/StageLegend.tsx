@@ -18,7 +18,7 @@ export function StageLegend(): ReactNode {
   const layer = useMapState('layer');
   return (
     <Card isFloating style={styles.card}>
-      <ScrollView>
+      <ScrollView style={styles.scroll}>
         <Row role="list" aria-label={t('map.legend.title')} wrap style={styles.entries}>
           {stages.map(({ id, name, color }) => (
             <LegendEntry key={id} label={name} color={color} />
@@ -45,6 +45,8 @@ function LegendEntry({ label, color }: { label: string; color: string }): ReactN
 
 const styles = StyleSheet.create({
   card: { flexShrink: 1, maxHeight: 104, marginBottom: LOGO_CLEARANCE, padding: 0 },
+  // By default a ScrollView grows, and Yoga would give the card its maximum height.
+  scroll: { flexGrow: 0 },
   entries: { columnGap: 12, rowGap: 4, paddingHorizontal: 12, paddingVertical: 8 },
   entry: { maxWidth: 160 },
 });
