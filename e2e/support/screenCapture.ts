@@ -37,6 +37,8 @@ export async function captureVariants(page: Page, stateName: string) {
 async function applyVariant(page: Page, variantName: VariantName) {
   const { colorScheme, locale } = VARIANTS[variantName];
   await page.emulateMedia({ colorScheme });
+  // The change event fires on the next frame, unless a render reads the media query before it.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate((language) => {
     if (navigator.languages[0] !== language) {
       Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
