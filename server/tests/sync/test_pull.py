@@ -20,6 +20,7 @@ def test_response_has_exactly_the_fields_of_its_schema(new_device):
     page = new_device.sync_page(
         build_create("deal", "fleet"),
         build_create("activity", "call"),
+        build_create("photo", "shelf", activityId="call"),
         build_create("route", "monday", stops=build_stops("dana")),
         build_edit("contact", "dana", address={"city": "Oakland"}),
         build_edit("tag", "vip", name=""),
