@@ -94,6 +94,17 @@ test('Call offers each of several phones', async ({ app }) => {
   );
 });
 
+test('Add phone becomes Call once a number is saved', { tag: '@phone' }, async ({ app }) => {
+  await app.addContact();
+
+  await app.pressButton('Add phone');
+  await expect(app.getField('Phone 1')).toBeFocused();
+  await app.fillFields({ 'Phone 1': '415 555 0100' });
+  await app.pressButton('Save');
+
+  expect(await app.captureOpenedUrl(() => app.pressButton('Call'))).toBe('tel:4155550100');
+});
+
 test('a deleted contact returns with Undo', async ({ app }) => {
   await app.addContact();
   await app.pressButton('More actions', app.inspector);

@@ -12,10 +12,15 @@ const CHANNELS = {
   emails: { keyboardType: 'email-address', maxCount: MAX_EMAIL_COUNT },
 } as const;
 
+interface Props {
+  name: keyof typeof CHANNELS;
+  autoFocus: boolean;
+}
+
 /** The editable list of a contact's phones or e-mail addresses. */
-export function ChannelFields({ name }: { name: keyof typeof CHANNELS }): ReactNode {
+export function ChannelFields({ name, autoFocus }: Props): ReactNode {
   const { t } = useI18n();
-  const [{ value: entries }] = useField<string[]>(name);
+  const [{ value: entries }, { initialValue: initialEntries = [] }] = useField<string[]>(name);
   const { keyboardType, maxCount } = CHANNELS[name];
   return (
     <FieldArray name={name}>
@@ -27,6 +32,7 @@ export function ChannelFields({ name }: { name: keyof typeof CHANNELS }): ReactN
               name={`${name}.${index}`}
               label={t(`contacts.form.${name}.label`, { number: index + 1 })}
               keyboardType={keyboardType}
+              autoFocus={autoFocus || index >= initialEntries.length}
               autoCapitalize="none"
               autoComplete="off"
               autoCorrect={false}

@@ -16,7 +16,13 @@ const PROPER_NOUN_INPUT = {
   autoCorrect: false,
 } as const;
 
-export function ContactFormFields(): ReactNode {
+export type FocusableContactField = 'address' | 'phones' | 'emails';
+
+interface Props {
+  focusedField?: FocusableContactField;
+}
+
+export function ContactFormFields({ focusedField }: Props): ReactNode {
   const { t, language } = useI18n();
   const [leadingField, trailingField] = FAMILY_NAME_FIRST_LANGUAGES.includes(language)
     ? (['lastName', 'firstName'] as const)
@@ -53,6 +59,7 @@ export function ContactFormFields(): ReactNode {
           name="line1"
           nextName="line2"
           label={t('contacts.form.line1')}
+          autoFocus={focusedField === 'address'}
         />
         <FormTextField
           {...PROPER_NOUN_INPUT}
@@ -86,8 +93,8 @@ export function ContactFormFields(): ReactNode {
         <CountryField name="countryCode" />
       </Section>
       <Section title={t('contacts.form.channels')}>
-        <ChannelFields name="phones" />
-        <ChannelFields name="emails" />
+        <ChannelFields name="phones" autoFocus={focusedField === 'phones'} />
+        <ChannelFields name="emails" autoFocus={focusedField === 'emails'} />
       </Section>
     </>
   );

@@ -23,7 +23,7 @@ export function PositionBanner({ contact }: { contact: Contact }): ReactNode {
   };
   const addAddress: Action = {
     label: t('contacts.position.addAddress'),
-    onPress: () => inspector.pushPanel('ContactForm', { contact }),
+    onPress: () => inspector.pushPanel('ContactForm', { contact, focusedField: 'address' }),
   };
   const retryGeocode: Action = {
     label: t('contacts.position.retry'),

@@ -1,5 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { ContactFormFields } from '@/components/contacts/ContactFormFields';
+import {
+  ContactFormFields,
+  type FocusableContactField,
+} from '@/components/contacts/ContactFormFields';
 import { Form } from '@/components/ui/Form';
 import { FormPanel } from '@/components/ui/FormPanel';
 import { showToast } from '@/components/ui/toast';
@@ -22,11 +25,17 @@ interface Props {
   /** The contact to edit. Without it, the form creates one. */
   contact?: Contact;
   initialDetails?: Partial<ContactDetails>;
+  focusedField?: FocusableContactField;
   /** Receives the new contact, which is otherwise opened in the inspector. */
   onCreated?: (contact: Contact) => void;
 }
 
-export function ContactFormPanel({ contact, initialDetails = {}, onCreated }: Props): ReactNode {
+export function ContactFormPanel({
+  contact,
+  initialDetails = {},
+  focusedField,
+  onCreated,
+}: Props): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
   const createContact = useCreateContact();
@@ -71,7 +80,7 @@ export function ContactFormPanel({ contact, initialDetails = {}, onCreated }: Pr
       onSubmit={submitForm}
     >
       <FormPanel title={t(contact ? 'contacts.form.editTitle' : 'contacts.form.newTitle')}>
-        <ContactFormFields />
+        <ContactFormFields focusedField={focusedField} />
       </FormPanel>
     </Form>
   );

@@ -28,7 +28,7 @@ export function ContactsScreen(): ReactNode {
   const inspectedId = useInspectedId('contactId');
   const { query, setSearch, setTagIds, setSortOrder, clearFilters } = useContactListQuery();
   const contactList = useContactList(query);
-  const contactCount = useContactCount().data ?? 0;
+  const { data: contactCount = 0, isSuccess: isCounted } = useContactCount();
   // Null outside the selection mode.
   const [checkedIds, setCheckedIds] = useState<string[] | null>(null);
 
@@ -40,6 +40,13 @@ export function ContactsScreen(): ReactNode {
     checkedIds ? toggleContact(contact) : inspector.openPanel('Contact', { contactId: contact.id }),
   );
 
+  if (isCounted && contactCount === 0 && !checkedIds) {
+    return (
+      <Screen kind="tab" title={t('navigation.Contacts')}>
+        <NoContactsState />
+      </Screen>
+    );
+  }
   return (
     <Screen
       kind="tab"
@@ -71,7 +78,7 @@ export function ContactsScreen(): ReactNode {
       <PagedList
         query={contactList}
         contentStyle={{ paddingHorizontal: gutter, paddingBottom: ADD_BUTTON_SIZE + 32 }}
-        emptyState={contactCount > 0 ? <NoResults onClear={clearFilters} /> : <NoContactsState />}
+        emptyState={isCounted && <NoResults onClear={clearFilters} />}
         renderItem={(contact) => (
           <ContactCard
             contact={contact}
@@ -86,7 +93,7 @@ export function ContactsScreen(): ReactNode {
         {checkedIds && (
           <ContactSelectionBar contactIds={checkedIds} onClear={() => setCheckedIds(null)} />
         )}
-        {!checkedIds && contactCount > 0 && (
+        {!checkedIds && isCounted && (
           <AddButton
             label={t('contacts.add')}
             onPress={() => inspector.openPanel('ContactForm', {})}

@@ -62,10 +62,10 @@ export const contacts: Catalog['contacts'] = {
     region: '都道府県・州',
     country: '国',
     channels: '電話とメール',
-    phones: { label: '電話%{number}', add: '電話番号を追加', remove: '電話%{number}を削除' },
+    phones: { label: '電話%{number}', add: '電話を追加', remove: '電話%{number}を削除' },
     emails: {
       label: 'メール%{number}',
-      add: 'メールアドレスを追加',
+      add: 'メールを追加',
       remove: 'メール%{number}を削除',
     },
     nameRequired: '名前または会社名を入力してください。',
