@@ -22,8 +22,7 @@ test('a new user signs up and creates a workspace with the default stages @phone
   await app.pressButton('Create');
   await expect(app.map).toBeVisible();
 
-  await openSetting(app, 'Workspace settings');
-  await pressRow(app, 'Pipeline stages');
+  await openSetting(app, 'Pipeline stages');
 
   await expect(app.main.getByText('Negotiation').filter({ visible: true })).toBeVisible();
 });

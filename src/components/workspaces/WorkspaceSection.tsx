@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { CurrencyRow } from './CurrencyRow';
+import { NewInviteRow } from './NewInviteRow';
 import { RequestRow } from './RequestRow';
 import { UploadRow } from './UploadRow';
 import { WorkspaceRow } from './WorkspaceRow';
@@ -30,8 +31,21 @@ export function WorkspaceSection(): ReactNode {
       <ListGroup>
         {active && <WorkspaceRow summary={active} />}
         {active?.workspace.isSolo && isSignedIn && <UploadRow workspace={active.workspace} />}
+        {isOwner && !active?.workspace.isSolo && <NewInviteRow />}
       </ListGroup>
       <ListGroup>
+        <ListRow
+          title={t('stages.title')}
+          icon="albums-outline"
+          hasChevron
+          onPress={() => navigation.navigate('Stages')}
+        />
+        <ListRow
+          title={t('tags.title')}
+          icon="pricetags-outline"
+          hasChevron
+          onPress={() => navigation.navigate('Tags')}
+        />
         <CurrencyRow />
         {isOwner ? (
           <ListRow

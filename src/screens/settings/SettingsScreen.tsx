@@ -34,18 +34,6 @@ export function SettingsScreen(): ReactNode {
           <ListGroup>
             <SyncSettingsRow />
             <ListRow
-              title={t('stages.title')}
-              icon="albums-outline"
-              hasChevron
-              onPress={() => navigate('Stages')}
-            />
-            <ListRow
-              title={t('tags.title')}
-              icon="pricetags-outline"
-              hasChevron
-              onPress={() => navigate('Tags')}
-            />
-            <ListRow
               title={t('fileImport.title')}
               icon="swap-vertical-outline"
               hasChevron

@@ -39,7 +39,6 @@ export function WorkspaceSettingsScreen(): ReactNode {
 
 function WorkspaceSettings(): ReactNode {
   const { t } = useI18n();
-  const navigation = useNavigation();
   const workspace = useWorkspace();
   const { account } = useSession();
   const invites = useInvites();
@@ -59,12 +58,6 @@ function WorkspaceSettings(): ReactNode {
             value={workspace.name}
             hasChevron
             onPress={() => setSheet('rename')}
-          />
-          <ListRow
-            icon="albums-outline"
-            title={t('workspaces.settings.stages')}
-            hasChevron
-            onPress={() => navigation.navigate('Stages')}
           />
         </ListGroup>
       </Section>

@@ -49,11 +49,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'Arbeitsbereich verwalten',
-    hint: 'Name, Phasen und Team',
+    hint: 'Name und Team',
     general: 'Allgemein',
     name: 'Name',
     rename: 'Arbeitsbereich umbenennen',
-    stages: 'Pipeline-Phasen',
     saved: 'Arbeitsbereich gespeichert',
     team: 'Team',
     offline:

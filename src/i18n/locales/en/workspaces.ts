@@ -45,11 +45,10 @@ export const workspaces = {
   },
   settings: {
     title: 'Workspace settings',
-    hint: 'Name, stages and team',
+    hint: 'Name and team',
     general: 'General',
     name: 'Name',
     rename: 'Rename workspace',
-    stages: 'Pipeline stages',
     saved: 'Workspace saved',
     team: 'Team',
     offline: 'You are offline. Changes to the workspace and its team need a connection.',

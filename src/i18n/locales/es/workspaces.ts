@@ -49,11 +49,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'Ajustes del espacio',
-    hint: 'Nombre, etapas y equipo',
+    hint: 'Nombre y equipo',
     general: 'General',
     name: 'Nombre',
     rename: 'Renombrar espacio de trabajo',
-    stages: 'Etapas del embudo',
     saved: 'Espacio de trabajo guardado',
     team: 'Equipo',
     offline:

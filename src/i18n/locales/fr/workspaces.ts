@@ -50,11 +50,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'Réglages de l’espace',
-    hint: 'Nom, étapes et équipe',
+    hint: 'Nom et équipe',
     general: 'Général',
     name: 'Nom',
     rename: 'Renommer l’espace de travail',
-    stages: 'Étapes du pipeline',
     saved: 'Espace de travail enregistré',
     team: 'Équipe',
     offline:

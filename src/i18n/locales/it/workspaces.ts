@@ -49,11 +49,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'Gestisci area di lavoro',
-    hint: 'Nome, fasi e team',
+    hint: 'Nome e team',
     general: 'Generali',
     name: 'Nome',
     rename: 'Rinomina area di lavoro',
-    stages: 'Fasi della pipeline',
     saved: 'Area di lavoro salvata',
     team: 'Team',
     offline: 'Sei offline. Per modificare l’area di lavoro e il team serve una connessione.',

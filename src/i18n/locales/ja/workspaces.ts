@@ -43,11 +43,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'ワークスペースの設定',
-    hint: '名前、ステージ、チーム',
+    hint: '名前とチーム',
     general: '一般',
     name: '名前',
     rename: 'ワークスペース名を変更',
-    stages: 'パイプラインのステージ',
     saved: 'ワークスペースを保存しました',
     team: 'チーム',
     offline: 'オフラインです。ワークスペースやチームの変更には接続が必要です。',

@@ -48,11 +48,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: '워크스페이스 설정',
-    hint: '이름, 단계, 팀',
+    hint: '이름 및 팀',
     general: '일반',
     name: '이름',
     rename: '워크스페이스 이름 변경',
-    stages: '파이프라인 단계',
     saved: '워크스페이스를 저장했습니다',
     team: '팀',
     offline: '오프라인 상태입니다. 워크스페이스와 팀을 변경하려면 인터넷 연결이 필요합니다.',

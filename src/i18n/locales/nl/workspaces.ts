@@ -44,11 +44,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'Werkruimte beheren',
-    hint: 'Naam, fasen en team',
+    hint: 'Naam en team',
     general: 'Algemeen',
     name: 'Naam',
     rename: 'Naam van werkruimte wijzigen',
-    stages: 'Pipelinefasen',
     saved: 'Werkruimte opgeslagen',
     team: 'Team',
     offline: 'Je bent offline. Om de werkruimte en het team te wijzigen is een verbinding nodig.',

@@ -49,11 +49,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: 'Ajustes do espaço',
-    hint: 'Nome, etapas e equipe',
+    hint: 'Nome e equipe',
     general: 'Geral',
     name: 'Nome',
     rename: 'Renomear espaço de trabalho',
-    stages: 'Etapas do funil',
     saved: 'Espaço de trabalho salvo',
     team: 'Equipe',
     offline:

@@ -43,11 +43,10 @@ export const workspaces: Catalog['workspaces'] = {
   },
   settings: {
     title: '工作区设置',
-    hint: '名称、阶段和团队',
+    hint: '名称和团队',
     general: '通用',
     name: '名称',
     rename: '重命名工作区',
-    stages: '销售阶段',
     saved: '工作区已保存',
     team: '团队',
     offline: '当前处于离线状态，修改工作区和团队需要联网。',
