@@ -28,8 +28,6 @@ export function RequestForm<Values extends FormikValues>({
   onSuccess,
   ...config
 }: Props<Values>): ReactNode {
-  const { t } = useI18n();
-
   async function submitRequest(values: Values, form: FormikHelpers<Values>): Promise<void> {
     form.setStatus(undefined);
     try {
@@ -38,7 +36,7 @@ export function RequestForm<Values extends FormikValues>({
     } catch (error) {
       const fieldName = error instanceof ApiError ? FIELD_BY_ERROR_CODE[error.code] : undefined;
       const failure: RequestFailure = {
-        message: translateError(t, error),
+        error,
         fieldName: fieldName && fieldName in values ? fieldName : null,
         values,
       };
@@ -51,17 +49,18 @@ export function RequestForm<Values extends FormikValues>({
 
 /** Kept in Formik's `status`, because each validation replaces its `errors`. */
 interface RequestFailure {
-  message: string;
+  error: unknown;
   fieldName: string | null;
   values: object;
 }
 
 /** Returns the server's objection to `fieldName`, or with null to the form, until an edit. */
 export function useRequestError(fieldName: string | null): string | null {
+  const { t } = useI18n();
   const form = useFormikContext<object>();
   const failure: RequestFailure | undefined = form.status;
   return failure?.fieldName === fieldName && failure.values === form.values
-    ? failure.message
+    ? translateError(t, failure.error)
     : null;
 }
 

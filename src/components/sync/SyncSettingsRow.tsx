@@ -11,7 +11,7 @@ export function SyncSettingsRow(): ReactNode {
   return (
     <ListRow
       title={t('sync.title')}
-      value={label}
+      subtitle={label}
       icon={icon}
       hasChevron
       onPress={() => navigate('Sync')}

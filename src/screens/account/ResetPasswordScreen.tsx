@@ -41,6 +41,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
           label={t('signIn.reset.code')}
           keyboardType="number-pad"
           autoComplete="one-time-code"
+          autoFocus
         />
         <NewPasswordField />
         <RequestStatus />

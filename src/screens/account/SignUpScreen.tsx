@@ -19,7 +19,7 @@ export function SignUpScreen({ route }: StaticScreenProps<{ email: string }>): R
           signUp.mutateAsync({ ...profile, password: newPassword })
         }
       >
-        <NameField nextName="email" />
+        <NameField nextName="email" autoFocus />
         <EmailField nextName="newPassword" />
         <NewPasswordField label={t('signIn.fields.password')} />
         <RequestStatus />

@@ -33,7 +33,7 @@ export const workspaces: Catalog['workspaces'] = {
   },
   join: {
     action: 'Einem Team beitreten',
-    hint: 'Mit dem Code aus Ihrer Einladungs-E-Mail',
+    hint: 'Mit dem Code aus Ihrer Einladung',
     explanation: 'Sie treten als %{email} bei. Das Team sieht Ihren Namen und Ihre E-Mail-Adresse.',
     code: 'Einladungscode',
     submit: 'Beitreten',
