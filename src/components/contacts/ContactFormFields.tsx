@@ -16,7 +16,7 @@ const PROPER_NOUN_INPUT = {
   autoCorrect: false,
 } as const;
 
-export type FocusableContactField = 'address' | 'phones' | 'emails';
+export type FocusableContactField = 'name' | 'address' | 'phones' | 'emails';
 
 interface Props {
   focusedField?: FocusableContactField;
@@ -36,6 +36,7 @@ export function ContactFormFields({ focusedField }: Props): ReactNode {
             name={leadingField}
             nextName={trailingField}
             label={t(`contacts.form.${leadingField}`)}
+            autoFocus={focusedField === 'name'}
             fill
           />
           <FormTextField

@@ -25,6 +25,7 @@ interface Props {
   /** The contact to edit. Without it, the form creates one. */
   contact?: Contact;
   initialDetails?: Partial<ContactDetails>;
+  /** Applies to `contact` only. A new contact's form focuses the name. */
   focusedField?: FocusableContactField;
   /** Receives the new contact, which is otherwise opened in the inspector. */
   onCreated?: (contact: Contact) => void;
@@ -80,7 +81,7 @@ export function ContactFormPanel({
       onSubmit={submitForm}
     >
       <FormPanel title={t(contact ? 'contacts.form.editTitle' : 'contacts.form.newTitle')}>
-        <ContactFormFields focusedField={focusedField} />
+        <ContactFormFields focusedField={contact ? focusedField : 'name'} />
       </FormPanel>
     </Form>
   );

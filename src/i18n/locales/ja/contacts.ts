@@ -6,7 +6,7 @@ export const contacts: Catalog['contacts'] = {
   add: '連絡先を追加',
   import: '連絡先をインポート',
   emptyTitle: '最初の連絡先を追加しましょう',
-  emptyMessage: '住所のある連絡先は、地図にピンで表示されます。',
+  emptyMessage: '住所のある連絡先は地図に表示されます。',
   noContacts: '連絡先はまだありません',
   notFound: 'この連絡先は削除されました',
   sort: {

@@ -32,7 +32,7 @@ export const deviceContacts: Catalog['deviceContacts'] = {
     chooseMore: '連絡先を選択',
   },
   list: {
-    emptyTitle: 'インポートできる連絡先がありません',
+    emptyTitle: '連絡先がありません',
     emptyMessage: 'このデバイスに、名前または会社名のある連絡先が見つかりません。',
     deselectAll: 'すべて選択解除',
     alreadyImported: 'インポート済み',
