@@ -23,7 +23,7 @@ export async function captureVariants(page: Page, stateName: string) {
     await applyVariant(page, variantName);
     // Ripples and map tiles have no completion event.
     await page.waitForTimeout(variantName === VARIANT_NAMES[0] ? 500 : 200);
-    await page.screenshot({ path });
+    await page.screenshot({ path, animations: 'disabled' });
     if (VARIANTS[variantName].locale === 'en-US') {
       expect.soft(await listSeriousViolations(page), `accessibility of ${path}`).toEqual([]);
     } else {
