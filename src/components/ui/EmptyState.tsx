@@ -37,7 +37,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </Column>
-      <Column gap={4}>
+      <Column gap={4} style={styles.actions}>
         {action && <Button {...action} />}
         {secondaryAction && <Button {...secondaryAction} variant="text" />}
       </Column>
@@ -79,4 +79,5 @@ export function ErrorState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: 24 },
   text: { maxWidth: 340 },
+  actions: { minWidth: 160 },
 });

@@ -1,11 +1,12 @@
+import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useI18n } from '@/context/I18nContext';
-import { normalizeText } from '@/domain/text';
 import { NoResults } from './EmptyState';
 import { type Option, OptionList } from './OptionList';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { useI18n } from '@/context/I18nContext';
+import { normalizeText } from '@/domain/text';
 
 export type { Option };
 
@@ -31,7 +32,11 @@ export function OptionSheet<Value extends string | number>({
   const [search, setSearch] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const searchTerm = normalizeText(search.trim());
-  const matchingOptions = options.filter((option) =>
+  // In a long list the selected option would otherwise be out of view.
+  const orderedOptions = isSearchable
+    ? partition(options, (option) => option.value === value).flat()
+    : options;
+  const matchingOptions = orderedOptions.filter((option) =>
     normalizeText(`${option.label} ${option.description ?? ''}`).includes(searchTerm),
   );
 
