@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import type { ImportRun } from '@/domain/fileImport/importRun';
@@ -28,22 +28,20 @@ export function ImportActions({ run }: { run: ImportRun }): ReactNode {
   }
 
   return (
-    <Row align="stretch">
-      <Button
-        label={t('fileImport.result.undo')}
-        icon="arrow-undo-outline"
-        variant="outlined"
-        isLoading={undoImport.isPending}
-        fill
-        onPress={confirmUndo}
-      />
+    <Column gap={4}>
       <Button
         label={t(`fileImport.result.showRecords.${run.recordType}`)}
-        fill
         onPress={() =>
           navigation.navigate('Tabs', { screen: RECORD_TABS[run.recordType] }, { pop: true })
         }
       />
-    </Row>
+      <Button
+        label={t('fileImport.result.undo')}
+        icon="arrow-undo-outline"
+        variant="text"
+        isLoading={undoImport.isPending}
+        onPress={confirmUndo}
+      />
+    </Column>
   );
 }

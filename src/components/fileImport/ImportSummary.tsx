@@ -5,6 +5,7 @@ import { IMPORT_STATUS_BADGES } from './importStatusBadges';
 import { ProgressCard } from './ProgressCard';
 import { RowIssues } from './RowIssues';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -27,7 +28,13 @@ export function ImportSummary({ run }: { run: ImportRun }): ReactNode {
     title: t(`fileImport.result.status.${status}`),
   };
   if (status === 'undone') {
-    return <ProgressCard {...heading} subtitle={t('fileImport.result.undoneMessage')} />;
+    return (
+      <EmptyState
+        {...heading}
+        message={t('fileImport.result.undoneMessage')}
+        action={{ label: t('fileImport.fileErrors.chooseAnother'), onPress: chooseFile }}
+      />
+    );
   }
 
   const storedCount = countStoredRows(run);
