@@ -26,6 +26,8 @@ test('contact import', async ({ app, page }) => {
   await app.loadDemoTerritory();
   await openImportExport(app);
   await app.saveScreenshot('import-export');
+  await app.getButton(/^Restore a backup/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('backup');
   await chooseImportFile(app, CONTACT_FILE);
   await app.saveScreenshot('import-preview');
   await page.context().setOffline(true);

@@ -4,6 +4,8 @@ test('settings', async ({ app }) => {
   await app.startOffline();
   await app.openDestination('Settings');
   await app.saveScreenshot('settings');
+  await app.getButton('About and privacy').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('settings-end');
   for (const [row, name] of [
     ['Tags', 'tags-empty'],
     ['Recently deleted', 'recently-deleted-empty'],

@@ -39,10 +39,10 @@ export function DeletedRecordRow({
             {title}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {joinNonEmpty([
-              description,
-              t('settings.deleted.remainingDays', { count: record.remainingDays }),
-            ])}
+            {description}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {t('settings.deleted.remainingDays', { count: record.remainingDays })}
           </Text>
         </Column>
         <Button

@@ -35,6 +35,7 @@ export function SettingsScreen(): ReactNode {
             <SyncSettingsRow />
             <ListRow
               title={t('fileImport.title')}
+              subtitle={t('fileImport.hint')}
               icon="swap-vertical-outline"
               hasChevron
               onPress={() => navigate('ImportExport')}

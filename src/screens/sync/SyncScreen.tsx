@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { CreateBackupRow } from '@/components/backup/BackupRows';
 import { RejectionList } from '@/components/sync/RejectionList';
 import { SyncOverview } from '@/components/sync/SyncOverview';
 import { SyncStatusCard } from '@/components/sync/SyncStatusCard';
@@ -43,6 +44,9 @@ function SoloWorkspaceContent(): ReactNode {
           />
         )}
       </SyncStatusCard>
+      <ListGroup>
+        <CreateBackupRow />
+      </ListGroup>
     </ScreenBody>
   );
 }

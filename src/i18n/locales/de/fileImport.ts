@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'Import und Export',
+  hint: 'Dateien, Dubletten und Backups',
   start: {
     title: 'Bringen Sie Ihre Kunden mit',
     message:

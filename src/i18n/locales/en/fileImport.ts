@@ -1,5 +1,6 @@
 export const fileImport = {
   title: 'Import and export',
+  hint: 'Files, duplicates and backups',
   start: {
     title: 'Bring your customers in',
     message:

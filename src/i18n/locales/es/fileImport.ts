@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'Importar y exportar',
+  hint: 'Archivos, duplicados y copias de seguridad',
   start: {
     title: 'Trae a tus clientes',
     message:

@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'Import et export',
+  hint: 'Fichiers, doublons et sauvegardes',
   start: {
     title: 'Importez vos clients',
     message:

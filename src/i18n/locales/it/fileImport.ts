@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'Importa ed esporta',
+  hint: 'File, duplicati e backup',
   start: {
     title: 'Porta qui i tuoi clienti',
     message:

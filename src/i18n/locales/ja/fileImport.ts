@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'インポートとエクスポート',
+  hint: 'ファイル、重複、バックアップ',
   start: {
     title: '顧客データを取り込みましょう',
     message:

@@ -26,11 +26,11 @@ export const sync: Catalog['sync'] = {
     },
     syncing: { title: 'チームと同期中', message: '同期中も作業を続けられます。' },
     uploading: {
-      title: 'ワークスペースをアップロード中',
+      title: 'アップロード中',
       message: '作業を続けられます。中断しても、続きから再開されます。',
     },
     rejected: {
-      title: '一部の変更が受け付けられませんでした',
+      title: '未反映の変更があります',
       message: '再試行または破棄するまで、下に保持されます。その他の変更は通常どおり同期されます。',
     },
     offline: {
@@ -42,7 +42,7 @@ export const sync: Catalog['sync'] = {
       message: '変更はこのデバイスに保存されています。1分ごとに再試行します。',
     },
     signInRequired: {
-      title: '同期するには再度サインインしてください',
+      title: '再サインインが必要です',
       message: 'セッションが終了しました。サインインするまで、変更はこのデバイスに保持されます。',
     },
     noAccess: {

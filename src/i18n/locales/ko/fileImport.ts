@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: '가져오기 및 내보내기',
+  hint: '파일, 중복 항목, 백업',
   start: {
     title: '고객 데이터를 가져오세요',
     message:

@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'Import en export',
+  hint: 'Bestanden, duplicaten en back-ups',
   start: {
     title: 'Neem je klanten mee',
     message:

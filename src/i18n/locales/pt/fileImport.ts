@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: 'Importar e exportar',
+  hint: 'Arquivos, duplicados e backups',
   start: {
     title: 'Traga seus clientes',
     message:

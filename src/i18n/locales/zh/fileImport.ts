@@ -2,6 +2,7 @@ import type { Catalog } from '../../messages';
 
 export const fileImport: Catalog['fileImport'] = {
   title: '导入和导出',
+  hint: '文件、重复项和备份',
   start: {
     title: '导入你的客户',
     message:
