@@ -14,7 +14,7 @@ export type TabParamList = {
 export type WorkspaceStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   RouteEditor: { routeId: string };
-  Week: { date: LocalDate };
+  Week: { date: LocalDate; opensPlanner?: boolean };
   ImportExport: undefined;
   ImportPreview: undefined;
   ImportResult: { runId: string };

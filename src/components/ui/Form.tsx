@@ -6,10 +6,11 @@ import {
   useField,
   useFormik,
 } from 'formik';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { TextField, type TextFieldProps } from './TextField';
 import { createRequiredContext } from '@/context/createRequiredContext';
+import { useI18n } from '@/context/I18nContext';
 
 type InputsByName = Map<string, TextInput | null>;
 
@@ -35,6 +36,16 @@ interface FormProviderProps<Values> {
 /** Provides `form`, and the registry with which the return key moves between its fields. */
 export function FormProvider<Values>({ form, children }: FormProviderProps<Values>): ReactNode {
   const [inputs] = useState<InputsByName>(() => new Map());
+  const { language } = useI18n();
+
+  // Formik stores errors as text, so a change of language needs another validation.
+  const translateErrors = useEffectEvent(() => {
+    if (!form.isValid) {
+      void form.validateForm();
+    }
+  });
+  useEffect(() => translateErrors(), [language]);
+
   return (
     <InputsContext value={inputs}>
       <FormikProvider value={form}>{children}</FormikProvider>

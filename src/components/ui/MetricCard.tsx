@@ -5,6 +5,9 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { RADIUS } from '@/constants/theme';
 
+/** The characters that fit half a phone's width at the size of a title. */
+const MAX_COMPACT_TITLE_LENGTH = 12;
+
 interface Props {
   label: string;
   /** The first is shown large, and the others beside it. */
@@ -17,7 +20,8 @@ interface Props {
 /** Shares the width of a `Row` with the other metrics. */
 export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNode {
   const styles = useStyles();
-  const [mainValue, ...otherValues] = values;
+  const [mainValue = '', ...otherValues] = values;
+  const compactVariant = mainValue.length > MAX_COMPACT_TITLE_LENGTH ? 'bodyStrong' : 'title';
   const mutedColor = isHero ? 'onBrandMuted' : 'textMuted';
   return (
     <Column
@@ -33,7 +37,7 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
       </Text>
       <View style={styles.values}>
         <Text
-          variant={isCompact ? 'title' : 'metric'}
+          variant={isCompact ? compactVariant : 'metric'}
           color={isHero ? 'onBrand' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
