@@ -3,6 +3,8 @@ import { findRecord, listRecords } from '../recordReads';
 import { deleteRecords } from '../recordWrites';
 import { listDeletedRecords } from './deletedRecords';
 import { purgeExpiredRecords } from './purge';
+import { updateSyncState } from '@/services/sync/syncState';
+import { claimWorkspace } from '@/services/sync/workspaceClaim';
 import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 let store;
@@ -60,11 +62,41 @@ test('the activities of a purged deal stay on the contact', async () => {
   expect(await findRecord(store, 'activity', activity.id)).toMatchObject({ dealId: null });
 });
 
-test('a shared workspace with unsent changes is not purged', async () => {
-  await store.database.execute('UPDATE workspaces SET is_solo = 0');
-  await deleteRecords(store, 'contact', [contact.id]);
+describe('a purge in a shared workspace', () => {
+  beforeEach(async () => {
+    await store.database.execute('UPDATE workspaces SET is_solo = 0');
+    await claimWorkspace(store);
+    await deleteRecords(store, 'contact', [contact.id]);
+    await store.database.execute('DELETE FROM sync_ops');
+  });
 
-  await purgeExpiredRecords(advanceDays(31));
+  function setLastSyncDay(dayCount) {
+    const lastSyncAt = new Date(advanceDays(dayCount).getDeviceTime()).toISOString();
+    return updateSyncState(store, { lastSyncAt });
+  }
 
-  expect(await listRecords(store, 'contact')).toHaveLength(1);
+  test('erases what had expired at the last sync', async () => {
+    await setLastSyncDay(31);
+
+    await purgeExpiredRecords(advanceDays(31));
+
+    expect(await listRecords(store, 'contact')).toEqual([]);
+  });
+
+  test('keeps the deals of a contact that a teammate may have restored', async () => {
+    await setLastSyncDay(1);
+
+    await purgeExpiredRecords(advanceDays(31));
+
+    expect(await listRecords(store, 'deal')).toHaveLength(1);
+  });
+
+  test('erases nothing while changes are unsent', async () => {
+    await setLastSyncDay(31);
+    await deleteRecords(store, 'deal', [deal.id]);
+
+    await purgeExpiredRecords(advanceDays(31));
+
+    expect(await listRecords(store, 'contact')).toHaveLength(1);
+  });
 });

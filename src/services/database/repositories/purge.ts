@@ -8,7 +8,9 @@ import { syncOps } from '../schema/syncOps';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { findWorkspace } from './workspaces';
 import type { EntityName } from '@/domain/entities';
+import type { Instant } from '@/domain/records';
 import { getRetentionCutoff } from '@/domain/retention';
+import { findSyncState } from '@/services/sync/syncState';
 
 /**
  * Erases the records that were deleted more than 30 days ago, with everything that belongs to a
@@ -17,14 +19,11 @@ import { getRetentionCutoff } from '@/domain/retention';
 export function purgeExpiredRecords(store: WorkspaceStore): Promise<void> {
   return runTransaction(store, async (transaction) => {
     const { database } = transaction;
-    const workspace = await findWorkspace(database, store.workspaceId);
-    const pendingOpCount = await database.orm.$count(syncOps, isInWorkspace(store, syncOps));
-    // An unsent op may be the delete itself. A solo workspace never sends its ops.
-    if (!workspace || (!workspace.isSolo && pendingOpCount > 0)) {
+    const cutoff = await findPurgeCutoff(transaction);
+    if (cutoff === null) {
       return;
     }
 
-    const cutoff = getRetentionCutoff(await getCorrectedTime(transaction));
     const purgedIds: Partial<Record<EntityName, string[]>> = {};
     for (const entity of ENTITY_NAMES) {
       const table = ENTITY_TABLES[entity];
@@ -66,4 +65,22 @@ export function purgeExpiredRecords(store: WorkspaceStore): Promise<void> {
         ),
       );
   });
+}
+
+/** Returns null while nothing may be purged. */
+async function findPurgeCutoff(store: WorkspaceStore): Promise<Instant | null> {
+  const workspace = await findWorkspace(store.database, store.workspaceId);
+  if (workspace?.isSolo) {
+    return getRetentionCutoff(store.getDeviceTime());
+  }
+  const lastSyncAt = (await findSyncState(store))?.lastSyncAt;
+  // An unsent op may be the delete itself.
+  const pendingOpCount = await store.database.orm.$count(syncOps, isInWorkspace(store, syncOps));
+  if (!lastSyncAt || pendingOpCount > 0) {
+    return null;
+  }
+  // A teammate may have restored a contact since the last sync. Its deals and activities have not
+  // changed, so a pull would not return them.
+  const storeAtLastSync = { ...store, getDeviceTime: (): number => Date.parse(lastSyncAt) };
+  return getRetentionCutoff(await getCorrectedTime(storeAtLastSync));
 }
