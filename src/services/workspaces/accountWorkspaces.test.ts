@@ -108,6 +108,32 @@ test('a new shared workspace queues its stages', async () => {
   expect(await countUnsentChanges(database, owner.id, workspace.id)).toBe(stages.length);
 });
 
+describe('after the response to creating a workspace is lost', () => {
+  const stages = buildDefaultStages((key) => key);
+  let scope, workspace;
+
+  beforeEach(async () => {
+    scope = buildScope(owner);
+    workspace = { id: randomUUID(), name: 'West', currency: 'USD', stages };
+    const { response } = owner.apiClient.interceptors;
+    const interceptorId = response.use(() => Promise.reject(new Error('response is lost')));
+    await createSharedWorkspace(scope, workspace).catch(() => response.eject(interceptorId));
+  });
+
+  test('a refresh queues its stages', async () => {
+    await refreshAccountWorkspaces(scope);
+
+    expect(await countUnsentChanges(database, owner.id, workspace.id)).toBe(stages.length);
+  });
+
+  test('a refresh and a retry queue each stage once', async () => {
+    await refreshAccountWorkspaces(scope);
+    await createSharedWorkspace(scope, workspace);
+
+    expect(await countUnsentChanges(database, owner.id, workspace.id)).toBe(stages.length);
+  });
+});
+
 test('wiping the workspaces of an account keeps the solo workspace', async () => {
   const soloStore = await createTestStore(database);
   await refreshAccountWorkspaces(buildScope(member));

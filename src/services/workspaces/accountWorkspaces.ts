@@ -7,6 +7,7 @@ import {
   type WorkspaceDetails,
 } from '../api/workspaces';
 import { createRecords } from '../database/recordWrites';
+import { listStages } from '../database/repositories/stages';
 import {
   listVisibleWorkspaces,
   type NewWorkspace,
@@ -20,6 +21,7 @@ import {
 import type { Services } from '../services';
 import { wipeWorkspace } from '../sync/wipeWorkspace';
 import { claimWorkspace } from '../sync/workspaceClaim';
+import type { StageFields } from '@/domain/stages/stage';
 import type { Workspace } from '@/domain/workspaces/workspace';
 
 /** The services, and the account on whose behalf they are used. */
@@ -31,11 +33,29 @@ export function createAccountStore(scope: AccountScope, workspaceId: string): Wo
   return createWorkspaceStore(scope.database, workspaceId, scope.accountId);
 }
 
-export function saveAccountWorkspace(
+/** Also adds the stages of a workspace that this device has created. */
+export async function saveAccountWorkspace(
   scope: AccountScope,
   details: WorkspaceDetails,
 ): Promise<void> {
-  return saveSharedWorkspace(createAccountStore(scope, details.id), details);
+  const stagesKey = getInitialStagesKey(details.id);
+  const initialStages = scope.preferences.getState()[stagesKey] as StageFields[] | undefined;
+  const store = createAccountStore(scope, details.id);
+  if (!initialStages || details.ownerId !== scope.accountId) {
+    return saveSharedWorkspace(store, details);
+  }
+  await runTransaction(store, async (transaction) => {
+    await saveSharedWorkspace(transaction, details);
+    await claimWorkspace(transaction);
+    if ((await listStages(transaction)).length === 0) {
+      await createRecords(transaction, 'stage', initialStages);
+    }
+  });
+  scope.preferences.setState({ [stagesKey]: undefined });
+}
+
+function getInitialStagesKey(workspaceId: string): string {
+  return `${workspaceId}/initialStages`;
 }
 
 /** Stores the account's workspaces. Wipes and returns the local ones whose membership has ended. */
@@ -71,12 +91,9 @@ export async function createSharedWorkspace(
   scope: AccountScope,
   { stages, ...workspace }: NewWorkspace & { id: string },
 ): Promise<void> {
-  const details = await createWorkspace(scope.apiClient, workspace);
-  await runTransaction(createAccountStore(scope, details.id), async (transaction) => {
-    await saveSharedWorkspace(transaction, details);
-    await claimWorkspace(transaction);
-    await createRecords(transaction, 'stage', stages);
-  });
+  // If the response is lost, a refresh finds the workspace and still needs its stages.
+  scope.preferences.setState({ [getInitialStagesKey(workspace.id)]: stages });
+  await saveAccountWorkspace(scope, await createWorkspace(scope.apiClient, workspace));
 }
 
 export async function wipeAccountWorkspaces(scope: AccountScope): Promise<void> {
