@@ -1,5 +1,6 @@
 import { difference, isEqual, omit, pick, pickBy, union } from 'es-toolkit';
 import type { ContactFields } from '../contacts/contact';
+import { formatContactName } from '../contacts/names';
 import {
   buildInitialPosition,
   buildManualPosition,
@@ -41,9 +42,13 @@ export function revertContactChange(
   contact: ContactFields,
   { before, after }: ContactChange,
 ): Partial<ContactFields> {
-  const details = pickBy(omit(before, [...POSITION_FIELDS, 'tagIds']), (_value, field) =>
+  const uneditedDetails = pickBy(omit(before, [...POSITION_FIELDS, 'tagIds']), (_value, field) =>
     isEqual(contact[field], after[field]),
   );
+  // The imported name or company may be the only one that the contact has left.
+  const details = formatContactName({ ...contact, ...uneditedDetails })
+    ? uneditedDetails
+    : omit(uneditedDetails, ['firstName', 'lastName', 'company']);
   const { address } = { ...contact, ...details };
   const hasImportedPin =
     after.geocodeStatus === 'manual' && contact.lat === after.lat && contact.lng === after.lng;

@@ -90,6 +90,14 @@ test('keeps a field that was edited after the import', async () => {
   expect(await findRecord(store, 'contact', id)).toMatchObject({ company: 'Globex', phones: [] });
 });
 
+test('keeps the imported company of a contact whose name was removed', async () => {
+  const { id } = await addContact(store);
+  const runId = await importFile(store, 'Name,Company\nDana Reyes,Acme');
+  await updateContact(store, { id, changes: { firstName: '', lastName: '' } });
+  await undoImport(store, runId);
+  expect(await findRecord(store, 'contact', id)).toMatchObject({ company: 'Acme' });
+});
+
 test('keeps an imported tag that another contact has been given', async () => {
   const runId = await importFile(store, 'Name,Tags\nOkoro,Retail');
   await addContact(store, { tagIds: [(await findOrCreateTag(store, 'Retail')).id] });
