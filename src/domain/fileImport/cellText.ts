@@ -25,9 +25,14 @@ export function abbreviateText(text: string): string {
   return text.length > MAX_ABBREVIATED_LENGTH ? `${start}…` : start;
 }
 
+/** True for what other tools write in place of a missing value, such as `N/A`. */
+export function isEmptyMarker(text: string): boolean {
+  return EMPTY_MARKER.test(text);
+}
+
 function needsEscape(text: string): boolean {
   const content = text.replace(/^'+/, '');
-  return FORMULA_START.test(content) || EMPTY_MARKER.test(content);
+  return FORMULA_START.test(content) || isEmptyMarker(content);
 }
 
 /** Adds the apostrophe that stops a spreadsheet from evaluating `text`. */
@@ -38,7 +43,7 @@ export function escapeCell(text: string): string {
 /** Reverses `escapeCell`, and returns an empty string for a marker such as `N/A`. */
 export function readCell(cell: string): string {
   const text = cleanText(cell);
-  if (EMPTY_MARKER.test(text)) {
+  if (isEmptyMarker(text)) {
     return '';
   }
   return text.startsWith("'") && needsEscape(text) ? text.slice(1) : text;

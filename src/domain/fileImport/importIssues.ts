@@ -23,6 +23,7 @@ const WARNING_CODES = [
   'invalidPhone',
   'invalidCoordinates',
   'unknownCountry',
+  'missingAmount',
   'tagTooLong',
   'tooManyValues',
 ] as const;

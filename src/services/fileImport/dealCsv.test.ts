@@ -51,6 +51,13 @@ describe('value', () => {
     },
   );
 
+  test.each(['n/a', '#N/A', 'NULL', '-'])('imports %s as 0 with a warning', async (cell) => {
+    expect(await previewColumn('Value', [cell])).toMatchObject({
+      deals: [{ value: 0, currency: 'EUR' }],
+      issues: [{ rowNumber: 2, code: 'missingAmount', value: cell }],
+    });
+  });
+
   test('reads 1.234 as thousands in a file with semicolons', async () => {
     expect((await previewColumn('Value', ['1.234'])).deals).toMatchObject([{ value: 1234 }]);
   });

@@ -67,7 +67,9 @@ function selectAddressGroup(groups: CsvColumn[][], cells: string[]): CsvColumn[]
 function readValues(columns: CsvColumn[], cells: string[]): FieldValues {
   const values: FieldValues = {};
   for (const { field, index } of columns) {
-    const text = readCell(cells[index] ?? '');
+    const cell = cells[index] ?? '';
+    // An amount keeps its `N/A`, because importing it as 0 needs a warning.
+    const text = readCell(cell) || (field === 'value' ? cleanText(cell) : '');
     if (field && text) {
       const texts = LIST_FIELDS.has(field) ? splitList(text) : [text];
       values[field] = values[field]?.concat(texts) ?? texts;

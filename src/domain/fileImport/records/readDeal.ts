@@ -4,6 +4,7 @@ import type { LocalDate } from '../../dates';
 import { type DealFields, type DealStatus, MAX_DEAL_VALUE } from '../../deals/deal';
 import { CLOSED_PROBABILITIES } from '../../deals/transitions';
 import { normalizeText } from '../../text';
+import { isEmptyMarker } from '../cellText';
 import type { FieldValues } from '../importFields';
 import type { ReportIssue } from '../importIssues';
 import type { ImportContext } from '../importPreview';
@@ -48,10 +49,11 @@ export function readDeal(
   const expectedClose = readDate(getText(values, 'expectedClose'), options, reportIssue);
   const closedAtText = getText(values, 'closedAt');
   const closeDate = readDate(closedAtText, options, reportIssue) ?? expectedClose;
+  const moneyText = readMoneyText(values, reportIssue);
   const deal = {
     title,
-    value: readValue(getText(values, 'value'), options, reportIssue),
-    currency: readCurrency(values, options, reportIssue),
+    value: readValue(moneyText, options, reportIssue),
+    currency: readCurrency(getText(values, 'currency'), moneyText, options, reportIssue),
     stageId: target.stage.id,
     probability:
       status === 'open'
@@ -99,6 +101,15 @@ function readStatus(text: string, reportIssue: ReportIssue): DealStatus {
   return status ?? 'open';
 }
 
+function readMoneyText(values: FieldValues, reportIssue: ReportIssue): string {
+  const text = getText(values, 'value');
+  if (isEmptyMarker(text)) {
+    reportIssue('missingAmount', text);
+    return '';
+  }
+  return text;
+}
+
 function readValue(
   text: string,
   { decimalSeparator }: DealFormats,
@@ -121,13 +132,18 @@ function readValue(
   return amount;
 }
 
-function readCurrency(values: FieldValues, formats: DealFormats, reportIssue: ReportIssue): string {
-  const { currencyLabel } = splitMoneyText(getText(values, 'value'));
+function readCurrency(
+  text: string,
+  moneyText: string,
+  formats: DealFormats,
+  reportIssue: ReportIssue,
+): string {
+  const { currencyLabel } = splitMoneyText(moneyText);
   // An unknown label may be a multiplier, as in `12k`.
   if (currencyLabel && !findCurrency(currencyLabel, formats.currency)) {
-    reportIssue('invalidAmount', getText(values, 'value'));
+    reportIssue('invalidAmount', moneyText);
   }
-  const label = getText(values, 'currency') || currencyLabel;
+  const label = text || currencyLabel;
   const currency = label ? findCurrency(label, formats.currency) : formats.currency;
   if (!currency) {
     reportIssue('invalidCurrency', label);

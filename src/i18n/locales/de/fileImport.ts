@@ -123,6 +123,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '„%{value}“ ist keine Telefonnummer.',
     invalidCoordinates: '„%{value}“ ist kein Breiten- und Längengrad.',
     unknownCountry: 'Das Land „%{value}“ ist unbekannt.',
+    missingAmount: '„%{value}“ ist kein Betrag, daher wird der Wert auf 0 gesetzt.',
     tagTooLong: 'Das Label „%{value}“ ist länger als %{max} Zeichen.',
     tooManyValues: 'Für „%{value}“ ist kein Platz, da es schon zu viele Werte gibt.',
   },

@@ -119,6 +119,7 @@ export const fileImport = {
     invalidPhone: '“%{value}” is not a phone number.',
     invalidCoordinates: '“%{value}” is not a latitude and longitude.',
     unknownCountry: 'The country “%{value}” is not known.',
+    missingAmount: '“%{value}” is not an amount, so the value is set to 0.',
     tagTooLong: 'The tag “%{value}” is longer than %{max} characters.',
     tooManyValues: 'There are too many values to add “%{value}”.',
   },

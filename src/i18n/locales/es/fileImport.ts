@@ -122,6 +122,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '«%{value}» no es un número de teléfono.',
     invalidCoordinates: '«%{value}» no es una latitud y longitud.',
     unknownCountry: 'No se reconoce el país «%{value}».',
+    missingAmount: '«%{value}» no es un importe, así que el valor queda en 0.',
     tagTooLong: 'La etiqueta «%{value}» tiene más de %{max} caracteres.',
     tooManyValues: 'Hay demasiados valores para añadir «%{value}».',
   },

@@ -123,6 +123,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '« %{value} » n’est pas un numéro de téléphone.',
     invalidCoordinates: '« %{value} » ne correspond pas à une latitude et une longitude.',
     unknownCountry: 'Le pays « %{value} » est inconnu.',
+    missingAmount: '« %{value} » n’est pas un montant. La valeur est donc fixée à 0.',
     tagTooLong: 'L’étiquette « %{value} » dépasse %{max} caractères.',
     tooManyValues: 'Il y a trop de valeurs pour ajouter « %{value} ».',
   },

@@ -121,6 +121,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '“%{value}” non è un numero di telefono.',
     invalidCoordinates: '“%{value}” non indica latitudine e longitudine.',
     unknownCountry: 'Il paese “%{value}” non è riconosciuto.',
+    missingAmount: '“%{value}” non è un importo, quindi il valore è impostato a 0.',
     tagTooLong: 'Il tag “%{value}” supera il limite di %{max} caratteri.',
     tooManyValues: 'Ci sono troppi valori per aggiungere “%{value}”.',
   },

@@ -115,6 +115,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '「%{value}」は電話番号ではありません。',
     invalidCoordinates: '「%{value}」は緯度と経度ではありません。',
     unknownCountry: '国名「%{value}」を認識できません。',
+    missingAmount: '「%{value}」は金額ではないため、0として扱います。',
     tagTooLong: 'タグ「%{value}」が%{max}文字を超えています。',
     tooManyValues: '値が多すぎるため、「%{value}」を追加できません。',
   },

@@ -112,6 +112,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '‘%{value}’ 값은 전화번호가 아닙니다.',
     invalidCoordinates: '‘%{value}’ 값은 위도와 경도가 아닙니다.',
     unknownCountry: '‘%{value}’ 국가를 인식할 수 없습니다.',
+    missingAmount: '‘%{value}’ 값은 금액이 아니므로 0으로 설정됩니다.',
     tagTooLong: '‘%{value}’ 태그가 %{max}자를 초과합니다.',
     tooManyValues: '값이 너무 많아 ‘%{value}’ 항목을 추가할 수 없습니다.',
   },

@@ -122,6 +122,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '‘%{value}’ is geen telefoonnummer.',
     invalidCoordinates: '‘%{value}’ is geen breedte- en lengtegraad.',
     unknownCountry: 'Het land ‘%{value}’ is onbekend.',
+    missingAmount: '‘%{value}’ is geen bedrag, dus de waarde wordt 0.',
     tagTooLong: 'De tag ‘%{value}’ is langer dan %{max} tekens.',
     tooManyValues: 'Er zijn te veel waarden om ‘%{value}’ toe te voegen.',
   },

@@ -118,6 +118,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '“%{value}” não é um número de telefone.',
     invalidCoordinates: '“%{value}” não é uma latitude e longitude.',
     unknownCountry: 'O país “%{value}” não foi reconhecido.',
+    missingAmount: '“%{value}” não é um número, então o valor fica em 0.',
     tagTooLong: 'A etiqueta “%{value}” tem mais de %{max} caracteres.',
     tooManyValues: 'Há valores demais para adicionar “%{value}”.',
   },

@@ -111,6 +111,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidPhone: '“%{value}”不是电话号码。',
     invalidCoordinates: '“%{value}”不是经纬度。',
     unknownCountry: '无法识别国家或地区“%{value}”。',
+    missingAmount: '“%{value}”不是金额，按 0 处理。',
     tagTooLong: '标签“%{value}”超过 %{max} 个字符。',
     tooManyValues: '值过多，无法添加“%{value}”。',
   },
