@@ -51,15 +51,20 @@ export function buildMergedFields(
   };
 }
 
-/** Points the stop of `sourceId` at `targetId`, or drops it if the route already stops there. */
+/** Points the stop of `sourceId` at `targetId`. A route that stops at both keeps one of the two. */
 export function mergeStops(stops: RouteStop[], targetId: string, sourceId: string): RouteStop[] {
-  const hasTargetStop = stops.some((stop) => stop.contactId === targetId);
+  const pairStops = [targetId, sourceId].flatMap((id) =>
+    stops.filter((stop) => stop.contactId === id),
+  );
+  const keptStop =
+    pairStops.find((stop) => stop.status === 'pending' && stop.appointmentTime !== null) ??
+    pairStops.find((stop) => stop.status === 'pending') ??
+    pairStops.find((stop) => stop.status === 'visited') ??
+    pairStops[0];
   return toStoredStops(
-    hasTargetStop
-      ? stops.filter((stop) => stop.contactId !== sourceId)
-      : stops.map((stop) =>
-          stop.contactId === sourceId ? { ...stop, contactId: targetId } : stop,
-        ),
+    stops
+      .filter((stop) => stop === keptStop || !pairStops.includes(stop))
+      .map((stop) => (stop === keptStop ? { ...stop, contactId: targetId } : stop)),
   );
 }
 

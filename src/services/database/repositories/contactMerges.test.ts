@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { ENTITY_NAMES } from '../entityTables';
 import { findRecord, listRecords } from '../recordReads';
-import { createRecord } from '../recordWrites';
+import { createRecord, deleteRecords } from '../recordWrites';
 import type { WorkspaceStore } from '../workspaceStore';
 import { mergeContacts, previewMerge, undoMerge } from './contactMerges';
 import { setManualPosition } from './contactPositions';
@@ -99,6 +99,14 @@ it('moves deals and activities', async () => {
 
 it('moves a stop', async () => {
   await addRoute([sourceId]);
+
+  await mergePair();
+
+  expect(await listRecords(store, 'route')).toMatchObject([{ stops: [{ contactId: targetId }] }]);
+});
+
+it('moves the stop of a deleted route', async () => {
+  await deleteRecords(store, 'route', [(await addRoute([sourceId])).id]);
 
   await mergePair();
 

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { ENTITY_TABLES } from '../entityTables';
-import { listActiveRecords, listRecords } from '../recordReads';
+import { listRecords } from '../recordReads';
 import { updateRecords } from '../recordWrites';
 import { routes } from '../schema/routes';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -59,12 +59,13 @@ export async function countTeammateRoutes(
   contactId: string,
 ): Promise<number> {
   const allRoutes = await listRoutesWithStop(store, contactId);
-  return allRoutes.filter((route) => route.ownerId !== store.userId).length;
+  return allRoutes.filter((route) => !route.deleted && route.ownerId !== store.userId).length;
 }
 
+/** Includes deleted routes, which can be restored. */
 function listRoutesWithStop(store: WorkspaceStore, contactId: string): Promise<Route[]> {
   const hasStop = sql`EXISTS (
     SELECT 1 FROM json_each(${routes.stops}) WHERE value ->> 'contactId' = ${contactId}
   )`;
-  return listActiveRecords(store, 'route', hasStop);
+  return listRecords(store, 'route', hasStop);
 }
