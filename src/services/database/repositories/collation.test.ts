@@ -39,3 +39,12 @@ test('new contacts follow the current language', async () => {
 
   expect(await listLastNames()).toEqual(['陈', '张']);
 });
+
+test('a change of language notifies the tag queries', async () => {
+  const listener = jest.fn();
+  store.database.subscribe(listener);
+
+  await setSortLanguage(store, 'zh');
+
+  expect(listener).toHaveBeenCalledWith(new Set(['tag']));
+});

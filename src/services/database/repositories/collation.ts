@@ -19,6 +19,8 @@ export function setSortLanguage(store: WorkspaceStore, language: Language): Prom
         'contact',
         await database.orm.select().from(contacts).where(HAS_NON_ASCII_TEXT),
       );
+      // Tags are sorted when they are read.
+      database.publishChange('tag');
     }
   });
 }
