@@ -1,9 +1,9 @@
-import { minBy, union, without } from 'es-toolkit';
+import { difference, minBy, union, without } from 'es-toolkit';
 import { type AnyObjectSchema, object } from 'yup';
-import { RECORD_COLORS } from '@/constants/colors';
-import type { Translate } from '@/i18n/messages';
 import { buildTextSchema } from '../validation';
 import { MAX_TAG_NAME_LENGTH, MAX_TAGS_PER_RECORD, type TagFields } from './tag';
+import { RECORD_COLORS } from '@/constants/colors';
+import type { Translate } from '@/i18n/messages';
 
 /** Ignores case and surrounding spaces. Accents count, because they distinguish words. */
 export function findTagByName<Tag extends TagFields>(tags: Tag[], name: string): Tag | undefined {
@@ -23,6 +23,16 @@ export function setTagId(tagIds: string[], tagId: string, isAttached: boolean): 
     return without(tagIds, tagId);
   }
   return tagIds.length < MAX_TAGS_PER_RECORD ? union(tagIds, [tagId]) : tagIds;
+}
+
+/** Applies to `tagIds` the additions and removals that turned `originalIds` into `editedIds`. */
+export function applyTagEdit(
+  tagIds: string[],
+  originalIds: string[],
+  editedIds: string[],
+): string[] {
+  const keptIds = difference(tagIds, difference(originalIds, editedIds));
+  return union(keptIds, difference(editedIds, originalIds)).slice(0, MAX_TAGS_PER_RECORD);
 }
 
 export function buildTagFormSchema(t: Translate, otherTags: TagFields[]): AnyObjectSchema {

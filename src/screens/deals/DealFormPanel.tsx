@@ -76,7 +76,7 @@ function DealForm({
     if (deal) {
       // Only edited fields are written, so a teammate's change that synced meanwhile survives.
       const changes = pickChangedFields(fromDealFormValues(initialValues, separator), details);
-      await updateDeal.mutateAsync({ id: deal.id, changes });
+      await updateDeal.mutateAsync({ id: deal.id, changes, originalTagIds: initialValues.tagIds });
       inspector.popPanel();
     } else {
       const newDeal = await createDeal.mutateAsync(details);

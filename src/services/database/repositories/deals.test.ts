@@ -159,3 +159,11 @@ test('lists the open deals of a contact before its closed ones', async () => {
 
   expect(deals.map((deal) => deal.status)).toEqual(['open', 'won']);
 });
+
+test('an edit of the tags keeps a tag that synced while the form was open', async () => {
+  const { id } = await addDeal(store, { tagIds: ['removed', 'synced'] });
+
+  await updateDeal(store, { id, changes: { tagIds: ['added'] }, originalTagIds: ['removed'] });
+
+  expect(await findDeal(store, id)).toMatchObject({ tagIds: ['synced', 'added'] });
+});

@@ -18,12 +18,15 @@ import {
   getStageChanges,
 } from '@/domain/deals/transitions';
 import { resolveStage, type Stage } from '@/domain/stages/stage';
+import { applyTagEdit } from '@/domain/tags/tagRules';
 
 export type NewDeal = Pick<DealFields, 'contactId' | 'title' | 'currency'> & Partial<DealFields>;
 
 export interface DealUpdate {
   id: string;
   changes: Partial<DealFields>;
+  /** The tags that `changes.tagIds` was edited from, if sync may have changed them since. */
+  originalTagIds?: string[];
 }
 
 export interface StageMove {
@@ -72,7 +75,10 @@ export function createDeal(store: WorkspaceStore, deal: NewDeal): Promise<Deal> 
 }
 
 /** Applies the probability rules to `changes`. A deal's activities follow it to a new contact. */
-export function updateDeal(store: WorkspaceStore, { id, changes }: DealUpdate): Promise<void> {
+export function updateDeal(
+  store: WorkspaceStore,
+  { id, changes, originalTagIds }: DealUpdate,
+): Promise<void> {
   return runTransaction(store, async (transaction) => {
     const stages = await listStages(transaction);
     await updateRecords(transaction, 'deal', [id], (deal) => {
@@ -83,7 +89,9 @@ export function updateDeal(store: WorkspaceStore, { id, changes }: DealUpdate): 
         status === 'open'
           ? (changes.probability ?? moved.probability)
           : CLOSED_PROBABILITIES[status];
-      return { ...changes, stageId: stage.id, probability };
+      const tagIds =
+        changes.tagIds && applyTagEdit(deal.tagIds, originalTagIds ?? deal.tagIds, changes.tagIds);
+      return { ...changes, stageId: stage.id, probability, tagIds };
     });
     if (changes.contactId) {
       await reassignActivities(transaction, id, changes.contactId);
