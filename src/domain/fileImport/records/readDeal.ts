@@ -1,18 +1,17 @@
 import type { ContactDetails } from '../../contacts/contact';
 import { formatContactName, formatPersonName } from '../../contacts/names';
 import type { LocalDate } from '../../dates';
-import { type DealFields, type DealStatus, MAX_DEAL_VALUE } from '../../deals/deal';
+import type { DealFields, DealStatus } from '../../deals/deal';
 import { CLOSED_PROBABILITIES } from '../../deals/transitions';
 import { normalizeText } from '../../text';
-import { isEmptyMarker } from '../cellText';
 import type { FieldValues } from '../importFields';
 import type { ReportIssue } from '../importIssues';
 import type { ImportContext } from '../importPreview';
 import { DATE_SYNTAX, toInstant } from '../values/dateText';
 import { listPossibleValues } from '../values/formatInference';
-import { AMOUNT_SYNTAX, findCurrency, splitMoneyText } from '../values/moneyText';
 import type { DealFormats } from './dealFormats';
 import { type ImportedContact, readContactFields } from './readContact';
+import { readMoney } from './readMoney';
 import { getText } from './readRow';
 import { findStatus, resolveStageTarget } from './stageMapping';
 
@@ -49,11 +48,9 @@ export function readDeal(
   const expectedClose = readDate(getText(values, 'expectedClose'), options, reportIssue);
   const closedAtText = getText(values, 'closedAt');
   const closeDate = readDate(closedAtText, options, reportIssue) ?? expectedClose;
-  const moneyText = readMoneyText(values, reportIssue);
   const deal = {
     title,
-    value: readValue(moneyText, options, reportIssue),
-    currency: readCurrency(getText(values, 'currency'), moneyText, options, reportIssue),
+    ...readMoney(values, options, reportIssue),
     stageId: target.stage.id,
     probability:
       status === 'open'
@@ -99,56 +96,6 @@ function readStatus(text: string, reportIssue: ReportIssue): DealStatus {
     reportIssue('invalidStatus', text);
   }
   return status ?? 'open';
-}
-
-function readMoneyText(values: FieldValues, reportIssue: ReportIssue): string {
-  const text = getText(values, 'value');
-  if (isEmptyMarker(text)) {
-    reportIssue('missingAmount', text);
-    return '';
-  }
-  return text;
-}
-
-function readValue(
-  text: string,
-  { decimalSeparator }: DealFormats,
-  reportIssue: ReportIssue,
-): number {
-  if (!text) {
-    return 0;
-  }
-  const amounts = listPossibleValues(
-    splitMoneyText(text).amountText,
-    AMOUNT_SYNTAX,
-    decimalSeparator.format,
-  );
-  const [amount = Infinity] = amounts;
-  if (amounts.length > 1) {
-    reportIssue('ambiguousAmount', text);
-  } else if (amount > MAX_DEAL_VALUE) {
-    reportIssue('invalidAmount', text);
-  }
-  return amount;
-}
-
-function readCurrency(
-  text: string,
-  moneyText: string,
-  formats: DealFormats,
-  reportIssue: ReportIssue,
-): string {
-  const { currencyLabel } = splitMoneyText(moneyText);
-  // An unknown label may be a multiplier, as in `12k`.
-  if (currencyLabel && !findCurrency(currencyLabel, formats.currency)) {
-    reportIssue('invalidAmount', moneyText);
-  }
-  const label = text || currencyLabel;
-  const currency = label ? findCurrency(label, formats.currency) : formats.currency;
-  if (!currency) {
-    reportIssue('invalidCurrency', label);
-  }
-  return currency ?? formats.currency;
 }
 
 function readDate(
