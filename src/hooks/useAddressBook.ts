@@ -5,8 +5,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useAppForeground } from './useAppForeground';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import { useStoreQuery } from './useStoreQuery';
 import { showErrorToast } from '@/components/ui/toast';
@@ -47,14 +46,7 @@ export const addressBookQueryKeys = {
 export function useAddressBookAccess(): UseQueryResult<AddressBookAccess> {
   const { addressBook } = useAdapters();
   const queryClient = useQueryClient();
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void queryClient.invalidateQueries({ queryKey: addressBookQueryKeys.all });
-      }
-    });
-    return () => subscription.remove();
-  }, [queryClient]);
+  useAppForeground(() => queryClient.invalidateQueries({ queryKey: addressBookQueryKeys.all }));
   return useQuery({
     queryKey: addressBookQueryKeys.access,
     queryFn: () => addressBook.getAccess(),

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useOpenWorkspace, useVisibleWorkspaces } from './useSession';
+import { buildTranslatedStages } from './useWorkspaces';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters, useServices } from '@/context/ServicesContext';
 import { useWorkspace, useWorkspaceStore } from '@/context/WorkspaceContext';
 import { BackupError } from '@/domain/backup/backupFormat';
-import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { buildBackupFile } from '@/services/backup/writeBackup';
 
@@ -36,7 +36,7 @@ export function useRestoreBackup(): UseMutationResult<void, Error, void> {
     const workspaceId = await restoreBackup(database, file, {
       buildName: (name) => (usedNames?.includes(name) ? t('backup.restoredName', { name }) : name),
       photoStorage: adapters.photoStorage,
-      defaultStages: buildDefaultStages((key) => t(`common.defaultStages.${key}`)),
+      defaultStages: buildTranslatedStages(t),
     });
     await openWorkspace(workspaceId);
     showToast(t('backup.restored'));

@@ -1,9 +1,9 @@
-import { showToast } from '@/components/ui/toast';
+import { useDeleteContacts, useRestoreContacts } from './useContacts';
+import { useUndoToast } from './useUndoToast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { countDependentRecords } from '@/services/database/repositories/contacts';
-import { useDeleteContacts, useRestoreContacts } from './useContacts';
 
 interface DeletionRequest {
   ids: string[];
@@ -14,6 +14,7 @@ interface DeletionRequest {
 /** Returns a function that asks for confirmation, deletes contacts and offers Undo. */
 export function useContactDeletion(): (request: DeletionRequest) => Promise<void> {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const store = useWorkspaceStore();
   const requestConfirmation = useConfirmation();
   const deleteContacts = useDeleteContacts();
@@ -45,10 +46,9 @@ export function useContactDeletion(): (request: DeletionRequest) => Promise<void
     deleteContacts.mutate(ids, {
       onSuccess: () => {
         onDeleted();
-        showToast(t('contacts.deletion.done', { count: ids.length }), {
-          label: t('common.undo'),
-          onPress: () => restoreContacts.mutate(ids),
-        });
+        showUndoToast(t('contacts.deletion.done', { count: ids.length }), () =>
+          restoreContacts.mutate(ids),
+        );
       },
     });
   };

@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { useUpdateDeal } from './useDeals';
 import { useStoreMutation } from './useStoreMutation';
-import { showToast } from '@/components/ui/toast';
+import { useUndoToast } from './useUndoToast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
@@ -35,6 +35,7 @@ export interface DealActions {
 
 export function useDealActions(): DealActions {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const requestConfirmation = useConfirmation();
   const updateMutation = useUpdateDeal();
   const moveMutation = useStoreMutation(moveDealToStage);
@@ -42,10 +43,6 @@ export function useDealActions(): DealActions {
   const reopenMutation = useStoreMutation(reopenDeal);
   const deleteMutation = useStoreMutation(deleteDeals);
   const restoreMutation = useStoreMutation(restoreDeals);
-
-  function showUndoToast(message: string, onUndo: () => void): void {
-    showToast(message, { label: t('common.undo'), onPress: onUndo });
-  }
 
   function restoreStatus(deal: Deal): void {
     updateMutation.mutate({ id: deal.id, changes: pick(deal, STATUS_FIELDS) });

@@ -2,8 +2,8 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import useLatestCallback from 'use-latest-callback';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import { useStoreQuery } from './useStoreQuery';
+import { useUndoToast } from './useUndoToast';
 import { useWorkspacePreference } from './useWorkspacePreference';
-import { showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import {
@@ -38,6 +38,7 @@ export function useDuplicatePairs(): UseQueryResult<DuplicatePair[]> {
 /** Returns a function that hides a pair on this device and offers Undo. */
 export function useDismissDuplicatePair(): (pairId: string) => void {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const [storedIds, setDismissedIds] = useWorkspacePreference<string[]>(DISMISSED_PAIRS_KEY);
   const dismissedIds = storedIds ?? [];
   const restorePair = useLatestCallback((pairId: string) =>
@@ -45,10 +46,7 @@ export function useDismissDuplicatePair(): (pairId: string) => void {
   );
   return (pairId) => {
     setDismissedIds([...dismissedIds, pairId]);
-    showToast(t('duplicates.dismissed'), {
-      label: t('common.undo'),
-      onPress: () => restorePair(pairId),
-    });
+    showUndoToast(t('duplicates.dismissed'), () => restorePair(pairId));
   };
 }
 
@@ -66,6 +64,7 @@ export function useMergePreview(
 /** Merges two contacts and offers Undo. */
 export function useMergeContacts(): StoreMutation<MergeRequest> {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const queryClient = useQueryClient();
   const queryKey = duplicateQueryKeys.pairs(useWorkspaceStore().workspaceId);
 
@@ -76,9 +75,6 @@ export function useMergeContacts(): StoreMutation<MergeRequest> {
   return useStoreMutation(async (store, request: MergeRequest) => {
     const receipt = await mergeContacts(store, request);
     void queryClient.invalidateQueries({ queryKey });
-    showToast(t('duplicates.merge.done'), {
-      label: t('common.undo'),
-      onPress: () => undoMutation.mutate(receipt),
-    });
+    showUndoToast(t('duplicates.merge.done'), () => undoMutation.mutate(receipt));
   });
 }

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ACTIVITY_TOPICS } from './useActivities';
 import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 import { useCurrentMinute } from './useToday';
 import { useFirstWeekday } from './useWeek';
@@ -27,7 +28,6 @@ import {
 } from '@/services/database/repositories/insightSources';
 
 const DEAL_TOPICS = ['deal', 'contact', 'stage'] as const;
-const ACTIVITY_TOPICS = ['activity', 'contact'] as const;
 
 interface FigureQueries<Total, Item> {
   totalQuery: UseQueryResult<Total>;
@@ -37,7 +37,7 @@ interface FigureQueries<Total, Item> {
 export function useInsightSources(): UseQueryResult<InsightSources> {
   return useStoreQuery({
     queryKey: ['insights', 'sources'],
-    topics: ['deal', ...ACTIVITY_TOPICS],
+    topics: ACTIVITY_TOPICS,
     queryFn: getInsightSources,
   });
 }
@@ -69,7 +69,7 @@ export function useActivityInsights(criteria: ActivityCriteria): UseQueryResult<
   const currentMinute = useCurrentMinute();
   return useStoreQuery({
     queryKey: ['insights', 'activities', criteria, weekStartsOn, currentMinute],
-    topics: ['member', ...ACTIVITY_TOPICS],
+    topics: ['activity', 'contact', 'member'],
     queryFn: (store) => getActivityInsights(store, criteria, weekStartsOn),
     keepsPreviousData: true,
   });
@@ -97,12 +97,12 @@ export function useFigureActivities(
   const [mountMinute] = useState(useCurrentMinute());
   const totalQuery = useStoreQuery({
     queryKey: ['insights', 'activityFigure', criteria, mountMinute],
-    topics: ['deal', ...ACTIVITY_TOPICS],
+    topics: ACTIVITY_TOPICS,
     queryFn: (store) => countFigureActivities(store, criteria),
   });
   const listQuery = usePagedStoreQuery({
     queryKey: ['insights', 'figureActivities', criteria, mountMinute],
-    topics: ['deal', ...ACTIVITY_TOPICS],
+    topics: ACTIVITY_TOPICS,
     queryFn: (store, page) => listFigureActivities(store, criteria, page),
   });
   return { totalQuery, listQuery };

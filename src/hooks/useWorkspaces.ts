@@ -33,7 +33,7 @@ export function getDeviceCurrency(): string {
   return getLocales()[0].currencyCode ?? FALLBACK_CURRENCY;
 }
 
-function buildTranslatedStages(t: Translate): StageFields[] {
+export function buildTranslatedStages(t: Translate): StageFields[] {
   return buildDefaultStages((key) => t(`common.defaultStages.${key}`));
 }
 

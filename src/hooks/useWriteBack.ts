@@ -9,6 +9,7 @@ import { addressBookQueryKeys } from './useAddressBook';
 import { useSettings } from './useSettings';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import { useStoreQuery } from './useStoreQuery';
+import { useUndoToast } from './useUndoToast';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -80,13 +81,11 @@ export function useApplyWriteBack(
 /** Removes a contact's link to the address book and offers Undo. */
 export function useUnlinkContact(): StoreMutation<string> {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const restoreLinks = useStoreMutation(saveDeviceLinks);
   return useStoreMutation(async (store, contactId: string) => {
     const links = await unlinkContact(store, contactId);
-    showToast(t('deviceContacts.writeBack.unlinked'), {
-      label: t('common.undo'),
-      onPress: () => restoreLinks.mutate(links),
-    });
+    showUndoToast(t('deviceContacts.writeBack.unlinked'), () => restoreLinks.mutate(links));
   });
 }
 
