@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Instant } from './records';
 
-export const RETENTION_DAYS = 30;
+const RETENTION_DAYS = 30;
 
 /** A record that was deleted before this instant can no longer be restored. */
 export function getRetentionCutoff(currentTime: number): Instant {

@@ -1,6 +1,7 @@
 import { deburr } from 'es-toolkit';
 
 const ASCII_TEXT = /^[ -~]*$/;
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 
 /** Folds case, accents and character width, for searching, sorting and matching. */
 export function normalizeText(text: string): string {
@@ -17,4 +18,9 @@ export function joinNonEmpty(parts: (string | null | undefined)[], separator = '
 
 export function trimToNull(text: string): string | null {
   return text.trim() || null;
+}
+
+/** Never leaves half of a surrogate pair, which the server rejects. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(LONE_SURROGATE, '');
 }

@@ -14,8 +14,6 @@ interface Props {
   isSelected?: boolean;
   /** Set it to true or false to show a checkbox. */
   isChecked?: boolean;
-  /** Replaces the stage pill. */
-  trailing?: ReactNode;
   onPress: (contact: ContactSummary) => void;
   onLongPress?: (contact: ContactSummary) => void;
 }
@@ -24,7 +22,6 @@ export const ContactCard = memo(function ContactCard({
   contact,
   isSelected,
   isChecked,
-  trailing,
   onPress,
   onLongPress,
 }: Props): ReactNode {
@@ -50,7 +47,7 @@ export const ContactCard = memo(function ContactCard({
             </Text>
           )}
         </Column>
-        {trailing ?? <StagePill stageId={contact.stageId} />}
+        <StagePill stageId={contact.stageId} />
       </Row>
     </Card>
   );

@@ -2,7 +2,12 @@ import { pick } from 'es-toolkit';
 import { type AnyObjectSchema, object, string } from 'yup';
 import { type DealFields, MAX_DEAL_VALUE } from './deal';
 import { buildProbabilitySchema, parseProbability } from './probability';
-import { type DecimalSeparator, formatAmountInput, parseAmount } from '@/domain/money/parseAmount';
+import {
+  type DecimalSeparator,
+  formatAmountInput,
+  formatExampleAmount,
+  parseAmount,
+} from '@/domain/money/parseAmount';
 import { buildTextSchema } from '@/domain/validation';
 import type { Translate } from '@/i18n/messages';
 
@@ -14,10 +19,8 @@ export type DealFormValues = Omit<DealDetails, 'value' | 'probability'> & {
   probability: string;
 };
 
-const EXAMPLE_AMOUNT = 1250.5;
-
 export function buildDealFormSchema(t: Translate, separator: DecimalSeparator): AnyObjectSchema {
-  const example = formatAmountInput(EXAMPLE_AMOUNT, separator);
+  const example = formatExampleAmount(separator);
   return object({
     title: buildTextSchema(t).required(t('deals.form.titleRequired')),
     contactId: string().required(t('deals.form.contactRequired')),

@@ -8,7 +8,7 @@ import {
 } from '@/domain/dates';
 import type { Instant } from '@/domain/records';
 
-export const IDLE_THRESHOLD_DAYS = 14;
+const IDLE_THRESHOLD_DAYS = 14;
 
 export interface DealActivityDates {
   /** The earliest due date among the deal's open follow-ups. */

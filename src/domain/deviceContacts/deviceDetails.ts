@@ -7,9 +7,9 @@ import { cleanText } from '../fileImport/cellText';
 import { findCountryCode } from '../fileImport/values/countries';
 import { splitAddress } from '../fileImport/values/splitAddress';
 import { MAX_TEXT_LENGTH } from '../records';
+import { truncateText } from '../text';
 import type { DeviceAddress, DeviceContact, DeviceEntry } from './deviceContact';
 
-const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 const findCachedCountryCode = memoize(findCountryCode);
 
 /** Converts `contact` to values that the server accepts. The work address is preferred. */
@@ -49,7 +49,7 @@ export function splitStreet(street: string): Pick<Address, 'line1' | 'line2'> {
 
 export function toFieldText(text: string): string {
   const line = cleanText(text).replaceAll('\n', ' ');
-  return line.slice(0, MAX_TEXT_LENGTH).replace(LONE_SURROGATE, '').trim();
+  return truncateText(line, MAX_TEXT_LENGTH).trim();
 }
 
 function toFieldTexts(entries: DeviceEntry<string>[]): string[] {

@@ -1,4 +1,4 @@
-export const ADDRESS_FIELDS = [
+const ADDRESS_FIELDS = [
   'address',
   'street',
   'houseNumber',

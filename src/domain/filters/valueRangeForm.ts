@@ -1,10 +1,13 @@
-import { type DecimalSeparator, formatAmountInput, parseAmount } from '../money/parseAmount';
+import {
+  type DecimalSeparator,
+  formatAmountInput,
+  formatExampleAmount,
+  parseAmount,
+} from '../money/parseAmount';
 import type { ValueRange } from './recordFilter';
 import type { Translate } from '@/i18n/messages';
 
 export type ValueRangeInput = Record<keyof ValueRange, string>;
-
-const EXAMPLE_AMOUNT = 1250.5;
 
 export function formatValueRangeInput(
   { currency, min, max }: ValueRange,
@@ -35,7 +38,7 @@ export function validateValueRange(
   for (const bound of ['min', 'max'] as const) {
     if (input[bound].trim() !== '' && range[bound] === null) {
       errors[bound] = t('map.filters.value.invalidAmount', {
-        example: formatAmountInput(EXAMPLE_AMOUNT, separator),
+        example: formatExampleAmount(separator),
       });
     }
   }

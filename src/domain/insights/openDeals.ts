@@ -12,7 +12,7 @@ import {
 export const FORECAST_MONTH_COUNT = 6;
 
 /** Open deals that are expected before today, after the last forecast month, or on no date. */
-export const UNCHARTED_BUCKETS = ['overdue', 'later', 'undated'] as const;
+const UNCHARTED_BUCKETS = ['overdue', 'later', 'undated'] as const;
 export type UnchartedBucket = (typeof UNCHARTED_BUCKETS)[number];
 
 export interface Forecast {

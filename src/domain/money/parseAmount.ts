@@ -34,3 +34,8 @@ export function parseAmount(text: string, decimalSeparator: DecimalSeparator): n
 export function formatAmountInput(amount: number, decimalSeparator: DecimalSeparator): string {
   return amount.toFixed(toCents(amount) % 100 === 0 ? 0 : 2).replace('.', decimalSeparator);
 }
+
+/** A valid input, for the message about an invalid one. */
+export function formatExampleAmount(decimalSeparator: DecimalSeparator): string {
+  return formatAmountInput(1250.5, decimalSeparator);
+}

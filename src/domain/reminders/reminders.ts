@@ -17,7 +17,7 @@ import type { Translate } from '@/i18n/messages';
 export const MAX_SCHEDULED_REMINDERS = 64;
 /** A date with more follow-ups gets one summary instead of one reminder for each. */
 export const MAX_SEPARATE_FOLLOW_UPS = 3;
-export const FOLLOW_UP_REMINDER_TIME: LocalTime = '09:00';
+const FOLLOW_UP_REMINDER_TIME: LocalTime = '09:00';
 export const APPOINTMENT_LEAD_MINUTES = 30;
 
 export interface ReminderTarget {

@@ -6,9 +6,12 @@ import { RECORD_COLORS } from '@/constants/colors';
 import type { Translate } from '@/i18n/messages';
 
 /** Ignores case and surrounding spaces. Accents count, because they distinguish words. */
+export function normalizeTagName(name: string): string {
+  return name.trim().normalize('NFC').toLowerCase();
+}
+
 export function findTagByName<Tag extends TagFields>(tags: Tag[], name: string): Tag | undefined {
-  const foldName = (text: string): string => text.trim().normalize('NFC').toLowerCase();
-  return tags.find((tag) => foldName(tag.name) === foldName(name));
+  return tags.find((tag) => normalizeTagName(tag.name) === normalizeTagName(name));
 }
 
 export function pickLeastUsedColor(records: { color: string }[]): string {

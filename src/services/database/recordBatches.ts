@@ -10,7 +10,7 @@ import type { EntityName, EntityRecord } from '@/domain/entities';
 export async function readRecordBatches<Name extends EntityName>(
   store: WorkspaceStore,
   entity: Name,
-  handleBatch: (records: EntityRecord<Name>[]) => void,
+  handleBatch: (records: EntityRecord<Name>[]) => void | Promise<void>,
   { includesDeleted = false } = {},
 ): Promise<void> {
   const table = ENTITY_TABLES[entity as EntityName];
@@ -24,6 +24,6 @@ export async function readRecordBatches<Name extends EntityName>(
     ROWS_PER_STATEMENT,
   )) {
     const recordsById = await getRecordsById(store, entity, ids);
-    handleBatch(compact(ids.map((id) => recordsById.get(id))));
+    await handleBatch(compact(ids.map((id) => recordsById.get(id))));
   }
 }

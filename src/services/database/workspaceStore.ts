@@ -1,4 +1,5 @@
 import type { Database } from './database';
+import { type LocalDate, toLocalDate } from '@/domain/dates';
 
 /** The database as one user sees one workspace. Every repository function takes it first. */
 export interface WorkspaceStore {
@@ -15,6 +16,10 @@ export function createWorkspaceStore(
   userId: string,
 ): WorkspaceStore {
   return { database, workspaceId, userId, getDeviceTime: () => Date.now() };
+}
+
+export function getCurrentDate(store: WorkspaceStore): LocalDate {
+  return toLocalDate(new Date(store.getDeviceTime()));
 }
 
 /** Runs `work` atomically. `work` must use `transaction`, because `store` waits for it to end. */

@@ -4,12 +4,11 @@ import {
   readContactRows,
   readDealRows,
 } from './exportRows';
-import { toLocalDate } from '@/domain/dates';
 import { ACTIVITY_COLUMNS, CONTACT_COLUMNS, DEAL_COLUMNS } from '@/domain/fileExport/csvColumns';
 import { type CsvColumns, formatCsvHeader, formatCsvRows } from '@/domain/fileExport/csvFormat';
 import { formatVcard } from '@/domain/fileExport/vcardFormat';
 import type { DecimalSeparator } from '@/domain/money/parseAmount';
-import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { getCurrentDate, type WorkspaceStore } from '@/services/database/workspaceStore';
 import type { SharedFile } from '@/services/device/files';
 
 export type ExportKind = 'contactsCsv' | 'contactsVcard' | 'dealsCsv' | 'activitiesCsv';
@@ -19,7 +18,7 @@ export function buildExportFile(
   kind: ExportKind,
   decimalSeparator: DecimalSeparator,
 ): SharedFile {
-  const date = toLocalDate(new Date(store.getDeviceTime()));
+  const date = getCurrentDate(store);
 
   function buildCsvFile<Row>(
     subject: string,

@@ -1,5 +1,5 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
-import { isActiveRecord } from '../conditions';
+import { isActiveRecord, matchesSearch } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
@@ -22,7 +22,7 @@ export const NEXT_FOLLOW_UP_DUE = sql<LocalDate | null>`(
     AND activities.follow_up_due IS NOT NULL
 )`;
 
-export const LAST_ACTIVITY_AT = sql<string>`max(deals.created_at, coalesce((
+const LAST_ACTIVITY_AT = sql<string>`max(deals.created_at, coalesce((
   SELECT max(activities.at) FROM activities
   WHERE activities.workspace_id = deals.workspace_id AND activities.deal_id = deals.id
     AND activities.deleted = 0
@@ -41,6 +41,11 @@ export function isVisibleDeal(store: WorkspaceStore): SQL | undefined {
     isActiveRecord(store, contacts),
     eq(contacts.id, deals.contactId),
   );
+}
+
+/** Matches the deal's title and its contact. */
+export function matchesDealSearch(search: string): SQL | undefined {
+  return matchesSearch(sql`${deals.searchText} || ' ' || ${contacts.searchText}`, search);
 }
 
 /** `condition` and `order` may refer to `deals` and `contacts`. */

@@ -142,7 +142,7 @@ function toSharedWorkspace({
   return { id, name, ownerId, currency, createdAt, isSolo: false };
 }
 
-export function listFormerMembers(store: WorkspaceStore): Promise<FormerMember[]> {
+function listFormerMembers(store: WorkspaceStore): Promise<FormerMember[]> {
   return store.database.orm
     .select({ userId: formerMembers.userId, name: formerMembers.name })
     .from(formerMembers)
