@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { useUpdateActivity } from './useActivities';
-import { showToast } from '@/components/ui/toast';
+import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import type { ActivityFields } from '@/domain/activities/activity';
 import type { FollowUp } from '@/domain/activities/followUps';
@@ -14,18 +14,17 @@ export interface FollowUpActions {
 
 export function useFollowUpActions({ id, followUpDue }: FollowUp): FollowUpActions {
   const { t, formatLongDate } = useI18n();
+  const showUndoToast = useUndoToast();
   const updateActivity = useUpdateActivity();
 
   function updateFollowUp(changes: Partial<ActivityFields>, message: string): Promise<void> {
-    const undoAction = {
-      label: t('common.undo'),
-      onPress: () => updateActivity.mutate({ id, changes: { followUpDue, followUpDone: false } }),
-    };
+    const restoreFollowUp = (): void =>
+      updateActivity.mutate({ id, changes: { followUpDue, followUpDone: false } });
     // The write can unmount the caller, and `mutate` skips its callbacks after an unmount.
     // A failure already shows a toast.
     return updateActivity
       .mutateAsync({ id, changes })
-      .then(() => showToast(message, undoAction), noop);
+      .then(() => showUndoToast(message, restoreFollowUp), noop);
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import { useStoreQuery } from './useStoreQuery';
-import { showToast } from '@/components/ui/toast';
+import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -52,15 +52,12 @@ export function useSaveActivityWithPhotos(): StoreMutation<ActivitySubmission, A
 /** Returns a function that deletes a photo and offers to undo it. */
 export function usePhotoDeletion(): (photoId: string) => void {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const deletion = useStoreMutation(deletePhoto);
   const restoration = useStoreMutation(restorePhoto);
   return (photoId) =>
     deletion.mutate(photoId, {
-      onSuccess: () =>
-        showToast(t('photos.deleted'), {
-          label: t('common.undo'),
-          onPress: () => restoration.mutate(photoId),
-        }),
+      onSuccess: () => showUndoToast(t('photos.deleted'), () => restoration.mutate(photoId)),
     });
 }
 

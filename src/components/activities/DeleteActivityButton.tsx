@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useDeleteActivity, useRestoreActivity } from '@/hooks/useActivities';
+import { useUndoToast } from '@/hooks/useUndoToast';
 
 interface Props {
   activityId: string;
@@ -11,15 +11,13 @@ interface Props {
 
 export function DeleteActivityButton({ activityId, onDeleted }: Props): ReactNode {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const deleteActivity = useDeleteActivity();
   const restoreActivity = useRestoreActivity();
 
   function handleDeleted(): void {
     onDeleted();
-    showToast(t('activities.deleted'), {
-      label: t('common.undo'),
-      onPress: () => restoreActivity.mutate(activityId),
-    });
+    showUndoToast(t('activities.deleted'), () => restoreActivity.mutate(activityId));
   }
 
   return (

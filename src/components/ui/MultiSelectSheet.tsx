@@ -1,15 +1,14 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useI18n } from '@/context/I18nContext';
 import { Button } from './Button';
 import { type Option, OptionList } from './OptionList';
 import { Sheet } from './Sheet';
+import { useI18n } from '@/context/I18nContext';
 
 interface Props<Value> {
   title: string;
   options: Option<Value>[];
   value: Value[];
-  emptyState?: ReactNode;
   /** Called after every tap, so the result of a filter is visible at once. */
   onChange: (value: Value[]) => void;
   onClose: () => void;
@@ -19,7 +18,6 @@ export function MultiSelectSheet<Value extends string | number>({
   title,
   options,
   value,
-  emptyState,
   onChange,
   onClose,
 }: Props<Value>): ReactNode {
@@ -44,7 +42,6 @@ export function MultiSelectSheet<Value extends string | number>({
         role="checkbox"
         options={options}
         selectedValues={value}
-        emptyState={emptyState}
         onPress={(pressedValue) => onChange(xor(value, [pressedValue]))}
       />
     </Sheet>

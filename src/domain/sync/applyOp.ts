@@ -2,7 +2,7 @@ import { difference, omit, union } from 'es-toolkit';
 import { isSameLocation } from '../contacts/address';
 import type { ContactFields } from '../contacts/contact';
 import { POSITION_FIELDS } from '../contacts/position';
-import type { DealStatus } from '../deals/deal';
+import { CLOSED_PROBABILITIES } from '../deals/transitions';
 import type { EntityName, EntityRecord } from '../entities';
 import { isCreateOp, type SyncOp, type SyncPayload } from './syncOp';
 
@@ -12,8 +12,6 @@ interface TagChanges {
   addedTagIds?: string[];
   removedTagIds?: string[];
 }
-
-const CLOSED_PROBABILITIES: Partial<Record<DealStatus, number>> = { won: 100, lost: 0 };
 
 /** Applies `ops` in order. Without `record`, ops have no effect until one of them is a create. */
 export function applyOps(
@@ -41,8 +39,8 @@ export function applyOp(record: SyncedRecord, op: SyncOp): SyncedRecord {
   if ('tagIds' in merged) {
     merged.tagIds = difference(union(merged.tagIds, addedTagIds), removedTagIds);
   }
-  if ('probability' in merged) {
-    merged.probability = CLOSED_PROBABILITIES[merged.status] ?? merged.probability;
+  if ('probability' in merged && merged.status !== 'open') {
+    merged.probability = CLOSED_PROBABILITIES[merged.status];
   }
   return merged;
 }

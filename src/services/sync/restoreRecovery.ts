@@ -1,9 +1,9 @@
 import { partition } from 'es-toolkit';
 import { buildSyncOp, enqueueSyncOps } from '../database/commitChanges';
 import { ENTITY_NAMES } from '../database/entityTables';
+import { readRecordBatches } from '../database/recordBatches';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import { dequeueOps, listPendingOps } from './opQueue';
-import { visitRecordPages } from './recordPages';
 import { listRejectedCreateIds } from './rejections';
 import { buildCreatePayload, type SyncOp } from '@/domain/sync/syncOp';
 
@@ -21,17 +21,26 @@ export async function enqueueRecordCopies(
   await dequeueOps(store, pendingOps);
 
   for (const entity of ENTITY_NAMES) {
-    await visitRecordPages(store, entity, async (records) => {
-      const copies = records
-        .filter((record) => !rejectedCreateIds.has(record.id))
-        .map((record) => {
-          const payload = { ...buildCreatePayload(record), updatedBy: record.updatedBy, previousCursor };
-          return buildSyncOp(store, entity, { op: 'upsert', payload, record });
-        });
-      const [stageDeletions, otherCopies] = partition(copies, isStageDeletion);
-      deferredCopies.push(...stageDeletions);
-      await enqueueSyncOps(store, otherCopies);
-    });
+    await readRecordBatches(
+      store,
+      entity,
+      async (records) => {
+        const copies = records
+          .filter((record) => !rejectedCreateIds.has(record.id))
+          .map((record) => {
+            const payload = {
+              ...buildCreatePayload(record),
+              updatedBy: record.updatedBy,
+              previousCursor,
+            };
+            return buildSyncOp(store, entity, { op: 'upsert', payload, record });
+          });
+        const [stageDeletions, otherCopies] = partition(copies, isStageDeletion);
+        deferredCopies.push(...stageDeletions);
+        await enqueueSyncOps(store, otherCopies);
+      },
+      { includesDeleted: true },
+    );
   }
   await enqueueSyncOps(store, [...deferredCopies, ...pendingOps]);
 }

@@ -3,11 +3,11 @@ import { createWorkspace } from '../api/workspaces';
 import { commitChanges } from '../database/commitChanges';
 import { isInWorkspace } from '../database/conditions';
 import { ENTITY_NAMES } from '../database/entityTables';
+import { readRecordBatches } from '../database/recordBatches';
 import { listStages } from '../database/repositories/stages';
 import { findWorkspace, saveSharedWorkspace } from '../database/repositories/workspaces';
 import { syncOps } from '../database/schema/syncOps';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
-import { visitRecordPages } from './recordPages';
 import { updateSyncState } from './syncState';
 import { claimWorkspace } from './workspaceClaim';
 import { prepareRecordForUpload } from '@/domain/sync/soloRecords';
@@ -42,13 +42,22 @@ async function enqueueAllRecords(store: WorkspaceStore): Promise<number> {
   const queuedIds = new Set<string>();
   const context = { accountId: store.userId, queuedIds, firstStageId: firstStage?.id };
   for (const entity of ENTITY_NAMES) {
-    await visitRecordPages(store, entity, async (records) => {
-      const changes = records
-        .map((record) => prepareRecordForUpload(record, context))
-        .map((record) => ({ op: 'upsert' as const, payload: buildCreatePayload(record), record }));
-      await commitChanges(store, entity, changes);
-      records.forEach((record) => queuedIds.add(record.id));
-    });
+    await readRecordBatches(
+      store,
+      entity,
+      async (records) => {
+        const changes = records
+          .map((record) => prepareRecordForUpload(record, context))
+          .map((record) => ({
+            op: 'upsert' as const,
+            payload: buildCreatePayload(record),
+            record,
+          }));
+        await commitChanges(store, entity, changes);
+        records.forEach((record) => queuedIds.add(record.id));
+      },
+      { includesDeleted: true },
+    );
   }
   return queuedIds.size;
 }

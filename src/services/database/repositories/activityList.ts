@@ -1,15 +1,4 @@
-import {
-  and,
-  asc,
-  desc,
-  eq,
-  getTableColumns,
-  gte,
-  lt,
-  notInArray,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, notInArray, type SQL, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { isActiveRecord, isInWorkspace } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
@@ -17,9 +6,10 @@ import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
+import { isInDateRange } from './dateRangeCondition';
 import type { ActivitySummary } from '@/domain/activities/activity';
 import { type FollowUp, hasFollowUp } from '@/domain/activities/followUps';
-import { addLocalDays, type LocalDate, parseLocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
 
 /** The activities of a deal, or without `dealId`, all activities of a contact. */
 export interface ActivityScope {
@@ -48,10 +38,7 @@ export const IS_APPOINTMENT = sql`(${activities.type} IN ('meeting', 'visit')
 
 /** Matches the activities on `date` in the device's time zone. */
 export function isActivityOnDate(date: LocalDate): SQL | undefined {
-  return and(
-    gte(activities.at, parseLocalDate(date).toISOString()),
-    lt(activities.at, parseLocalDate(addLocalDays(date, 1)).toISOString()),
-  );
+  return isInDateRange(activities.at, { firstDate: date, lastDate: date });
 }
 
 /** Matches active activities whose contact is active. The query must join `contacts`. */

@@ -34,7 +34,7 @@ export async function unregisterFiles(database: Database, fileNames: string[]): 
   }
 }
 
-/** Unregisters the files whose photo is gone for good, and returns their names. */
+/** Unregisters the files whose photo has no record and no op, and returns their names. */
 export async function unregisterOrphanedFiles({ orm }: Database): Promise<string[]> {
   // While another account has claimed the workspace, an unsent photo exists only as its op.
   const hasNoOp = [syncOps, syncRejections].map((table) =>
