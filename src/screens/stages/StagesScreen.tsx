@@ -5,18 +5,21 @@ import { StageFormSheet } from '@/components/stages/StageFormSheet';
 import { StageRow } from '@/components/stages/StageRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListGroup } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { ReadableColumn, Screen, ScreenBody } from '@/components/ui/Screen';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { MAX_STAGE_COUNT, type Stage } from '@/domain/stages/stage';
+import { useLayout } from '@/hooks/useLayout';
 import { useIsWorkspaceOwner } from '@/hooks/useMembers';
 import { usePipelineTotals } from '@/hooks/usePipeline';
 import { useStages } from '@/hooks/useStages';
 
 export function StagesScreen(): ReactNode {
   const { t } = useI18n();
+  const { isPhone } = useLayout();
   const isOwner = useIsWorkspaceOwner();
   const stagesQuery = useStages();
   const stages = stagesQuery.data ?? [];
@@ -33,11 +36,20 @@ export function StagesScreen(): ReactNode {
     }
   }
 
+  const addAction = { label: t('stages.add'), onPress: addStage };
+
   return (
     <Screen
       kind="detail"
       title={t('stages.title')}
-      headerActions={isOwner && <Button label={t('stages.add')} icon="add" onPress={addStage} />}
+      headerActions={
+        isOwner &&
+        (isPhone ? (
+          <IconButton {...addAction} icon="add" color="onPrimary" background="primary" />
+        ) : (
+          <Button {...addAction} icon="add" />
+        ))
+      }
     >
       <QueryView query={stagesQuery}>
         {() =>
