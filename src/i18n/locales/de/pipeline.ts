@@ -12,7 +12,7 @@ export const pipeline: Catalog['pipeline'] = {
     lost: { one: 'Verloren · %{count} Deal', other: 'Verloren · %{count} Deals' },
   },
   weightedValue: 'Gewichteter Wert',
-  thisMonth: { won: 'Diesen Monat gewonnen', lost: 'Diesen Monat verloren' },
+  thisMonth: { won: 'Im Monat gewonnen', lost: 'Im Monat verloren' },
   empty: {
     open: {
       title: 'Noch keine Deals',

@@ -33,7 +33,7 @@ export const visits: Catalog['visits'] = {
     detour: 'Desvío de aprox. %{duration}',
   },
   planner: {
-    title: 'Planificar mi semana',
+    title: 'Planear semana',
     workingDays: 'Días laborables',
     startTime: 'Inicio de jornada',
     endTime: 'Fin de jornada',

@@ -40,7 +40,7 @@ export const deals: Catalog['deals'] = {
     editTitle: 'Modifier l’affaire',
     saved: 'Affaire enregistrée',
     followsStage: 'Suit l’étape tant que vous ne la modifiez pas.',
-    useStageDefault: 'Reprendre celle de l’étape (%{percent})',
+    useStageDefault: 'Revenir à %{percent}',
     titleRequired: 'Donnez un titre à l’affaire.',
     contactRequired: 'Choisissez un contact pour cette affaire.',
     invalidValue: 'Saisissez un montant positif ou nul, par exemple %{example}.',

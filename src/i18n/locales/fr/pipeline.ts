@@ -8,8 +8,8 @@ export const pipeline: Catalog['pipeline'] = {
   emptyStage: 'Aucune affaire à cette étape',
   totals: {
     open: { one: 'En cours · %{count} affaire', other: 'En cours · %{count} affaires' },
-    won: { one: 'Total gagné · %{count} affaire', other: 'Total gagné · %{count} affaires' },
-    lost: { one: 'Total perdu · %{count} affaire', other: 'Total perdu · %{count} affaires' },
+    won: { one: 'Gagné · %{count} affaire', other: 'Gagné · %{count} affaires' },
+    lost: { one: 'Perdu · %{count} affaire', other: 'Perdu · %{count} affaires' },
   },
   weightedValue: 'Montant pondéré',
   thisMonth: { won: 'Gagné ce mois-ci', lost: 'Perdu ce mois-ci' },

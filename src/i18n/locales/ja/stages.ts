@@ -25,7 +25,7 @@ export const stages: Catalog['stages'] = {
   deletion: {
     title: '「%{name}」を削除しますか？',
     message: 'このステージに商談はありません。パイプラインから列が削除されます。',
-    refusedTitle: '「%{name}」はまだ削除できません',
+    refusedTitle: '「%{name}」は削除できません',
     refusedMessage: {
       other:
         'このステージには、受注・失注を含めて%{count}件の商談があります。先に別のステージへ移動してください。',

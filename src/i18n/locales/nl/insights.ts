@@ -35,7 +35,7 @@ export const insights: Catalog['insights'] = {
   results: { title: 'Resultaten' },
   outcomes: {
     title: 'Gewonnen en verloren',
-    winRate: 'Scoringspercentage',
+    winRate: 'Winratio',
     won: 'Gewonnen deals',
     lost: 'Verloren deals',
     empty: 'In deze periode zijn geen deals gewonnen of verloren.',

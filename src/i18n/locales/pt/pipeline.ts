@@ -8,8 +8,8 @@ export const pipeline: Catalog['pipeline'] = {
   emptyStage: 'Nenhum negócio nesta etapa',
   totals: {
     open: { one: 'Em aberto · %{count} negócio', other: 'Em aberto · %{count} negócios' },
-    won: { one: 'Valor ganho · %{count} negócio', other: 'Valor ganho · %{count} negócios' },
-    lost: { one: 'Valor perdido · %{count} negócio', other: 'Valor perdido · %{count} negócios' },
+    won: { one: 'Ganho · %{count} negócio', other: 'Ganho · %{count} negócios' },
+    lost: { one: 'Perdido · %{count} negócio', other: 'Perdido · %{count} negócios' },
   },
   weightedValue: 'Valor ponderado',
   thisMonth: { won: 'Ganho neste mês', lost: 'Perdido neste mês' },
