@@ -24,6 +24,7 @@ interface Props {
 interface CardContent {
   caption: string;
   title: string;
+  detail?: string;
   actions: Action[];
   menu?: ReactNode;
 }
@@ -32,7 +33,7 @@ interface CardContent {
 export function DrivingCard({ plan, onPress }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
-  const { caption, title, actions, menu } = useCardContent(plan);
+  const { caption, title, detail, actions, menu } = useCardContent(plan);
   return (
     <Column role="group" aria-label={t('routes.driving.todayRoute')} gap={12} style={styles.card}>
       <Row align="flex-start">
@@ -43,6 +44,11 @@ export function DrivingCard({ plan, onPress }: Props): ReactNode {
           <Text variant="title" color="onBrand" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
+          {detail ? (
+            <Text variant="secondary" color="onBrandMuted" numberOfLines={2}>
+              {detail}
+            </Text>
+          ) : null}
         </Touchable>
         {menu}
       </Row>
@@ -74,12 +80,9 @@ function useCardContent(plan: RoutePlan): CardContent {
   if (phase === 'planned') {
     const startTime = formatTime(parseLocalDate(plan.date, plan.startTime));
     return {
-      caption: joinNonEmpty([
-        t('routes.driving.todayRoute'),
-        t('routes.stopCount', { count }),
-        startTime,
-      ]),
-      title: formatList(listStopNames(plan.stops)),
+      caption: joinNonEmpty([t('routes.driving.todayRoute'), startTime]),
+      title: t('routes.stopCount', { count }),
+      detail: formatList(listStopNames(plan.stops)),
       actions: [
         { label: t('routes.driving.start'), icon: 'navigate', onPress: driving.startRoute },
       ],
