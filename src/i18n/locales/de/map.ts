@@ -44,7 +44,7 @@ export const map: Catalog['map'] = {
   filters: {
     title: 'Filter',
     clear: 'Filter zurücksetzen',
-    noResults: 'Keine Pins passen zu Ihren Filtern',
+    noResults: 'Keine passenden Pins',
     tagIds: 'Labels',
     stageIds: 'Phasen',
     ownerIds: 'Zuständig',

@@ -33,7 +33,7 @@ export const insights: Catalog['insights'] = {
     month: 'Previsto para %{month}',
     overdue: 'Vencidas',
     later: 'Después',
-    undated: 'Sin fecha de cierre',
+    undated: 'Sin fecha',
   },
   stages: { title: 'Valor abierto por etapa' },
   results: { title: 'Resultados' },

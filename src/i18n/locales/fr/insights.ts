@@ -29,7 +29,7 @@ export const insights: Catalog['insights'] = {
     month: 'Prévu en %{month}',
     overdue: 'En retard',
     later: 'Plus tard',
-    undated: 'Sans date de clôture',
+    undated: 'Sans date',
   },
   stages: { title: 'Montant en cours par étape' },
   results: { title: 'Résultats' },

@@ -29,7 +29,7 @@ export const insights: Catalog['insights'] = {
     month: 'Previsto per %{month}',
     overdue: 'Scadute',
     later: 'Dopo',
-    undated: 'Senza data di chiusura',
+    undated: 'Senza data',
   },
   stages: { title: 'Valore aperto per fase' },
   results: { title: 'Risultati' },

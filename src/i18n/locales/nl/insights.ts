@@ -29,7 +29,7 @@ export const insights: Catalog['insights'] = {
     month: 'Verwacht in %{month}',
     overdue: 'Te laat',
     later: 'Later',
-    undated: 'Geen sluitdatum',
+    undated: 'Geen datum',
   },
   stages: { title: 'Open waarde per fase' },
   results: { title: 'Resultaten' },

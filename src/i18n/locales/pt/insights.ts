@@ -33,7 +33,7 @@ export const insights: Catalog['insights'] = {
     month: 'Previsto para %{month}',
     overdue: 'Atrasados',
     later: 'Depois',
-    undated: 'Sem data de fechamento',
+    undated: 'Sem data',
   },
   stages: { title: 'Valor em aberto por etapa' },
   results: { title: 'Resultados' },
