@@ -20,9 +20,9 @@ export const insights: Catalog['insights'] = {
   },
   dateRange: '%{firstDate} – %{lastDate}',
   shortNumber: {
-    firstPower: '%{value} Tsd.',
-    secondPower: '%{value} Mio.',
-    thirdPower: '%{value} Mrd.',
+    firstPower: '%{value}k',
+    secondPower: '%{value} Mio',
+    thirdPower: '%{value} Mrd',
   },
   open: { title: 'Offene Deals', subtitle: 'Stand heute', value: 'Offener Wert' },
   forecast: {
