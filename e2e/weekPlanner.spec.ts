@@ -24,6 +24,17 @@ test('confirming saves one route per day, as edited', { tag: '@phone' }, async (
   await expect(app.getButton(/^Route with/, getDaySection(app, 'Thursday'))).toHaveCount(1);
 });
 
+test('the Week view opens the planner', async ({ app }) => {
+  await setClockToTuesdayMorning(app);
+  await app.startOffline();
+  await app.openDestination('Routes');
+  await app.pressButton('Week view');
+
+  await app.pressButton('Plan my week');
+
+  await expect(app.main).toContainText('Working days');
+});
+
 test('a discarded proposal saves nothing', async ({ app }) => {
   await openDemoPlanner(app);
   await proposeRoutes(app);

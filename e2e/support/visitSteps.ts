@@ -13,7 +13,6 @@ export async function setVisitInterval(app: AppDriver, option: string) {
 
 export async function openPlanner(app: AppDriver) {
   await app.openDestination('Routes');
-  await app.pressButton('Week view');
   await app.pressButton('Plan my week');
 }
 

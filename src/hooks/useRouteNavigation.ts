@@ -4,7 +4,7 @@ import type { LocalDate } from '@/domain/dates';
 
 export interface RouteNavigation {
   openRoute: (routeId: string) => Promise<void>;
-  openWeek: (date: LocalDate) => Promise<void>;
+  openWeek: (date: LocalDate, options?: { opensPlanner: boolean }) => Promise<void>;
 }
 
 export function useRouteNavigation(): RouteNavigation {
@@ -16,9 +16,9 @@ export function useRouteNavigation(): RouteNavigation {
         navigation.navigate('RouteEditor', { routeId }, { pop: true });
       }
     },
-    async openWeek(date) {
+    async openWeek(date, options) {
       if (await inspector.closeAllPanels()) {
-        navigation.navigate('Week', { date }, { pop: true });
+        navigation.navigate('Week', { date, ...options }, { pop: true });
       }
     },
   };

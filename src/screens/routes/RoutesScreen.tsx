@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { RouteCard } from '@/components/routes/list/RouteCard';
 import { RouteListMap } from '@/components/routes/list/RouteListMap';
 import { ROUTE_PANEL_PADDING, RouteMapLayout } from '@/components/routes/RouteMapLayout';
+import { RoutePanelFooter } from '@/components/routes/RoutePanelFooter';
 import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
 import { StopPickerSheet } from '@/components/routes/StopPickerSheet';
-import { ADD_BUTTON_SIZE, AddButton } from '@/components/ui/AddButton';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -97,9 +97,21 @@ export function RoutesScreen(): ReactNode {
         emptyState={emptyState}
         renderItem={(plan) => <RouteCard storedPlan={plan} />}
       />
-      <Column style={styles.addButton}>
-        <AddButton label={t('routes.list.add')} onPress={() => setIsPickerOpen(true)} />
-      </Column>
+      <RoutePanelFooter>
+        <Button
+          label={t('visits.planner.title')}
+          icon="sparkles-outline"
+          variant="tonal"
+          fill
+          onPress={() => openWeek(today, { opensPlanner: true })}
+        />
+        <Button
+          label={t('routes.list.add')}
+          icon="add"
+          fill
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </RoutePanelFooter>
       {isPickerOpen && (
         <StopPickerSheet onAdd={draftPlanning.mutate} onClose={() => setIsPickerOpen(false)} />
       )}
@@ -109,11 +121,5 @@ export function RoutesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: ROUTE_PANEL_PADDING, paddingBottom: 12 },
-  list: { paddingHorizontal: ROUTE_PANEL_PADDING, paddingBottom: ADD_BUTTON_SIZE + 24 },
-  // Laid out in the flow, so that the panel's safe-area padding applies to it.
-  addButton: {
-    alignSelf: 'flex-end',
-    margin: ROUTE_PANEL_PADDING,
-    marginTop: -(ADD_BUTTON_SIZE + ROUTE_PANEL_PADDING),
-  },
+  list: { paddingHorizontal: ROUTE_PANEL_PADDING },
 });

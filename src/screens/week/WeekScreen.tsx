@@ -10,7 +10,7 @@ export function WeekScreen({
   route,
   navigation,
 }: NativeStackScreenProps<AppParamList, 'Week'>): ReactNode {
-  const [isPlanning, setIsPlanning] = useState(false);
+  const [isPlanning, setIsPlanning] = useState(route.params.opensPlanner ?? false);
   const weekProps = {
     firstDate: useWeekStart(route.params.date),
     onChangeWeek: (date: LocalDate) => navigation.setParams({ date }),
