@@ -1,5 +1,4 @@
-import type { FormikHelpers } from 'formik';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { CountryField } from '@/components/contacts/CountryField';
 import { Banner } from '@/components/ui/Banner';
 import { Form, FormTextField } from '@/components/ui/Form';
@@ -25,21 +24,20 @@ interface Props {
 export function StartAddressSheet({ countryCode, onFound, onClose }: Props): ReactNode {
   const { t } = useI18n();
   const { apiClient } = useServices();
+  // `error` is null when the geocoder answered without a match.
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
-  async function findAddress(
-    values: StartAddressValues,
-    { setStatus }: FormikHelpers<StartAddressValues>,
-  ): Promise<void> {
+  async function findAddress(values: StartAddressValues): Promise<void> {
     const { address, label } = fromStartAddressValues(values);
     try {
       const match = await geocodeAddress(apiClient, address);
       if (match) {
         onFound({ lat: match.lat, lng: match.lng, label });
       } else {
-        setStatus(t('routes.start.addressNotFound'));
+        setFailure({ error: null });
       }
     } catch (error) {
-      setStatus(translateError(t, error));
+      setFailure({ error });
     }
   }
 
@@ -49,47 +47,55 @@ export function StartAddressSheet({ countryCode, onFound, onClose }: Props): Rea
       validationSchema={buildStartAddressSchema(t)}
       onSubmit={findAddress}
     >
-      {({ status }) => (
-        <FormSheet
-          title={t('routes.start.title')}
-          submitLabel={t('routes.start.confirm')}
-          onClose={onClose}
-        >
-          {status && <Banner icon="alert-circle" tone="error" message={status} />}
+      <FormSheet
+        title={t('routes.start.title')}
+        submitLabel={t('routes.start.confirm')}
+        onClose={onClose}
+      >
+        {failure && (
+          <Banner
+            icon="alert-circle"
+            tone="error"
+            message={
+              failure.error === null
+                ? t('routes.start.addressNotFound')
+                : translateError(t, failure.error)
+            }
+          />
+        )}
+        <FormTextField
+          name="line1"
+          nextName="city"
+          label={t('contacts.form.line1')}
+          autoCapitalize="words"
+          autoComplete="address-line1"
+        />
+        <Row align="flex-start">
           <FormTextField
-            name="line1"
-            nextName="city"
-            label={t('contacts.form.line1')}
+            name="city"
+            nextName="postalCode"
+            label={t('contacts.form.city')}
             autoCapitalize="words"
-            autoComplete="address-line1"
+            fill
           />
-          <Row align="flex-start">
-            <FormTextField
-              name="city"
-              nextName="postalCode"
-              label={t('contacts.form.city')}
-              autoCapitalize="words"
-              fill
-            />
-            <FormTextField
-              name="postalCode"
-              nextName="label"
-              label={t('contacts.form.postalCode')}
-              autoCapitalize="characters"
-              autoComplete="postal-code"
-              fill
-            />
-          </Row>
-          <CountryField name="countryCode" />
           <FormTextField
-            name="label"
-            label={t('routes.start.name')}
-            placeholder={t('routes.start.namePlaceholder')}
-            autoComplete="off"
-            returnKeyType="done"
+            name="postalCode"
+            nextName="label"
+            label={t('contacts.form.postalCode')}
+            autoCapitalize="characters"
+            autoComplete="postal-code"
+            fill
           />
-        </FormSheet>
-      )}
+        </Row>
+        <CountryField name="countryCode" />
+        <FormTextField
+          name="label"
+          label={t('routes.start.name')}
+          placeholder={t('routes.start.namePlaceholder')}
+          autoComplete="off"
+          returnKeyType="done"
+        />
+      </FormSheet>
     </Form>
   );
 }
