@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { summarizeStopNames } from './stopNamesText';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
 import { listStopNames } from '@/domain/routes/routePlan';
@@ -6,9 +7,12 @@ import { useRouteDeletion } from '@/hooks/useRouteDeletion';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useRouteDraft } from '@/hooks/useRoutes';
 
+const MAX_NAME_COUNT = 2;
+
 /** Renders nothing while the user has no route draft. */
 export function RouteDraftBar(): ReactNode {
-  const { t, formatList } = useI18n();
+  const i18n = useI18n();
+  const { t } = i18n;
   const draft = useRouteDraft().data;
   const deletion = useRouteDeletion();
   const { openRoute } = useRouteNavigation();
@@ -16,7 +20,7 @@ export function RouteDraftBar(): ReactNode {
     draft && (
       <ActionBar
         title={t('routes.draft.title', { count: draft.stops.length })}
-        subtitle={formatList(listStopNames(draft.stops))}
+        subtitle={summarizeStopNames(listStopNames(draft.stops), MAX_NAME_COUNT, i18n)}
         action={{ label: t('routes.plan'), onPress: () => openRoute(draft.id) }}
         dismissAction={{ label: t('routes.draft.discard'), onPress: () => deletion.mutate(draft) }}
       />

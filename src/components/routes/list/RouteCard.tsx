@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RouteMenu } from '../RouteMenu';
 import { RoutePhasePill } from '../RoutePhasePill';
+import { summarizeStopNames } from '../stopNamesText';
 import { describeTravel } from '../travelText';
 import { RouteThumbnail } from './RouteThumbnail';
 import { Card } from '@/components/ui/Card';
@@ -18,6 +19,8 @@ import { useMemberName } from '@/hooks/useMembers';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useMeasuredRoute } from '@/hooks/useRoutePaths';
 import { useIsOwnRoute } from '@/hooks/useRoutes';
+
+const MAX_NAME_COUNT = 3;
 
 export function RouteCard({ storedPlan }: { storedPlan: RoutePlan }): ReactNode {
   const i18n = useI18n();
@@ -42,10 +45,10 @@ export function RouteCard({ storedPlan }: { storedPlan: RoutePlan }): ReactNode 
               describeTravel(getCurrentPath(plan), i18n),
             ])}
           </Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {joinNonEmpty([
               isOwnRoute ? null : ownerName,
-              i18n.formatList(listStopNames(plan.stops)),
+              summarizeStopNames(listStopNames(plan.stops), MAX_NAME_COUNT, i18n),
             ])}
           </Text>
         </Column>

@@ -27,10 +27,10 @@ export const activities: Catalog['activities'] = {
     showEarlier: 'Frühere Aktivitäten anzeigen',
   },
   offer: {
-    call: { question: 'Diesen Anruf erfassen?', accept: 'Anruf erfassen', logged: 'Anruf erfasst' },
+    call: { question: 'Diesen Anruf erfassen?', accept: 'Erfassen', logged: 'Anruf erfasst' },
     email: {
       question: 'Diese E-Mail erfassen?',
-      accept: 'E-Mail erfassen',
+      accept: 'Erfassen',
       logged: 'E-Mail erfasst',
     },
     dismiss: 'Nicht erfassen',

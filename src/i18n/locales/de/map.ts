@@ -37,8 +37,8 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: 'Lasso',
-    hint: 'Pins einkreisen, um sie auszuwählen',
-    selectAll: 'Sichtbare wählen',
+    hint: 'Pins einkreisen',
+    selectAll: 'Alle sichtbaren',
     noPins: 'In diesem Bereich gibt es keine Pins.',
   },
   filters: {

@@ -3,6 +3,7 @@ export const routes = {
   plan: 'Plan route',
   deleted: 'Route deleted',
   stopCount: { one: '%{count} stop', other: '%{count} stops' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'Route', added: 'In route' },
   draft: {
     title: { one: 'Route draft · %{count} stop', other: 'Route draft · %{count} stops' },

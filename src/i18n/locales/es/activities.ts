@@ -29,12 +29,12 @@ export const activities: Catalog['activities'] = {
   offer: {
     call: {
       question: '¿Registrar esta llamada?',
-      accept: 'Registrar llamada',
+      accept: 'Registrar',
       logged: 'Llamada registrada',
     },
     email: {
       question: '¿Registrar este correo?',
-      accept: 'Registrar correo',
+      accept: 'Registrar',
       logged: 'Correo registrado',
     },
     dismiss: 'No registrar',

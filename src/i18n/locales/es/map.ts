@@ -37,7 +37,7 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: 'Lazo',
-    hint: 'Rodea los marcadores para seleccionarlos',
+    hint: 'Rodea los marcadores',
     selectAll: 'Elegir visibles',
     noPins: 'No hay marcadores en esa zona.',
   },
@@ -74,7 +74,7 @@ export const map: Catalog['map'] = {
   placement: {
     pin: 'Nueva posición',
     hint: 'Toca el mapa o arrastra el marcador',
-    keep: 'Fijar posición',
+    keep: 'Fijar',
     saved: 'Marcador guardado',
   },
   location: {

@@ -5,11 +5,12 @@ export const routes: Catalog['routes'] = {
   plan: 'Planificar ruta',
   deleted: 'Ruta eliminada',
   stopCount: { one: '%{count} parada', other: '%{count} paradas' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'Ruta', added: 'En la ruta' },
   draft: {
     title: {
-      one: 'Borrador de ruta · %{count} parada',
-      other: 'Borrador de ruta · %{count} paradas',
+      one: 'Borrador · %{count} parada',
+      other: 'Borrador · %{count} paradas',
     },
     discard: 'Descartar borrador de ruta',
     discarded: 'Borrador de ruta descartado',

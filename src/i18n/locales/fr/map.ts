@@ -37,7 +37,7 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: 'Lasso',
-    hint: 'Entourez des repères pour les sélectionner',
+    hint: 'Entourez des repères',
     selectAll: 'Tous les visibles',
     noPins: 'Il n’y a aucun repère dans cette zone.',
   },

@@ -5,11 +5,12 @@ export const routes: Catalog['routes'] = {
   plan: 'Planifier',
   deleted: 'Tournée supprimée',
   stopCount: { one: '%{count} arrêt', other: '%{count} arrêts' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'Tournée', added: 'Ajouté' },
   draft: {
     title: {
-      one: 'Brouillon de tournée · %{count} arrêt',
-      other: 'Brouillon de tournée · %{count} arrêts',
+      one: 'Brouillon · %{count} arrêt',
+      other: 'Brouillon · %{count} arrêts',
     },
     discard: 'Supprimer le brouillon de tournée',
     discarded: 'Brouillon de tournée supprimé',

@@ -37,8 +37,8 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: 'Lazo',
-    hint: 'Cerchia i segnaposto per selezionarli',
-    selectAll: 'Seleziona visibili',
+    hint: 'Cerchia i segnaposto',
+    selectAll: 'Tutti i visibili',
     noPins: 'Non ci sono segnaposto in quella zona.',
   },
   filters: {
@@ -77,7 +77,7 @@ export const map: Catalog['map'] = {
   placement: {
     pin: 'Nuova posizione',
     hint: 'Tocca la mappa o trascina il segnaposto',
-    keep: 'Salva posizione',
+    keep: 'Salva',
     saved: 'Segnaposto salvato',
   },
   location: {

@@ -5,11 +5,12 @@ export const routes: Catalog['routes'] = {
   plan: 'Pianifica',
   deleted: 'Percorso eliminato',
   stopCount: { one: '%{count} tappa', other: '%{count} tappe' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'Percorso', added: 'Aggiunto' },
   draft: {
     title: {
-      one: 'Bozza di percorso · %{count} tappa',
-      other: 'Bozza di percorso · %{count} tappe',
+      one: 'Bozza · %{count} tappa',
+      other: 'Bozza · %{count} tappe',
     },
     discard: 'Scarta la bozza di percorso',
     discarded: 'Bozza di percorso scartata',

@@ -34,7 +34,7 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: '囲んで選択',
-    hint: 'ピンを囲んで選択します',
+    hint: 'ピンを囲んで選択',
     selectAll: '表示中を選択',
     noPins: 'この範囲にピンはありません。',
   },

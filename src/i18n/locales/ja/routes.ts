@@ -5,6 +5,7 @@ export const routes: Catalog['routes'] = {
   plan: 'ルートを作成',
   deleted: 'ルートを削除しました',
   stopCount: { other: '訪問先%{count}件' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'ルート', added: '追加済み' },
   draft: {
     title: { other: 'ルートの下書き · %{count}件' },
@@ -77,7 +78,7 @@ export const routes: Catalog['routes'] = {
     address: '住所',
     contact: '連絡先',
     mapPoint: '地図上の地点',
-    mapHint: '地図をタップして移動します。',
+    mapHint: '地図をタップして移動',
     confirm: 'ここから出発',
     remembered: '次回以降のルートもここから出発します。',
     name: '名前（任意）',

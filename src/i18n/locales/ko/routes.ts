@@ -5,6 +5,7 @@ export const routes: Catalog['routes'] = {
   plan: '경로 계획',
   deleted: '경로를 삭제했습니다',
   stopCount: { other: '방문지 %{count}곳' },
+  moreStops: '%{names} +%{count}',
   tile: { add: '경로', added: '추가됨' },
   draft: {
     title: { other: '경로 초안 · %{count}곳' },

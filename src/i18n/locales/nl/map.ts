@@ -37,8 +37,8 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: 'Lasso',
-    hint: 'Omcirkel pins om ze te selecteren',
-    selectAll: 'Zichtbare kiezen',
+    hint: 'Omcirkel pins',
+    selectAll: 'Alle zichtbare',
     noPins: 'Er staan geen pins in dat gebied.',
   },
   filters: {
@@ -74,7 +74,7 @@ export const map: Catalog['map'] = {
   placement: {
     pin: 'Nieuwe positie',
     hint: 'Tik op de kaart of versleep de pin',
-    keep: 'Positie opslaan',
+    keep: 'Opslaan',
     saved: 'Pin opgeslagen',
   },
   location: {

@@ -5,9 +5,10 @@ export const routes: Catalog['routes'] = {
   plan: 'Route plannen',
   deleted: 'Route verwijderd',
   stopCount: { one: '%{count} stop', other: '%{count} stops' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'Route', added: 'In route' },
   draft: {
-    title: { one: 'Conceptroute · %{count} stop', other: 'Conceptroute · %{count} stops' },
+    title: { one: 'Concept · %{count} stop', other: 'Concept · %{count} stops' },
     discard: 'Conceptroute weggooien',
     discarded: 'Conceptroute weggegooid',
   },

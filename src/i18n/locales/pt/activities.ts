@@ -29,12 +29,12 @@ export const activities: Catalog['activities'] = {
   offer: {
     call: {
       question: 'Registrar esta ligação?',
-      accept: 'Registrar ligação',
+      accept: 'Registrar',
       logged: 'Ligação registrada',
     },
     email: {
       question: 'Registrar este e-mail?',
-      accept: 'Registrar e-mail',
+      accept: 'Registrar',
       logged: 'E-mail registrado',
     },
     dismiss: 'Não registrar',

@@ -37,8 +37,8 @@ export const map: Catalog['map'] = {
   },
   lasso: {
     start: 'Laço',
-    hint: 'Contorne os marcadores para selecioná-los',
-    selectAll: 'Selecionar visíveis',
+    hint: 'Contorne os marcadores',
+    selectAll: 'Todos visíveis',
     noPins: 'Não há marcadores nessa área.',
   },
   filters: {
@@ -74,7 +74,7 @@ export const map: Catalog['map'] = {
   placement: {
     pin: 'Nova posição',
     hint: 'Toque no mapa ou arraste o marcador',
-    keep: 'Salvar posição',
+    keep: 'Salvar',
     saved: 'Marcador salvo',
   },
   location: {

@@ -5,11 +5,12 @@ export const routes: Catalog['routes'] = {
   plan: 'Planejar rota',
   deleted: 'Rota excluída',
   stopCount: { one: '%{count} parada', other: '%{count} paradas' },
+  moreStops: '%{names} +%{count}',
   tile: { add: 'Rota', added: 'Na rota' },
   draft: {
     title: {
-      one: 'Rascunho de rota · %{count} parada',
-      other: 'Rascunho de rota · %{count} paradas',
+      one: 'Rascunho · %{count} parada',
+      other: 'Rascunho · %{count} paradas',
     },
     discard: 'Descartar rascunho de rota',
     discarded: 'Rascunho de rota descartado',

@@ -5,6 +5,7 @@ export const routes: Catalog['routes'] = {
   plan: '规划路线',
   deleted: '路线已删除',
   stopCount: { other: '%{count} 个站点' },
+  moreStops: '%{names} +%{count}',
   tile: { add: '路线', added: '已加入' },
   draft: {
     title: { other: '路线草稿 · %{count} 个站点' },
