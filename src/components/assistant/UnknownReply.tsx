@@ -11,7 +11,7 @@ export function UnknownReply({ examples, onSelectExample }: ExampleProps): React
   const { t } = useI18n();
   return (
     <ReplyBubble message={t('assistant.unknown.title')}>
-      <Column>
+      <Column gap={6}>
         <Text variant="secondary" color="textMuted">
           {t('assistant.unknown.message')}
         </Text>

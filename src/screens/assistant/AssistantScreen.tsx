@@ -6,6 +6,7 @@ import { Welcome } from '@/components/assistant/Welcome';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
 import { READABLE_WIDTH } from '@/constants/layout';
 import { useI18n } from '@/context/I18nContext';
 import type { Exchange } from '@/domain/assistant/conversation';
@@ -16,7 +17,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 export function AssistantScreen(): ReactNode {
   const { t, language } = useI18n();
-  const { gutter } = useLayout();
+  const { gutter, isPhone } = useLayout();
   const { exchanges, index, submitText, updateExchange, clearExchanges } = useConversation();
   const [draft, setDraft] = useState('');
   const [isSending, setIsSending] = useState(false);
@@ -39,6 +40,13 @@ export function AssistantScreen(): ReactNode {
     setIsSending(false);
   }
 
+  const chips = examples.map(({ intent, text }) => (
+    <Chip
+      key={intent}
+      label={t(`assistant.suggestions.${intent}`)}
+      onPress={() => editExample(text)}
+    />
+  ));
   return (
     <Screen
       kind="more"
@@ -79,17 +87,14 @@ export function AssistantScreen(): ReactNode {
         <Welcome examples={examples} onSelectExample={editExample} />
       )}
       <View style={[styles.column, styles.footer]}>
-        {hasExchanges && (
-          <ChipRow inset={gutter}>
-            {examples.map(({ intent, text }) => (
-              <Chip
-                key={intent}
-                label={t(`assistant.suggestions.${intent}`)}
-                onPress={() => editExample(text)}
-              />
-            ))}
-          </ChipRow>
-        )}
+        {hasExchanges &&
+          (isPhone ? (
+            <ChipRow inset={gutter}>{chips}</ChipRow>
+          ) : (
+            <Row wrap style={{ paddingHorizontal: gutter, rowGap: 0 }}>
+              {chips}
+            </Row>
+          ))}
         <View style={{ paddingHorizontal: gutter }}>
           <CommandInput
             ref={inputRef}
