@@ -11,6 +11,7 @@ import { findQuotation, listSegments, readSpan } from '../values/freeText';
 import { readSeparatedNote } from './readNote';
 import type { NotedCommand } from './splitNote';
 import { MAX_TEXT_LENGTH } from '@/domain/records';
+import { truncateText } from '@/domain/text';
 
 /** A smaller number without a currency is a quantity in the title, as in "20 scanners". */
 const MIN_BARE_VALUE = 100;
@@ -38,7 +39,7 @@ export function buildCloseDeal(
 ): Command<'closeDeal'> {
   const head = noted?.head ?? analysis;
   const status = (['lost', 'won'] as const).find((outcome) => hasConcept(head, outcome)) ?? null;
-  const lostReason = noted && readSeparatedNote(analysis, noted).slice(0, MAX_TEXT_LENGTH);
+  const lostReason = noted && truncateText(readSeparatedNote(analysis, noted), MAX_TEXT_LENGTH);
   return { intent: 'closeDeal', ...resolveDeal(head), status, lostReason: lostReason || null };
 }
 

@@ -2,6 +2,7 @@ import { type Analysis, listConcepts } from '../analysis';
 import { type CommandText, getOriginalText, isProperNoun } from '../text/commandText';
 import { findSpans, getLength, MASK, maskSpans, type Span } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
+import { truncateText } from '@/domain/text';
 
 type TextAnalysis = Pick<Analysis, 'text' | 'concepts'>;
 
@@ -48,7 +49,7 @@ export function readSpan(
   span: Span | undefined,
   maxLength: number,
 ): string | null {
-  return (span && getOriginalText(text, span).trim().slice(0, maxLength)) || null;
+  return (span && truncateText(getOriginalText(text, span).trim(), maxLength)) || null;
 }
 
 function listFunctionWords(analysis: TextAnalysis): Analysis['concepts'] {
