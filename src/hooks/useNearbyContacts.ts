@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { getPinTopics } from './usePinRecords';
 import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
 import {
   countNearbyContacts,
   listNearbyContacts,
@@ -10,7 +11,7 @@ import {
 
 export function useNearbyContacts(query: NearbyQuery): PagedQueryResult<NearbyContact> {
   return usePagedStoreQuery({
-    queryKey: ['nearby', 'list', query],
+    queryKey: ['nearby', 'list', query, useToday()],
     topics: getPinTopics(query.filter),
     queryFn: (store, page) => listNearbyContacts(store, query, page),
   });
@@ -18,7 +19,7 @@ export function useNearbyContacts(query: NearbyQuery): PagedQueryResult<NearbyCo
 
 export function useNearbyCount(query: NearbyQuery): UseQueryResult<number> {
   return useStoreQuery({
-    queryKey: ['nearby', 'count', query],
+    queryKey: ['nearby', 'count', query, useToday()],
     topics: getPinTopics(query.filter),
     queryFn: (store) => countNearbyContacts(store, query),
     keepsPreviousData: true,

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
 import { useMapState } from '@/context/MapStateContext';
 import type { RecordFilter } from '@/domain/filters/recordFilter';
 import { arePinRecordsEqual, type PinRecord } from '@/domain/map/pins';
@@ -21,7 +22,8 @@ export function usePinRecords(): UseQueryResult<PinRecord[]> {
   const filter = useMapState('filter');
   const listPins = layer === 'deals' ? listDealPins : listContactPins;
   return useStoreQuery({
-    queryKey: ['pinRecords', layer, filter],
+    // A visit becomes due at midnight, without any write.
+    queryKey: ['pinRecords', layer, filter, useToday()],
     topics: getPinTopics(filter),
     queryFn: (store) => listPins(store, filter),
     keepsPreviousData: true,

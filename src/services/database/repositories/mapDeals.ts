@@ -1,10 +1,15 @@
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { isOneOf, matchesSearch } from '../conditions';
+import { and, count, desc, eq, type SQL } from 'drizzle-orm';
+import { isOneOf } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
-import { type DealSummary, isVisibleDeal, listDealSummaries } from './dealSummaries';
+import {
+  type DealSummary,
+  isVisibleDeal,
+  listDealSummaries,
+  matchesDealSearch,
+} from './dealSummaries';
 
 /** A map search, or the records of one pin. */
 export interface MapListQuery {
@@ -32,9 +37,5 @@ export async function countMapDeals(store: WorkspaceStore, query: MapListQuery):
 }
 
 function matchesMapListQuery({ search = '', ids }: MapListQuery): SQL | undefined {
-  return and(
-    eq(deals.status, 'open'),
-    ids && isOneOf(deals.id, ids),
-    matchesSearch(sql`${deals.searchText} || ' ' || ${contacts.searchText}`, search),
-  );
+  return and(eq(deals.status, 'open'), ids && isOneOf(deals.id, ids), matchesDealSearch(search));
 }

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import { isActiveRecord, isInWorkspace, matchesSearch } from '../conditions';
+import { isActiveRecord, isInWorkspace } from '../conditions';
 import type { Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
@@ -10,6 +10,7 @@ import {
   type DealSummary,
   isVisibleDeal,
   listDealSummaries,
+  matchesDealSearch,
   NEXT_FOLLOW_UP_DUE,
 } from './dealSummaries';
 import { matchesDealFilter } from './filterConditions';
@@ -83,7 +84,7 @@ function matchesPipelineQuery(store: WorkspaceStore, query: PipelineQuery): SQL 
     hasActiveContact(
       store,
       and(
-        matchesSearch(sql`${deals.searchText} || ' ' || ${contacts.searchText}`, search),
+        matchesDealSearch(search),
         matchesDealFilter(store, { ...EMPTY_FILTER, tagIds: filter.tagIds }),
       ),
     ),
