@@ -9,7 +9,7 @@ import { PanelContext, type PanelPresentation, useInspector } from '@/context/In
 import type { PanelEntry } from '@/context/inspectorStore';
 import { type Layout, useLayout } from '@/hooks/useLayout';
 
-/** With `display: 'none'`, a list would measure its rows as empty and then load every page. */
+/** With `display: 'none'`, a list would measure its rows as empty and render many more. */
 const COVERED_PANEL_PROPS: ViewProps = {
   'aria-hidden': true,
   testID: 'covered-panel',
