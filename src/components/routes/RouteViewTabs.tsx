@@ -17,6 +17,7 @@ export function RouteViewTabs({ value, onSwitch }: Props): ReactNode {
   return (
     <View style={{ borderRadius: RADIUS.input, boxShadow: shadow }}>
       <SegmentedTabs
+        fitsContent
         options={[
           { value: 'day', label: t('routes.week.day') },
           { value: 'week', label: t('routes.week.title') },

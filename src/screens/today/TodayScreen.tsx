@@ -24,6 +24,7 @@ export function TodayScreen(): ReactNode {
 
   const scopeTabs = (
     <SegmentedTabs
+      fitsContent={!isPhone}
       options={AGENDA_SCOPES.map((value) => ({ value, label: t(`today.scope.${value}`) }))}
       value={filter.scope}
       onChange={setScope}
