@@ -13,13 +13,14 @@ test('confirming saves one route per day, as edited', { tag: '@phone' }, async (
   await openDemoPlanner(app);
   await proposeRoutes(app);
   const wednesday = getDaySection(app, 'Wednesday');
+  const routeCount = await app.main.getByRole('listitem', { name: /^Stop 1:/ }).count();
   const stopCount = await wednesday.getByRole('listitem').count();
   await getMovableStops(app, 'Wednesday').first().click();
   await app.pressButton('Remove stop');
 
   await app.pressButton('Confirm week');
 
-  await expect(app.toast).toContainText('4 routes saved');
+  await expect(app.toast).toContainText(`${routeCount} routes saved`);
   await expect(app.getButton(/^Route with/, wednesday)).toContainText(`${stopCount - 1} stops`);
   await expect(app.getButton(/^Route with/, getDaySection(app, 'Thursday'))).toHaveCount(1);
 });

@@ -60,16 +60,24 @@ test('route editor and Week view', async ({ app, page, context }) => {
 test('unreachable stop and late appointment', async ({ app }) => {
   const route = new RouteDriver(app);
   await app.startOffline();
-  for (const [company, street, city] of [
-    ['Acme Logistics', '1 Market Street', 'San Francisco'],
-    ['Valley Foods', '1 Infinite Loop', 'Cupertino'],
-    ['Adler Optik', 'Pariser Platz 1', 'Berlin'],
-  ]) {
-    await route.addDraftStop(company, street, city);
-    await app.closeInspector();
-  }
-  await app.openDestination('Map');
-  await app.pressButton('Plan route');
+  await route.addDraftStop('Acme Logistics', '1 Market Street', 'San Francisco');
+  await app.closeInspector();
+  await route.addDraftStop('Valley Foods', '1 Infinite Loop', 'Cupertino');
+  await app.closeInspector();
+  await app.pressButton('Add contact');
+  await app.fillFields({
+    Company: 'Adler Optik',
+    'Street and number': 'Pariser Platz 1',
+    City: 'Berlin',
+  });
+  await app.pressButton(/^Country/);
+  await app.sheet.getByRole('searchbox').fill('Germany');
+  await app.sheet.getByRole('radio', { name: 'Germany' }).click();
+  await app.pressButton('Save');
+  await expect(app.getButton('Edit', app.inspector)).toBeVisible();
+  await expect(app.getButton('Place on map')).toBeHidden();
+  await app.pressButton('Route', app.inspector);
+  await app.pressButton('In route');
   await route.setAppointment(1, '10:00');
   await app.main.getByText(/^No road leads to Adler Optik/).scrollIntoViewIfNeeded();
   await app.saveScreenshot('route-warnings');

@@ -27,6 +27,7 @@ test('Plan my week', async ({ app, page, context }) => {
   await app.main.getByRole('checkbox', { name: /^Not in the plan/ }).click();
   await app.saveScreenshot('planner-unplanned');
   await app.pressButton('Confirm week');
+  await expect(app.getButton(/^Route with/).first()).toBeVisible();
   await app.saveScreenshot('planner-saved');
 });
 

@@ -14,6 +14,7 @@ export async function setVisitInterval(app: AppDriver, option: string) {
 export async function openPlanner(app: AppDriver) {
   await app.openDestination('Routes');
   await app.pressButton('Plan my week');
+  await expect(app.getButton('Propose routes')).toBeVisible();
 }
 
 /** The demo territory has routes on this Tuesday, Wednesday and Friday. */

@@ -1,5 +1,6 @@
 import { useMapNavigation } from './useMapNavigation';
 import { useStoreMutation } from './useStoreMutation';
+import { useUndoToast } from './useUndoToast';
 import type { Action } from '@/components/ui/Button';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
@@ -14,6 +15,7 @@ import type { RouteAddition } from '@/services/database/repositories/routeStops'
 /** Returns a function that tells the user which contacts became stops, and why others did not. */
 export function useAdditionToast(): (addition: RouteAddition) => void {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const inspector = useInspector();
   const { startPinPlacement } = useMapNavigation();
   const routeUpdate = useStoreMutation(updateRoute);
@@ -56,11 +58,9 @@ export function useAdditionToast(): (addition: RouteAddition) => void {
       showToast(describeOutcome('duplicate', duplicates));
     } else {
       const addedIds = added.map((contact) => contact.id);
-      showToast(describeOutcome('added', added), {
-        label: t('common.undo'),
-        onPress: () =>
-          routeUpdate.mutate({ id: routeId, edit: (plan) => removeStops(plan, addedIds) }),
-      });
+      showUndoToast(describeOutcome('added', added), () =>
+        routeUpdate.mutate({ id: routeId, edit: (plan) => removeStops(plan, addedIds) }),
+      );
     }
   };
 }

@@ -1,5 +1,5 @@
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { showToast } from '@/components/ui/toast';
+import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import type { Route } from '@/domain/routes/route';
 import { deleteRoute, restoreRoute } from '@/services/database/repositories/routes';
@@ -7,12 +7,12 @@ import { deleteRoute, restoreRoute } from '@/services/database/repositories/rout
 /** Deletes a route and offers Undo. */
 export function useRouteDeletion(): StoreMutation<Route> {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const restoration = useStoreMutation(restoreRoute);
   return useStoreMutation(async (store, { id, status }: Route) => {
     await deleteRoute(store, id);
-    showToast(t(status === 'draft' ? 'routes.draft.discarded' : 'routes.deleted'), {
-      label: t('common.undo'),
-      onPress: () => restoration.mutate(id),
-    });
+    showUndoToast(t(status === 'draft' ? 'routes.draft.discarded' : 'routes.deleted'), () =>
+      restoration.mutate(id),
+    );
   });
 }

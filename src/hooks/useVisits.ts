@@ -3,7 +3,7 @@ import { useIsRouteEditable } from './useRoutes';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import { useStoreQuery } from './useStoreQuery';
 import { useCurrentMinute, useToday } from './useToday';
-import { showToast } from '@/components/ui/toast';
+import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import { listGaps } from '@/domain/routes/insertion';
 import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
@@ -35,13 +35,13 @@ export function useContactVisits(contactId: string): UseQueryResult<ContactVisit
 /** Sets the interval of one or more contacts, and reports it with Undo. */
 export function useSetVisitInterval(): StoreMutation<VisitIntervalChange> {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const undo = useStoreMutation(restoreVisitIntervals);
   return useStoreMutation(async (store, change: VisitIntervalChange) => {
     const previousContacts = await setVisitInterval(store, change);
-    showToast(t('visits.interval.changed', { count: change.ids.length }), {
-      label: t('common.undo'),
-      onPress: () => undo.mutate(previousContacts),
-    });
+    showUndoToast(t('visits.interval.changed', { count: change.ids.length }), () =>
+      undo.mutate(previousContacts),
+    );
   });
 }
 

@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult, useQueries } from '@tanstack/react-query';
 import { useIsOnline } from './useIsOnline';
 import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { showErrorToast, showToast } from '@/components/ui/toast';
+import { useUndoToast } from './useUndoToast';
+import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
@@ -52,6 +53,7 @@ export function useMeasuredProposal(proposal: WeekProposal): MeasuredProposal {
 /** Saves the proposal's routes and reports it with Undo. Yields false if the proposal is outdated. */
 export function useConfirmProposal(): StoreMutation<WeekProposal, boolean> {
   const { t } = useI18n();
+  const showUndoToast = useUndoToast();
   const undo = useStoreMutation(undoWeekRoutes);
   return useStoreMutation(async (store, proposal: WeekProposal) => {
     const receipt = await saveWeekRoutes(store, proposal.days);
@@ -59,10 +61,9 @@ export function useConfirmProposal(): StoreMutation<WeekProposal, boolean> {
       showErrorToast(t('visits.proposal.outdated'));
       return false;
     }
-    showToast(t('visits.proposal.saved', { count: listProposedPlans(proposal).length }), {
-      label: t('common.undo'),
-      onPress: () => undo.mutate(receipt),
-    });
+    showUndoToast(t('visits.proposal.saved', { count: listProposedPlans(proposal).length }), () =>
+      undo.mutate(receipt),
+    );
     return true;
   });
 }

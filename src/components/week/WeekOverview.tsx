@@ -96,9 +96,11 @@ export function WeekOverview({
           ))}
         </Row>
       </Column>
-      <QueryView query={query}>
-        {() => <WeekAgenda days={shownDays} emptyState={emptyState} />}
-      </QueryView>
+      <Column fill>
+        <QueryView query={query}>
+          {() => <WeekAgenda days={shownDays} emptyState={emptyState} />}
+        </QueryView>
+      </Column>
       {ownerId === userId && getWeekEnd(firstDate) >= today && (
         <RoutePanelFooter>
           <Button label={t('visits.planner.title')} icon="sparkles" fill onPress={onPlanWeek} />

@@ -1,3 +1,4 @@
+import { METERS_PER_DEGREE } from '../geo/circle';
 import type { Coordinates } from '../geo/coordinates';
 import {
   getOrigin,
@@ -6,8 +7,6 @@ import {
   type PlanFields,
   type PlanStop,
 } from './routePlan';
-
-const METERS_PER_DEGREE = 111_195;
 
 export interface Insertion {
   /** The index of the new stop in the route's stops. */
@@ -46,7 +45,8 @@ export function findCheapestInsertion(gaps: Gap[], point: Coordinates): Insertio
   // A plane is accurate enough at this range, and much faster for thousands of contacts.
   const measureLeg = (from: Coordinates | null, to: Coordinates | null): number =>
     from && to
-      ? Math.hypot(to.lat - from.lat, (to.lng - from.lng) * lngScale) * METERS_PER_DEGREE
+      ? Math.sqrt((to.lat - from.lat) ** 2 + ((to.lng - from.lng) * lngScale) ** 2) *
+        METERS_PER_DEGREE
       : 0;
 
   let cheapest: Insertion = { index: 0, detourMeters: Infinity };

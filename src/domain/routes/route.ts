@@ -1,6 +1,7 @@
 import type { LocalDate, LocalTime } from '../dates';
 import type { Coordinates } from '../geo/coordinates';
 import { type Instant, MAX_TEXT_LENGTH, type RecordMetadata } from '../records';
+import { truncateText } from '../text';
 
 export const MAX_STOP_COUNT = 25;
 export const DEFAULT_DWELL_MINUTES = 30;
@@ -112,6 +113,6 @@ export function toStartFields({
   return {
     startLat: lat,
     startLng: lng,
-    startLabel: Array.from(label).slice(0, MAX_TEXT_LENGTH).join(''),
+    startLabel: truncateText(label, MAX_TEXT_LENGTH),
   };
 }

@@ -7,6 +7,8 @@ const MAX_SUGGESTION_COUNT = 5;
 const MAX_DETOUR_MINUTES = 20;
 /** 30 km/h along straight lines, which is about 40 km/h along roads. */
 const METERS_PER_MINUTE = 500;
+/** Leaving the road and rejoining it takes time even for a contact right on the line. */
+const ACCESS_MINUTES = 3;
 
 /** Selects the `candidates` with the shortest detours through one of `gaps`, shortest first. */
 export function selectShortestDetours<Candidate extends Pick<Contact, 'lat' | 'lng'>>(
@@ -16,7 +18,7 @@ export function selectShortestDetours<Candidate extends Pick<Contact, 'lat' | 'l
   const nearbyCandidates = candidates.flatMap((candidate) => {
     const point = getCoordinates(candidate);
     const detourMeters = point ? findCheapestInsertion(gaps, point).detourMeters : Infinity;
-    const detourMinutes = Math.max(1, Math.round(detourMeters / METERS_PER_MINUTE));
+    const detourMinutes = ACCESS_MINUTES + Math.round(detourMeters / METERS_PER_MINUTE);
     return detourMinutes <= MAX_DETOUR_MINUTES ? [{ ...candidate, detourMinutes }] : [];
   });
   return sortBy(nearbyCandidates, ['detourMinutes']).slice(0, MAX_SUGGESTION_COUNT);

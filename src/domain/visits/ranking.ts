@@ -1,4 +1,4 @@
-import { groupBy, mapValues, maxBy, orderBy } from 'es-toolkit';
+import { groupBy, mapValues, maxBy } from 'es-toolkit';
 
 /** An open follow-up and the largest weighted deal value each count as this many days overdue. */
 const FOLLOW_UP_DAYS = 14;
@@ -8,7 +8,6 @@ export interface RankingCandidate {
   id: string;
   /** Negative for a contact that is not due yet. */
   overdueDayCount: number;
-  hasOpenFollowUp: boolean;
 }
 
 /** The weighted value of one contact's open deals in one currency. */
@@ -21,14 +20,18 @@ export interface ContactDealValue {
 /** Sorts `candidates` from the most to the least urgent. */
 export function rankDueContacts<Candidate extends RankingCandidate>(
   candidates: Candidate[],
+  followUpContactIds: Set<string>,
   dealValues: ContactDealValue[],
 ): Candidate[] {
   const sharesByContactId = calculateValueShares(dealValues);
-  const calculateScore = ({ id, overdueDayCount, hasOpenFollowUp }: Candidate): number =>
+  const calculateScore = ({ id, overdueDayCount }: Candidate): number =>
     overdueDayCount +
-    (hasOpenFollowUp ? FOLLOW_UP_DAYS : 0) +
+    (followUpContactIds.has(id) ? FOLLOW_UP_DAYS : 0) +
     (sharesByContactId.get(id) ?? 0) * MAX_DEAL_VALUE_DAYS;
-  return orderBy(candidates, [calculateScore], ['desc']);
+  return candidates
+    .map((candidate) => ({ candidate, score: calculateScore(candidate) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ candidate }) => candidate);
 }
 
 /** Amounts are never converted, so each counts as a share of the largest one in its currency. */

@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { members } from '@/services/database/schema/workspaces';
 import { renderApp } from '@dev/testing/renderApp';
 import { addRoute, buildRoadPoint } from '@dev/testing/testRoutes';
+
+// Reanimated follows the scroll offset by the native view's tag, which the mocked ScrollView lacks.
+beforeEach(() => {
+  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
+});
 
 async function openRouteOffline(fields) {
   await renderApp({ seedRecords: (store) => addRoute(store, [9, 1], fields) });

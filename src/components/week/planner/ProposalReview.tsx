@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { describeWeek } from '../weekText';
 import { KeptRouteSection } from './KeptRouteSection';
@@ -20,7 +20,7 @@ import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
 import { listProposedPlans, type UnplannedVisit, type WeekProposal } from '@/domain/week/proposal';
 import type { ProposedStop } from '@/domain/week/proposalEdits';
-import { sumTravel } from '@/domain/week/week';
+import { listWeekDates, sumTravel } from '@/domain/week/week';
 import { useConfirmProposal, useMeasuredProposal } from '@/hooks/useWeekProposal';
 
 interface Props {
@@ -42,6 +42,7 @@ export function ProposalReview({ firstDate, onChange, ...props }: Props): ReactN
   const [selectedVisit, setSelectedVisit] = useState<UnplannedVisit | null>(null);
   const plans = listProposedPlans(proposal);
   const shownDays = proposal.days.filter(({ plan }) => filter === 'all' || filter === plan.date);
+  const keptRoutes = filter === 'all' ? proposal.keptRoutes : [];
   const showsUnplanned = filter === 'all' || filter === 'unplanned';
 
   /** Shows the day that received a stop, so that a warning about it is in view. */
@@ -84,10 +85,19 @@ export function ProposalReview({ firstDate, onChange, ...props }: Props): ReactN
             </Text>
           </Column>
         )}
-        {filter === 'all' &&
-          proposal.keptRoutes.map((route) => <KeptRouteSection key={route.id} route={route} />)}
-        {shownDays.map((day) => (
-          <ProposedDaySection key={day.plan.date} day={day} onPressStop={setSelectedStop} />
+        {listWeekDates(firstDate).map((date) => (
+          <Fragment key={date}>
+            {keptRoutes
+              .filter((route) => route.date === date)
+              .map((route) => (
+                <KeptRouteSection key={route.id} route={route} />
+              ))}
+            {shownDays
+              .filter((day) => day.plan.date === date)
+              .map((day) => (
+                <ProposedDaySection key={date} day={day} onPressStop={setSelectedStop} />
+              ))}
+          </Fragment>
         ))}
         {showsUnplanned && <UnplannedSection proposal={proposal} onPressVisit={setSelectedVisit} />}
       </ScrollView>

@@ -1,14 +1,16 @@
-import { and, asc, desc, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { endOfDay } from 'date-fns';
+import { and, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { isActiveRecord } from '../conditions';
 import { getRecordsById } from '../recordReads';
 import { contacts } from '../schema/contacts';
-import type { WorkspaceStore } from '../workspaceStore';
+import { getCurrentDate, type WorkspaceStore } from '../workspaceStore';
 import type { Contact } from '@/domain/contacts/contact';
-import { addLocalDays, type LocalDate, parseLocalDate, toLocalDate } from '@/domain/dates';
+import { type LocalDate, parseLocalDate } from '@/domain/dates';
 import type { Instant } from '@/domain/records';
 import type { VisitHistory } from '@/domain/visits/dueDate';
 
-export interface DueContactRow extends VisitHistory, Pick<Contact, 'id' | 'lat' | 'lng'> {
+export interface DueContactRow
+  extends Omit<VisitHistory, 'createdAt'>, Pick<Contact, 'id' | 'lat' | 'lng'> {
   /** Includes the fraction of a day. Negative for a contact that is not due yet. */
   overdueDayCount: number;
   /** The number of due contacts, regardless of the limit. */
@@ -22,11 +24,21 @@ interface DueContactQuery {
   limit?: number;
 }
 
+type ResultRow = [
+  id: string,
+  lat: number | null,
+  lng: number | null,
+  visitIntervalWeeks: number,
+  lastVisitAt: Instant | null,
+  overdueDayCount: number,
+  totalCount: number,
+];
+
 const NO_LIMIT = -1;
-const INTERVAL_DAYS = sql`7 * contacts.visit_interval_weeks`;
+const INTERVAL_DAYS = sql`7 * visit_interval_weeks`;
 
 /** The time of the contact's latest visit, which is in the future if one is planned. */
-const LATEST_VISIT_AT = sql<Instant | null>`(
+const LATEST_VISIT_AT = sql`(
   SELECT max(at) FROM activities INDEXED BY visits_by_contact
   WHERE workspace_id = contacts.workspace_id AND contact_id = contacts.id
     AND deleted = 0 AND type = 'visit')`;
@@ -43,34 +55,38 @@ export function selectPlannedStops(store: WorkspaceStore): SQL {
 
 /** For any query on `contacts`: matches those that are due today or overdue. */
 export function isVisitDue(store: WorkspaceStore): SQL {
+  const isDue = isDueByDate(store, LATEST_VISIT_AT, getCurrentDate(store));
   return sql`${contacts.id} IN (
-    SELECT id FROM contacts WHERE ${isDueByDate(store, getCurrentDate(store))})`;
+    SELECT id FROM contacts WHERE ${hasIntervalAndNoStop(store)} AND ${isDue})`;
 }
 
 /** Lists the due contacts, the longest overdue first. */
-export function listDueContactRows(
+export async function listDueContactRows(
   store: WorkspaceStore,
   { date, condition, limit = NO_LIMIT }: DueContactQuery,
 ): Promise<DueContactRow[]> {
-  const overdueDayCount = sql<number>`${toJulianDay(store.getDeviceTime())} - coalesce(
-    julianday(${LATEST_VISIT_AT}) + ${INTERVAL_DAYS}, julianday(contacts.created_at))`.as(
-    'overdue',
-  );
-  return store.database.orm
-    .select({
-      id: contacts.id,
-      lat: contacts.lat,
-      lng: contacts.lng,
-      createdAt: contacts.createdAt,
-      visitIntervalWeeks: sql<number>`${contacts.visitIntervalWeeks}`,
-      lastVisitAt: LATEST_VISIT_AT,
+  const isDue = isDueByDate(store, sql`visit_at`, date);
+  // Without MATERIALIZED, SQLite looks the latest visit up again for each use of visit_at.
+  const rows = await store.database.orm.values<ResultRow>(sql`
+    WITH history AS MATERIALIZED (
+      SELECT id, lat, lng, created_at, visit_interval_weeks, ${LATEST_VISIT_AT} AS visit_at
+      FROM contacts WHERE ${and(hasIntervalAndNoStop(store), condition)})
+    SELECT id, lat, lng, visit_interval_weeks, visit_at,
+      ${toJulianDay(store.getDeviceTime())}
+        - coalesce(julianday(visit_at) + ${INTERVAL_DAYS}, julianday(created_at)) AS overdue_days,
+      (SELECT count(*) FROM history WHERE ${isDue})
+    FROM history WHERE ${isDue} ORDER BY overdue_days DESC, id LIMIT ${limit}`);
+  return rows.map(
+    ([id, lat, lng, visitIntervalWeeks, lastVisitAt, overdueDayCount, totalCount]) => ({
+      id,
+      lat,
+      lng,
+      visitIntervalWeeks,
+      lastVisitAt,
       overdueDayCount,
-      totalCount: sql<number>`count(*) OVER ()`,
-    })
-    .from(contacts)
-    .where(and(isDueByDate(store, date), condition))
-    .orderBy(desc(overdueDayCount), asc(contacts.id))
-    .limit(limit);
+      totalCount,
+    }),
+  );
 }
 
 /** Completes each of `rows` with the fields of the contact that has its id. */
@@ -86,22 +102,21 @@ export async function joinContacts<Row extends { id: string }>(
   });
 }
 
-/** Mirrors `calculateDueDate`. A contact with a planned visit or a planned stop is not due. */
-function isDueByDate(store: WorkspaceStore, date: LocalDate): SQL | undefined {
-  const now = toJulianDay(store.getDeviceTime());
-  const endOfDate = toJulianDay(parseLocalDate(addLocalDays(date, 1)).getTime() - 1);
+function hasIntervalAndNoStop(store: WorkspaceStore): SQL | undefined {
   return and(
     isActiveRecord(store, contacts),
     isNotNull(contacts.visitIntervalWeeks),
-    sql`coalesce(julianday(${LATEST_VISIT_AT}), 0) <= min(${now}, ${endOfDate} - ${INTERVAL_DAYS})`,
     sql`${contacts.id} NOT IN (SELECT contact_id FROM (${selectPlannedStops(store)}))`,
   );
 }
 
-function toJulianDay(timeMs: number): SQL {
-  return sql`julianday(${new Date(timeMs).toISOString()})`;
+/** Mirrors `calculateDueDate`. False if `latestVisitAt` is in the future, and true if it is null. */
+function isDueByDate(store: WorkspaceStore, latestVisitAt: SQL, date: LocalDate): SQL {
+  const now = toJulianDay(store.getDeviceTime());
+  const endOfDate = toJulianDay(endOfDay(parseLocalDate(date)).getTime());
+  return sql`coalesce(julianday(${latestVisitAt}), 0) <= min(${now}, ${endOfDate} - ${INTERVAL_DAYS})`;
 }
 
-function getCurrentDate(store: WorkspaceStore): LocalDate {
-  return toLocalDate(new Date(store.getDeviceTime()));
+function toJulianDay(timeMs: number): SQL {
+  return sql`julianday(${new Date(timeMs).toISOString()})`;
 }

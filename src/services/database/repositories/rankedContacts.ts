@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { isActiveRecord } from '../conditions';
+import { isActiveRecord, isOneOf } from '../conditions';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
@@ -22,10 +22,13 @@ export async function listRankedContacts(
 ): Promise<RankedContacts> {
   const condition = eq(contacts.ownerId, store.userId).if(!includesTeamContacts);
   const rows = await listDueContactRows(store, { date, condition });
-  const followUpContactIds = await listFollowUpContactIds(store);
   const rankedRows = rankDueContacts(
-    rows.map((row) => ({ ...row, hasOpenFollowUp: followUpContactIds.has(row.id) })),
-    await listDealValues(store),
+    rows,
+    await listFollowUpContactIds(store),
+    await listDealValues(
+      store,
+      rows.map((row) => row.id),
+    ),
   );
   const placedRows = rankedRows.filter((row) => row.lat !== null);
   const unplacedRows = rankedRows.filter((row) => row.lat === null);
@@ -46,7 +49,7 @@ async function listFollowUpContactIds(store: WorkspaceStore): Promise<Set<string
   return new Set(rows.map((row) => row.contactId));
 }
 
-function listDealValues(store: WorkspaceStore): Promise<ContactDealValue[]> {
+function listDealValues(store: WorkspaceStore, contactIds: string[]): Promise<ContactDealValue[]> {
   return store.database.orm
     .select({
       contactId: deals.contactId,
@@ -54,6 +57,12 @@ function listDealValues(store: WorkspaceStore): Promise<ContactDealValue[]> {
       weightedValue: sql<number>`total(${deals.value} * ${deals.probability})`,
     })
     .from(deals)
-    .where(and(isActiveRecord(store, deals), eq(deals.status, 'open')))
-    .groupBy(deals.currency, deals.contactId);
+    .where(
+      and(
+        isActiveRecord(store, deals),
+        eq(deals.status, 'open'),
+        isOneOf(deals.contactId, contactIds),
+      ),
+    )
+    .groupBy(deals.contactId, deals.currency);
 }

@@ -1,10 +1,9 @@
 import { differenceInMinutes } from 'date-fns';
-import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { getCurrentDate, runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { updateActivity } from './activities';
 import { updateRoute } from './routes';
 import { listVisits } from './routeVisits';
 import { type Activity, isPlanned } from '@/domain/activities/activity';
-import { toLocalDate } from '@/domain/dates';
 import { updateStop } from '@/domain/routes/stopEdits';
 
 /** Returns today's visit to the contact that the user scheduled ahead, which a check-in completes. */
@@ -12,7 +11,7 @@ export async function findScheduledVisit(
   store: WorkspaceStore,
   contactId: string,
 ): Promise<Activity | undefined> {
-  const today = toLocalDate(new Date(store.getDeviceTime()));
+  const today = getCurrentDate(store);
   const visits = await listVisits(store, {
     ownerId: store.userId,
     firstDate: today,

@@ -4,8 +4,8 @@ import { isActiveRecord } from '../conditions';
 import type { Page } from '../paging';
 import { getRecordsById } from '../recordReads';
 import { routes } from '../schema/routes';
-import type { WorkspaceStore } from '../workspaceStore';
-import { type LocalDate, toLocalDate } from '@/domain/dates';
+import { getCurrentDate, type WorkspaceStore } from '../workspaceStore';
+import type { LocalDate } from '@/domain/dates';
 import { buildRoutePlan, type RoutePlan } from '@/domain/routes/routePlan';
 
 export interface RouteListQuery {
@@ -102,7 +102,7 @@ async function selectRoutePlans(
   const rows = await (page ? query.limit(page.limit).offset(page.offset) : query);
   const contactIds = uniq(rows.flatMap((route) => route.stops.map((stop) => stop.contactId)));
   const contactsById = await getRecordsById(store, 'contact', contactIds);
-  const today = toLocalDate(new Date(store.getDeviceTime()));
+  const today = getCurrentDate(store);
   return rows.map((route) => {
     // A draft from an earlier day must not be saved into the past.
     const date = route.status === 'draft' && route.date < today ? today : route.date;

@@ -1,10 +1,10 @@
 import { getRecordsById } from '../recordReads';
-import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { getCurrentDate, runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { findRouteDraft, getRoutePlan, listOwnRoutePlans } from './routePlans';
 import { createRoute, type NewRoute, updateRoute } from './routes';
 import { listVisits } from './routeVisits';
 import { isPlanned } from '@/domain/activities/activity';
-import { type LocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
+import { type LocalDate, toLocalTime } from '@/domain/dates';
 import { getCoordinates } from '@/domain/geo/coordinates';
 import { insertStop } from '@/domain/routes/insertion';
 import { buildStop, type RouteStop } from '@/domain/routes/route';
@@ -24,7 +24,7 @@ export function addContactsToDraft(
 ): Promise<RouteAddition> {
   return runTransaction(store, async (transaction) => {
     const draft = await findRouteDraft(transaction);
-    const date = toLocalDate(new Date(store.getDeviceTime()));
+    const date = getCurrentDate(store);
     return draft
       ? extendRoute(transaction, draft, buildStops(contactIds))
       : createRouteWithStops(transaction, { date, status: 'draft' }, buildStops(contactIds));

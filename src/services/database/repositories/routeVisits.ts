@@ -1,10 +1,10 @@
-import { and, asc, eq, gte, lt } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import { activities } from '../schema/activities';
 import type { WorkspaceStore } from '../workspaceStore';
 import { listActivities } from './activityList';
+import { isInDateRange } from './dateRangeCondition';
 import type { OwnerDateRange } from './routePlans';
 import type { ActivitySummary } from '@/domain/activities/activity';
-import { addLocalDays, parseLocalDate } from '@/domain/dates';
 
 /** Far more than one person makes in a week, and few enough to draw without clustering. */
 const MAX_VISIT_COUNT = 300;
@@ -12,13 +12,12 @@ const MAX_VISIT_COUNT = 300;
 /** Lists one member's logged and planned visits by time. The dates are in the device's time zone. */
 export function listVisits(
   store: WorkspaceStore,
-  { ownerId, firstDate, lastDate }: OwnerDateRange,
+  { ownerId, ...range }: OwnerDateRange,
 ): Promise<ActivitySummary[]> {
   const condition = and(
     eq(activities.type, 'visit'),
     eq(activities.authorId, ownerId),
-    gte(activities.at, parseLocalDate(firstDate).toISOString()),
-    lt(activities.at, parseLocalDate(addLocalDays(lastDate, 1)).toISOString()),
+    isInDateRange(activities.at, range),
   );
   return listActivities(store, condition, [asc(activities.at)], {
     offset: 0,

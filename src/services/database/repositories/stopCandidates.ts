@@ -3,6 +3,7 @@ import { isActiveRecord, isOneOf } from '../conditions';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
 import { listContacts } from './contactList';
+import { POSITION_COLUMNS } from './pinRecords';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { type Coordinates, getCoordinates } from '@/domain/geo/coordinates';
 import { fitRegion } from '@/domain/geo/region';
@@ -35,11 +36,7 @@ export async function listStopCandidates(
   }
   const { lat, lng, latDelta, lngDelta } = fitRegion(waypoints, MIN_SEARCH_DELTA);
   const rows = await store.database.orm
-    .select({
-      id: contacts.id,
-      lat: sql<number>`${contacts.lat}`,
-      lng: sql<number>`${contacts.lng}`,
-    })
+    .select({ id: contacts.id, ...POSITION_COLUMNS })
     .from(contacts)
     .where(
       and(

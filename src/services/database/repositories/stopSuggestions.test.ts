@@ -32,8 +32,8 @@ test('suggests the due contacts near the route, the shortest detour first', asyn
   });
 
   expect(suggestions).toMatchObject([
-    { id: onPath.id, detourMinutes: 1 },
-    { id: beyondEnd.id, detourMinutes: 6 },
+    { id: onPath.id, detourMinutes: 3 },
+    { id: beyondEnd.id, detourMinutes: 9 },
   ]);
 });
 
