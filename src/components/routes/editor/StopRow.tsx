@@ -50,6 +50,7 @@ export function StopRow({
           stop.status === 'pending' && (
             <Sortable.Handle>
               <View
+                role="img"
                 aria-label={t('routes.stop.dragHandle', { name: stop.name })}
                 style={styles.handle}
               >
