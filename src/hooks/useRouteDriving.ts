@@ -61,7 +61,7 @@ export function useRouteDriving(plan: RoutePlan): RouteDriving {
       inspector.openPanel('ActivityForm', {
         contactId,
         type: 'visit',
-        title: t('routes.driving.checkIn'),
+        titleKey: 'routes.driving.checkIn',
         activity: await findScheduledVisit(store, contactId),
         onSaved: (visit) => checkInCompletion.mutate({ routeId: plan.id, visit }),
       }),

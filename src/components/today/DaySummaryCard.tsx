@@ -34,8 +34,8 @@ export function DaySummaryCard({ agenda }: { agenda: Agenda }): ReactNode {
 
   function planVisit(): void {
     const at = startOfHour(addHours(currentMinute, 1)).toISOString();
-    const title = t('today.summary.planVisit');
-    void inspector.openPanel('ActivityForm', { type: 'visit', at, title });
+    const titleKey = 'today.summary.planVisit';
+    void inspector.openPanel('ActivityForm', { type: 'visit', at, titleKey });
   }
 
   return (
@@ -69,7 +69,7 @@ export function DaySummaryCard({ agenda }: { agenda: Agenda }): ReactNode {
         )}
         <Button
           label={t('today.summary.planVisit')}
-          icon="add"
+          icon={hasOwnVisits ? undefined : 'add'}
           variant={hasOwnVisits ? 'onBrandTonal' : 'onBrand'}
           fill={hasOwnVisits}
           onPress={planVisit}

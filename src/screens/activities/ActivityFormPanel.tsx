@@ -27,11 +27,11 @@ interface Props extends Partial<ActivityDetails> {
   /** The activity to edit. Without it, the form creates one. */
   activity?: Activity;
   /** Replaces the panel's title. */
-  title?: string;
+  titleKey?: 'routes.driving.checkIn' | 'today.summary.planVisit';
   onSaved?: (activity: Activity) => void;
 }
 
-export function ActivityFormPanel({ activity, title, onSaved, ...preset }: Props): ReactNode {
+export function ActivityFormPanel({ activity, titleKey, onSaved, ...preset }: Props): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
   const saveActivity = useSaveActivityWithPhotos();
@@ -63,7 +63,7 @@ export function ActivityFormPanel({ activity, title, onSaved, ...preset }: Props
       onSubmit={submitForm}
     >
       <FormPanel
-        title={title ?? t(activity ? 'activities.form.editTitle' : 'activities.log')}
+        title={t(titleKey ?? (activity ? 'activities.form.editTitle' : 'activities.log'))}
         subtitle={contact ? formatContactName(contact) : undefined}
         headerActions={
           activity && (

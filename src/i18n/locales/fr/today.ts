@@ -34,7 +34,7 @@ export const today: Catalog['today'] = {
     nextAppointment: 'À suivre : %{name} à %{time}',
     noAppointment: 'Plus de réunion ni de visite aujourd’hui',
     planRoute: 'Créer la tournée',
-    planVisit: 'Planifier une visite',
+    planVisit: 'Nouvelle visite',
   },
   recentActivity: {
     title: '7 derniers jours',

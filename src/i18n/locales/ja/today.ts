@@ -11,7 +11,7 @@ export const today: Catalog['today'] = {
     deals: '対応が必要な商談',
   },
   noFollowUps: {
-    title: '未完了のフォローアップはありません',
+    title: 'フォローアップはありません',
     message: '活動の記録時にフォローアップの日付を設定すると、ここに表示されます。',
   },
   noAppointments: {
