@@ -2,7 +2,6 @@ import type { Adapters } from '@/services/device/adapters';
 import type { Connectivity } from '@/services/device/connectivity';
 import { encodeDestination, type Links } from '@/services/device/links';
 import type { LocationAdapter } from '@/services/device/location';
-import { openNativeSqlConnection } from '@/services/device/native/nativeSqlite';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { noop } from 'es-toolkit';
 import { DEMO_USER_LOCATION } from '../demo/towns';
@@ -12,6 +11,7 @@ import { browserAddressBook } from './browserAddressBook';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserFiles } from './browserFiles';
 import { browserPhotoPicker, browserPhotoStorage } from './browserPhotos';
+import { openBrowserSqlConnection } from './browserSqlConnection';
 import { LeafletMapView } from './map/LeafletMapView';
 import { LeafletMarker } from './map/LeafletMarker';
 import { LeafletPolyline } from './map/LeafletPolyline';
@@ -19,7 +19,7 @@ import { getSimulatedPermission } from './simulatedPermissions';
 
 export function createBrowserAdapters(): Adapters {
   return {
-    openSqlConnection: openNativeSqlConnection,
+    openSqlConnection: openBrowserSqlConnection,
     setAppearance: noop,
     addressBook: browserAddressBook,
     connectivity: createBrowserConnectivity(),
