@@ -3,7 +3,7 @@ import { type Analysis, hasConcept, listConcepts, listMentions } from '../analys
 import type { Command } from '../command';
 import { RANKS } from '../names/findMentions';
 import { listLabels, listStageLabels } from '../names/resolveLabels';
-import { listContactIds, resolveContact, resolveDeal } from '../names/resolveTarget';
+import { listMentionedContactIds, resolveContact, resolveDeal } from '../names/resolveTarget';
 import { getLength, overlapsAny } from '../text/spans';
 import { findAmounts } from '../values/findAmounts';
 import { getDate } from '../values/findDates';
@@ -49,7 +49,7 @@ export function buildCreateDeal(analysis: Analysis): Command<'createDeal'> {
   const target = resolveContact(analysis, mentions);
   const contactIds = new Set([target.contactId, ...target.candidateIds]);
   const contactMentions = mentions.filter((mention) =>
-    listContactIds(mention).some((id) => contactIds.has(id)),
+    listMentionedContactIds(mention).some((id) => contactIds.has(id)),
   );
   const amounts = findAmounts({
     ...analysis,

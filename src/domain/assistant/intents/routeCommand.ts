@@ -2,7 +2,7 @@ import { intersection, uniq } from 'es-toolkit';
 import { type Analysis, hasConcept, listMentions } from '../analysis';
 import type { Command } from '../command';
 import { type Mention, RANKS } from '../names/findMentions';
-import { listContactIds, resolveContact } from '../names/resolveTarget';
+import { listMentionedContactIds, resolveContact } from '../names/resolveTarget';
 import { isProperNoun } from '../text/commandText';
 import { getDate } from '../values/findDates';
 import { toLocalDate } from '@/domain/dates';
@@ -31,7 +31,8 @@ export function listStops(analysis: Analysis): Mention[][] {
     const group = groups.at(-1);
     if (
       group?.every(
-        (other) => intersection(listContactIds(other), listContactIds(mention)).length > 0,
+        (other) =>
+          intersection(listMentionedContactIds(other), listMentionedContactIds(mention)).length > 0,
       )
     ) {
       group.push(mention);

@@ -9,7 +9,7 @@ import {
 import type { Command } from '../command';
 import { type Mention, RANKS } from '../names/findMentions';
 import { listLabels } from '../names/resolveLabels';
-import { listContactIds, resolveContact, resolveDeal } from '../names/resolveTarget';
+import { listMentionedContactIds, resolveContact, resolveDeal } from '../names/resolveTarget';
 import { containsSpan, getGap, overlapsAny, type Span } from '../text/spans';
 import { findQuotation, listSegments, readSpan } from '../values/freeText';
 import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
@@ -17,7 +17,8 @@ import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
 export function buildAddTag(analysis: Analysis): Command<'addTag'> {
   const target = isDealTargeted(analysis) ? resolveDeal(analysis) : resolveContact(analysis);
   const targetMentions = listRecordMentions(analysis).filter(
-    (mention) => target.contactId === null || listContactIds(mention).includes(target.contactId),
+    (mention) =>
+      target.contactId === null || listMentionedContactIds(mention).includes(target.contactId),
   );
   const name = findQuotation(analysis.text) ?? findTagName(analysis, targetMentions);
   const labels = listLabels(analysis, 'tag');

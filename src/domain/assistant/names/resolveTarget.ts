@@ -20,7 +20,7 @@ export function resolveContact(
   analysis: Analysis,
   mentions = listRecordMentions(analysis),
 ): Target {
-  const resolution = intersectMentions(analysis, mentions, listContactIds, 'contact');
+  const resolution = intersectMentions(analysis, mentions, listMentionedContactIds, 'contact');
   const contactId = getOnlyId(resolution);
   return {
     entity: 'contact',
@@ -63,7 +63,7 @@ export function resolveDeal(analysis: Analysis): Target {
       };
 }
 
-export function listContactIds({ matches }: Mention): string[] {
+export function listMentionedContactIds({ matches }: Mention): string[] {
   return uniq(matches.flatMap(({ name }) => name.contactId ?? []));
 }
 
