@@ -53,7 +53,7 @@ export const visits: Catalog['visits'] = {
     title: 'Wochenvorschlag',
     unsaved: 'Gespeichert wird erst, wenn Sie bestätigen.',
     adjust: 'Vorgaben ändern',
-    confirm: 'Woche bestätigen',
+    confirm: 'Bestätigen',
     saved: { one: '%{count} Route gespeichert', other: '%{count} Routen gespeichert' },
     outdated:
       'Ihre Routen haben sich inzwischen geändert, daher wurde nichts gespeichert. Planen Sie die Woche erneut.',

@@ -53,7 +53,7 @@ export const visits: Catalog['visits'] = {
     title: 'Semana propuesta',
     unsaved: 'No se guarda nada hasta que confirmes.',
     adjust: 'Cambiar ajustes',
-    confirm: 'Confirmar semana',
+    confirm: 'Confirmar',
     saved: { one: '%{count} ruta guardada', other: '%{count} rutas guardadas' },
     outdated:
       'Tus rutas han cambiado mientras tanto y no se ha guardado nada. Vuelve a planificar la semana.',

@@ -52,8 +52,8 @@ export const visits: Catalog['visits'] = {
   proposal: {
     title: 'Semaine proposée',
     unsaved: 'Rien n’est enregistré sans votre confirmation.',
-    adjust: 'Modifier les critères',
-    confirm: 'Valider la semaine',
+    adjust: 'Ajuster',
+    confirm: 'Valider',
     saved: { one: '%{count} tournée enregistrée', other: '%{count} tournées enregistrées' },
     outdated:
       'Vos tournées ont changé entre-temps : rien n’a été enregistré. Planifiez à nouveau la semaine.',

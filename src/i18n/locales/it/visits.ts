@@ -53,7 +53,7 @@ export const visits: Catalog['visits'] = {
     title: 'Settimana proposta',
     unsaved: 'Non viene salvato nulla finché non confermi.',
     adjust: 'Cambia opzioni',
-    confirm: 'Conferma settimana',
+    confirm: 'Conferma',
     saved: { one: '%{count} percorso salvato', other: '%{count} percorsi salvati' },
     outdated:
       'Nel frattempo i tuoi percorsi sono cambiati e non è stato salvato nulla. Pianifica di nuovo la settimana.',

@@ -53,7 +53,7 @@ export const visits: Catalog['visits'] = {
     title: 'Weekvoorstel',
     unsaved: 'Er wordt niets opgeslagen tot je bevestigt.',
     adjust: 'Opties wijzigen',
-    confirm: 'Week bevestigen',
+    confirm: 'Bevestigen',
     saved: { one: '%{count} route opgeslagen', other: '%{count} routes opgeslagen' },
     outdated:
       'Je routes zijn intussen gewijzigd, dus er is niets opgeslagen. Plan de week opnieuw.',

@@ -53,7 +53,7 @@ export const visits: Catalog['visits'] = {
     title: 'Semana sugerida',
     unsaved: 'Nada é salvo até você confirmar.',
     adjust: 'Alterar opções',
-    confirm: 'Confirmar semana',
+    confirm: 'Confirmar',
     saved: { one: '%{count} rota salva', other: '%{count} rotas salvas' },
     outdated:
       'Suas rotas mudaram nesse meio-tempo, então nada foi salvo. Planeje a semana de novo.',
