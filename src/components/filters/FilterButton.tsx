@@ -4,16 +4,15 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/context/I18nContext';
 import { countActiveCriteria } from '@/domain/filters/recordFilter';
-import { useLayout } from '@/hooks/useLayout';
 
 interface Props extends Omit<FilterSheetProps, 'onClose'> {
+  /** False shows only the icon. */
+  hasLabel?: boolean;
   isFloating?: boolean;
 }
 
-/** Opens `FilterSheet`. It is an icon on a phone and has a label on a tablet. */
-export function FilterButton({ isFloating, ...props }: Props): ReactNode {
+export function FilterButton({ hasLabel, isFloating, ...props }: Props): ReactNode {
   const { t } = useI18n();
-  const { isPhone } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const count = countActiveCriteria(props.filter);
   const isActive = count > 0;
@@ -26,15 +25,15 @@ export function FilterButton({ isFloating, ...props }: Props): ReactNode {
 
   return (
     <>
-      {isPhone ? (
+      {hasLabel ? (
+        <Button {...action} variant={isActive ? 'tonal' : 'outlined'} />
+      ) : (
         <IconButton
           {...action}
           color={isActive ? 'onPrimary' : 'text'}
           background={isActive ? 'primary' : 'surface'}
           isFloating={isFloating}
         />
-      ) : (
-        <Button {...action} variant={isActive ? 'tonal' : 'outlined'} />
       )}
       {isOpen && <FilterSheet {...props} onClose={() => setIsOpen(false)} />}
     </>

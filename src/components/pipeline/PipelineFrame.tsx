@@ -10,12 +10,13 @@ import { useInspector } from '@/context/InspectorContext';
 import { useLayout } from '@/hooks/useLayout';
 
 const MIN_WIDTH_FOR_ONE_ROW = 820;
+const MIN_WIDTH_FOR_BUTTON_LABELS = 1100;
 
 interface Props {
   tabs: ReactNode;
-  /** False hides the search and `filterButton`. */
+  /** False hides the search and the filter button. */
   isSearchable: boolean;
-  filterButton: ReactNode;
+  renderFilterButton: (hasLabel: boolean) => ReactNode;
   search: string;
   onSearchChange: (search: string) => void;
   children: (width: number) => ReactNode;
@@ -28,7 +29,7 @@ interface Props {
 export function PipelineFrame({
   tabs,
   isSearchable,
-  filterButton,
+  renderFilterButton,
   search,
   onSearchChange,
   children,
@@ -40,8 +41,15 @@ export function PipelineFrame({
   const [width, setWidth] = useState(windowWidth);
   const [isSearchRequested, setIsSearchRequested] = useState(false);
   const fitsOneRow = width >= MIN_WIDTH_FOR_ONE_ROW * fontScale;
+  const hasButtonLabels = fitsOneRow ? width >= MIN_WIDTH_FOR_BUTTON_LABELS * fontScale : !isPhone;
   const isSearchVisible = isSearchable && (!isPhone || isSearchRequested || search !== '');
   const newDeal = { label: t('deals.new'), onPress: () => inspector.openPanel('DealForm', {}) };
+  const newDealButton = hasButtonLabels ? (
+    <Button {...newDeal} icon="add" />
+  ) : (
+    <IconButton {...newDeal} icon="add" color="onPrimary" background="primary" />
+  );
+  const filterButton = isSearchable && renderFilterButton(hasButtonLabels);
   const searchField = (
     <SearchField
       label={t('pipeline.search')}
@@ -73,17 +81,20 @@ export function PipelineFrame({
                   onPress={toggleSearch}
                 />
               )}
-              {isSearchable && filterButton}
-              <IconButton {...newDeal} icon="add" color="onPrimary" background="primary" />
+              {filterButton}
+              {newDealButton}
             </Row>
           ) : (
             <Row gap={12} style={styles.actions}>
               {fitsOneRow && tabs}
-              <Row gap={12} style={fitsOneRow && styles.inlineCriteria}>
+              <Row
+                gap={12}
+                style={fitsOneRow && (hasButtonLabels ? styles.criteria : styles.narrowCriteria)}
+              >
                 {fitsOneRow && isSearchVisible && <Column fill>{searchField}</Column>}
-                {isSearchable && filterButton}
+                {filterButton}
               </Row>
-              <Button {...newDeal} icon="add" />
+              {newDealButton}
             </Row>
           )
         }
@@ -104,8 +115,9 @@ export function PipelineFrame({
 
 const styles = StyleSheet.create({
   actions: { maxWidth: '84%' },
-  // The width is fixed so that the tabs keep their position when the criteria are hidden.
-  inlineCriteria: { width: 360, flexShrink: 1 },
+  // The widths are fixed so that the tabs keep their position when the criteria are hidden.
+  criteria: { width: 360, flexShrink: 1 },
+  narrowCriteria: { width: 280, flexShrink: 1 },
   fullWidth: { width: '100%' },
   search: { flexGrow: 1, flexBasis: 200 },
   content: { paddingTop: 8 },

@@ -43,13 +43,14 @@ export function PipelineScreen(): ReactNode {
       isSearchable={!showsInsights}
       search={view.search}
       onSearchChange={(search) => changeView({ search })}
-      filterButton={
+      renderFilterButton={(hasLabel) => (
         <FilterButton
+          hasLabel={hasLabel}
           filter={view.filter}
           resultCount={resultCount}
           onChange={(filter) => changeView({ filter })}
         />
-      }
+      )}
     >
       {(width) =>
         showsInsights ? (

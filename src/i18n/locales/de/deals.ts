@@ -21,7 +21,7 @@ export const deals: Catalog['deals'] = {
     markWon: 'Gewonnen',
     markLost: 'Verloren',
     setCloseDate: 'Abschlussdatum festlegen',
-    reopen: 'Wieder öffnen',
+    reopen: 'Öffnen',
   },
   marked: { won: 'Deal als gewonnen markiert', lost: 'Deal als verloren markiert' },
   moved: 'Nach „%{stage}“ verschoben',
