@@ -78,7 +78,7 @@ export const visits: Catalog['visits'] = {
       unreachable: 'Keine Straße führt hierher',
       outside_working_hours: 'Passt nicht in Ihre Arbeitszeit',
       appointment_conflict: 'Überschneidet sich mit einem anderen Termin',
-      no_capacity: 'Diese Woche keine Zeit mehr',
+      no_capacity: 'Diese Woche keine Zeit',
       no_position: 'Keine Position auf der Karte',
       removed: 'Von Ihnen entfernt',
     },

@@ -71,8 +71,8 @@ export const visits: Catalog['visits'] = {
     reasons: {
       unreachable: 'ここに通じる道路がありません',
       outside_working_hours: '稼働時間内に収まりません',
-      appointment_conflict: 'ほかのアポイントと重なります',
-      no_capacity: 'この週は空き時間がありません',
+      appointment_conflict: 'ほかの予定と重複',
+      no_capacity: 'この週は空き時間なし',
       no_position: '地図上の位置がありません',
       removed: '手動で除外',
     },
