@@ -37,5 +37,6 @@ test('contact form', async ({ app }) => {
   await app.saveScreenshot('contact-form-country');
   await app.pressButton('Close', app.sheet);
   await app.pressButton('Save');
+  await expect(app.inspector).toContainText('Calls, visits and notes that you log appear here.');
   await app.saveScreenshot('contact-long-name');
 });
