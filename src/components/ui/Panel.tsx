@@ -49,7 +49,7 @@ export function Panel({
         )}
         <Column fill>
           {title ? (
-            <Text role="heading" variant="title" numberOfLines={4}>
+            <Text role="heading" variant="title" numberOfLines={5}>
               {title}
             </Text>
           ) : null}
