@@ -21,7 +21,7 @@ export function BoardCardContent({ deal, today }: BoardCardProps): ReactNode {
   const ownerName = useMemberName(deal.ownerId);
   return (
     <>
-      <Text variant="bodyStrong" numberOfLines={2}>
+      <Text variant="bodyStrong" numberOfLines={3}>
         {deal.title}
       </Text>
       <Text variant="secondary" color="textMuted" numberOfLines={1}>
