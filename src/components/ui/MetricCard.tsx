@@ -5,8 +5,8 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { RADIUS } from '@/constants/theme';
 
-/** The characters that fit half a phone's width at the size of a title. */
-const MAX_COMPACT_TITLE_LENGTH = 12;
+/** A value with more characters is shown one text size smaller. */
+const MAX_FULL_SIZE_LENGTH = 12;
 
 interface Props {
   label: string;
@@ -21,7 +21,8 @@ interface Props {
 export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNode {
   const styles = useStyles();
   const [mainValue = '', ...otherValues] = values;
-  const compactVariant = mainValue.length > MAX_COMPACT_TITLE_LENGTH ? 'bodyStrong' : 'title';
+  const fullVariant = isCompact ? 'title' : 'metric';
+  const reducedVariant = isCompact ? 'bodyStrong' : 'title';
   const mutedColor = isHero ? 'onBrandMuted' : 'textMuted';
   return (
     <Column
@@ -37,7 +38,7 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
       </Text>
       <View style={styles.values}>
         <Text
-          variant={isCompact ? compactVariant : 'metric'}
+          variant={mainValue.length > MAX_FULL_SIZE_LENGTH ? reducedVariant : fullVariant}
           color={isHero ? 'onBrand' : 'text'}
           numberOfLines={1}
           adjustsFontSizeToFit
