@@ -48,8 +48,15 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'server', 'src/services/api/generated']),
   expoConfig,
   {
+    settings: { 'import/internal-regex': '^@(dev)?/' },
     rules: {
-      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The TypeScript compiler checks these, and much faster.
       'import/namespace': 'off',
       'import/no-unresolved': 'off',

@@ -1,10 +1,10 @@
+import { addActivity, addDeal } from '@dev/testing/testStore';
 import { signInToMap } from './support/accounts';
 import type { AppDriver } from './support/AppDriver';
 import { expect } from './support/fixtures';
 import { openInsights } from './support/insightsSteps';
 import { test } from './support/PipelineDriver';
 import { createSyncedTeam, getCredentials } from './support/syncSteps';
-import { addActivity, addDeal } from '@dev/testing/testStore';
 
 function getListedDeals(app: AppDriver) {
   return app.getButton(/Dana Reyes/, app.inspector);

@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { changePassword } from '@/services/api/account';
+import { createWorkspace, deleteWorkspace } from '@/services/api/workspaces';
+import { SYNC_INTERVAL_MS } from '@/services/sync/syncScheduler';
 import {
   getHeading,
   openSetting,
@@ -21,9 +24,6 @@ import {
   SYNC_URL,
 } from './support/syncSteps';
 import { installAndRegister, PASSWORD } from './sync/support/team';
-import { changePassword } from '@/services/api/account';
-import { createWorkspace, deleteWorkspace } from '@/services/api/workspaces';
-import { SYNC_INTERVAL_MS } from '@/services/sync/syncScheduler';
 
 const test = baseTest.extend<{ teammateApp: AppDriver }>({
   teammateApp: async ({ browser }, runTest) => {

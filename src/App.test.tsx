@@ -1,8 +1,8 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { App } from './App';
 import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
 import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 import { renderApp } from '@dev/testing/renderApp';
+import { App } from './App';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),

@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { FONTS } from '@/constants/theme';
 import { parseLocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
 import type { DateTimePickerProps } from '@/services/device/dateTimePicker';
-import type { ReactNode } from 'react';
 
 export function BrowserDateTimePicker({
   mode,

@@ -1,9 +1,9 @@
+import { noop } from 'es-toolkit';
 import type { Adapters } from '@/services/device/adapters';
 import type { Connectivity } from '@/services/device/connectivity';
 import { encodeDestination, type Links } from '@/services/device/links';
 import type { LocationAdapter } from '@/services/device/location';
 import type { SecureStorage } from '@/services/device/secureStorage';
-import { noop } from 'es-toolkit';
 import { DEMO_USER_LOCATION } from '../demo/towns';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
 import { createFakeNotifications } from '../fakes/fakeNotifications';

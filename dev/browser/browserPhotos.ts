@@ -1,6 +1,6 @@
+import { memoize } from 'es-toolkit';
 import { encodeJpeg } from '@/services/device/native/encodeJpeg';
 import type { PhotoPicker, PhotoStorage } from '@/services/device/photos';
-import { memoize } from 'es-toolkit';
 import { createJpegFormData } from '../fakes/fakePhotoStorage';
 import { chooseFiles } from './fileInput';
 import { getSimulatedPermission } from './simulatedPermissions';

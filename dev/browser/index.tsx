@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import './preview.css';
-import { App } from '@/App';
 import { registerRootComponent } from 'expo';
+import { App } from '@/App';
 import { DemoOptions } from '../demo/DemoOptions';
 import { getDevApiUrl } from '../devApiUrl';
 import { createBrowserAdapters } from './browserAdapters';

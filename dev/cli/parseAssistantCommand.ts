@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { isValid, parseISO } from 'date-fns';
-import { indexRecordsFile, type RecordsFile, serializeResult } from './assistantRecords';
 import { parseCommand } from '@/domain/assistant/parseCommand';
 import { DEFAULT_LANGUAGE, isSupportedLanguage, LANGUAGES } from '@/domain/languages';
+import { indexRecordsFile, type RecordsFile, serializeResult } from './assistantRecords';
 
 const USAGE =
   'usage: npm run parse:assistant-command -- [--language CODE] [--reference-time ISO_TIME] [--currency CODE] --records-file FILE "TEXT"';

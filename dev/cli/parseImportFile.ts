@@ -2,7 +2,6 @@ import { openAsBlob, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { omit, partition } from 'es-toolkit';
-import { createPickedFile } from '../fakes/blobFile';
 import { formatContactName } from '@/domain/contacts/names';
 import { ImportFileError, isWarning } from '@/domain/fileImport/importIssues';
 import type { ImportChoices, ImportContext } from '@/domain/fileImport/importPreview';
@@ -15,6 +14,7 @@ import { translateFileError, translateRowIssue } from '@/i18n/importMessages';
 import { createTranslator } from '@/i18n/translator';
 import { buildImportPreview } from '@/services/fileImport/buildImportPreview';
 import { readImportSource } from '@/services/fileImport/readImportSource';
+import { createPickedFile } from '../fakes/blobFile';
 
 const USAGE =
   'usage: npm run parse:import-file -- FILE [--encoding NAME] [--date-order dayFirst|monthFirst] [--decimal-separator .|,]';

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { createDemoWorkspace } from './demoTerritory';
-import { DEMO_PASSWORD, TEST_LOGINS } from './testLogins';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { useServices } from '@/context/ServicesContext';
 import { useRequestErrorToast } from '@/hooks/useAccountMutation';
 import { useOpenWorkspace } from '@/hooks/useSession';
 import { useSignIn } from '@/hooks/useSignIn';
+import { createDemoWorkspace } from './demoTerritory';
+import { DEMO_PASSWORD, TEST_LOGINS } from './testLogins';
 
 /** What the dev entries add to the sign-in screen. */
 export function DemoOptions(): ReactNode {

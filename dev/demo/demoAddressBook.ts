@@ -1,6 +1,6 @@
-import { buildDeviceContact, buildEntries } from '../fakes/fakeAddressBook';
 import type { DeviceAddress, DeviceContact } from '@/domain/deviceContacts/deviceContact';
 import { normalizeText } from '@/domain/text';
+import { buildDeviceContact, buildEntries } from '../fakes/fakeAddressBook';
 
 const CUSTOMERS = [
   ['Dana', 'Reyes', 'Acme Logistics', '1 Market Street', 'San Francisco', '94105'],

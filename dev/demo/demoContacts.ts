@@ -1,10 +1,10 @@
 import type { Faker } from '@faker-js/faker';
 import { round } from 'es-toolkit';
-import { getDemoVisitInterval } from './demoVisits';
-import { DEMO_TOWNS } from './towns';
 import type { Address } from '@/domain/contacts/address';
 import { buildGeocodedPosition } from '@/domain/contacts/position';
 import type { NewContact } from '@/services/database/repositories/contacts';
+import { getDemoVisitInterval } from './demoVisits';
+import { DEMO_TOWNS } from './towns';
 
 const TRADES = [
   'Logistics',

@@ -1,8 +1,4 @@
 import { retry } from 'es-toolkit';
-import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
-import { openMemoryConnection } from '../fakes/nodeSqlite';
-import { addDemoTerritory, DEMO_TERRITORY } from './demoTerritory';
-import { DEMO_OWNER, DEMO_PASSWORD, DEMO_WORKSPACE_ID } from './testLogins';
 import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { en } from '@/i18n/locales/en';
 import { createApiClient } from '@/services/api/apiClient';
@@ -15,6 +11,10 @@ import { saveSharedWorkspace } from '@/services/database/repositories/workspaces
 import { createWorkspaceStore } from '@/services/database/workspaceStore';
 import { loadSession } from '@/services/session/session';
 import { syncWorkspace } from '@/services/sync/syncWorkspace';
+import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
+import { openMemoryConnection } from '../fakes/nodeSqlite';
+import { addDemoTerritory, DEMO_TERRITORY } from './demoTerritory';
+import { DEMO_OWNER, DEMO_PASSWORD, DEMO_WORKSPACE_ID } from './testLogins';
 
 /**
  * Acts as a device of the demo team's owner, and uploads the demo territory unless the workspace

@@ -1,11 +1,6 @@
 import { faker } from '@faker-js/faker/locale/en';
 import { subDays } from 'date-fns';
 import { range } from 'es-toolkit';
-import { buildDemoActivity } from './demoActivities';
-import { buildDemoContact } from './demoContacts';
-import { buildDemoDeal } from './demoDeals';
-import { buildDemoRoutes } from './demoRoutes';
-import { buildRegularVisits } from './demoVisits';
 import { RECORD_COLORS } from '@/constants/colors';
 import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { en } from '@/i18n/locales/en';
@@ -15,6 +10,11 @@ import { buildContactFields } from '@/services/database/repositories/contacts';
 import { listStages } from '@/services/database/repositories/stages';
 import { createSoloWorkspace } from '@/services/database/repositories/workspaces';
 import { runTransaction, type WorkspaceStore } from '@/services/database/workspaceStore';
+import { buildDemoActivity } from './demoActivities';
+import { buildDemoContact } from './demoContacts';
+import { buildDemoDeal } from './demoDeals';
+import { buildDemoRoutes } from './demoRoutes';
+import { buildRegularVisits } from './demoVisits';
 
 export interface TerritoryOptions {
   contactCount: number;

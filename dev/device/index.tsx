@@ -1,7 +1,7 @@
-import { App } from '@/App';
-import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { App } from '@/App';
+import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
 import { DemoOptions } from '../demo/DemoOptions';
 import { getDevApiUrl } from '../devApiUrl';
 

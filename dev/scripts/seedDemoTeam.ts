@@ -1,6 +1,6 @@
 import { retry } from 'es-toolkit';
-import { seedDemoTeam } from '../demo/demoTeam';
 import { createApiClient } from '@/services/api/apiClient';
+import { seedDemoTeam } from '../demo/demoTeam';
 
 const [apiUrl = ''] = process.argv.slice(2);
 

@@ -1,6 +1,6 @@
-import { indexRecordsFile, type RecordsFile, serializeResult } from '../cli/assistantRecords';
 import { parseCommand } from '@/domain/assistant/parseCommand';
 import type { Language } from '@/domain/languages';
+import { indexRecordsFile, type RecordsFile, serializeResult } from '../cli/assistantRecords';
 
 /** Tuesday, January 12, 2027. */
 const REFERENCE_TIME = new Date(2027, 0, 12, 9);

@@ -1,6 +1,6 @@
 import { retry } from 'es-toolkit';
-import type { TestServer } from './testUsers';
 import { createApiClient } from '@/services/api/apiClient';
+import type { TestServer } from './testUsers';
 
 export function connectToDevServer(apiUrl: string): TestServer {
   return {

@@ -1,10 +1,10 @@
-import { createPickedFile } from '../fakes/blobFile';
 import type { ImportChoices, ImportPreview } from '@/domain/fileImport/importPreview';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { buildImportPreview } from '@/services/fileImport/buildImportPreview';
 import { loadImportContext } from '@/services/fileImport/importContext';
 import { readImportSource } from '@/services/fileImport/readImportSource';
 import { startImport, storeImportRows } from '@/services/fileImport/runImport';
+import { createPickedFile } from '../fakes/blobFile';
 
 const FILE_NAME = 'customers.csv';
 

@@ -1,5 +1,5 @@
-import { openMemoryConnection } from '../fakes/nodeSqlite';
 import type { SqlValue } from '@/services/device/sqlite';
+import { openMemoryConnection } from '../fakes/nodeSqlite';
 
 /** The part of expo-sqlite that the native adapter calls, on real SQLite. */
 export async function openDatabaseAsync(): Promise<object> {

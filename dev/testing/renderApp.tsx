@@ -1,17 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import axios from 'axios';
+import { App } from '@/App';
+import { openDatabase } from '@/services/database/openDatabase';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import type { Adapters } from '@/services/device/adapters';
+import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
 import { InMemoryApiServer } from '../fakes/apiServer/inMemoryApiServer';
 import { createFakeConnectivity } from '../fakes/fakeConnectivity';
 import { createFakeNotifications } from '../fakes/fakeNotifications';
 import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import { openMemoryConnection } from '../fakes/nodeSqlite';
 import { createTestStore } from './testStore';
-import { App } from '@/App';
-import { openDatabase } from '@/services/database/openDatabase';
-import type { WorkspaceStore } from '@/services/database/workspaceStore';
-import type { Adapters } from '@/services/device/adapters';
-import { createNativeAdapters } from '@/services/device/native/nativeAdapters';
 
 interface RenderOptions {
   /** Adds records before the app starts. */

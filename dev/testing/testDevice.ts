@@ -1,10 +1,3 @@
-import {
-  buildDeviceContact,
-  buildEntries,
-  createFakeAddressBook,
-  type FakeAddressBookState,
-} from '../fakes/fakeAddressBook';
-import { createTestStore } from './testStore';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
 import type { DeviceAddress, DeviceContact } from '@/domain/deviceContacts/deviceContact';
 import { LINKED_FIELDS, type LinkedField } from '@/domain/deviceContacts/deviceLink';
@@ -17,6 +10,13 @@ import {
   importDeviceContacts,
 } from '@/services/deviceContacts/importDeviceContacts';
 import type { WriteBackContext } from '@/services/deviceContacts/writeBack';
+import {
+  buildDeviceContact,
+  buildEntries,
+  createFakeAddressBook,
+  type FakeAddressBookState,
+} from '../fakes/fakeAddressBook';
+import { createTestStore } from './testStore';
 
 export const MOBILE_PHONE = '+49 171 5550101';
 export const WORK_PHONE = '030 2594000';

@@ -1,11 +1,11 @@
-import { createFakePhotoStorage } from '../fakes/fakePhotoStorage';
-import { addActivity, createTestStore } from './testStore';
 import type { Photo } from '@/domain/photos/photo';
 import { createRecord } from '@/services/database/recordWrites';
 import { listPhotos } from '@/services/database/repositories/photos';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import type { PhotoStorage } from '@/services/device/photos';
 import { storePhotoFile } from '@/services/photos/storePhotoFile';
+import { createFakePhotoStorage } from '../fakes/fakePhotoStorage';
+import { addActivity, createTestStore } from './testStore';
 
 export interface PhotoTestContext {
   store: WorkspaceStore;

@@ -1,6 +1,5 @@
 import { encode } from '@mapbox/polyline';
 import { difference, sortBy, sumBy } from 'es-toolkit';
-import { addContact, createTestStore } from './testStore';
 import type { Contact } from '@/domain/contacts/contact';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import {
@@ -17,6 +16,7 @@ import { createRecord } from '@/services/database/recordWrites';
 import { getRoutePlan } from '@/services/database/repositories/routePlans';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { refreshPath } from '@/services/routing/refreshPath';
+import { addContact, createTestStore } from './testStore';
 
 // The routes of these tests lie on one straight road, where a kilometer takes a minute.
 export const ROUTE_DATE = '2030-03-12';

@@ -1,4 +1,3 @@
-import { openMemoryConnection } from '../fakes/nodeSqlite';
 import type { Activity, ActivityFields } from '@/domain/activities/activity';
 import type { Address } from '@/domain/contacts/address';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
@@ -12,6 +11,7 @@ import { createContact } from '@/services/database/repositories/contacts';
 import { listStages } from '@/services/database/repositories/stages';
 import { createSoloWorkspace } from '@/services/database/repositories/workspaces';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { openMemoryConnection } from '../fakes/nodeSqlite';
 
 /** Creates a solo workspace with the default stages, in `database` or a new in-memory one. */
 export async function createTestStore(database?: Database): Promise<WorkspaceStore> {

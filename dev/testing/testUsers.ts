@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 import type { Account } from '@/domain/accounts/account';
 import type { ApiClient } from '@/services/api/apiClient';
 import { registerUser } from '@/services/api/auth';
@@ -7,6 +6,7 @@ import { acceptInvite, createInvite } from '@/services/api/invites';
 import { createWorkspace } from '@/services/api/workspaces';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { loadSession, type Session } from '@/services/session/session';
+import { createFakeSecureStorage } from '../fakes/fakeSecureStorage';
 
 /** What tests need of the in-memory server and of the dev server alike. */
 export interface TestServer {

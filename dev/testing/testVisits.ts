@@ -1,9 +1,9 @@
-import { buildRoadPoint, ROUTE_DATE } from './testRoutes';
-import { addActivity, addContact, createTestStore } from './testStore';
 import type { Activity } from '@/domain/activities/activity';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
 import { addLocalDays, parseLocalDate } from '@/domain/dates';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { buildRoadPoint, ROUTE_DATE } from './testRoutes';
+import { addActivity, addContact, createTestStore } from './testStore';
 
 /** Creates a store whose clock stands at 08:00 on `ROUTE_DATE`, a Tuesday. */
 export async function createMorningStore(): Promise<WorkspaceStore> {

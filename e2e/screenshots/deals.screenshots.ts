@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { buildDefaultStages } from '@/domain/stages/defaultStages';
+import { common } from '@/i18n/locales/en/common';
+import { postSync } from '@/services/api/sync';
 import type { TestUser } from '../../dev/testing/testUsers';
 import { createTeam, signInToMap } from '../support/accounts';
 import { expect } from '../support/fixtures';
 import { test } from '../support/PipelineDriver';
-import { buildDefaultStages } from '@/domain/stages/defaultStages';
-import { common } from '@/i18n/locales/en/common';
-import { postSync } from '@/services/api/sync';
 
 function uploadDefaultStages({ apiClient }: TestUser, workspaceId: string) {
   const updatedAt = new Date().toISOString();

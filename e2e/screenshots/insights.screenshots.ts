@@ -1,12 +1,12 @@
 import { subDays } from 'date-fns';
 import { range } from 'es-toolkit';
+import { addDemoTerritory } from '@dev/demo/demoTerritory';
+import { addActivity } from '@dev/testing/testStore';
 import { signInToMap } from '../support/accounts';
 import { expect } from '../support/fixtures';
 import { openInsights } from '../support/insightsSteps';
 import { test } from '../support/PipelineDriver';
 import { createSyncedTeam, getCredentials } from '../support/syncSteps';
-import { addDemoTerritory } from '@dev/demo/demoTerritory';
-import { addActivity } from '@dev/testing/testStore';
 
 test('insights of a team', async ({ app, pipeline }) => {
   const { owner, member, contactId } = await createSyncedTeam();

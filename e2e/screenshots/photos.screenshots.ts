@@ -1,3 +1,6 @@
+import { transferPhotos } from '@/services/photos/photoQueue';
+import { addPhoto } from '@dev/testing/testPhotos';
+import { addActivity } from '@dev/testing/testStore';
 import { signInToMap } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import {
@@ -7,9 +10,6 @@ import {
   saveActivity,
 } from '../support/photoSteps';
 import { createSyncedTeam, getCredentials, openDanaReyes } from '../support/syncSteps';
-import { transferPhotos } from '@/services/photos/photoQueue';
-import { addPhoto } from '@dev/testing/testPhotos';
-import { addActivity } from '@dev/testing/testStore';
 
 test('form, timeline and viewer', async ({ app, page }) => {
   await app.startOffline();

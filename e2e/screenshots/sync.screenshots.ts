@@ -1,3 +1,5 @@
+import { changePassword } from '@/services/api/account';
+import { deleteWorkspace, updateWorkspace } from '@/services/api/workspaces';
 import { getHeading, pressRow, signInToMap, submitCredentials } from '../support/accounts';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -12,8 +14,6 @@ import {
   SYNC_URL,
 } from '../support/syncSteps';
 import { addContacts, installAndRegister, PASSWORD } from '../sync/support/team';
-import { changePassword } from '@/services/api/account';
-import { deleteWorkspace, updateWorkspace } from '@/services/api/workspaces';
 
 async function createNamedTeam() {
   const team = await createSyncedTeam();

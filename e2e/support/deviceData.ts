@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import type { DeviceContact } from '@/domain/deviceContacts/deviceContact';
 import { openSetting } from './accounts';
 import { type AppDriver, DANA_REYES } from './AppDriver';
-import type { DeviceContact } from '@/domain/deviceContacts/deviceContact';
 
 const CONTACTS_KEY = 'addressBook.contacts';
 

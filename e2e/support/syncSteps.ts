@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
+import type { SyncRequest } from '@/services/api/sync';
+import { addContact } from '@dev/testing/testStore';
 import { createMember, createOwner, PASSWORD } from '../sync/support/team';
 import type { TestDevice } from '../sync/support/TestDevice';
 import type { AppDriver } from './AppDriver';
 import { API_URL } from './environment';
-import type { SyncRequest } from '@/services/api/sync';
-import { addContact } from '@dev/testing/testStore';
 
 export const SYNC_URL = `${API_URL}/sync`;
 

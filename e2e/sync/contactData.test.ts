@@ -1,11 +1,4 @@
 import { readFileSync } from 'node:fs';
-import {
-  createTeam,
-  installAndRegister,
-  installSecondDevice,
-  startUpload,
-  syncInOrder,
-} from './support/team';
 import { listImportCandidates } from '@/domain/deviceContacts/importCandidates';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { mergeContacts, undoMerge } from '@/services/database/repositories/contactMerges';
@@ -14,6 +7,13 @@ import { importDeviceContacts } from '@/services/deviceContacts/importDeviceCont
 import { createPickedFile } from '@dev/fakes/blobFile';
 import { buildDeviceContact, buildEntries } from '@dev/fakes/fakeAddressBook';
 import { addContact, addDeal, buildAddress } from '@dev/testing/testStore';
+import {
+  createTeam,
+  installAndRegister,
+  installSecondDevice,
+  startUpload,
+  syncInOrder,
+} from './support/team';
 
 async function createMergedPair() {
   const { owner, member, contactId: targetId } = await createTeam();

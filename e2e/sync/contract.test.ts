@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import Ajv from 'ajv';
 import { chunk, range } from 'es-toolkit';
-import openApi from '../../server/openapi.json';
-import { getApiUrl } from './support/devServer';
 import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
 import { PAGE_RECORD_COUNT } from '@dev/fakes/apiServer/syncRoute';
 import { connectToDevServer } from '@dev/testing/devApiServer';
 import { buildUniqueEmail, createTestTeam, createTestUser } from '@dev/testing/testUsers';
+import openApi from '../../server/openapi.json';
+import { getApiUrl } from './support/devServer';
 
 const ajv = new Ajv({ allErrors: true, unknownFormats: 'ignore' });
 

@@ -1,4 +1,3 @@
-import { getApiUrl } from './support/devServer';
 import { createApiClient } from '@/services/api/apiClient';
 import { logIn } from '@/services/api/auth';
 import { postSync } from '@/services/api/sync';
@@ -7,6 +6,7 @@ import { seedDemoTeam } from '@dev/demo/demoTeam';
 import { DEMO_TERRITORY } from '@dev/demo/demoTerritory';
 import { DEMO_OWNER, DEMO_PASSWORD, DEMO_WORKSPACE_ID } from '@dev/demo/testLogins';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
+import { getApiUrl } from './support/devServer';
 
 test('seeding twice gives the demo team one complete territory', async () => {
   await seedDemoTeam(getApiUrl());

@@ -1,4 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { changePassword } from '@/services/api/account';
+import { evictRecords } from '@/services/sync/localRecords';
+import { updateSyncState } from '@/services/sync/syncState';
+import { addActivity } from '@dev/testing/testStore';
 import { delayResponseUntil, interceptRequestAt } from './support/interceptors';
 import {
   createTeam,
@@ -9,10 +13,6 @@ import {
   syncInOrder,
 } from './support/team';
 import type { SyncInterceptor } from './support/TestDevice';
-import { changePassword } from '@/services/api/account';
-import { evictRecords } from '@/services/sync/localRecords';
-import { updateSyncState } from '@/services/sync/syncState';
-import { addActivity } from '@dev/testing/testStore';
 
 test.each([
   ['HTML', '<html>Accept the terms</html>'],

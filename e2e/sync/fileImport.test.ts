@@ -1,8 +1,8 @@
-import { createTeam, syncInOrder } from './support/team';
 import { listActiveRecords } from '@/services/database/recordReads';
 import { undoImport } from '@/services/fileImport/undoImport';
 import { importFile } from '@dev/testing/importFiles';
 import { addContact } from '@dev/testing/testStore';
+import { createTeam, syncInOrder } from './support/team';
 
 test('syncs an imported deal whose values are at the limits', async () => {
   const { owner, member } = await createTeam();

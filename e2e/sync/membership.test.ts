@@ -1,3 +1,9 @@
+import { removeMember } from '@/services/api/workspaces';
+import { getMemberNamesByUserId, listMembers } from '@/services/database/repositories/members';
+import { listVisibleWorkspaces } from '@/services/database/repositories/workspaces';
+import { syncWorkspace } from '@/services/sync/syncWorkspace';
+import { wipeWorkspace } from '@/services/sync/wipeWorkspace';
+import { addContact } from '@dev/testing/testStore';
 import { delayResponseUntil, interceptRequestAt, recordRequests } from './support/interceptors';
 import {
   createOwner,
@@ -10,12 +16,6 @@ import {
   syncInOrder,
 } from './support/team';
 import type { TestDevice } from './support/TestDevice';
-import { removeMember } from '@/services/api/workspaces';
-import { getMemberNamesByUserId, listMembers } from '@/services/database/repositories/members';
-import { listVisibleWorkspaces } from '@/services/database/repositories/workspaces';
-import { syncWorkspace } from '@/services/sync/syncWorkspace';
-import { wipeWorkspace } from '@/services/sync/wipeWorkspace';
-import { addContact } from '@dev/testing/testStore';
 
 function removeFromWorkspace(owner: TestDevice, { id: userId }: { id: string }) {
   return removeMember(owner.apiClient, owner.workspaceId, { userId, reassignTo: owner.account.id });

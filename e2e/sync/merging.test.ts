@@ -1,11 +1,3 @@
-import {
-  delayResponseUntil,
-  dropRequest,
-  interceptRequestAt,
-  recordRequests,
-} from './support/interceptors';
-import { waitUntil } from './support/polling';
-import { createTeam, editContact, syncInOrder } from './support/team';
 import { buildGeocodedPosition } from '@/domain/contacts/position';
 import { getCorrectedTime } from '@/services/database/commitChanges';
 import { deleteRecords, restoreRecords, updateRecords } from '@/services/database/recordWrites';
@@ -14,6 +6,14 @@ import { closeDeal, findDeal } from '@/services/database/repositories/deals';
 import { listStages } from '@/services/database/repositories/stages';
 import { findOrCreateTag } from '@/services/database/repositories/tags';
 import { addDeal, buildAddress } from '@dev/testing/testStore';
+import {
+  delayResponseUntil,
+  dropRequest,
+  interceptRequestAt,
+  recordRequests,
+} from './support/interceptors';
+import { waitUntil } from './support/polling';
+import { createTeam, editContact, syncInOrder } from './support/team';
 
 const address = buildAddress();
 const geocodedPosition = buildGeocodedPosition(address, {

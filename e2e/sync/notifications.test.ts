@@ -1,8 +1,8 @@
+import { deleteWorkspace } from '@/services/api/workspaces';
+import type { SyncScheduler } from '@/services/sync/syncScheduler';
 import { waitUntil } from './support/polling';
 import { createTeam, editContact } from './support/team';
 import type { TestDevice } from './support/TestDevice';
-import { deleteWorkspace } from '@/services/api/workspaces';
-import type { SyncScheduler } from '@/services/sync/syncScheduler';
 
 const schedulers: SyncScheduler[] = [];
 

@@ -1,10 +1,10 @@
-import { runDatabaseCommand } from './support/serverDatabase';
-import { createTeam, installAndRegister, installSecondDevice, startUpload } from './support/team';
-import type { TestDevice } from './support/TestDevice';
 import { deletePhoto, listPhotos } from '@/services/database/repositories/photos';
 import { transferPhotos } from '@/services/photos/photoQueue';
 import { addPhoto, buildJpeg, readJpegs } from '@dev/testing/testPhotos';
 import { addActivity, createTestStore } from '@dev/testing/testStore';
+import { runDatabaseCommand } from './support/serverDatabase';
+import { createTeam, installAndRegister, installSecondDevice, startUpload } from './support/team';
+import type { TestDevice } from './support/TestDevice';
 
 async function syncWithPhotos(...devices: TestDevice[]) {
   for (const device of devices) {

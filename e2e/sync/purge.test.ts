@@ -1,8 +1,8 @@
-import { runDatabaseCommand } from './support/serverDatabase';
-import { createTeam, editContact, syncInOrder } from './support/team';
 import { deleteRecords } from '@/services/database/recordWrites';
 import { listRejections } from '@/services/sync/rejections';
 import { addContact } from '@dev/testing/testStore';
+import { runDatabaseCommand } from './support/serverDatabase';
+import { createTeam, editContact, syncInOrder } from './support/team';
 
 /** The member works offline while a contact is deleted and purged, and then syncs. */
 async function syncWithExpiredCursor() {

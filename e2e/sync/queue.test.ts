@@ -1,4 +1,9 @@
 import { range } from 'es-toolkit';
+import { ApiError } from '@/services/api/apiError';
+import { deleteRecords } from '@/services/database/recordWrites';
+import { listPendingOps } from '@/services/sync/opQueue';
+import { listRejections } from '@/services/sync/rejections';
+import { addActivity } from '@dev/testing/testStore';
 import {
   dropRequest,
   dropResponse,
@@ -14,11 +19,6 @@ import {
   syncInOrder,
 } from './support/team';
 import type { SyncInterceptor } from './support/TestDevice';
-import { ApiError } from '@/services/api/apiError';
-import { deleteRecords } from '@/services/database/recordWrites';
-import { listPendingOps } from '@/services/sync/opQueue';
-import { listRejections } from '@/services/sync/rejections';
-import { addActivity } from '@dev/testing/testStore';
 
 function limitBodySize(maxByteCount: number): SyncInterceptor {
   return async (forwardRequest, request) => {

@@ -1,10 +1,10 @@
-import { createTeam, editContact, syncInOrder } from './support/team';
 import { transferOwnership } from '@/services/api/workspaces';
 import { updateRecords } from '@/services/database/recordWrites';
 import { listStages } from '@/services/database/repositories/stages';
 import { discardRejections, retryRejections } from '@/services/sync/rejectionResolution';
 import { listRejections } from '@/services/sync/rejections';
 import { addContact, addDeal } from '@dev/testing/testStore';
+import { createTeam, editContact, syncInOrder } from './support/team';
 
 describe('a rejected edit', () => {
   async function createTeamWithForbiddenEdit() {

@@ -1,3 +1,7 @@
+import { deleteRecords, updateRecords } from '@/services/database/recordWrites';
+import { listStages } from '@/services/database/repositories/stages';
+import { findOrCreateTag } from '@/services/database/repositories/tags';
+import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import { dropResponse, interceptRequestAt } from './support/interceptors';
 import { runDatabaseCommand } from './support/serverDatabase';
 import {
@@ -9,10 +13,6 @@ import {
   syncInOrder,
 } from './support/team';
 import type { TestDevice } from './support/TestDevice';
-import { deleteRecords, updateRecords } from '@/services/database/recordWrites';
-import { listStages } from '@/services/database/repositories/stages';
-import { findOrCreateTag } from '@/services/database/repositories/tags';
-import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 async function readServerRecords(device: TestDevice) {
   const newDevice = await installSecondDevice(device);

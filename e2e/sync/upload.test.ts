@@ -1,3 +1,9 @@
+import { calculateProgress } from '@/domain/sync/syncStatus';
+import { deleteRecords, updateRecords } from '@/services/database/recordWrites';
+import { findWorkspace } from '@/services/database/repositories/workspaces';
+import { listWorkspaceIdsWithPendingOps } from '@/services/sync/syncSummary';
+import { createDemoWorkspace } from '@dev/demo/demoTerritory';
+import { addActivity, addDeal, createTestStore } from '@dev/testing/testStore';
 import { dropResponse, interceptRequestAt, recordRequests } from './support/interceptors';
 import {
   addContacts,
@@ -6,12 +12,6 @@ import {
   startUpload,
   syncInOrder,
 } from './support/team';
-import { calculateProgress } from '@/domain/sync/syncStatus';
-import { deleteRecords, updateRecords } from '@/services/database/recordWrites';
-import { findWorkspace } from '@/services/database/repositories/workspaces';
-import { listWorkspaceIdsWithPendingOps } from '@/services/sync/syncSummary';
-import { createDemoWorkspace } from '@dev/demo/demoTerritory';
-import { addActivity, addDeal, createTestStore } from '@dev/testing/testStore';
 
 async function createSoloDevice() {
   const device = await installAndRegister('Maya Chen');

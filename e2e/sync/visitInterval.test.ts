@@ -1,6 +1,6 @@
-import { createTeam, syncInOrder } from './support/team';
 import { findRecord } from '@/services/database/recordReads';
 import { setVisitInterval } from '@/services/database/repositories/contactVisits';
+import { createTeam, syncInOrder } from './support/team';
 
 test('a visit interval reaches a second member', async () => {
   const { owner, member, contactId } = await createTeam();

@@ -1,12 +1,12 @@
 import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 import { noop, range } from 'es-toolkit';
+import { countContacts } from '@/services/database/repositories/contactList';
+import { addContact, createTestStore } from '@dev/testing/testStore';
 import {
   BURST_REFETCH_INTERVAL_MS,
   createQueryClient,
   HIDDEN_REFETCH_DELAY_MS,
 } from './queryClient';
-import { countContacts } from '@/services/database/repositories/contactList';
-import { addContact, createTestStore } from '@dev/testing/testStore';
 
 /** Geocoding 600 contacts commits 75 batches. */
 const BURST_COMMIT_COUNT = 75;

@@ -1,6 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { createRequiredContext } from './createRequiredContext';
 import { ConfirmDialog, type ConfirmOptions } from '@/components/ui/ConfirmDialog';
+import { createRequiredContext } from './createRequiredContext';
 
 /** Shows a dialog and resolves to true when the user confirms. */
 export type RequestConfirmation = (options: ConfirmOptions) => Promise<boolean>;

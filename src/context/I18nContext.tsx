@@ -1,12 +1,12 @@
 import { useLocales } from 'expo-localization';
 import { type ReactNode, useMemo } from 'react';
-import { createRequiredContext } from './createRequiredContext';
 import type { DistanceUnit } from '@/domain/geo/coordinates';
 import { DEFAULT_LANGUAGE, isSupportedLanguage, type Language } from '@/domain/languages';
 import { joinNonEmpty } from '@/domain/text';
 import { createFormatters, type Formatters } from '@/i18n/formatters';
 import type { Translate } from '@/i18n/messages';
 import { createTranslator } from '@/i18n/translator';
+import { createRequiredContext } from './createRequiredContext';
 
 export interface I18n extends Formatters {
   t: Translate;

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { createRequiredContext } from './createRequiredContext';
 import { createInspector, type Inspector } from './inspectorStore';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 
 export type PanelPresentation = 'column' | 'overlay' | 'sheet' | 'screen';
 

@@ -1,7 +1,7 @@
 import * as Linking from 'expo-linking';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { createRequiredContext } from './createRequiredContext';
 import { parseInviteLink } from '@/domain/workspaces/invites';
+import { createRequiredContext } from './createRequiredContext';
 
 interface InviteLinkState {
   /** The link that opened the app, until the user accepts or dismisses it. New for each tap. */

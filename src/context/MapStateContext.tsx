@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { createRequiredContext } from './createRequiredContext';
 import { EMPTY_FILTER, type RecordFilter } from '@/domain/filters/recordFilter';
 import type { Circle } from '@/domain/geo/circle';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { Region } from '@/domain/geo/region';
 import type { MapLayer, PinRecord } from '@/domain/map/pins';
+import { createRequiredContext } from './createRequiredContext';
 
 export interface PinPlacement {
   contactId: string;

@@ -1,6 +1,6 @@
-import { createRequiredContext } from './createRequiredContext';
 import type { Adapters } from '@/services/device/adapters';
 import type { Services } from '@/services/services';
+import { createRequiredContext } from './createRequiredContext';
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');
 

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
-import { createRequiredContext } from './createRequiredContext';
 import type { SyncActivity } from '@/domain/sync/syncStatus';
+import { createRequiredContext } from './createRequiredContext';
 
 export interface SyncControls {
   activity: StoreApi<SyncActivity>;

@@ -1,6 +1,6 @@
-import { createRequiredContext } from './createRequiredContext';
 import type { Workspace } from '@/domain/workspaces/workspace';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { createRequiredContext } from './createRequiredContext';
 
 export const [WorkspaceContext, useWorkspace] =
   createRequiredContext<Workspace>('WorkspaceContext');

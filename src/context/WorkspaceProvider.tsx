@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo } from 'react';
-import { InspectorProvider } from './InspectorContext';
-import { MapStateProvider } from './MapStateContext';
-import { useServices } from './ServicesContext';
-import { WorkspaceContext, WorkspaceStoreContext } from './WorkspaceContext';
 import { SyncProvider } from '@/components/sync/SyncProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import type { Workspace } from '@/domain/workspaces/workspace';
 import { createWorkspaceStore } from '@/services/database/workspaceStore';
+import { InspectorProvider } from './InspectorContext';
+import { MapStateProvider } from './MapStateContext';
+import { useServices } from './ServicesContext';
+import { WorkspaceContext, WorkspaceStoreContext } from './WorkspaceContext';
 
 interface Props {
   workspace: Workspace;

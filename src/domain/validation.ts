@@ -1,7 +1,7 @@
 import { string, type StringSchema } from 'yup';
+import type { Translate } from '@/i18n/messages';
 import { EMAIL_PATTERN } from './contacts/email';
 import { MAX_TEXT_LENGTH } from './records';
-import type { Translate } from '@/i18n/messages';
 
 export function buildTextSchema(t: Translate, max = MAX_TEXT_LENGTH): StringSchema {
   return string().trim().max(max, t('common.validation.tooLong', { max }));

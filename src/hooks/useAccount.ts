@@ -1,12 +1,4 @@
 import { useEffect } from 'react';
-import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
-import { useIsOnline } from './useIsOnline';
-import {
-  useActiveWorkspace,
-  useActiveWorkspaceId,
-  useHasValidSession,
-  useSession,
-} from './useSession';
 import { showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
@@ -15,6 +7,14 @@ import { changePassword, deleteAccount, updateProfile } from '@/services/api/acc
 import type { ApiSchemas } from '@/services/api/apiClient';
 import { countUnsentChanges } from '@/services/database/repositories/workspaceSummaries';
 import { wipeAccountWorkspaces } from '@/services/workspaces/accountWorkspaces';
+import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
+import { useIsOnline } from './useIsOnline';
+import {
+  useActiveWorkspace,
+  useActiveWorkspaceId,
+  useHasValidSession,
+  useSession,
+} from './useSession';
 
 export function useUpdateProfile(): RequestMutation<ApiSchemas['ProfileUpdate']> {
   const { session } = useServices();

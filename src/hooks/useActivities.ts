@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import type { Activity, ActivitySummary } from '@/domain/activities/activity';
 import type { FollowUp } from '@/domain/activities/followUps';
 import {
@@ -16,6 +14,8 @@ import {
   listOpenFollowUps,
   listTimeline,
 } from '@/services/database/repositories/activityList';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 /** The tables that an `ActivitySummary` is read from. */
 export const ACTIVITY_TOPICS = ['activity', 'contact', 'deal'] as const;

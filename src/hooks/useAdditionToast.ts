@@ -1,6 +1,3 @@
-import { useMapNavigation } from './useMapNavigation';
-import { useStoreMutation } from './useStoreMutation';
-import { useUndoToast } from './useUndoToast';
 import type { Action } from '@/components/ui/Button';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
@@ -11,6 +8,9 @@ import { MAX_STOP_COUNT } from '@/domain/routes/route';
 import { removeStops } from '@/domain/routes/stopEdits';
 import { updateRoute } from '@/services/database/repositories/routes';
 import type { RouteAddition } from '@/services/database/repositories/routeStops';
+import { useMapNavigation } from './useMapNavigation';
+import { useStoreMutation } from './useStoreMutation';
+import { useUndoToast } from './useUndoToast';
 
 /** Returns a function that tells the user which contacts became stops, and why others did not. */
 export function useAdditionToast(): (addition: RouteAddition) => void {

@@ -5,9 +5,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useAppForeground } from './useAppForeground';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -28,6 +25,9 @@ import {
   type DeviceImportSummary,
   importDeviceContacts,
 } from '@/services/deviceContacts/importDeviceContacts';
+import { useAppForeground } from './useAppForeground';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 /** The keys of everything that is read from the address book. */
 export const addressBookQueryKeys = {

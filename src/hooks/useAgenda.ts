@@ -1,8 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ACTIVITY_TOPICS } from './useActivities';
-import { useStoreQuery } from './useStoreQuery';
 import type { DateCount } from '@/domain/activities/activity';
 import { type AgendaFilter, INITIAL_SECTION_LIMITS, type SectionName } from '@/domain/today/agenda';
 import { PAGE_SIZE } from '@/services/database/paging';
@@ -11,6 +9,8 @@ import {
   countRecentActivities,
   loadAgenda,
 } from '@/services/database/repositories/agenda';
+import { ACTIVITY_TOPICS } from './useActivities';
+import { useStoreQuery } from './useStoreQuery';
 
 interface ExpandableAgenda {
   agendaQuery: UseQueryResult<Agenda>;

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
-import { useStoreQuery } from './useStoreQuery';
 import type { VisitRoutePreview } from '@/domain/assistant/conversation';
 import type { RecordIndex } from '@/domain/assistant/names/recordIndex';
 import type { Contact } from '@/domain/contacts/contact';
@@ -11,6 +10,7 @@ import {
   loadRecordIndex,
   previewVisitRoute,
 } from '@/services/database/repositories/assistantRecords';
+import { useStoreQuery } from './useStoreQuery';
 
 /** Rebuilds only while the screen is in front, so that edits on other screens do not pay for it. */
 export function useRecordIndex(): UseQueryResult<RecordIndex> {

@@ -1,6 +1,4 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useOpenWorkspace, useVisibleWorkspaces } from './useSession';
-import { buildTranslatedStages } from './useWorkspaces';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters, useServices } from '@/context/ServicesContext';
@@ -8,6 +6,8 @@ import { useWorkspace, useWorkspaceStore } from '@/context/WorkspaceContext';
 import { BackupError } from '@/domain/backup/backupFormat';
 import { restoreBackup } from '@/services/backup/restoreBackup';
 import { buildBackupFile } from '@/services/backup/writeBackup';
+import { useOpenWorkspace, useVisibleWorkspaces } from './useSession';
+import { buildTranslatedStages } from './useWorkspaces';
 
 /** Writes a backup of the open workspace and offers it in the share sheet. */
 export function useShareBackup(): UseMutationResult<void, Error, void> {

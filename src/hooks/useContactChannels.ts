@@ -1,6 +1,6 @@
+import type { Contact } from '@/domain/contacts/contact';
 import { useExternalLinks } from './useExternalLinks';
 import { type LogOffer, useLogOffer } from './useLogOffer';
-import type { Contact } from '@/domain/contacts/contact';
 
 export interface ContactChannel {
   /** The phone number or e-mail address. */

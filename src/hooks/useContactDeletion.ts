@@ -1,9 +1,9 @@
-import { useDeleteContacts, useRestoreContacts } from './useContacts';
-import { useUndoToast } from './useUndoToast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { countDependentRecords } from '@/services/database/repositories/contacts';
+import { useDeleteContacts, useRestoreContacts } from './useContacts';
+import { useUndoToast } from './useUndoToast';
 
 interface DeletionRequest {
   ids: string[];

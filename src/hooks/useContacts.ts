@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 import type { Contact, ContactFields } from '@/domain/contacts/contact';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { findRecord } from '@/services/database/recordReads';
@@ -24,6 +22,8 @@ import {
   restoreContacts,
   updateContact,
 } from '@/services/database/repositories/contacts';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 
 const contactQueryKeys = {
   list: (query: ContactQuery) => ['contacts', 'list', query],

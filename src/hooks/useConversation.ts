@@ -1,5 +1,4 @@
 import { useRef, useState } from 'react';
-import { useRecordIndex } from './useAssistantRecords';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace, useWorkspaceStore } from '@/context/WorkspaceContext';
@@ -7,6 +6,7 @@ import type { Exchange } from '@/domain/assistant/conversation';
 import type { RecordIndex } from '@/domain/assistant/names/recordIndex';
 import { parseCommand } from '@/domain/assistant/parseCommand';
 import { loadRecordIndex } from '@/services/database/repositories/assistantRecords';
+import { useRecordIndex } from './useAssistantRecords';
 
 export interface Conversation {
   exchanges: Exchange[];

@@ -1,7 +1,4 @@
 import { pick } from 'es-toolkit';
-import { useUpdateDeal } from './useDeals';
-import { useStoreMutation } from './useStoreMutation';
-import { useUndoToast } from './useUndoToast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
@@ -15,6 +12,9 @@ import {
   reopenDeal,
   restoreDeals,
 } from '@/services/database/repositories/deals';
+import { useUpdateDeal } from './useDeals';
+import { useStoreMutation } from './useStoreMutation';
+import { useUndoToast } from './useUndoToast';
 
 const STATUS_FIELDS = [
   'status',

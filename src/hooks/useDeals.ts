@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import type { Deal } from '@/domain/deals/deal';
 import {
   createDeal,
@@ -10,6 +8,8 @@ import {
   type NewDeal,
   updateDeal,
 } from '@/services/database/repositories/deals';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 const dealQueryKeys = {
   detail: (id: string | null) => ['deals', 'detail', id],

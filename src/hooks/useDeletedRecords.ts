@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { type PagedQueryResult, usePagedStoreQuery } from './useStoreQuery';
-import { useToday } from './useToday';
 import { restoreRecords } from '@/services/database/recordWrites';
 import {
   type DeletedRecord,
   listDeletedRecords,
 } from '@/services/database/repositories/deletedRecords';
 import { purgeExpiredRecords } from '@/services/database/repositories/purge';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { type PagedQueryResult, usePagedStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
 
 /** Lets the first screen load before the purge takes the database. */
 const PURGE_DELAY_MS = 20_000;

@@ -1,9 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import useLatestCallback from 'use-latest-callback';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
-import { useUndoToast } from './useUndoToast';
-import { useWorkspacePreference } from './useWorkspacePreference';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import {
@@ -15,6 +11,10 @@ import {
   undoMerge,
 } from '@/services/database/repositories/contactMerges';
 import { type DuplicatePair, listDuplicatePairs } from '@/services/duplicates/listDuplicatePairs';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
+import { useUndoToast } from './useUndoToast';
+import { useWorkspacePreference } from './useWorkspacePreference';
 
 const DISMISSED_PAIRS_KEY = 'dismissedDuplicatePairs';
 

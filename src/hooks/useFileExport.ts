@@ -1,7 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
-import type { StoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -10,6 +8,8 @@ import { getDecimalSeparator } from '@/domain/money/parseAmount';
 import { countContacts } from '@/services/database/repositories/contactList';
 import { countReferringRecords } from '@/services/database/repositories/fileContacts';
 import { buildExportFile, type ExportKind } from '@/services/fileExport/exportFiles';
+import type { StoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 export function useExportCounts(): UseQueryResult<Record<ExportKind, number>> {
   return useStoreQuery({

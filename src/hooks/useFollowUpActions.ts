@@ -1,10 +1,10 @@
 import { noop } from 'es-toolkit';
-import { useUpdateActivity } from './useActivities';
-import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import type { ActivityFields } from '@/domain/activities/activity';
 import type { FollowUp } from '@/domain/activities/followUps';
 import type { LocalDate } from '@/domain/dates';
+import { useUpdateActivity } from './useActivities';
+import { useUndoToast } from './useUndoToast';
 
 /** Each action confirms with a toast that offers Undo. */
 export interface FollowUpActions {

@@ -1,9 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDeviceCountryCode } from './useDeviceCountryCode';
-import { useDiscardConfirmation } from './useDiscardConfirmation';
 import type { ImportChoices } from '@/domain/fileImport/importPreview';
 import { isBackAction } from '@/navigation/backActions';
+import { useDeviceCountryCode } from './useDeviceCountryCode';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Holds the preview's choices, and asks before going back discards an edited mapping. */
 export function useImportChoices(): [ImportChoices, (changes: ImportChoices) => void] {

@@ -4,8 +4,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
@@ -16,6 +14,8 @@ import { getGeocodeProgress } from '@/services/database/repositories/importChang
 import { listImportRuns } from '@/services/database/repositories/importRuns';
 import { type ImportRequest, startImport, storeImportRows } from '@/services/fileImport/runImport';
 import { undoImport } from '@/services/fileImport/undoImport';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 const STORE_ROWS_KEY = 'storeImportRows';
 

@@ -1,9 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ACTIVITY_TOPICS } from './useActivities';
-import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
-import { useCurrentMinute } from './useToday';
-import { useFirstWeekday } from './useWeek';
 import type { ActivitySummary } from '@/domain/activities/activity';
 import type { ActivityCriteria, ActivityInsights } from '@/domain/insights/activityCounts';
 import type { ClosedDealInsights } from '@/domain/insights/closedDeals';
@@ -26,6 +22,10 @@ import {
   getInsightSources,
   type InsightSources,
 } from '@/services/database/repositories/insightSources';
+import { ACTIVITY_TOPICS } from './useActivities';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
+import { useCurrentMinute } from './useToday';
+import { useFirstWeekday } from './useWeek';
 
 const DEAL_TOPICS = ['deal', 'contact', 'stage'] as const;
 

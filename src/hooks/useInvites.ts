@@ -1,7 +1,4 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
-import { useIsOnline } from './useIsOnline';
-import { useHasValidSession } from './useSession';
 import { showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
@@ -13,6 +10,9 @@ import {
   resendInvite,
   revokeInvite,
 } from '@/services/api/invites';
+import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
+import { useIsOnline } from './useIsOnline';
+import { useHasValidSession } from './useSession';
 
 const INVITES_KEY = ['invites'];
 

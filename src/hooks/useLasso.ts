@@ -1,4 +1,3 @@
-import type { MapCamera } from './useMapCamera';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useSetMapState } from '@/context/MapStateContext';
@@ -8,6 +7,7 @@ import { filterPointsInOutline, samplePath } from '@/domain/map/lasso';
 import type { PinRecord } from '@/domain/map/pins';
 import { playImpactHaptic } from '@/services/device/haptics';
 import type { ViewPoint } from '@/services/device/map';
+import type { MapCamera } from './useMapCamera';
 
 export interface LassoActions {
   selectInPath: (path: ViewPoint[]) => Promise<void>;

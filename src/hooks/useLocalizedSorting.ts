@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useStoreMutation } from './useStoreMutation';
 import { useI18n } from '@/context/I18nContext';
 import { setSortLanguage } from '@/services/database/repositories/collation';
+import { useStoreMutation } from './useStoreMutation';
 
 export function useLocalizedSorting(): void {
   const { language } = useI18n();

@@ -1,5 +1,5 @@
-import { useWorkspacePreference } from './useWorkspacePreference';
 import type { ActivityFields } from '@/domain/activities/activity';
+import { useWorkspacePreference } from './useWorkspacePreference';
 
 /** A call or an e-mail that was started from the app and has not been logged. */
 export interface LogOffer extends Pick<ActivityFields, 'contactId' | 'dealId' | 'at'> {

@@ -1,7 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useLayout } from './useLayout';
-import { useWorkspacePreference } from './useWorkspacePreference';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import {
@@ -12,6 +10,8 @@ import {
   WORLD_REGION,
 } from '@/domain/geo/region';
 import type { MapHandle, ViewPoint } from '@/services/device/map';
+import { useLayout } from './useLayout';
+import { useWorkspacePreference } from './useWorkspacePreference';
 
 const NEIGHBORHOOD_DELTA = 0.03;
 const MAX_REGIONAL_DELTA = 3;

@@ -1,7 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useLayout } from './useLayout';
 import {
   INSPECTOR_SHEET_FRACTION,
   INSPECTOR_WIDTH,
@@ -10,6 +9,7 @@ import {
 } from '@/constants/layout';
 import { useInspector } from '@/context/InspectorContext';
 import type { MapViewProps } from '@/services/device/map';
+import { useLayout } from './useLayout';
 
 /** True while the inspector lies over the map instead of beside it. */
 export function useIsMapCovered(): boolean {

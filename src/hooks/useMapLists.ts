@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 import type { MapLayer } from '@/domain/map/pins';
 import { countContacts } from '@/services/database/repositories/contactList';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
@@ -8,6 +7,7 @@ import {
   listMapDeals,
   type MapListQuery,
 } from '@/services/database/repositories/mapDeals';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 
 export function useMapDealList(query: MapListQuery): PagedQueryResult<DealSummary> {
   return usePagedStoreQuery({

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStoreMutation } from './useStoreMutation';
 import { useInspector } from '@/context/InspectorContext';
 import { type PinPlacement, useSetMapState } from '@/context/MapStateContext';
 import type { Contact } from '@/domain/contacts/contact';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { type Coordinates, getCoordinates } from '@/domain/geo/coordinates';
 import { findRecord } from '@/services/database/recordReads';
+import { useStoreMutation } from './useStoreMutation';
 
 export interface MapNavigation {
   showOnMap: (coordinates: Coordinates) => void;

@@ -1,5 +1,3 @@
-import { useContact } from './useContacts';
-import { useContactDeals, useDeal } from './useDeals';
 import { useI18n } from '@/context/I18nContext';
 import { useInspectedId } from '@/context/InspectorContext';
 import { formatContactName, formatCustomerName } from '@/domain/contacts/names';
@@ -8,6 +6,8 @@ import type { PinRecord } from '@/domain/map/pins';
 import { findMostAdvancedDeal } from '@/domain/map/stageMix';
 import type { Stage } from '@/domain/stages/stage';
 import { joinNonEmpty } from '@/domain/text';
+import { useContact } from './useContacts';
+import { useContactDeals, useDeal } from './useDeals';
 
 export interface MapSelection {
   record: PinRecord;

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useStoreQuery } from './useStoreQuery';
 import { useWorkspace, useWorkspaceStore } from '@/context/WorkspaceContext';
 import type { Member } from '@/domain/workspaces/workspace';
 import { getMemberNamesByUserId, listMembers } from '@/services/database/repositories/members';
+import { useStoreQuery } from './useStoreQuery';
 
 export function useMembers(): UseQueryResult<Member[]> {
   return useStoreQuery({ queryKey: ['members'], topics: ['member'], queryFn: listMembers });

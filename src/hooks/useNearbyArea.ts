@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { useStoredViewport } from './useMapCamera';
-import { useSettings } from './useSettings';
-import { useLocateUser, useUserLocation } from './useUserLocation';
 import { useI18n } from '@/context/I18nContext';
 import { useSetMapState } from '@/context/MapStateContext';
 import { type Circle, getCircleBounds } from '@/domain/geo/circle';
 import { type Coordinates, METERS_PER_UNIT } from '@/domain/geo/coordinates';
 import { scaleRegion, WORLD_REGION } from '@/domain/geo/region';
+import { useStoredViewport } from './useMapCamera';
+import { useSettings } from './useSettings';
+import { useLocateUser, useUserLocation } from './useUserLocation';
 
 /** In the user's distance unit. */
 const RADIUS_OPTIONS = [1, 2, 5, 10, 25, 50];

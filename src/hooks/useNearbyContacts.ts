@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { getPinTopics } from './usePinRecords';
-import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
-import { useToday } from './useToday';
 import {
   countNearbyContacts,
   listNearbyContacts,
   type NearbyContact,
   type NearbyQuery,
 } from '@/services/database/repositories/nearbyContacts';
+import { getPinTopics } from './usePinRecords';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
 
 export function useNearbyContacts(query: NearbyQuery): PagedQueryResult<NearbyContact> {
   return usePagedStoreQuery({

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useHasValidSession, useSession, useVisibleWorkspaces } from './useSession';
 import { useServices } from '@/context/ServicesContext';
 import type { WorkspaceSummary } from '@/domain/workspaces/workspace';
 import { createWorkspaceStore } from '@/services/database/workspaceStore';
 import { startPhotoCleanup } from '@/services/photos/photoCleanup';
 import { startPhotoQueue } from '@/services/photos/photoQueue';
+import { useHasValidSession, useSession, useVisibleWorkspaces } from './useSession';
 
 /** Transfers the photos of each of the account's shared workspaces, whichever is open. */
 export function usePhotoQueues(): void {

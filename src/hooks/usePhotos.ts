@@ -1,7 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
-import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -17,6 +14,9 @@ import {
   type ActivitySubmission,
   saveActivityWithPhotos,
 } from '@/services/photos/saveActivityWithPhotos';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
+import { useUndoToast } from './useUndoToast';
 
 /** Pass null for an activity that is not saved yet. */
 export function usePhotos(activityId: string | null): UseQueryResult<DisplayedPhoto[]> {

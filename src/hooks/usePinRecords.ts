@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useStoreQuery } from './useStoreQuery';
-import { useToday } from './useToday';
 import { useMapState } from '@/context/MapStateContext';
 import type { RecordFilter } from '@/domain/filters/recordFilter';
 import { arePinRecordsEqual, type PinRecord } from '@/domain/map/pins';
 import type { ChangeTopic } from '@/services/database/database';
 import { listContactPins, listDealPins } from '@/services/database/repositories/pinRecords';
+import { useStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
 
 const PIN_TOPICS: ChangeTopic[] = ['contact', 'deal', 'stage'];
 

@@ -1,5 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 import type { PipelineTotals } from '@/domain/pipeline/totals';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
 import {
@@ -8,6 +7,7 @@ import {
   PIPELINE_PAGE_SIZE,
   type PipelineQuery,
 } from '@/services/database/repositories/pipeline';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 
 const PIPELINE_TOPICS = ['deal', 'contact', 'stage', 'activity', 'route'] as const;
 

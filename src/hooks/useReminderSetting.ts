@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useAppForeground } from './useAppForeground';
-import { usePreference } from './usePreference';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
+import { useAppForeground } from './useAppForeground';
+import { usePreference } from './usePreference';
 
 export interface ReminderSetting {
   isEnabled: boolean;

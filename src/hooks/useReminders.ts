@@ -2,11 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { ACTIVITY_TOPICS } from './useActivities';
-import { useAppForeground } from './useAppForeground';
-import { useOpenLinkedRecord } from './useOpenLinkedRecord';
-import { useReminderSetting } from './useReminderSetting';
-import { useStoreQuery } from './useStoreQuery';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -14,6 +9,11 @@ import { useAdapters } from '@/context/ServicesContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { buildReminders, type ReminderTarget } from '@/domain/reminders/reminders';
 import { loadReminderSources } from '@/services/database/repositories/reminderSources';
+import { ACTIVITY_TOPICS } from './useActivities';
+import { useAppForeground } from './useAppForeground';
+import { useOpenLinkedRecord } from './useOpenLinkedRecord';
+import { useReminderSetting } from './useReminderSetting';
+import { useStoreQuery } from './useStoreQuery';
 
 /** Keeps the scheduled reminders equal to the open workspace's next follow-ups and appointments. */
 export function useReminderScheduler(): void {

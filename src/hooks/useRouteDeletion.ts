@@ -1,8 +1,8 @@
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import type { Route } from '@/domain/routes/route';
 import { deleteRoute, restoreRoute } from '@/services/database/repositories/routes';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useUndoToast } from './useUndoToast';
 
 /** Deletes a route and offers Undo. */
 export function useRouteDeletion(): StoreMutation<Route> {

@@ -1,7 +1,3 @@
-import { useExternalLinks } from './useExternalLinks';
-import { useStoreMutation } from './useStoreMutation';
-import { useToday } from './useToday';
-import { useUndoableRouteEdit } from './useUndoableRouteEdit';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -14,6 +10,10 @@ import {
   completeCheckIn,
   findScheduledVisit,
 } from '@/services/database/repositories/routeCheckIns';
+import { useExternalLinks } from './useExternalLinks';
+import { useStoreMutation } from './useStoreMutation';
+import { useToday } from './useToday';
+import { useUndoableRouteEdit } from './useUndoableRouteEdit';
 
 export interface RouteDriving {
   startRoute: () => Promise<void>;

@@ -1,7 +1,4 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useIsOnline } from './useIsOnline';
-import { useStoreMutation } from './useStoreMutation';
-import { useLocateUser } from './useUserLocation';
 import { describeOptimization } from '@/components/routes/optimizationText';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
@@ -16,6 +13,9 @@ import {
   optimizeRoute,
   undoOptimization,
 } from '@/services/routing/optimizeRoute';
+import { useIsOnline } from './useIsOnline';
+import { useStoreMutation } from './useStoreMutation';
+import { useLocateUser } from './useUserLocation';
 
 /** Yields null after it has told the user why the route cannot be optimized. */
 export type OptimizationMutation = UseMutationResult<Optimization | null, Error, void>;

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueries, useQuery, type UseQueryOptions } from '@tanstack/react-query';
-import { useIsOnline } from './useIsOnline';
 import { useServices } from '@/context/ServicesContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { encodeWaypoints, needsPath, type PathFields } from '@/domain/routes/routePath';
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import { refreshPath } from '@/services/routing/refreshPath';
+import { useIsOnline } from './useIsOnline';
 
 export interface MeasuredRoute {
   plan: RoutePlan;

@@ -1,6 +1,3 @@
-import { useAdditionToast } from './useAdditionToast';
-import { useRouteNavigation } from './useRouteNavigation';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 import type { LocalDate } from '@/domain/dates';
 import { hasRefusals } from '@/domain/routes/stopAddition';
 import {
@@ -12,6 +9,9 @@ import {
   type RouteAddition,
 } from '@/services/database/repositories/routeStops';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { useAdditionToast } from './useAdditionToast';
+import { useRouteNavigation } from './useRouteNavigation';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
 
 export interface RouteSource {
   date: LocalDate;

@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import type { LocalDate } from '@/domain/dates';
 import { selectCurrentRoute } from '@/domain/routes/driving';
@@ -19,6 +17,8 @@ import {
   type StopCandidate,
   type StopCandidateQuery,
 } from '@/services/database/repositories/stopCandidates';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
 
 const ROUTE_TOPICS = ['route', 'contact'] as const;
 

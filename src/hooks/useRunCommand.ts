@@ -1,14 +1,14 @@
 import { invariant, omit, pick } from 'es-toolkit';
+import { useSetMapState } from '@/context/MapStateContext';
+import type { Command } from '@/domain/assistant/command';
+import type { ResultLink } from '@/domain/assistant/conversation';
+import { closeDeal, moveDealToStage } from '@/services/database/repositories/deals';
 import { useCreateActivity } from './useActivities';
 import { useCreateContact } from './useContacts';
 import { useCreateDeal } from './useDeals';
 import { usePlanRoute } from './useRoutePlanning';
 import { useStoreMutation } from './useStoreMutation';
 import { useAssignTag, useFindOrCreateTag } from './useTags';
-import { useSetMapState } from '@/context/MapStateContext';
-import type { Command } from '@/domain/assistant/command';
-import type { ResultLink } from '@/domain/assistant/conversation';
-import { closeDeal, moveDealToStage } from '@/services/database/repositories/deals';
 
 /** Runs a command without open questions. Resolves to null when a route would have no stop. */
 export function useRunCommand(): (command: Command) => Promise<ResultLink | null> {

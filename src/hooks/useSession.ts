@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { usePreference } from './usePreference';
 import { useServices } from '@/context/ServicesContext';
 import type { WorkspaceSummary } from '@/domain/workspaces/workspace';
 import { listWorkspaceSummaries } from '@/services/database/repositories/workspaceSummaries';
 import type { SessionState } from '@/services/session/session';
+import { usePreference } from './usePreference';
 
 const VISIBLE_WORKSPACES_KEY = ['visibleWorkspaces'];
 

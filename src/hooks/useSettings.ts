@@ -1,8 +1,8 @@
 import { useLocales } from 'expo-localization';
-import { usePreference } from './usePreference';
 import type { DistanceUnit } from '@/domain/geo/coordinates';
 import type { Language } from '@/domain/languages';
 import type { Appearance } from '@/services/device/appearance';
+import { usePreference } from './usePreference';
 
 export interface Settings {
   /** Null follows the device. */

@@ -1,9 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import type { RequestMutation } from './useAccountMutation';
-import { useActiveWorkspace, useActiveWorkspaceId, useOpenWorkspace } from './useSession';
-import { useWorkspaceRefresher } from './useWorkspaceRefresh';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { selectWorkspaceAfterSignIn } from '@/domain/workspaces/workspaceSelection';
@@ -15,6 +12,9 @@ import {
   requestPasswordReset,
 } from '@/services/api/auth';
 import { listVisibleWorkspaces } from '@/services/database/repositories/workspaces';
+import type { RequestMutation } from './useAccountMutation';
+import { useActiveWorkspace, useActiveWorkspaceId, useOpenWorkspace } from './useSession';
+import { useWorkspaceRefresher } from './useWorkspaceRefresh';
 
 const SIGN_IN_KEY = ['signIn'];
 

@@ -1,6 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import type { Stage, StageDetails } from '@/domain/stages/stage';
 import {
   createStage,
@@ -12,6 +10,8 @@ import {
   updateStage,
 } from '@/services/database/repositories/stageEdits';
 import { listStages } from '@/services/database/repositories/stages';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 export function useStages(): UseQueryResult<Stage[]> {
   return useStoreQuery({ queryKey: ['stages'], topics: ['stage'], queryFn: listStages });

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useIsOnline } from './useIsOnline';
-import { useIsOwnRoute, useUpdateRoute } from './useRoutes';
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import { findStraightLineOrder } from '@/domain/routes/straightLineOrder';
+import { useIsOnline } from './useIsOnline';
+import { useIsOwnRoute, useUpdateRoute } from './useRoutes';
 
 /** While offline, stores the straight-line order for a route whose order nobody has chosen. */
 export function useStraightLineOrder(plan: RoutePlan): void {

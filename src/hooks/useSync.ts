@@ -1,7 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useSyncControls } from '@/context/SyncContext';
@@ -11,6 +9,8 @@ import type { SyncActivity, SyncSummary } from '@/domain/sync/syncStatus';
 import { discardRejections, retryRejections } from '@/services/sync/rejectionResolution';
 import { listRejections } from '@/services/sync/rejections';
 import { readSyncSummary } from '@/services/sync/syncSummary';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
 
 /** Has no data in a solo workspace. */
 export function useSyncSummary(): UseQueryResult<SyncSummary> {

@@ -1,9 +1,9 @@
-import { useSyncActivity, useSyncSummary } from './useSync';
 import { SYNC_STATUS_STYLES, type SyncStatusStyle } from '@/components/sync/syncStatusStyles';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { calculateProgress, deriveSyncStatus, type SyncStatus } from '@/domain/sync/syncStatus';
 import { joinNonEmpty } from '@/domain/text';
+import { useSyncActivity, useSyncSummary } from './useSync';
 
 export interface SyncIndicator extends SyncStatusStyle {
   status: SyncStatus;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useSyncActivity, useSyncSummary } from './useSync';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import type { SyncSummary } from '@/domain/sync/syncStatus';
+import { useSyncActivity, useSyncSummary } from './useSync';
 
 /** Reports a rejected change, a finished upload and an ended session, outside the Sync screen. */
 export function useSyncNotices(): void {

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { useSession } from './useSession';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
@@ -13,6 +12,7 @@ import { createWorkspaceStore } from '@/services/database/workspaceStore';
 import { createActivityStore, type SyncDependencies } from '@/services/sync/syncRunner';
 import { startSyncScheduler, type SyncScheduler } from '@/services/sync/syncScheduler';
 import { listWorkspaceIdsWithPendingOps } from '@/services/sync/syncSummary';
+import { useSession } from './useSession';
 
 /** Keeps the open workspace in sync, unless it is a solo workspace. */
 export function useSyncScheduler(): SyncControls {

@@ -1,10 +1,10 @@
 import { pick } from 'es-toolkit';
-import { useUpdateRoute } from './useRoutes';
-import { useStoreMutation } from './useStoreMutation';
-import { useUndoToast } from './useUndoToast';
 import type { RouteChanges } from '@/domain/routes/route';
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import { updateRoute } from '@/services/database/repositories/routes';
+import { useUpdateRoute } from './useRoutes';
+import { useStoreMutation } from './useStoreMutation';
+import { useUndoToast } from './useUndoToast';
 
 interface UndoableEdit {
   changes: RouteChanges;

@@ -4,12 +4,12 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useExternalLinks } from './useExternalLinks';
 import { showErrorToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { useExternalLinks } from './useExternalLinks';
 
 const LOCATION_QUERY_KEY = ['userLocation'];
 const REFRESH_INTERVAL_MS = 60_000;

@@ -1,9 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useIsRouteEditable } from './useRoutes';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
-import { useCurrentMinute, useToday } from './useToday';
-import { useUndoToast } from './useUndoToast';
 import { useI18n } from '@/context/I18nContext';
 import { listGaps } from '@/domain/routes/insertion';
 import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
@@ -18,6 +13,11 @@ import {
   listStopSuggestions,
   type StopSuggestion,
 } from '@/services/database/repositories/stopSuggestions';
+import { useIsRouteEditable } from './useRoutes';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
+import { useCurrentMinute, useToday } from './useToday';
+import { useUndoToast } from './useUndoToast';
 
 /** Everything that decides whether a contact is due. */
 export const VISIT_TOPICS = ['contact', 'activity', 'route'] as const;

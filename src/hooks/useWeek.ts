@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Day } from 'date-fns';
 import { useCalendars } from 'expo-localization';
-import { useStoreQuery } from './useStoreQuery';
 import type { LocalDate } from '@/domain/dates';
 import { getWeekEnd, getWeekStart, type WeekRecords } from '@/domain/week/week';
 import { listSavedRoutePlans } from '@/services/database/repositories/routePlans';
 import { listVisits } from '@/services/database/repositories/routeVisits';
+import { useStoreQuery } from './useStoreQuery';
 
 const MONDAY: Day = 1;
 

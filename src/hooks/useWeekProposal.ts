@@ -1,7 +1,4 @@
 import { useMutation, type UseMutationResult, useQueries } from '@tanstack/react-query';
-import { useIsOnline } from './useIsOnline';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useUndoToast } from './useUndoToast';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
@@ -11,6 +8,9 @@ import { listProposedPlans, type ProposedDay, type WeekProposal } from '@/domain
 import type { WeekRequest } from '@/domain/week/weekRequest';
 import { saveWeekRoutes, undoWeekRoutes } from '@/services/database/repositories/weekRoutes';
 import { measureProposedPlan, proposeWeek } from '@/services/routing/proposeWeek';
+import { useIsOnline } from './useIsOnline';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useUndoToast } from './useUndoToast';
 
 export interface MeasuredDay extends ProposedDay {
   isMeasuring: boolean;

@@ -1,7 +1,4 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { usePreference } from './usePreference';
-import { useStoreQuery } from './useStoreQuery';
-import { VISIT_TOPICS } from './useVisits';
 import type { LocalDate } from '@/domain/dates';
 import { DEFAULT_DWELL_MINUTES, type StartFields } from '@/domain/routes/route';
 import { getWeekEnd } from '@/domain/week/week';
@@ -10,6 +7,9 @@ import { DEFAULT_WORKING_WEEK, type WorkingWeek } from '@/domain/week/workingDay
 import { listRankedContacts } from '@/services/database/repositories/rankedContacts';
 import { findLatestStart } from '@/services/database/repositories/routes';
 import { loadScheduledWeek } from '@/services/database/repositories/weekRoutes';
+import { usePreference } from './usePreference';
+import { useStoreQuery } from './useStoreQuery';
+import { VISIT_TOPICS } from './useVisits';
 
 export interface PlannerSettings extends WorkingWeek {
   dwellMinutes: number;

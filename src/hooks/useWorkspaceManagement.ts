@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
 import { showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
@@ -21,6 +20,7 @@ import {
 } from '@/services/database/repositories/workspaces';
 import { countUnsentChanges } from '@/services/database/repositories/workspaceSummaries';
 import { wipeWorkspace } from '@/services/sync/wipeWorkspace';
+import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
 
 export function useUpdateWorkspace(): RequestMutation<Partial<WorkspaceFields>> {
   const { t } = useI18n();

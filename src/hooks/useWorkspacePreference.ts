@@ -1,5 +1,5 @@
-import { usePreference } from './usePreference';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
+import { usePreference } from './usePreference';
 
 /** A preference that has a separate value in each workspace. */
 export function useWorkspacePreference<Value>(

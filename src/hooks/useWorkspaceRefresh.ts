@@ -1,10 +1,10 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useIsOnline } from './useIsOnline';
-import { useSession } from './useSession';
 import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useServices } from '@/context/ServicesContext';
 import { refreshAccountWorkspaces } from '@/services/workspaces/accountWorkspaces';
+import { useIsOnline } from './useIsOnline';
+import { useSession } from './useSession';
 
 /** Returns a function that updates the stored workspaces from the server, and reports a wipe. */
 export function useWorkspaceRefresher(): (accountId: string) => Promise<unknown> {

@@ -2,8 +2,6 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { v7 as createUuid } from 'uuid';
-import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
-import { useOpenWorkspace, useSession } from './useSession';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useConfirmation } from '@/context/ConfirmContext';
 import { useI18n } from '@/context/I18nContext';
@@ -26,6 +24,8 @@ import {
   createSharedWorkspace,
   saveAccountWorkspace,
 } from '@/services/workspaces/accountWorkspaces';
+import { type RequestMutation, useAccountAction, useAccountMutation } from './useAccountMutation';
+import { useOpenWorkspace, useSession } from './useSession';
 
 const FALLBACK_CURRENCY = 'USD';
 

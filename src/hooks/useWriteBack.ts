@@ -5,11 +5,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { addressBookQueryKeys } from './useAddressBook';
-import { useSettings } from './useSettings';
-import { type StoreMutation, useStoreMutation } from './useStoreMutation';
-import { useStoreQuery } from './useStoreQuery';
-import { useUndoToast } from './useUndoToast';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -31,6 +26,11 @@ import {
   type WriteBackContext,
   type WriteBackPlan,
 } from '@/services/deviceContacts/writeBack';
+import { addressBookQueryKeys } from './useAddressBook';
+import { useSettings } from './useSettings';
+import { type StoreMutation, useStoreMutation } from './useStoreMutation';
+import { useStoreQuery } from './useStoreQuery';
+import { useUndoToast } from './useUndoToast';
 
 function useWriteBackContext(): WriteBackContext {
   const { language } = useI18n();

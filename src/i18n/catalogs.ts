@@ -1,3 +1,4 @@
+import type { Language } from '@/domain/languages';
 import { de } from './locales/de';
 import { en } from './locales/en';
 import { es } from './locales/es';
@@ -9,6 +10,5 @@ import { nl } from './locales/nl';
 import { pt } from './locales/pt';
 import { zh } from './locales/zh';
 import type { Catalog } from './messages';
-import type { Language } from '@/domain/languages';
 
 export const CATALOGS: Record<Language, Catalog> = { de, en, es, fr, it, ja, ko, nl, pt, zh };

@@ -1,6 +1,6 @@
+import { ApiError } from '@/services/api/apiError';
 import { errors } from './locales/en/errors';
 import type { Translate } from './messages';
-import { ApiError } from '@/services/api/apiError';
 
 function isKnownCode(code: string): code is keyof typeof errors.codes {
   return code in errors.codes;

@@ -1,8 +1,8 @@
 import { differenceInCalendarDays, isThisYear } from 'date-fns';
 import { memoize } from 'es-toolkit';
-import type { Translate } from './messages';
 import { type LocalDate, parseLocalDate, toLocalDate } from '@/domain/dates';
 import { type DistanceUnit, METERS_PER_UNIT } from '@/domain/geo/coordinates';
+import type { Translate } from './messages';
 
 export interface Formatters {
   /** Hermes has no `Intl.ListFormat`, so the separator comes from the catalog. */

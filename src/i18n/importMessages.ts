@@ -1,4 +1,3 @@
-import type { Translate } from './messages';
 import {
   type FileErrorCode,
   MAX_COLUMN_COUNT,
@@ -8,6 +7,7 @@ import {
 } from '@/domain/fileImport/importIssues';
 import { MAX_TEXT_LENGTH } from '@/domain/records';
 import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
+import type { Translate } from './messages';
 
 const FILE_LIMITS: Partial<Record<FileErrorCode, number>> = {
   tooLarge: MAX_FILE_MEGABYTES,

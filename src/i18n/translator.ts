@@ -1,8 +1,8 @@
 import { I18n } from 'i18n-js';
 import * as pluralRules from 'make-plural';
+import type { Language } from '@/domain/languages';
 import { CATALOGS } from './catalogs';
 import type { Translate } from './messages';
-import type { Language } from '@/domain/languages';
 
 const PLACEHOLDER = /%\{(\w+)\}/g;
 

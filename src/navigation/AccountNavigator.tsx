@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import type { AccountStackParamList } from './types';
 import { READABLE_WIDTH, SHELL_GAP } from '@/constants/layout';
 import { useLayout } from '@/hooks/useLayout';
 import { useSession } from '@/hooks/useSession';
@@ -14,6 +13,7 @@ import { SignUpScreen } from '@/screens/account/SignUpScreen';
 import { ChooseWorkspaceScreen } from '@/screens/workspaces/ChooseWorkspaceScreen';
 import { WorkspaceSettingsScreen } from '@/screens/workspaces/WorkspaceSettingsScreen';
 import { WorkspacesScreen } from '@/screens/workspaces/WorkspacesScreen';
+import type { AccountStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<AccountStackParamList>();
 

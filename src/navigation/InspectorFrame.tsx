@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SheetHandle } from './SheetHandle';
 import { createStyles } from '@/components/ui/createStyles';
 import { EnterTransition } from '@/components/ui/EnterTransition';
 import { INSPECTOR_SHEET_FRACTION, INSPECTOR_WIDTH } from '@/constants/layout';
@@ -11,6 +10,7 @@ import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { type PanelPresentation, useInspector } from '@/context/InspectorContext';
 import { useBackButton } from '@/hooks/useBackButton';
+import { SheetHandle } from './SheetHandle';
 
 const BACK_SWIPE_EDGE_WIDTH = 20;
 const BACK_SWIPE_DISTANCE = 80;

@@ -1,13 +1,13 @@
 import { type ComponentType, memo, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { useStore } from 'zustand';
-import { InspectorFrame } from './InspectorFrame';
-import { FORM_PANELS, PANELS } from './panels';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { Column } from '@/components/ui/Stack';
 import { PanelContext, type PanelPresentation, useInspector } from '@/context/InspectorContext';
 import type { PanelEntry } from '@/context/inspectorStore';
 import { type Layout, useLayout } from '@/hooks/useLayout';
+import { InspectorFrame } from './InspectorFrame';
+import { FORM_PANELS, PANELS } from './panels';
 
 /** With `display: 'none'`, a list would measure its rows as empty and render many more. */
 const COVERED_PANEL_PROPS: ViewProps = {

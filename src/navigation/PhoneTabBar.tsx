@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { PRIMARY_DESTINATIONS, SECONDARY_DESTINATIONS } from './destinations';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +13,7 @@ import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
+import { PRIMARY_DESTINATIONS, SECONDARY_DESTINATIONS } from './destinations';
 
 export function PhoneTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useI18n();

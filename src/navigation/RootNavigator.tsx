@@ -1,7 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
-import { AccountNavigator } from './AccountNavigator';
-import { WorkspaceNavigator } from './WorkspaceNavigator';
 import { ErrorState } from '@/components/ui/EmptyState';
 import { InviteLinkPrompt } from '@/components/workspaces/InviteLinkPrompt';
 import { buildNavigationTheme } from '@/config/libraryThemes';
@@ -12,6 +10,8 @@ import { useMailLanguageSync } from '@/hooks/useAccount';
 import { useReminderCleanup } from '@/hooks/useReminders';
 import { useActiveWorkspace, useVisibleWorkspaces } from '@/hooks/useSession';
 import { useWorkspaceRefresh } from '@/hooks/useWorkspaceRefresh';
+import { AccountNavigator } from './AccountNavigator';
+import { WorkspaceNavigator } from './WorkspaceNavigator';
 
 export function RootNavigator(): ReactNode {
   const theme = useTheme();

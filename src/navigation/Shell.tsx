@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { InspectorHost, useInspectorPresentation } from './InspectorHost';
-import { Sidebar } from './Sidebar';
 import { LogOfferBar } from '@/components/activities/LogOfferBar';
 import { CoverableView } from '@/components/ui/CoverableView';
 import { Row } from '@/components/ui/Stack';
 import { SHELL_GAP } from '@/constants/layout';
 import { useLayout } from '@/hooks/useLayout';
+import { InspectorHost, useInspectorPresentation } from './InspectorHost';
+import { Sidebar } from './Sidebar';
 
 interface Props {
   activeTab: string;

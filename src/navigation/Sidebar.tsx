@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { type Destination, DESTINATIONS } from './destinations';
-import { SidebarItem } from './SidebarItem';
-import { SidebarSyncItem } from './SidebarSyncItem';
 import { createStyles } from '@/components/ui/createStyles';
 import { Logo } from '@/components/ui/Logo';
 import { SIDEBAR_WIDTH } from '@/constants/layout';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
+import { type Destination, DESTINATIONS } from './destinations';
+import { SidebarItem } from './SidebarItem';
+import { SidebarSyncItem } from './SidebarSyncItem';
 
 export function Sidebar({ activeTab }: { activeTab: string }): ReactNode {
   const { t } = useI18n();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SidebarItem } from './SidebarItem';
 import { useInspector } from '@/context/InspectorContext';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
+import { SidebarItem } from './SidebarItem';
 
 export function SidebarSyncItem(): ReactNode {
   const navigation = useNavigation();

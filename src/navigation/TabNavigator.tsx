@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { DESTINATIONS } from './destinations';
-import { PhoneTabBar } from './PhoneTabBar';
-import type { TabParamList } from './types';
 import { FirstPullGate } from '@/components/sync/FirstPullGate';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { useLayout } from '@/hooks/useLayout';
+import { DESTINATIONS } from './destinations';
+import { PhoneTabBar } from './PhoneTabBar';
+import type { TabParamList } from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,11 +1,6 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { ACCOUNT_SCREENS } from './AccountNavigator';
-import { BackgroundTasks } from './BackgroundTasks';
-import { Shell } from './Shell';
-import { TabNavigator } from './TabNavigator';
-import type { AppParamList } from './types';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { DeviceImportScreen } from '@/screens/deviceContacts/DeviceImportScreen';
 import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
@@ -19,6 +14,11 @@ import { StagesScreen } from '@/screens/stages/StagesScreen';
 import { SyncScreen } from '@/screens/sync/SyncScreen';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
 import { WeekScreen } from '@/screens/week/WeekScreen';
+import { ACCOUNT_SCREENS } from './AccountNavigator';
+import { BackgroundTasks } from './BackgroundTasks';
+import { Shell } from './Shell';
+import { TabNavigator } from './TabNavigator';
+import type { AppParamList } from './types';
 
 const Stack = createNativeStackNavigator<AppParamList>();
 

@@ -1,13 +1,13 @@
 import type { ComponentType } from 'react';
-import type { TabParamList } from './types';
 import type { IconName } from '@/components/ui/Icon';
 import { AssistantScreen } from '@/screens/assistant/AssistantScreen';
 import { ContactsScreen } from '@/screens/contacts/ContactsScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
-import { RoutesScreen } from '@/screens/routes/RoutesScreen';
 import { PipelineScreen } from '@/screens/pipeline/PipelineScreen';
+import { RoutesScreen } from '@/screens/routes/RoutesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
+import type { TabParamList } from './types';
 
 export interface Destination {
   name: keyof TabParamList;

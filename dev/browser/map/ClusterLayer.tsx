@@ -1,8 +1,8 @@
+import { Fragment, type ReactNode, useEffect, useMemo, useState } from 'react';
+import Supercluster from 'supercluster';
 import type { Pin } from '@/domain/map/pins';
 import { renderClusterFeature } from '@/services/device/IndexedCluster';
 import { CLUSTER_RADIUS, type MapViewProps, MAX_CLUSTER_ZOOM } from '@/services/device/map';
-import { Fragment, type ReactNode, useEffect, useMemo, useState } from 'react';
-import Supercluster from 'supercluster';
 import { useLeafletMap } from './leafletContext';
 
 export function ClusterLayer({ pins, renderPin, renderCluster }: MapViewProps): ReactNode {

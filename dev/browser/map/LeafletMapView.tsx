@@ -1,9 +1,9 @@
 import 'leaflet/dist/leaflet.css';
-import { RECORD_COLORS } from '@/constants/colors';
-import type { MapHandle, MapViewProps } from '@/services/device/map';
 import { map as createMap, type Map as LeafletMap, type LeafletMouseEvent } from 'leaflet';
 import { type ReactNode, useCallback, useEffect, useImperativeHandle, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { RECORD_COLORS } from '@/constants/colors';
+import type { MapHandle, MapViewProps } from '@/services/device/map';
 import { createBasemapLayer } from './basemapLayer';
 import { getVisibleRegion, setCenter, showRegion } from './camera';
 import { ClusterLayer } from './ClusterLayer';

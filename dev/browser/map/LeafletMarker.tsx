@@ -1,7 +1,7 @@
-import type { MapMarkerProps } from '@/services/device/map';
 import { divIcon, marker as createMarker } from 'leaflet';
 import { type PointerEvent, type ReactNode, useEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
+import type { MapMarkerProps } from '@/services/device/map';
 import { useLeafletMap } from './leafletContext';
 
 const LONG_PRESS_MS = 400;

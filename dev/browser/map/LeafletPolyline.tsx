@@ -1,6 +1,6 @@
-import type { MapPolylineProps } from '@/services/device/map';
 import { polyline } from 'leaflet';
 import { useEffect } from 'react';
+import type { MapPolylineProps } from '@/services/device/map';
 import { useLeafletMap } from './leafletContext';
 
 export function LeafletPolyline({ points, color, width, isDashed }: MapPolylineProps): null {

@@ -1,5 +1,3 @@
-import type { Colors } from '@/constants/colors';
-import { FONTS, type Theme } from '@/constants/theme';
 import {
   type Coords,
   CRS,
@@ -9,6 +7,8 @@ import {
   latLngBounds,
   type Point,
 } from 'leaflet';
+import type { Colors } from '@/constants/colors';
+import { FONTS, type Theme } from '@/constants/theme';
 import { DEMO_TOWNS } from '../../demo/towns';
 import { HIGHWAYS, PARKS } from './bayAreaSketch';
 import { LAND_OUTLINES } from './landOutlines';

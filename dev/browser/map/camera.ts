@@ -1,7 +1,7 @@
+import { latLngBounds, type Map as LeafletMap, point } from 'leaflet';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { Region } from '@/domain/geo/region';
 import type { MapViewProps } from '@/services/device/map';
-import { latLngBounds, type Map as LeafletMap, point } from 'leaflet';
 
 type Padding = MapViewProps['padding'];
 

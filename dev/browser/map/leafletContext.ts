@@ -1,4 +1,4 @@
-import { createRequiredContext } from '@/context/createRequiredContext';
 import type { Map as LeafletMap } from 'leaflet';
+import { createRequiredContext } from '@/context/createRequiredContext';
 
 export const [LeafletContext, useLeafletMap] = createRequiredContext<LeafletMap>('LeafletContext');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { remove } from 'es-toolkit';
+import type { ApiSchemas } from '@/services/api/apiClient';
 import type { RouteHandlers } from './routeTypes';
 import {
   mailCode,
@@ -9,7 +10,6 @@ import {
   type StoredUser,
   throwHttpError,
 } from './serverState';
-import type { ApiSchemas } from '@/services/api/apiClient';
 
 export const ACCESS_TOKEN_TTL_SECONDS = 900;
 

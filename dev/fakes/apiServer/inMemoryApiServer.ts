@@ -1,11 +1,11 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { type ApiClient, createApiClient } from '@/services/api/apiClient';
 import { AUTH_ROUTES } from './authRoutes';
 import { INVITE_ROUTES } from './inviteRoutes';
 import type { RouteHandlers, RouteRequest } from './routeTypes';
 import { HttpError, type ServerState, throwHttpError } from './serverState';
 import { handleSync } from './syncRoute';
 import { WORKSPACE_ROUTES } from './workspaceRoutes';
-import { type ApiClient, createApiClient } from '@/services/api/apiClient';
 
 const ROUTES: RouteHandlers = {
   ...AUTH_ROUTES,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addWeeks } from 'date-fns';
+import type { Invite } from '@/services/api/invites';
 import { isMember, requireOwnership, startMembership } from './memberships';
 import type { RouteHandlers } from './routeTypes';
 import { mailCode, requireSession, type StoredWorkspace, throwHttpError } from './serverState';
-import type { Invite } from '@/services/api/invites';
 
 export const INVITE_ROUTES = {
   'GET /workspaces/{workspaceId}/invites': (request) => [

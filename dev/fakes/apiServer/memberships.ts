@@ -1,8 +1,8 @@
 import { remove } from 'es-toolkit';
-import type { RouteRequest } from './routeTypes';
-import { requireSession, type StoredWorkspace, throwHttpError } from './serverState';
 import type { ApiSchemas } from '@/services/api/apiClient';
 import type { WorkspaceDetails } from '@/services/api/workspaces';
+import type { RouteRequest } from './routeTypes';
+import { requireSession, type StoredWorkspace, throwHttpError } from './serverState';
 
 type WorkspaceRequest = RouteRequest<unknown, { workspaceId: string }>;
 

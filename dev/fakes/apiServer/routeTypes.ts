@@ -1,5 +1,5 @@
-import type { ServerState } from './serverState';
 import type { paths } from '@/services/api/generated/schema';
+import type { ServerState } from './serverState';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type Json<Body> = { content: { 'application/json': Body } };

@@ -1,8 +1,8 @@
+import type { EntityName } from '@/domain/entities';
+import type { ApiSchemas } from '@/services/api/apiClient';
 import { requireMembership } from './memberships';
 import type { RouteHandlers } from './routeTypes';
 import { requireSession, type StoredWorkspace } from './serverState';
-import type { EntityName } from '@/domain/entities';
-import type { ApiSchemas } from '@/services/api/apiClient';
 
 export const PAGE_RECORD_COUNT = 2500;
 

@@ -1,14 +1,14 @@
 import { SimpleFaker } from '@faker-js/faker';
 import { isEqual, union } from 'es-toolkit';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import { findOrCreateTag } from '@/services/database/repositories/tags';
+import { listRejections } from '@/services/sync/rejections';
+import { addActivity, addContact, addDeal, buildAddress } from '@dev/testing/testStore';
 import { createMember, createOwner, installSecondDevice, syncInOrder } from '../support/team';
 import type { TestDevice } from '../support/TestDevice';
 import { findLostEdits } from './oracle';
 import { SimulatedUser, type SimulationState } from './SimulatedUser';
 import { readField } from './userActions';
-import type { EntityName, EntityRecord } from '@/domain/entities';
-import { findOrCreateTag } from '@/services/database/repositories/tags';
-import { listRejections } from '@/services/sync/rejections';
-import { addActivity, addContact, addDeal, buildAddress } from '@dev/testing/testStore';
 
 const STEP_COUNT = 100;
 const CONCURRENT_SYNC_PROBABILITY = 0.03;

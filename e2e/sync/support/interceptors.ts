@@ -1,6 +1,6 @@
-import type { SyncInterceptor, TestDevice } from './TestDevice';
 import { ApiError } from '@/services/api/apiError';
 import type { SyncRequest } from '@/services/api/sync';
+import type { SyncInterceptor, TestDevice } from './TestDevice';
 
 export const dropRequest: SyncInterceptor = async () => {
   throw new ApiError('network_error', 'the request was dropped');

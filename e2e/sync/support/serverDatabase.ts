@@ -2,8 +2,8 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
-import { SHARED_DATABASE_SUFFIX } from './devServer';
 import { getPythonPath, SERVER_DIRECTORY } from '@dev/scripts/python';
+import { SHARED_DATABASE_SUFFIX } from './devServer';
 
 const MODULE_ARGUMENTS = ['-m', 'dev.scratch_database'];
 

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
-import { getApiUrl } from './devServer';
-import { waitUntil } from './polling';
-import { TestDevice } from './TestDevice';
 import type { ContactFields } from '@/domain/contacts/contact';
 import { logIn, registerUser } from '@/services/api/auth';
 import { acceptInvite, createInvite } from '@/services/api/invites';
@@ -15,6 +12,9 @@ import { uploadSoloWorkspace } from '@/services/sync/soloUpload';
 import { claimWorkspace } from '@/services/sync/workspaceClaim';
 import { connectToDevServer } from '@dev/testing/devApiServer';
 import { addContact, createTestStore } from '@dev/testing/testStore';
+import { getApiUrl } from './devServer';
+import { waitUntil } from './polling';
+import { TestDevice } from './TestDevice';
 
 export const PASSWORD = 'correct horse battery';
 

@@ -2,7 +2,6 @@ import { useNavigation, useNavigationState, useRoute } from '@react-navigation/n
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { RouteIllustration } from './RouteIllustration';
 import { createStyles } from '@/components/ui/createStyles';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
@@ -12,6 +11,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useActiveWorkspace } from '@/hooks/useSession';
+import { RouteIllustration } from './RouteIllustration';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { AccountRow } from './AccountRow';
-import { ExpiredSessionBanner } from './ConnectionBanner';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
 import { useSession } from '@/hooks/useSession';
+import { AccountRow } from './AccountRow';
+import { ExpiredSessionBanner } from './ConnectionBanner';
 
 export function AccountSection(): ReactNode {
   const { t } = useI18n();

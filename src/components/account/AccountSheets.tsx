@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { NameField, NewPasswordField, PasswordField } from './RequestFields';
-import { RequestForm, RequestStatus } from './RequestForm';
 import { Banner } from '@/components/ui/Banner';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +6,8 @@ import { showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { buildAccountFormSchema } from '@/domain/accounts/accountForms';
 import { useChangePassword, useDeleteAccount, useUpdateProfile } from '@/hooks/useAccount';
+import { NameField, NewPasswordField, PasswordField } from './RequestFields';
+import { RequestForm, RequestStatus } from './RequestForm';
 
 interface Props {
   onClose: () => void;

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { useRequestError } from './RequestForm';
 import { FormTextField } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/context/I18nContext';
 import { MIN_PASSWORD_LENGTH } from '@/domain/accounts/accountForms';
+import { useRequestError } from './RequestForm';
 
 type Props = ComponentProps<typeof FormTextField>;
 

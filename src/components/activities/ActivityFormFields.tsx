@@ -1,8 +1,5 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { ActivityDealField } from './ActivityDealField';
-import { ActivityTypePicker } from './ActivityTypePicker';
-import { FollowUpDateField } from './FollowUpDateField';
 import { ContactPickerField } from '@/components/contacts/ContactPickerField';
 import { PhotosField } from '@/components/photos/PhotosField';
 import { DateField, TimeField } from '@/components/ui/DateField';
@@ -12,6 +9,9 @@ import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { MAX_NOTE_LENGTH } from '@/domain/activities/activity';
 import type { ActivityFormValues } from '@/domain/activities/activityForm';
+import { ActivityDealField } from './ActivityDealField';
+import { ActivityTypePicker } from './ActivityTypePicker';
+import { FollowUpDateField } from './FollowUpDateField';
 
 const MIN_LENGTH_FOR_COUNTER = MAX_NOTE_LENGTH * 0.9;
 

@@ -1,5 +1,4 @@
 import { Fragment, type ReactNode, useState } from 'react';
-import { TimelineRow } from './TimelineRow';
 import { TimelinePhotos } from '@/components/photos/TimelinePhotos';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
@@ -11,6 +10,7 @@ import { useInspector } from '@/context/InspectorContext';
 import { useTimeline } from '@/hooks/useActivities';
 import { useCurrentMinute } from '@/hooks/useToday';
 import type { ActivityScope } from '@/services/database/repositories/activityList';
+import { TimelineRow } from './TimelineRow';
 
 const ROWS_PER_PAGE = 15;
 

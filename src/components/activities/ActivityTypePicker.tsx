@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ACTIVITY_ICONS } from './activityIcons';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
@@ -8,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { ACTIVITY_TYPES, type ActivityType } from '@/domain/activities/activity';
+import { ACTIVITY_ICONS } from './activityIcons';
 
 interface Props {
   value: ActivityType;

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CompleteFollowUpButton } from './CompleteFollowUpButton';
-import { formatDueText } from './followUpText';
-import { SnoozeMenu } from './SnoozeMenu';
 import { TONES } from '@/components/ui/IconBadge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +12,9 @@ import { type FollowUp, formatFollowUpTitle, getDueStatus } from '@/domain/activ
 import { useOpenFollowUps } from '@/hooks/useActivities';
 import { useToday } from '@/hooks/useToday';
 import type { ActivityScope } from '@/services/database/repositories/activityList';
+import { CompleteFollowUpButton } from './CompleteFollowUpButton';
+import { formatDueText } from './followUpText';
+import { SnoozeMenu } from './SnoozeMenu';
 
 /** The open follow-ups of a contact or a deal. Renders nothing when there are none. */
 export function OpenFollowUps(scope: ActivityScope): ReactNode {

@@ -1,7 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ACTIVITY_ICONS } from './activityIcons';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
@@ -14,6 +13,7 @@ import { type ActivitySummary, isPlanned } from '@/domain/activities/activity';
 import { toLocalDate } from '@/domain/dates';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
+import { ACTIVITY_ICONS } from './activityIcons';
 
 interface Props {
   activity: ActivitySummary;

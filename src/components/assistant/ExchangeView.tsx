@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActionCard } from './card/ActionCard';
-import { QuestionBubble } from './questions/QuestionBubble';
-import { UnknownReply } from './UnknownReply';
-import type { ExampleProps } from './Welcome';
 import { createStyles } from '@/components/ui/createStyles';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { type Exchange, getExchangeState } from '@/domain/assistant/conversation';
 import type { RecordIndex } from '@/domain/assistant/names/recordIndex';
+import { ActionCard } from './card/ActionCard';
+import { QuestionBubble } from './questions/QuestionBubble';
+import { UnknownReply } from './UnknownReply';
+import type { ExampleProps } from './Welcome';
 
 interface Props extends ExampleProps {
   exchange: Exchange;

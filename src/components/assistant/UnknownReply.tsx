@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { INTENT_ICONS } from './intentIcons';
-import { ReplyBubble } from './ReplyBubble';
-import type { ExampleProps } from './Welcome';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
+import { INTENT_ICONS } from './intentIcons';
+import { ReplyBubble } from './ReplyBubble';
+import type { ExampleProps } from './Welcome';
 
 export function UnknownReply({ examples, onSelectExample }: ExampleProps): ReactNode {
   const { t } = useI18n();

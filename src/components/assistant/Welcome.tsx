@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { INTENT_ICONS } from './intentIcons';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ScreenBody } from '@/components/ui/Screen';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { Example } from '@/domain/assistant/examples';
 import { useLayout } from '@/hooks/useLayout';
+import { INTENT_ICONS } from './intentIcons';
 
 export interface ExampleProps {
   examples: Example[];

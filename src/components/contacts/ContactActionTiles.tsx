@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ChannelMenu } from './ChannelMenu';
 import { RouteTile } from '@/components/routes/RouteTile';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Row } from '@/components/ui/Stack';
@@ -9,6 +8,7 @@ import type { Contact } from '@/domain/contacts/contact';
 import { getDirectionsDestination } from '@/domain/contacts/links';
 import { type ContactChannel, useContactChannels } from '@/hooks/useContactChannels';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { ChannelMenu } from './ChannelMenu';
 
 const CHANNEL_TILES = {
   phones: { labelKey: 'contacts.actions.call', icon: 'call-outline' },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ChannelFields } from './ChannelFields';
-import { CountryField } from './CountryField';
 import { FormTextField } from '@/components/ui/Form';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import type { Language } from '@/domain/languages';
+import { ChannelFields } from './ChannelFields';
+import { CountryField } from './CountryField';
 
 const FAMILY_NAME_FIRST_LANGUAGES: Language[] = ['zh', 'ko', 'ja'];
 

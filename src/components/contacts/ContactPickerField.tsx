@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { ContactPickerSheet } from './ContactPickerSheet';
 import { Button } from '@/components/ui/Button';
 import type { FieldProps } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/PickerField';
@@ -7,6 +6,7 @@ import { useI18n } from '@/context/I18nContext';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
 import { joinNonEmpty } from '@/domain/text';
 import { useContact } from '@/hooks/useContacts';
+import { ContactPickerSheet } from './ContactPickerSheet';
 
 interface Props extends FieldProps {
   contactId: string | null;

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ContactCard } from './ContactCard';
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
@@ -9,6 +8,7 @@ import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useContactList } from '@/hooks/useContacts';
 import type { ContactSummary } from '@/services/database/repositories/contactList';
+import { ContactCard } from './ContactCard';
 
 interface Props {
   title: string;

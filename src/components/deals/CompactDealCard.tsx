@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { DealStatusPill } from './DealStatusPill';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { Deal } from '@/domain/deals/deal';
 import { joinNonEmpty } from '@/domain/text';
+import { DealStatusPill } from './DealStatusPill';
 
 interface Props {
   deal: Pick<Deal, 'title' | 'value' | 'currency' | 'probability' | 'status' | 'stageId'>;

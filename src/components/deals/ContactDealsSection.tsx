@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { CompactDealCard } from './CompactDealCard';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
 import { Section } from '@/components/ui/Section';
@@ -7,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useContactDeals } from '@/hooks/useDeals';
+import { CompactDealCard } from './CompactDealCard';
 
 const COLLAPSED_DEAL_COUNT = 5;
 

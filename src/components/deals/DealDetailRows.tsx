@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ExpectedCloseRow } from './ExpectedCloseRow';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -10,6 +9,7 @@ import type { Deal } from '@/domain/deals/deal';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
 import { useStage } from '@/hooks/useStages';
+import { ExpectedCloseRow } from './ExpectedCloseRow';
 
 export function DealDetailRows({ deal, contact }: { deal: Deal; contact: Contact }): ReactNode {
   const { t } = useI18n();

@@ -1,8 +1,5 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { CurrencyField } from './CurrencyField';
-import { DealContactField } from './DealContactField';
-import { DealStageFields } from './DealStageFields';
 import { TagField } from '@/components/tags/TagField';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/Form';
@@ -12,6 +9,9 @@ import { useI18n } from '@/context/I18nContext';
 import type { DealStatus } from '@/domain/deals/deal';
 import type { DealFormValues } from '@/domain/deals/dealForm';
 import type { Stage } from '@/domain/stages/stage';
+import { CurrencyField } from './CurrencyField';
+import { DealContactField } from './DealContactField';
+import { DealStageFields } from './DealStageFields';
 
 interface Props {
   stages: Stage[];

@@ -1,8 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { LostReasonSheet } from './LostReasonSheet';
-import { OutcomeBadge } from './OutcomeBadge';
-import { formatOutcome } from './outcomeText';
-import { StageProgressBar } from './StageProgressBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
@@ -12,6 +8,10 @@ import type { Deal } from '@/domain/deals/deal';
 import { calculateWeightedValue } from '@/domain/pipeline/totals';
 import { joinNonEmpty } from '@/domain/text';
 import { useDealActions } from '@/hooks/useDealActions';
+import { LostReasonSheet } from './LostReasonSheet';
+import { OutcomeBadge } from './OutcomeBadge';
+import { formatOutcome } from './outcomeText';
+import { StageProgressBar } from './StageProgressBar';
 
 /** The deal's value and progress, with the actions that move, close and reopen it. */
 export function DealStatusCard({ deal }: { deal: Deal }): ReactNode {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ImportStep } from './ImportStep';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -8,6 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useAccessPrompt } from '@/hooks/useAddressBook';
+import { ImportStep } from './ImportStep';
 
 const TOPICS = [
   { name: 'selection', icon: 'checkmark-circle-outline' },

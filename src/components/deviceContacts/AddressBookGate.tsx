@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { AccessExplanation } from './AccessExplanation';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { useI18n } from '@/context/I18nContext';
 import { useAddressBookAccess } from '@/hooks/useAddressBook';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { AccessExplanation } from './AccessExplanation';
 
 /** Renders `children` once the app may read the address book, and until then asks or explains. */
 export function AddressBookGate({

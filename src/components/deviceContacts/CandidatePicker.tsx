@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { CandidateCard } from './CandidateCard';
 import { NoResults } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/Section';
@@ -13,6 +12,7 @@ import {
   type LinksByDeviceContactId,
   searchCandidates,
 } from '@/domain/deviceContacts/importCandidates';
+import { CandidateCard } from './CandidateCard';
 
 interface Props {
   candidates: ImportCandidate[];

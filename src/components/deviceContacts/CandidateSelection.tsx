@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CandidatePicker } from './CandidatePicker';
-import { ImportOptionsSheet } from './ImportOptionsSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
@@ -10,6 +8,8 @@ import { useI18n } from '@/context/I18nContext';
 import { getDefaultMasterFields } from '@/domain/deviceContacts/importCandidates';
 import { useImportCandidates } from '@/hooks/useAddressBook';
 import type { DeviceImportRequest } from '@/services/deviceContacts/importDeviceContacts';
+import { CandidatePicker } from './CandidatePicker';
+import { ImportOptionsSheet } from './ImportOptionsSheet';
 
 interface Props {
   checkedIds: ReadonlySet<string>;

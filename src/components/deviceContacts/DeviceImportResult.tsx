@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ImportStep } from './ImportStep';
 import { GeocodeProgressCard } from '@/components/fileImport/GeocodeProgressCard';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useLinkedGeocodeProgress } from '@/hooks/useAddressBook';
 import type { DeviceImportSummary } from '@/services/deviceContacts/importDeviceContacts';
+import { ImportStep } from './ImportStep';
 
 const COUNTERS = [
   { name: 'createdCount', icon: 'person-add-outline' },

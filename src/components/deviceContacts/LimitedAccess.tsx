@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { UnlinkButton } from './UnlinkButton';
 import { Banner } from '@/components/ui/Banner';
 import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,6 +7,7 @@ import { PANEL_PADDING } from '@/components/ui/Panel';
 import { useI18n } from '@/context/I18nContext';
 import { useAccessPrompt } from '@/hooks/useAddressBook';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { UnlinkButton } from './UnlinkButton';
 
 export function LimitedAccessBanner(): ReactNode {
   const { t } = useI18n();

@@ -1,8 +1,6 @@
 import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChangeCard } from './ChangeCard';
-import { UnlinkButton } from './UnlinkButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,6 +12,8 @@ import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useApplyWriteBack } from '@/hooks/useWriteBack';
 import type { WriteBackPlan } from '@/services/deviceContacts/writeBack';
+import { ChangeCard } from './ChangeCard';
+import { UnlinkButton } from './UnlinkButton';
 
 const CONFLICT_CHOICES = ['appValue', 'deviceValue'] as const;
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ContactOverview } from './ContactOverview';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { useLayout } from '@/hooks/useLayout';
 import type { DuplicatePair } from '@/services/duplicates/listDuplicatePairs';
+import { ContactOverview } from './ContactOverview';
 
 interface Props {
   pair: DuplicatePair;

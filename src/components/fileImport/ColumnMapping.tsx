@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import type { PreviewProps } from './previewProps';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -9,6 +8,7 @@ import { useI18n } from '@/context/I18nContext';
 import { abbreviateText } from '@/domain/fileImport/cellText';
 import type { CsvColumn } from '@/domain/fileImport/csv/csvMapping';
 import { IMPORT_FIELDS } from '@/domain/fileImport/importFields';
+import type { PreviewProps } from './previewProps';
 
 const MAX_UNCOLLAPSED_COUNT = 12;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ProgressCard } from './ProgressCard';
 import { Button } from '@/components/ui/Button';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { GeocodeProgress } from '@/services/database/repositories/geocodeProgress';
+import { ProgressCard } from './ProgressCard';
 
 export function GeocodeProgressCard({
   placedCount,

@@ -1,9 +1,4 @@
 import type { ReactNode } from 'react';
-import { GeocodeProgressCard } from './GeocodeProgressCard';
-import { ImportActions } from './ImportActions';
-import { IMPORT_STATUS_BADGES } from './importStatusBadges';
-import { ProgressCard } from './ProgressCard';
-import { RowIssues } from './RowIssues';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MetricCard } from '@/components/ui/MetricCard';
@@ -12,6 +7,11 @@ import { useI18n } from '@/context/I18nContext';
 import { countStoredRows, type ImportRun } from '@/domain/fileImport/importRun';
 import { useChooseImportFile } from '@/hooks/useImportFile';
 import { useGeocodeProgress, useImportStatus } from '@/hooks/useImportRuns';
+import { GeocodeProgressCard } from './GeocodeProgressCard';
+import { ImportActions } from './ImportActions';
+import { IMPORT_STATUS_BADGES } from './importStatusBadges';
+import { ProgressCard } from './ProgressCard';
+import { RowIssues } from './RowIssues';
 
 const METRIC_PAIRS = [
   ['createdCount', 'updatedCount'],

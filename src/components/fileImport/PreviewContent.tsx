@@ -1,11 +1,4 @@
 import type { ReactNode } from 'react';
-import { ColumnMapping } from './ColumnMapping';
-import { PreviewOptions } from './PreviewOptions';
-import type { PreviewProps } from './previewProps';
-import { PreviewQuestions } from './PreviewQuestions';
-import { PreviewRecords } from './PreviewRecords';
-import { RowIssues } from './RowIssues';
-import { StageMapping } from './StageMapping';
 import { Banner } from '@/components/ui/Banner';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { ScreenBody } from '@/components/ui/Screen';
@@ -15,6 +8,13 @@ import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { countRecords, countSkippedRows } from '@/domain/fileImport/importPreview';
 import { useLayout } from '@/hooks/useLayout';
+import { ColumnMapping } from './ColumnMapping';
+import { PreviewOptions } from './PreviewOptions';
+import type { PreviewProps } from './previewProps';
+import { PreviewQuestions } from './PreviewQuestions';
+import { PreviewRecords } from './PreviewRecords';
+import { RowIssues } from './RowIssues';
+import { StageMapping } from './StageMapping';
 
 const RECORD_TYPES = ['contact', 'deal'] as const;
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { PreviewProps } from './previewProps';
 import { CurrencyField } from '@/components/deals/CurrencyField';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -9,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useI18n } from '@/context/I18nContext';
 import { DEFAULT_ENCODING, ENCODINGS } from '@/domain/fileImport/importPreview';
 import { useCountryOptions } from '@/hooks/useCountryOptions';
+import type { PreviewProps } from './previewProps';
 
 export function PreviewOptions({
   preview: { mapping, dealFormats },

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import type { PreviewProps } from './previewProps';
-import { ChoiceQuestion, QuestionCard } from './QuestionCard';
 import { ContactPickerField } from '@/components/contacts/ContactPickerField';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -10,6 +8,8 @@ import {
   ENCODINGS,
   hasEncodingError,
 } from '@/domain/fileImport/importPreview';
+import type { PreviewProps } from './previewProps';
+import { ChoiceQuestion, QuestionCard } from './QuestionCard';
 
 /** Asks about everything that the file leaves open. */
 export function PreviewQuestions(props: PreviewProps): ReactNode {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { IMPORT_STATUS_BADGES } from './importStatusBadges';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -8,6 +7,7 @@ import { useI18n } from '@/context/I18nContext';
 import type { ImportRun } from '@/domain/fileImport/importRun';
 import { joinNonEmpty } from '@/domain/text';
 import { useImportRuns, useImportStatus } from '@/hooks/useImportRuns';
+import { IMPORT_STATUS_BADGES } from './importStatusBadges';
 
 export function RecentImports(): ReactNode {
   const { t } = useI18n();

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import type { PreviewProps } from './previewProps';
 import { DealStatusPill } from '@/components/deals/DealStatusPill';
 import { toStageOption } from '@/components/stages/StageField';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -8,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
 import { getTargetStatus } from '@/domain/fileImport/records/stageMapping';
 import { useStages } from '@/hooks/useStages';
+import type { PreviewProps } from './previewProps';
 
 /** A column with more distinct values than this does not hold stages. */
 const MAX_STAGE_NAME_COUNT = 50;

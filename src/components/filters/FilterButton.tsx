@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { FilterSheet, type FilterSheetProps } from './FilterSheet';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/context/I18nContext';
 import { countActiveCriteria } from '@/domain/filters/recordFilter';
+import { FilterSheet, type FilterSheetProps } from './FilterSheet';
 
 interface Props extends Omit<FilterSheetProps, 'onClose'> {
   /** False shows only the icon. */

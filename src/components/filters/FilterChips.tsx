@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
+import { Chip } from '@/components/ui/Chip';
+import { MultiSelectSheet } from '@/components/ui/MultiSelectSheet';
+import { useI18n } from '@/context/I18nContext';
+import type { IdCriterion } from '@/domain/filters/recordFilter';
 import { CriterionChip } from './CriterionChip';
 import type { FilterProps } from './filterProps';
 import { formatValueRange } from './formatValueRange';
 import { useFilterOptions } from './useFilterOptions';
 import { ValueRangeSheet } from './ValueRangeSheet';
-import { Chip } from '@/components/ui/Chip';
-import { MultiSelectSheet } from '@/components/ui/MultiSelectSheet';
-import { useI18n } from '@/context/I18nContext';
-import type { IdCriterion } from '@/domain/filters/recordFilter';
 
 /** One chip per criterion, for the parent to lay out in a row. */
 export function FilterChips(props: FilterProps): ReactNode {

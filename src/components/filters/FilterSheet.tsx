@@ -1,9 +1,5 @@
 import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
-import type { FilterProps } from './filterProps';
-import { formatValueRange } from './formatValueRange';
-import { useFilterOptions } from './useFilterOptions';
-import { ValueRangeSheet } from './ValueRangeSheet';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ListGroup } from '@/components/ui/ListRow';
@@ -14,6 +10,10 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { EMPTY_FILTER, type IdCriterion } from '@/domain/filters/recordFilter';
+import type { FilterProps } from './filterProps';
+import { formatValueRange } from './formatValueRange';
+import { useFilterOptions } from './useFilterOptions';
+import { ValueRangeSheet } from './ValueRangeSheet';
 
 export interface FilterSheetProps extends FilterProps {
   /** The number of records that match `filter`. */

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import type { FilterProps } from './filterProps';
 import { CurrencyField } from '@/components/deals/CurrencyField';
 import { Form, FormTextField } from '@/components/ui/Form';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -12,6 +11,7 @@ import {
   validateValueRange,
 } from '@/domain/filters/valueRangeForm';
 import { getDecimalSeparator } from '@/domain/money/parseAmount';
+import type { FilterProps } from './filterProps';
 
 export function ValueRangeSheet({
   filter,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { ActivityChart } from './ActivityChart';
-import { ChartCard, EmptyChart } from './ChartCard';
-import { useFigures } from './useFigures';
 import { Chip } from '@/components/ui/Chip';
 import { QueryView } from '@/components/ui/QueryView';
 import { useI18n } from '@/context/I18nContext';
 import type { ActivityCriteria } from '@/domain/insights/activityCounts';
 import { useActivityInsights } from '@/hooks/useInsights';
+import { ActivityChart } from './ActivityChart';
+import { ChartCard, EmptyChart } from './ChartCard';
+import { useFigures } from './useFigures';
 
 export function ActivitiesCard({ criteria }: { criteria: ActivityCriteria }): ReactNode {
   const { t } = useI18n();

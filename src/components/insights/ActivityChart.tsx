@@ -1,9 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { AuthorHeaderCell, AuthorWeekCell } from './AuthorCells';
-import { ChartLabel } from './ChartLabel';
-import { ColumnBar } from './ColumnBar';
-import { useFigures } from './useFigures';
 import { Column, Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
@@ -12,6 +8,10 @@ import { useTheme } from '@/context/ThemeContext';
 import { parseLocalDate } from '@/domain/dates';
 import type { ActivityBreakdown, ActivityInsights } from '@/domain/insights/activityCounts';
 import { createScale } from '@/domain/insights/chartNumbers';
+import { AuthorHeaderCell, AuthorWeekCell } from './AuthorCells';
+import { ChartLabel } from './ChartLabel';
+import { ColumnBar } from './ColumnBar';
+import { useFigures } from './useFigures';
 
 const MAX_BAR_HEIGHT = 96;
 const LABELS_HEIGHT = 72;

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChartLabel } from './ChartLabel';
-import { useFigures } from './useFigures';
 import { Avatar } from '@/components/ui/Avatar';
 import { createStyles } from '@/components/ui/createStyles';
 import { Column } from '@/components/ui/Stack';
@@ -12,6 +10,8 @@ import { useI18n } from '@/context/I18nContext';
 import type { AuthorFigure } from '@/domain/insights/activityCounts';
 import { useLayout } from '@/hooks/useLayout';
 import { useMemberName } from '@/hooks/useMembers';
+import { ChartLabel } from './ChartLabel';
+import { useFigures } from './useFigures';
 
 const MIN_SHADE_OPACITY = 0.05;
 /** The strongest shade keeps a text contrast of 4.5:1 in both themes. */

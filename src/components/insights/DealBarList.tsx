@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useFigures } from './useFigures';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,6 +9,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { createScale } from '@/domain/insights/chartNumbers';
 import type { DealFigure } from '@/domain/insights/dealFigure';
+import { useFigures } from './useFigures';
 
 const BAR_SHAPE = { height: 10, rx: 5 };
 

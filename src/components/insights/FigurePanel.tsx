@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFigures } from './useFigures';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Panel, PANEL_PADDING } from '@/components/ui/Panel';
@@ -10,6 +9,7 @@ import type { DateRange } from '@/domain/insights/periods';
 import { joinNonEmpty } from '@/domain/text';
 import { useMemberName } from '@/hooks/useMembers';
 import type { PagedQueryResult } from '@/hooks/useStoreQuery';
+import { useFigures } from './useFigures';
 
 interface Props<Item> {
   title: string;

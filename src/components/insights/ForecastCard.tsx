@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { ChartCard, EmptyChart } from './ChartCard';
-import { ForecastChart } from './ForecastChart';
-import { useFigures } from './useFigures';
 import { createStyles } from '@/components/ui/createStyles';
 import { ColorDot } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
@@ -11,6 +8,9 @@ import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { Forecast, OpenDealInsights } from '@/domain/insights/openDeals';
+import { ChartCard, EmptyChart } from './ChartCard';
+import { ForecastChart } from './ForecastChart';
+import { useFigures } from './useFigures';
 
 const SERIES = ['total', 'weighted'] as const;
 const TOTAL_ALPHA_HEX = '59';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChartLabel } from './ChartLabel';
-import { ColumnBar } from './ColumnBar';
-import { useFigures } from './useFigures';
 import { Row } from '@/components/ui/Stack';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { abbreviateNumber, createScale } from '@/domain/insights/chartNumbers';
 import type { Forecast } from '@/domain/insights/openDeals';
+import { ChartLabel } from './ChartLabel';
+import { ColumnBar } from './ColumnBar';
+import { useFigures } from './useFigures';
 
 const MAX_BAR_HEIGHT = 116;
 

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { FilterMenu } from './FilterMenu';
-import { OpenDealsSection } from './OpenDealsSection';
-import { ResultsSection } from './ResultsSection';
 import { ChipRow } from '@/components/ui/Chip';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
@@ -10,6 +7,9 @@ import { type InsightsFilter, resolveCurrency } from '@/domain/insights/insights
 import { useLayout } from '@/hooks/useLayout';
 import { useMembers } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useToday';
+import { FilterMenu } from './FilterMenu';
+import { OpenDealsSection } from './OpenDealsSection';
+import { ResultsSection } from './ResultsSection';
 
 export interface InsightsFilterProps {
   filter: InsightsFilter;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ChartCard, EmptyChart } from './ChartCard';
-import { DealBarList } from './DealBarList';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { LossReasons } from '@/domain/insights/closedDeals';
+import { ChartCard, EmptyChart } from './ChartCard';
+import { DealBarList } from './DealBarList';
 
 export function LossReasonsCard({ reasons }: { reasons: LossReasons }): ReactNode {
   const { t } = useI18n();

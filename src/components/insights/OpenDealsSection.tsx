@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChartCard, ChartRow } from './ChartCard';
-import { DealBarList } from './DealBarList';
-import { ForecastCard } from './ForecastCard';
-import { InsightsSection } from './InsightsSection';
-import { useFigures } from './useFigures';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { Row } from '@/components/ui/Stack';
@@ -14,6 +9,11 @@ import { useI18n } from '@/context/I18nContext';
 import type { DealFigure, DealScope } from '@/domain/insights/dealFigure';
 import { useOpenDealInsights } from '@/hooks/useInsights';
 import { useLayout } from '@/hooks/useLayout';
+import { ChartCard, ChartRow } from './ChartCard';
+import { DealBarList } from './DealBarList';
+import { ForecastCard } from './ForecastCard';
+import { InsightsSection } from './InsightsSection';
+import { useFigures } from './useFigures';
 
 export function OpenDealsSection({ scope }: { scope: DealScope }): ReactNode {
   const { t } = useI18n();

@@ -1,8 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChartCard, EmptyChart } from './ChartCard';
-import { useFigures } from './useFigures';
-import { WinRateRing } from './WinRateRing';
 import { OutcomeBadge } from '@/components/deals/OutcomeBadge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +7,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import type { ClosedDealInsights } from '@/domain/insights/closedDeals';
+import { ChartCard, EmptyChart } from './ChartCard';
+import { useFigures } from './useFigures';
+import { WinRateRing } from './WinRateRing';
 
 const OUTCOMES = ['won', 'lost'] as const;
 

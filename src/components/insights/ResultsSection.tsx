@@ -1,4 +1,9 @@
 import type { ReactNode } from 'react';
+import { QueryView } from '@/components/ui/QueryView';
+import { useI18n } from '@/context/I18nContext';
+import type { DealScope } from '@/domain/insights/dealFigure';
+import { getPeriodRange, type Period, PERIODS } from '@/domain/insights/periods';
+import { useClosedDealInsights } from '@/hooks/useInsights';
 import { ActivitiesCard } from './ActivitiesCard';
 import { ChartRow } from './ChartCard';
 import { FilterMenu } from './FilterMenu';
@@ -6,11 +11,6 @@ import { InsightsSection } from './InsightsSection';
 import { LossReasonsCard } from './LossReasonsCard';
 import { OutcomesCard } from './OutcomesCard';
 import { useFigures } from './useFigures';
-import { QueryView } from '@/components/ui/QueryView';
-import { useI18n } from '@/context/I18nContext';
-import type { DealScope } from '@/domain/insights/dealFigure';
-import { getPeriodRange, type Period, PERIODS } from '@/domain/insights/periods';
-import { useClosedDealInsights } from '@/hooks/useInsights';
 
 interface Props {
   scope: DealScope;

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { ChartLabel } from './ChartLabel';
-import { useFigures } from './useFigures';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { DealFigure } from '@/domain/insights/dealFigure';
 import { joinNonEmpty } from '@/domain/text';
+import { ChartLabel } from './ChartLabel';
+import { useFigures } from './useFigures';
 
 const SIZE = 148;
 const CENTER = SIZE / 2;

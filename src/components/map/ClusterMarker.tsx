@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { GroupMarker } from './GroupMarker';
 import { useI18n } from '@/context/I18nContext';
 import { arePinRecordsEqual, type PinCluster } from '@/domain/map/pins';
 import type { Stage } from '@/domain/stages/stage';
+import { GroupMarker } from './GroupMarker';
 
 interface Props {
   cluster: PinCluster;

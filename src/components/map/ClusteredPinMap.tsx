@@ -1,7 +1,5 @@
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { ClusterMarker } from './ClusterMarker';
-import { type PinHandlers, PinMarker } from './PinMarker';
 import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { containsPoint, type Region } from '@/domain/geo/region';
@@ -10,6 +8,8 @@ import { isAtOnePosition, type Pin, type PinCluster, type PinRecord } from '@/do
 import { updatePinWindow } from '@/domain/map/pinWindow';
 import type { Stage } from '@/domain/stages/stage';
 import { CLUSTER_RADIUS, type MapViewProps } from '@/services/device/map';
+import { ClusterMarker } from './ClusterMarker';
+import { type PinHandlers, PinMarker } from './PinMarker';
 
 interface Props
   extends PinHandlers, Omit<MapViewProps, 'theme' | 'pins' | 'renderPin' | 'renderCluster'> {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StageRing } from './StageRing';
 import { useIsInLasso } from '@/context/MapStateContext';
 import { useAdapters } from '@/context/ServicesContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { PinRecord } from '@/domain/map/pins';
 import { calculateStageMix } from '@/domain/map/stageMix';
 import type { Stage } from '@/domain/stages/stage';
+import { StageRing } from './StageRing';
 
 const ANCHOR = { x: 0.5, y: 0.5 };
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { PlacementBar } from './PinPlacement';
 import { ContactSelectionBar } from '@/components/contacts/ContactSelectionBar';
 import { RouteDraftBar } from '@/components/routes/RouteDraftBar';
 import { ActionBar } from '@/components/ui/ActionBar';
@@ -7,6 +6,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { useScreenBackButton } from '@/hooks/useBackButton';
+import { PlacementBar } from './PinPlacement';
 
 interface Props {
   mapCenter: Coordinates;

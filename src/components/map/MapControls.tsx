@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { LassoButton } from './LassoButton';
-import { overlayStyles } from './overlayStyles';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
 import type { Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,6 +8,8 @@ import { useI18n } from '@/context/I18nContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import { MAP_LAYERS } from '@/domain/map/pins';
 import { useLocateUser } from '@/hooks/useUserLocation';
+import { LassoButton } from './LassoButton';
+import { overlayStyles } from './overlayStyles';
 
 export function MapControls({ hasPins }: { hasPins: boolean }): ReactNode {
   const { t } = useI18n();

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { MapRecordList } from './MapRecordList';
 import { Card } from '@/components/ui/Card';
 import { NoResults } from '@/components/ui/EmptyState';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
@@ -10,6 +9,7 @@ import { MAP_LAYERS, type MapLayer, type RecordReference } from '@/domain/map/pi
 import { useMapListCounts } from '@/hooks/useMapLists';
 import { useZoomToContact } from '@/hooks/useMapNavigation';
 import { useOpenRecord } from '@/hooks/useOpenRecord';
+import { MapRecordList } from './MapRecordList';
 
 interface Props {
   search: string;

@@ -1,9 +1,5 @@
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { MapSearchResults } from './MapSearchResults';
-import { overlayStyles } from './overlayStyles';
-import { ResultCount } from './ResultCount';
-import { UnplacedButton } from './UnplacedButton';
 import { FilterButton } from '@/components/filters/FilterButton';
 import { FilterChips } from '@/components/filters/FilterChips';
 import type { FilterProps } from '@/components/filters/filterProps';
@@ -15,6 +11,10 @@ import { useInspector } from '@/context/InspectorContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import { useContactCount } from '@/hooks/useContacts';
 import { useLayout } from '@/hooks/useLayout';
+import { MapSearchResults } from './MapSearchResults';
+import { overlayStyles } from './overlayStyles';
+import { ResultCount } from './ResultCount';
+import { UnplacedButton } from './UnplacedButton';
 
 const SEARCH_WIDTH = 400;
 

@@ -1,10 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { AreaOutlines } from './AreaOutlines';
-import { ClusteredPinMap } from './ClusteredPinMap';
-import { PlacementMarker } from './PinPlacement';
-import { SelectedPin } from './SelectedPin';
 import { useInspector } from '@/context/InspectorContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
@@ -19,6 +15,10 @@ import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
 import { useStages } from '@/hooks/useStages';
 import { useUserLocation } from '@/hooks/useUserLocation';
 import type { MapViewProps, MarkerDrag } from '@/services/device/map';
+import { AreaOutlines } from './AreaOutlines';
+import { ClusteredPinMap } from './ClusteredPinMap';
+import { PlacementMarker } from './PinPlacement';
+import { SelectedPin } from './SelectedPin';
 
 const NO_STAGES: Stage[] = [];
 

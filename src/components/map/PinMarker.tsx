@@ -1,7 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
-import { GroupMarker } from './GroupMarker';
-import { PIN_ANCHOR, PinShape } from './PinShape';
 import { useI18n } from '@/context/I18nContext';
 import { useIsInLasso } from '@/context/MapStateContext';
 import { useAdapters } from '@/context/ServicesContext';
@@ -10,6 +8,8 @@ import { getPinColor } from '@/domain/map/stageMix';
 import type { Stage } from '@/domain/stages/stage';
 import { playImpactHaptic } from '@/services/device/haptics';
 import type { MarkerDrag } from '@/services/device/map';
+import { GroupMarker } from './GroupMarker';
+import { PIN_ANCHOR, PinShape } from './PinShape';
 
 export const SELECTED_PIN_SIZE = 66;
 

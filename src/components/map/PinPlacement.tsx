@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { SELECTED_PIN_SIZE } from './PinMarker';
-import { PIN_ANCHOR, PinShape } from './PinShape';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { showToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
@@ -12,6 +10,8 @@ import type { Coordinates } from '@/domain/geo/coordinates';
 import { useScreenBackButton } from '@/hooks/useBackButton';
 import { useContact, useSetManualPosition } from '@/hooks/useContacts';
 import { playImpactHaptic } from '@/services/device/haptics';
+import { SELECTED_PIN_SIZE } from './PinMarker';
+import { PIN_ANCHOR, PinShape } from './PinShape';
 
 interface Props extends PinPlacement {
   coordinates: Coordinates;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { type PinHandlers, PinMarker } from './PinMarker';
 import { createStyles } from '@/components/ui/createStyles';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
 import { useAdapters } from '@/context/ServicesContext';
 import type { Stage } from '@/domain/stages/stage';
 import type { MapSelection } from '@/hooks/useMapSelection';
+import { type PinHandlers, PinMarker } from './PinMarker';
 
 const LABEL_ANCHOR = { x: 0.5, y: 0 };
 

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { PendingThumbnail, PhotoThumbnail } from './PhotoThumbnail';
-import { PhotoViewer } from './PhotoViewer';
 import { Row } from '@/components/ui/Stack';
 import type { DisplayedPhoto } from '@/domain/photos/photo';
+import { PendingThumbnail, PhotoThumbnail } from './PhotoThumbnail';
+import { PhotoViewer } from './PhotoViewer';
 
 interface Props {
   photos: DisplayedPhoto[];

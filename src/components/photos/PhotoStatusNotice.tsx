@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { PHOTO_STATUS_ICONS } from './photoStatusIcons';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { DisplayedPhoto } from '@/domain/photos/photo';
 import { useRetryUploads } from '@/hooks/usePhotos';
+import { PHOTO_STATUS_ICONS } from './photoStatusIcons';
 
 const EXPLAINED_ERROR_CODES = [
   'invalid_photo',

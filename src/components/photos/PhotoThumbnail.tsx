@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { PHOTO_STATUS_ICONS } from './photoStatusIcons';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import type { DisplayedPhoto } from '@/domain/photos/photo';
+import { PHOTO_STATUS_ICONS } from './photoStatusIcons';
 
 interface Props {
   photo: DisplayedPhoto;

@@ -2,14 +2,14 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { PhotoStatusNotice } from './PhotoStatusNotice';
-import { ZoomablePhoto, type ZoomHandle } from './ZoomablePhoto';
 import { IconButton } from '@/components/ui/IconButton';
 import { Overlay } from '@/components/ui/Overlay';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { DisplayedPhoto } from '@/domain/photos/photo';
+import { PhotoStatusNotice } from './PhotoStatusNotice';
+import { ZoomablePhoto, type ZoomHandle } from './ZoomablePhoto';
 
 const BUTTON_COLORS = { color: 'onNavigation', background: 'navigation' } as const;
 

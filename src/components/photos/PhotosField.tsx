@@ -1,6 +1,5 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { PhotoGallery } from './PhotoGallery';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
@@ -16,6 +15,7 @@ import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { usePhotos } from '@/hooks/usePhotos';
 import type { PhotoSource } from '@/services/device/photos';
+import { PhotoGallery } from './PhotoGallery';
 
 export interface PhotoFormValues {
   photoChanges: PhotoChanges;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { PhotoGallery } from './PhotoGallery';
 import { usePhotoDeletion, usePhotos } from '@/hooks/usePhotos';
+import { PhotoGallery } from './PhotoGallery';
 
 const MAX_THUMBNAIL_COUNT = 4;
 

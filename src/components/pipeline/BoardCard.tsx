@@ -2,13 +2,13 @@ import { noop } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { BoardCardContent, type BoardCardProps } from './BoardCardContent';
-import { MAX_TAP_DURATION_MS, useCardDrag } from './useCardDrag';
 import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useDealSelection } from '@/hooks/useDealSelection';
+import { BoardCardContent, type BoardCardProps } from './BoardCardContent';
+import { MAX_TAP_DURATION_MS, useCardDrag } from './useCardDrag';
 
 /** A tap opens the deal. While it is dragged, the card is an outline of its former position. */
 export const BoardCard = memo(function BoardCard({ deal, today }: BoardCardProps): ReactNode {

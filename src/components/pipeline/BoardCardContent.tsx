@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { FollowUpLabel } from './FollowUpLabel';
 import { Avatar } from '@/components/ui/Avatar';
 import { createStyles } from '@/components/ui/createStyles';
 import { Row } from '@/components/ui/Stack';
@@ -9,6 +8,7 @@ import { formatCustomerName } from '@/domain/contacts/names';
 import type { LocalDate } from '@/domain/dates';
 import { useMemberName } from '@/hooks/useMembers';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
+import { FollowUpLabel } from './FollowUpLabel';
 
 export interface BoardCardProps {
   deal: DealSummary;

@@ -1,9 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { BoardCard } from './BoardCard';
-import { useBoardDrag } from './BoardDragContext';
-import { ColumnHeader } from './ColumnHeader';
 import { Button } from '@/components/ui/Button';
 import { createStyles } from '@/components/ui/createStyles';
 import { PagedList } from '@/components/ui/PagedList';
@@ -17,6 +14,9 @@ import type { DealTotals } from '@/domain/pipeline/totals';
 import type { Stage } from '@/domain/stages/stage';
 import { usePipelineDeals } from '@/hooks/usePipeline';
 import type { PipelineQuery } from '@/services/database/repositories/pipeline';
+import { BoardCard } from './BoardCard';
+import { useBoardDrag } from './BoardDragContext';
+import { ColumnHeader } from './ColumnHeader';
 
 export const COLUMN_PADDING = 8;
 

@@ -8,10 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
-import { BoardCardContent, type BoardCardProps } from './BoardCardContent';
-import { COLUMN_PADDING } from './BoardColumn';
-import { useBoardDrag } from './BoardDragContext';
-import type { BoardScroll } from './useBoardScroll';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/context/ThemeContext';
 import type { LocalDate } from '@/domain/dates';
@@ -21,6 +17,10 @@ import {
   findTargetIndex,
 } from '@/domain/pipeline/boardGeometry';
 import { playSelectionHaptic } from '@/services/device/haptics';
+import { BoardCardContent, type BoardCardProps } from './BoardCardContent';
+import { COLUMN_PADDING } from './BoardColumn';
+import { useBoardDrag } from './BoardDragContext';
+import type { BoardScroll } from './useBoardScroll';
 
 interface Props {
   geometry: BoardGeometry;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { NO_CRITERIA, type PipelineViewProps } from './pipelineView';
 import type { Action } from '@/components/ui/Button';
 import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { countActiveCriteria } from '@/domain/filters/recordFilter';
 import { usePipelineTotals } from '@/hooks/usePipeline';
+import { NO_CRITERIA, type PipelineViewProps } from './pipelineView';
 
 const ICONS = { open: 'albums-outline', won: 'trophy-outline', lost: 'archive-outline' } as const;
 

@@ -1,12 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { BoardColumn } from './BoardColumn';
-import { BoardDragContext } from './BoardDragContext';
-import { DragOverlay } from './DragOverlay';
-import { StagePager } from './StagePager';
-import { useBoardDragController } from './useBoardDragController';
-import { useBoardScroll } from './useBoardScroll';
 import { calculateBoardGeometry, COLUMN_GAP } from '@/domain/pipeline/boardGeometry';
 import type { PipelineTotals } from '@/domain/pipeline/totals';
 import { resolveStage, type Stage } from '@/domain/stages/stage';
@@ -15,6 +9,12 @@ import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
 import type { PipelineQuery } from '@/services/database/repositories/pipeline';
+import { BoardColumn } from './BoardColumn';
+import { BoardDragContext } from './BoardDragContext';
+import { DragOverlay } from './DragOverlay';
+import { StagePager } from './StagePager';
+import { useBoardDragController } from './useBoardDragController';
+import { useBoardScroll } from './useBoardScroll';
 
 interface Props {
   stages: Stage[];

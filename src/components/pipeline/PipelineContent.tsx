@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { QueryView } from '@/components/ui/QueryView';
+import type { PipelineTotals } from '@/domain/pipeline/totals';
+import { usePipelineTotals } from '@/hooks/usePipeline';
+import { useStages } from '@/hooks/useStages';
 import { ClosedDealList } from './ClosedDealList';
 import { NoDealsState } from './NoDealsState';
 import { PipelineBoard } from './PipelineBoard';
 import { PipelineMetrics } from './PipelineMetrics';
 import type { PipelineViewProps } from './pipelineView';
-import { QueryView } from '@/components/ui/QueryView';
-import type { PipelineTotals } from '@/domain/pipeline/totals';
-import { usePipelineTotals } from '@/hooks/usePipeline';
-import { useStages } from '@/hooks/useStages';
 
 interface Props extends PipelineViewProps {
   width: number;

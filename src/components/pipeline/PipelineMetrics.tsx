@@ -1,6 +1,5 @@
 import { startOfMonth } from 'date-fns';
 import type { ReactNode } from 'react';
-import type { PipelineView } from './pipelineView';
 import { MetricCard } from '@/components/ui/MetricCard';
 import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -10,6 +9,7 @@ import { useAmountFormatter } from '@/hooks/useAmountFormatter';
 import { useLayout } from '@/hooks/useLayout';
 import { usePipelineTotals } from '@/hooks/usePipeline';
 import { useToday } from '@/hooks/useToday';
+import type { PipelineView } from './pipelineView';
 
 const MIN_WIDTH_FOR_LARGE_METRICS = 820;
 

@@ -3,10 +3,10 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { BoardScroll } from './useBoardScroll';
 import { Chip } from '@/components/ui/Chip';
 import type { BoardGeometry } from '@/domain/pipeline/boardGeometry';
 import { MAX_STAGE_COUNT, type Stage } from '@/domain/stages/stage';
+import type { BoardScroll } from './useBoardScroll';
 
 interface Props {
   stages: Stage[];

@@ -3,10 +3,10 @@ import type { View } from 'react-native';
 import { type SharedValue, useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { createStore } from 'zustand';
-import type { BoardDrag, DragPosition, DragState } from './BoardDragContext';
 import { type BoardGeometry, findTargetIndex } from '@/domain/pipeline/boardGeometry';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
 import { playImpactHaptic } from '@/services/device/haptics';
+import type { BoardDrag, DragPosition, DragState } from './BoardDragContext';
 
 const IDLE_STATE: DragState = { deal: null, targetIndex: null };
 const ORIGIN = { x: 0, y: 0 };

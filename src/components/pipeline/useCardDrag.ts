@@ -3,8 +3,8 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { measure } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
-import { useBoardDrag } from './BoardDragContext';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
+import { useBoardDrag } from './BoardDragContext';
 
 export const MAX_TAP_DURATION_MS = 250;
 const LONG_PRESS_MS = 320;

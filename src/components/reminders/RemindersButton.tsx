@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { ReminderSettings } from './ReminderSettings';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet, SheetBody } from '@/components/ui/Sheet';
 import { useI18n } from '@/context/I18nContext';
 import { useReminderSetting } from '@/hooks/useReminderSetting';
+import { ReminderSettings } from './ReminderSettings';
 
 const APPEARANCES = {
   off: { icon: 'notifications-outline', color: 'text' },

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { NextStopMenu } from './NextStopMenu';
-import { RouteProgress } from './RouteProgress';
 import { type Action, Button } from '@/components/ui/Button';
 import { createStyles } from '@/components/ui/createStyles';
 import { Column, Row } from '@/components/ui/Stack';
@@ -15,6 +13,8 @@ import { calculateSchedule, getVisitStart } from '@/domain/routes/schedule';
 import { joinNonEmpty } from '@/domain/text';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useCurrentMinute } from '@/hooks/useToday';
+import { NextStopMenu } from './NextStopMenu';
+import { RouteProgress } from './RouteProgress';
 
 interface Props {
   plan: RoutePlan;

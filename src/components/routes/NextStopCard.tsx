@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { DrivingCard } from './DrivingCard';
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useMeasuredRoute } from '@/hooks/useRoutePaths';
 import { useCurrentRoute } from '@/hooks/useRoutes';
 import { useToday } from '@/hooks/useToday';
+import { DrivingCard } from './DrivingCard';
 
 /** Today's route, or `fallback` if the user has none. */
 export function NextStopCard({ fallback }: { fallback?: ReactNode }): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { summarizeStopNames } from './stopNamesText';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
 import { listStopNames } from '@/domain/routes/routePlan';
 import { useRouteDeletion } from '@/hooks/useRouteDeletion';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useRouteDraft } from '@/hooks/useRoutes';
+import { summarizeStopNames } from './stopNamesText';
 
 const MAX_NAME_COUNT = 2;
 

@@ -1,6 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
-import { StartBadge, STOP_BADGE_SIZE, StopBadge } from './StopBadge';
 import { createStyles } from '@/components/ui/createStyles';
 import { getTint } from '@/components/ui/tint';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
@@ -16,6 +15,7 @@ import {
   type PlanFields,
 } from '@/domain/routes/routePlan';
 import type { MapMarkerProps } from '@/services/device/map';
+import { StartBadge, STOP_BADGE_SIZE, StopBadge } from './StopBadge';
 
 const BADGE_ANCHOR = { x: 0.5, y: 0.5 };
 const COMPACT_BADGE_SIZE = 18;

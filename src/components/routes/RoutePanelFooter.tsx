@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
 import { Row } from '@/components/ui/Stack';
+import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
 
 export function RoutePanelFooter({ children }: { children: ReactNode }): ReactNode {
   return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
+import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
-import { describeOptimization } from './optimizationText';
 import { createFormatters } from '@/i18n/formatters';
 import { createTranslator } from '@/i18n/translator';
 import { buildMeasuredPlan } from '@dev/testing/testRoutes';
+import { describeOptimization } from './optimizationText';
 
 const t = createTranslator('en', 'en-US');
 const i18n = { t, ...createFormatters('en-US', 'km', t) };

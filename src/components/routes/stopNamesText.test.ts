@@ -1,6 +1,6 @@
-import { summarizeStopNames } from './stopNamesText';
 import { createFormatters } from '@/i18n/formatters';
 import { createTranslator } from '@/i18n/translator';
+import { summarizeStopNames } from './stopNamesText';
 
 const t = createTranslator('en');
 const i18n = { t, ...createFormatters('en-US', 'km', t) };

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ChoiceRow } from './ChoiceRow';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/languages';
 import { useSettings } from '@/hooks/useSettings';
+import { ChoiceRow } from './ChoiceRow';
 
 const APPEARANCES = ['system', 'light', 'dark'] as const;
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));

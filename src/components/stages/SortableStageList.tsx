@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { EditableStageRow } from './StageRow';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { MAX_STAGE_COUNT, MIN_STAGE_COUNT, type Stage } from '@/domain/stages/stage';
 import { useReorderStages } from '@/hooks/useStages';
 import { playImpactHaptic, playSelectionHaptic } from '@/services/device/haptics';
+import { EditableStageRow } from './StageRow';
 
 interface Props {
   stages: Stage[];

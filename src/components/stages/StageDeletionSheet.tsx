@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { StageField } from './StageField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet, SheetBody } from '@/components/ui/Sheet';
@@ -9,6 +8,7 @@ import { useI18n } from '@/context/I18nContext';
 import { MIN_STAGE_COUNT, resolveStage, type Stage } from '@/domain/stages/stage';
 import { useDeleteStage } from '@/hooks/useStages';
 import type { StageDeletionResult } from '@/services/database/repositories/stageEdits';
+import { StageField } from './StageField';
 
 interface Props {
   stage: Stage;

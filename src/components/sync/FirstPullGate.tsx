@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SyncActionButton } from './SyncActionButton';
 import { Button } from '@/components/ui/Button';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -12,6 +11,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useSyncActivity, useSyncSummary } from '@/hooks/useSync';
+import { SyncActionButton } from './SyncActionButton';
 
 /** Shows progress in place of a screen that would look empty before the records have arrived. */
 export function FirstPullGate({ children }: { children: ReactNode }): ReactNode {

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { OpenRecordButton } from './OpenRecordButton';
-import { getRecordName, listEnteredValues, translateRejectionCode } from './rejectionText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +13,8 @@ import type { EntityName } from '@/domain/entities';
 import { canRetryRejection, getRejectedAction, type Rejection } from '@/domain/sync/rejection';
 import { joinNonEmpty } from '@/domain/text';
 import { useRejectionDiscard, useRetryRejections } from '@/hooks/useSync';
+import { OpenRecordButton } from './OpenRecordButton';
+import { getRecordName, listEnteredValues, translateRejectionCode } from './rejectionText';
 
 const ENTITY_ICONS: Record<EntityName, IconName> = {
   contact: 'person-outline',

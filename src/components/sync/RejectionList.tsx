@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RejectionCard } from './RejectionCard';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { canRetryRejection, type Rejection } from '@/domain/sync/rejection';
 import { useRejectionDiscard, useRetryRejections } from '@/hooks/useSync';
+import { RejectionCard } from './RejectionCard';
 
 interface Props {
   rejections: Rejection[];

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { SyncActionButton } from './SyncActionButton';
-import { SyncStatusCard } from './SyncStatusCard';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { calculateProgress, deriveSyncCondition, type SyncSummary } from '@/domain/sync/syncStatus';
 import { useSyncActivity } from '@/hooks/useSync';
+import { SyncActionButton } from './SyncActionButton';
+import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncOverview({ summary }: { summary: SyncSummary }): ReactNode {
   const { t, formatDateTime, formatNumber } = useI18n();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SYNC_STATUS_STYLES } from './syncStatusStyles';
 import { Card } from '@/components/ui/Card';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import { STATUSES_BY_CONDITION, type SyncCondition } from '@/domain/sync/syncStatus';
+import { SYNC_STATUS_STYLES } from './syncStatusStyles';
 
 interface Props {
   condition: SyncCondition;

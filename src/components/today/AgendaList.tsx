@@ -1,11 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AgendaDealCard } from './AgendaDealCard';
-import { type AgendaRow, buildAgendaRows } from './agendaRows';
-import { AppointmentCard } from './AppointmentCard';
-import { DueVisitCard } from './DueVisitCard';
-import { FollowUpCard } from './FollowUpCard';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
@@ -14,6 +9,11 @@ import { joinNonEmpty } from '@/domain/text';
 import type { SectionName } from '@/domain/today/agenda';
 import { useLayout } from '@/hooks/useLayout';
 import type { Agenda } from '@/services/database/repositories/agenda';
+import { AgendaDealCard } from './AgendaDealCard';
+import { type AgendaRow, buildAgendaRows } from './agendaRows';
+import { AppointmentCard } from './AppointmentCard';
+import { DueVisitCard } from './DueVisitCard';
+import { FollowUpCard } from './FollowUpCard';
 
 interface Props {
   agenda: Agenda;

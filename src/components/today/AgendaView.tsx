@@ -1,8 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { AgendaList } from './AgendaList';
-import { DaySummaryCard } from './DaySummaryCard';
-import { RecentActivityCard } from './RecentActivityCard';
 import { NextStopCard } from '@/components/routes/NextStopCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column, Row } from '@/components/ui/Stack';
@@ -11,6 +8,9 @@ import { useInspector } from '@/context/InspectorContext';
 import type { AgendaFilter, SectionName } from '@/domain/today/agenda';
 import { useLayout } from '@/hooks/useLayout';
 import type { Agenda } from '@/services/database/repositories/agenda';
+import { AgendaList } from './AgendaList';
+import { DaySummaryCard } from './DaySummaryCard';
+import { RecentActivityCard } from './RecentActivityCard';
 
 /** The space that two columns below a fixed summary need at the default text size. */
 const TWO_COLUMN_MIN_SIZE = { width: 640, height: 560 };

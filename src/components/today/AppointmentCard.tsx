@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityCard } from './ActivityCard';
-import { ContactChannelButton } from './ContactChannelButton';
 import { ACTIVITY_ICONS } from '@/components/activities/activityIcons';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,6 +10,8 @@ import { getDirectionsDestination } from '@/domain/contacts/links';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
 import { useCurrentMinute } from '@/hooks/useToday';
+import { ActivityCard } from './ActivityCard';
+import { ContactChannelButton } from './ContactChannelButton';
 
 export function AppointmentCard({ appointment }: { appointment: ActivitySummary }): ReactNode {
   const { t, formatTime } = useI18n();

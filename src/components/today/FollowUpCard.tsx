@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityCard } from './ActivityCard';
-import { ContactChannelButton } from './ContactChannelButton';
 import { CompleteFollowUpButton } from '@/components/activities/CompleteFollowUpButton';
 import { SnoozeMenu } from '@/components/activities/SnoozeMenu';
 import { useI18n } from '@/context/I18nContext';
 import { type DueStatus, type FollowUp, formatFollowUpTitle } from '@/domain/activities/followUps';
 import { formatCustomerName } from '@/domain/contacts/names';
+import { ActivityCard } from './ActivityCard';
+import { ContactChannelButton } from './ContactChannelButton';
 
 interface Props {
   followUp: FollowUp;

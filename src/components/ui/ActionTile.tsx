@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { RADIUS } from '@/constants/theme';
 import type { Action } from './Button';
 import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RADIUS } from '@/constants/theme';
 
 export function ActionTile({
   label,

@@ -1,14 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { ErrorBoundary } from './ErrorBoundary';
-import { OverlayHost } from './OverlayHost';
-import { Column } from './Stack';
-import { ToastHost } from './ToastHost';
 import { ConfirmProvider } from '@/context/ConfirmContext';
 import { I18nProvider } from '@/context/I18nContext';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import type { Settings } from '@/hooks/useSettings';
+import { ErrorBoundary } from './ErrorBoundary';
+import { OverlayHost } from './OverlayHost';
+import { Column } from './Stack';
+import { ToastHost } from './ToastHost';
 
 interface Props {
   /** Absent when startup has failed; the device's language and appearance apply then. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Column } from './Stack';
-import { Text } from './Text';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { getInitials } from '@/domain/contacts/names';
+import { Column } from './Stack';
+import { Text } from './Text';
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
   const { colors } = useTheme();

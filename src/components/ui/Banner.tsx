@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RADIUS } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
 import { type Action, Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { type Tone, TONES } from './IconBadge';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { RADIUS } from '@/constants/theme';
-import { useTheme } from '@/context/ThemeContext';
 
 export interface BannerProps {
   icon: IconName;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ButtonColors {
   content: ColorName;

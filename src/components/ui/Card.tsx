@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { RADIUS } from '@/constants/theme';
 import { createStyles } from './createStyles';
 import { Touchable } from './Touchable';
-import { RADIUS } from '@/constants/theme';
 
 interface Props {
   isSelected?: boolean;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import type { Action } from './Button';
 import { createStyles } from './createStyles';
 import { Icon, type IconName } from './Icon';
 import { ColorDot } from './Pill';
 import { Text } from './Text';
-import type { ColorName } from '@/constants/colors';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 
 interface Props extends Action {
   trailingIcon?: IconName;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RECORD_COLORS } from '@/constants/colors';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RECORD_COLORS } from '@/constants/colors';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
-import { useI18n } from '@/context/I18nContext';
 
 const COLOR_NAMES = Object.keys(RECORD_COLORS) as (keyof typeof RECORD_COLORS)[];
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { RADIUS } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
 import { Button } from './Button';
 import { createStyles } from './createStyles';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { RADIUS } from '@/constants/theme';
-import { useI18n } from '@/context/I18nContext';
 
 export interface ConfirmOptions {
   title: string;

@@ -1,7 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { DateTimeDialog } from './DateTimeDialog';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
 import { useI18n } from '@/context/I18nContext';
 import {
   type LocalDate,
@@ -10,6 +7,9 @@ import {
   toLocalDate,
   toLocalTime,
 } from '@/domain/dates';
+import { DateTimeDialog } from './DateTimeDialog';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
 
 /** No time zone changes its offset on this date, so every wall-clock time exists on it. */
 const TIME_REFERENCE_DATE = '2025-01-15';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { Button } from './Button';
-import { Sheet } from './Sheet';
-import { Column } from './Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Column } from './Stack';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 
 interface Props {
   icon: IconName;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useI18n } from '@/context/I18nContext';
 import { type Action, Button } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge, type Tone } from './IconBadge';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { useI18n } from '@/context/I18nContext';
 
 interface Props {
   icon: IconName;

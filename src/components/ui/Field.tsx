@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FONTS, RADIUS } from '@/constants/theme';
 import { createStyles } from './createStyles';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { FONTS, RADIUS } from '@/constants/theme';
 
 export interface FieldProps {
   label: string;

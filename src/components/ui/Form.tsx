@@ -8,9 +8,9 @@ import {
 } from 'formik';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { TextField, type TextFieldProps } from './TextField';
 import { createRequiredContext } from '@/context/createRequiredContext';
 import { useI18n } from '@/context/I18nContext';
+import { TextField, type TextFieldProps } from './TextField';
 
 type InputsByName = Map<string, TextInput | null>;
 

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { type ReactNode, useEffect } from 'react';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector, usePanelInfo } from '@/context/InspectorContext';
 import { Button } from './Button';
 import { Panel, PanelBody } from './Panel';
 import { Text } from './Text';
-import { useI18n } from '@/context/I18nContext';
-import { useInspector, usePanelInfo } from '@/context/InspectorContext';
 
 interface Props {
   title: string;

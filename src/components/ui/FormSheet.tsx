@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
+import { useI18n } from '@/context/I18nContext';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { Button } from './Button';
 import { FormProvider } from './Form';
 import { Sheet, SheetBody } from './Sheet';
-import { useI18n } from '@/context/I18nContext';
-import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 
 interface Props {
   title: string;

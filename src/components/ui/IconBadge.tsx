@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Stack';
 
 export const TONES = {
   neutral: { content: 'textMuted', background: 'surfaceVariant' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface Props {
   icon: IconName;

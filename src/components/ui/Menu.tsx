@@ -8,13 +8,13 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { RADIUS } from '@/constants/theme';
 import type { Action } from './Button';
 import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { calculateMenuPosition } from './menuPosition';
 import { Overlay } from './Overlay';
-import { RADIUS } from '@/constants/theme';
 
 export interface MenuItem extends Action {
   isSelected?: boolean;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RADIUS } from '@/constants/theme';
 import { createStyles } from './createStyles';
 import { Column } from './Stack';
 import { Text } from './Text';
-import { RADIUS } from '@/constants/theme';
 
 /** A value with more characters is shown one text size smaller. */
 const MAX_FULL_SIZE_LENGTH = 12;

@@ -1,9 +1,9 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { useI18n } from '@/context/I18nContext';
 import { Button } from './Button';
 import { type Option, OptionList } from './OptionList';
 import { Sheet } from './Sheet';
-import { useI18n } from '@/context/I18nContext';
 
 interface Props<Value> {
   title: string;

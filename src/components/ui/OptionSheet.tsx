@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useI18n } from '@/context/I18nContext';
+import { normalizeText } from '@/domain/text';
 import { NoResults } from './EmptyState';
 import { type Option, OptionList } from './OptionList';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
-import { useI18n } from '@/context/I18nContext';
-import { normalizeText } from '@/domain/text';
 
 export type { Option };
 

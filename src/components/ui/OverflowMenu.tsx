@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useI18n } from '@/context/I18nContext';
 import { IconButton } from './IconButton';
 import { Menu } from './Menu';
-import { useI18n } from '@/context/I18nContext';
 
 export function OverflowMenu({ items }: Pick<ComponentProps<typeof Menu>, 'items'>): ReactNode {
   const { t } = useI18n();

@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useTheme } from '@/context/ThemeContext';
+import { useBackButton } from '@/hooks/useBackButton';
 import { CoverableView } from './CoverableView';
 import { EnterTransition } from './EnterTransition';
 import { useOverlayRegistration } from './OverlayHost';
-import { useTheme } from '@/context/ThemeContext';
-import { useBackButton } from '@/hooks/useBackButton';
 
 interface Props {
   isDimmed?: boolean;

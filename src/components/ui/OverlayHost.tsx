@@ -2,8 +2,8 @@ import { without } from 'es-toolkit';
 import { type ReactNode, useEffect, useId, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import { createStore, type StoreApi, useStore } from 'zustand';
-import { CoverableView } from './CoverableView';
 import { createRequiredContext } from '@/context/createRequiredContext';
+import { CoverableView } from './CoverableView';
 
 const [OverlayIdsContext, useOverlayIds] =
   createRequiredContext<StoreApi<string[]>>('OverlayIdsContext');

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { QueryView } from './QueryView';
 import type { PagedQueryResult } from '@/hooks/useStoreQuery';
+import { QueryView } from './QueryView';
 
 interface Props<Item> {
   query: PagedQueryResult<Item>;

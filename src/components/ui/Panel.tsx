@@ -1,13 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useI18n } from '@/context/I18nContext';
+import { useInspector, usePanelInfo } from '@/context/InspectorContext';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 import { QueryView } from './QueryView';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { useI18n } from '@/context/I18nContext';
-import { useInspector, usePanelInfo } from '@/context/InspectorContext';
 
 export const PANEL_PADDING = 20;
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { RADIUS } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
+import { joinNonEmpty } from '@/domain/text';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RADIUS } from '@/constants/theme';
-import { useI18n } from '@/context/I18nContext';
-import { joinNonEmpty } from '@/domain/text';
 
 interface Props extends FieldProps {
   valueText: string | null | undefined;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './Text';
-import { getTint } from './tint';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { Text } from './Text';
+import { getTint } from './tint';
 
 export function ColorDot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
   return (

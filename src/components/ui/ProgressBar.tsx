@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RADIUS } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
 import { createStyles } from './createStyles';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { RADIUS } from '@/constants/theme';
-import { useI18n } from '@/context/I18nContext';
 
 interface Props {
   label: string;

@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ErrorState } from './EmptyState';
-import { Skeleton } from './Skeleton';
 import { useI18n } from '@/context/I18nContext';
 import { translateError } from '@/i18n/errorMessages';
 import { ApiError } from '@/services/api/apiError';
+import { ErrorState } from './EmptyState';
+import { Skeleton } from './Skeleton';
 
 interface Props<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './IconButton';
-import { Column, Row } from './Stack';
-import { Text } from './Text';
 import { READABLE_WIDTH } from '@/constants/layout';
 import { useI18n } from '@/context/I18nContext';
 import { useLayout } from '@/hooks/useLayout';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
 
 interface Props {
   /**

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { useInputStyles } from './Field';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { MAX_TEXT_LENGTH } from '@/domain/records';
+import { useInputStyles } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 interface Props {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { ColorName } from '@/constants/colors';
 import { type Action, Button } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import type { ColorName } from '@/constants/colors';
 
 interface HeaderProps {
   title: string;

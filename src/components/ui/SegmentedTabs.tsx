@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from './createStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 
 interface Props<Value> {
   options: { value: Value; label: string }[];

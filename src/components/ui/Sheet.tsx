@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS } from '@/constants/theme';
+import { useI18n } from '@/context/I18nContext';
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles } from './createStyles';
 import { EnterTransition } from './EnterTransition';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { RADIUS } from '@/constants/theme';
-import { useI18n } from '@/context/I18nContext';
-import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   title: string;

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from './createStyles';
-import { Column, Row } from './Stack';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
+import { createStyles } from './createStyles';
+import { Column, Row } from './Stack';
 
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   const { t } = useI18n();

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { TAB_BAR_HEIGHT } from '@/constants/layout';
+import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import type { ToastContent } from './toast';
 import { Touchable } from './Touchable';
-import { TAB_BAR_HEIGHT } from '@/constants/layout';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
-import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { useLayout } from '@/hooks/useLayout';
 
 const TOAST_CONFIG: ToastConfig = {
   message: ({ props, isVisible }) => isVisible && <ToastCard {...(props as ToastContent)} />,

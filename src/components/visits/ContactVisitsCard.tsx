@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeDueDate } from './dueText';
-import { VisitIntervalSheet } from './VisitIntervalSheet';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +11,8 @@ import { calculateDueDate } from '@/domain/visits/dueDate';
 import { useToday } from '@/hooks/useToday';
 import { useContactVisits } from '@/hooks/useVisits';
 import type { ContactVisits } from '@/services/database/repositories/contactVisits';
+import { describeDueDate } from './dueText';
+import { VisitIntervalSheet } from './VisitIntervalSheet';
 
 interface DateText {
   text: string;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeDueDate } from './dueText';
 import { TimelineCard } from '@/components/routes/editor/TimelineCard';
 import { Avatar } from '@/components/ui/Avatar';
 import type { Action } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { formatCustomerName } from '@/domain/contacts/names';
 import { joinNonEmpty } from '@/domain/text';
 import type { DueContact } from '@/domain/visits/dueDate';
 import { useToday } from '@/hooks/useToday';
+import { describeDueDate } from './dueText';
 
 interface Props {
   contact: DueContact;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { getWeekdayColor } from './weekdayColors';
 import { ColorDot } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
 import { joinNonEmpty } from '@/domain/text';
+import { getWeekdayColor } from './weekdayColors';
 
 export function DayHeader({
   date,

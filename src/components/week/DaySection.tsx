@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { DayHeader } from './DayHeader';
 import { ACTIVITY_ICONS } from '@/components/activities/activityIcons';
 import { RoutePhasePill } from '@/components/routes/RoutePhasePill';
 import { describeTravel } from '@/components/routes/travelText';
@@ -14,6 +13,7 @@ import { listStopCities } from '@/domain/routes/routePlan';
 import { joinNonEmpty } from '@/domain/text';
 import { countVisits, sumTravel, type WeekDay } from '@/domain/week/week';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
+import { DayHeader } from './DayHeader';
 
 /** One day's totals, routes and other visits. */
 export function DaySection({ day }: { day: WeekDay }): ReactNode {

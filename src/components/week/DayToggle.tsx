@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getWeekdayColor } from './weekdayColors';
 import { ColorDot } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { getTint } from '@/components/ui/tint';
@@ -9,6 +8,7 @@ import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { type LocalDate, parseLocalDate } from '@/domain/dates';
+import { getWeekdayColor } from './weekdayColors';
 
 interface Props {
   date: LocalDate;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { getWeekdayColor } from './weekdayColors';
 import { PIN_ANCHOR } from '@/components/map/PinShape';
 import { SmallPin } from '@/components/routes/SmallPin';
 import { NO_DEAL_COLOR } from '@/constants/colors';
 import { useAdapters } from '@/context/ServicesContext';
 import type { LocalDate } from '@/domain/dates';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { getWeekdayColor } from './weekdayColors';
 
 interface Props {
   coordinates: Coordinates | null;

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { DaySection } from './DaySection';
 import { ROUTE_PANEL_PADDING } from '@/components/routes/RouteMapLayout';
 import { RouteTotals } from '@/components/routes/RouteTotals';
 import { useI18n } from '@/context/I18nContext';
 import { countVisits, sumTravel, type WeekDay } from '@/domain/week/week';
+import { DaySection } from './DaySection';
 
 /** The totals of `days`, and a section for each. */
 export function WeekAgenda({

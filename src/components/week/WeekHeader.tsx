@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { describeWeek } from './weekText';
 import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/context/I18nContext';
@@ -7,6 +6,7 @@ import { addLocalDays, type LocalDate } from '@/domain/dates';
 import { DAYS_PER_WEEK } from '@/domain/week/week';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStart } from '@/hooks/useWeek';
+import { describeWeek } from './weekText';
 
 interface Props {
   firstDate: LocalDate;

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { VisitPin } from './VisitPin';
-import { WeekdayRouteLayers } from './WeekdayRouteLayers';
 import { RouteMap } from '@/components/routes/RouteMap';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -10,6 +8,8 @@ import { toLocalDate } from '@/domain/dates';
 import { getCoordinates } from '@/domain/geo/coordinates';
 import { listWaypoints } from '@/domain/routes/routePath';
 import type { WeekDay } from '@/domain/week/week';
+import { VisitPin } from './VisitPin';
+import { WeekdayRouteLayers } from './WeekdayRouteLayers';
 
 export function WeekMap({ days }: { days: WeekDay[] }): ReactNode {
   const plans = days.flatMap((day) => day.plans);

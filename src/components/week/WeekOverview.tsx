@@ -2,10 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { DayToggle } from './DayToggle';
-import { WeekAgenda } from './WeekAgenda';
-import { WeekHeader } from './WeekHeader';
-import { WeekMap } from './WeekMap';
 import { ROUTE_PANEL_PADDING, RouteMapLayout } from '@/components/routes/RouteMapLayout';
 import { RoutePanelFooter } from '@/components/routes/RoutePanelFooter';
 import { RouteViewTabs } from '@/components/routes/RouteViewTabs';
@@ -22,6 +18,10 @@ import { getWeekEnd, groupByDay, hasRecords } from '@/domain/week/week';
 import { useMeasuredRoutes } from '@/hooks/useRoutePaths';
 import { useToday } from '@/hooks/useToday';
 import { useWeekRecords } from '@/hooks/useWeek';
+import { DayToggle } from './DayToggle';
+import { WeekAgenda } from './WeekAgenda';
+import { WeekHeader } from './WeekHeader';
+import { WeekMap } from './WeekMap';
 
 interface Props {
   firstDate: LocalDate;

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { JoinWorkspaceSheet } from './WorkspaceSheets';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useI18n } from '@/context/I18nContext';
 import { useInviteLink } from '@/context/InviteLinkContext';
 import { useActiveWorkspace, useHasValidSession } from '@/hooks/useSession';
 import { useIsSigningIn } from '@/hooks/useSignIn';
+import { JoinWorkspaceSheet } from './WorkspaceSheets';
 
 /** Offers to join the team of an opened invite link, after sign-in if necessary. */
 export function InviteLinkPrompt(): ReactNode {

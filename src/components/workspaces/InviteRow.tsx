@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { RequestMenu } from './RequestRow';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { useI18n } from '@/context/I18nContext';
@@ -7,6 +6,7 @@ import { toLocalDate } from '@/domain/dates';
 import type { InviteStatus } from '@/domain/workspaces/invites';
 import { useResendInvite, useRevokeInvite } from '@/hooks/useInvites';
 import type { Invite } from '@/services/api/invites';
+import { RequestMenu } from './RequestRow';
 
 const STATUS_BADGES: Record<InviteStatus, ComponentProps<typeof IconBadge>> = {
   open: { icon: 'mail-outline', tone: 'neutral' },

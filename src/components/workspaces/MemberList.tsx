@@ -1,6 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { RemoveMemberSheet } from './RemoveMemberSheet';
-import { RequestMenu } from './RequestRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
@@ -11,6 +9,8 @@ import { useTheme } from '@/context/ThemeContext';
 import type { Member } from '@/domain/workspaces/workspace';
 import { useMembers } from '@/hooks/useMembers';
 import { useTransferOwnership } from '@/hooks/useWorkspaceManagement';
+import { RemoveMemberSheet } from './RemoveMemberSheet';
+import { RequestMenu } from './RequestRow';
 
 export function MemberList(): ReactNode {
   const { t } = useI18n();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useOwnerOptions } from './OwnerField';
 import { RequestForm, RequestStatus } from '@/components/account/RequestForm';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { SelectField } from '@/components/ui/SelectField';
@@ -9,6 +8,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import type { Member } from '@/domain/workspaces/workspace';
 import { useRemoveMember } from '@/hooks/useWorkspaceManagement';
+import { useOwnerOptions } from './OwnerField';
 
 interface Props {
   member: Member;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { RequestRow } from './RequestRow';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { useI18n } from '@/context/I18nContext';
 import type { Workspace } from '@/domain/workspaces/workspace';
 import { useUploadWorkspace } from '@/hooks/useWorkspaces';
+import { RequestRow } from './RequestRow';
 
 export function UploadRow({ workspace }: { workspace: Workspace }): ReactNode {
   const { t } = useI18n();

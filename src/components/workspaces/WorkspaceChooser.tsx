@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { UploadRow } from './UploadRow';
-import { WorkspaceRow } from './WorkspaceRow';
-import { CreateWorkspaceSheet, JoinWorkspaceSheet } from './WorkspaceSheets';
 import { AccountRow } from '@/components/account/AccountRow';
 import { ConnectionBanner } from '@/components/account/ConnectionBanner';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
@@ -22,6 +19,9 @@ import {
 } from '@/hooks/useSession';
 import { useWorkspaceRefresh } from '@/hooks/useWorkspaceRefresh';
 import { useUnsentChangeCount } from '@/hooks/useWorkspaces';
+import { UploadRow } from './UploadRow';
+import { WorkspaceRow } from './WorkspaceRow';
+import { CreateWorkspaceSheet, JoinWorkspaceSheet } from './WorkspaceSheets';
 
 /** The workspaces that the user can open, and the ways to add one. */
 export function WorkspaceChooser(): ReactNode {

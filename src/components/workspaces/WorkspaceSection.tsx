@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { CurrencyRow } from './CurrencyRow';
-import { NewInviteRow } from './NewInviteRow';
-import { RequestRow } from './RequestRow';
-import { UploadRow } from './UploadRow';
-import { WorkspaceRow } from './WorkspaceRow';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useI18n } from '@/context/I18nContext';
 import { useIsWorkspaceOwner } from '@/hooks/useMembers';
 import { useActiveWorkspace, useSession, useVisibleWorkspaces } from '@/hooks/useSession';
 import { useLeaveWorkspace } from '@/hooks/useWorkspaceManagement';
+import { CurrencyRow } from './CurrencyRow';
+import { NewInviteRow } from './NewInviteRow';
+import { RequestRow } from './RequestRow';
+import { UploadRow } from './UploadRow';
+import { WorkspaceRow } from './WorkspaceRow';
 
 export function WorkspaceSection(): ReactNode {
   const { t } = useI18n();

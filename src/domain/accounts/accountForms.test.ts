@@ -1,5 +1,5 @@
-import { buildAccountFormSchema } from './accountForms';
 import { createTranslator } from '@/i18n/translator';
+import { buildAccountFormSchema } from './accountForms';
 
 const t = createTranslator('en', 'en-US');
 

@@ -1,6 +1,6 @@
 import { type AnyObjectSchema, object, string, type StringSchema } from 'yup';
-import { buildEmailSchema, buildTextSchema } from '../validation';
 import type { Translate } from '@/i18n/messages';
+import { buildEmailSchema, buildTextSchema } from '../validation';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_CREDENTIAL_LENGTH = 256;

@@ -1,3 +1,4 @@
+import { createTranslator } from '@/i18n/translator';
 import { MAX_NOTE_LENGTH } from './activity';
 import {
   type ActivityDetails,
@@ -5,7 +6,6 @@ import {
   fromActivityFormValues,
   toActivityFormValues,
 } from './activityForm';
-import { createTranslator } from '@/i18n/translator';
 
 const NOW = new Date(2027, 0, 12, 14, 30, 45);
 const schema = buildActivityFormSchema(createTranslator('en'));

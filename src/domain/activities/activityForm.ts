@@ -1,8 +1,8 @@
 import { type AnyObjectSchema, object, string } from 'yup';
+import type { Translate } from '@/i18n/messages';
 import { type LocalDate, type LocalTime, parseLocalDate, toLocalDate, toLocalTime } from '../dates';
 import { buildTextSchema } from '../validation';
 import { type ActivityFields, MAX_NOTE_LENGTH } from './activity';
-import type { Translate } from '@/i18n/messages';
 
 /** The fields that a user enters. */
 export type ActivityDetails = Omit<ActivityFields, 'followUpDone' | 'authorId'>;

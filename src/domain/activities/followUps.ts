@@ -1,6 +1,6 @@
+import type { Translate } from '@/i18n/messages';
 import { addLocalDays, type LocalDate } from '../dates';
 import { type ActivitySummary, getNoteTitle } from './activity';
-import type { Translate } from '@/i18n/messages';
 
 export type FollowUp = ActivitySummary & { followUpDue: LocalDate };
 

@@ -1,3 +1,4 @@
+import type { Language } from '@/domain/languages';
 import type { ConceptMatch } from './concepts/findConcepts';
 import { type Mention, RANKS } from './names/findMentions';
 import type { IndexedName, RecordIndex } from './names/recordIndex';
@@ -6,7 +7,6 @@ import { maskSpans, type TextSpan } from './text/spans';
 import { splitWords } from './text/words';
 import type { DateMatch } from './values/relativeDates';
 import type { Concept, Vocabulary } from './vocabulary/vocabulary';
-import type { Language } from '@/domain/languages';
 
 export interface ParserContext {
   index: RecordIndex;

@@ -1,8 +1,8 @@
+import { indexRecordsFile } from '@dev/cli/assistantRecords';
+import { buildTestRecords } from '@dev/testing/assistantWorkspace';
 import { getExchangeState } from './conversation';
 import { parseCommand } from './parseCommand';
 import type { Answer } from './questions';
-import { indexRecordsFile } from '@dev/cli/assistantRecords';
-import { buildTestRecords } from '@dev/testing/assistantWorkspace';
 
 function answerCommand(text: string, ...answers: Answer[]) {
   const index = indexRecordsFile(buildTestRecords('en'));

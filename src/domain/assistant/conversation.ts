@@ -1,8 +1,8 @@
-import type { ParseResult } from './command';
-import { type Answer, applyAnswer, getQuestion, type Question } from './questions';
 import type { ActivitySummary, LinkedRecord } from '@/domain/activities/activity';
 import type { Contact } from '@/domain/contacts/contact';
 import type { Deal } from '@/domain/deals/deal';
+import type { ParseResult } from './command';
+import { type Answer, applyAnswer, getQuestion, type Question } from './questions';
 
 /** One possible answer to a question. */
 export interface Choice {

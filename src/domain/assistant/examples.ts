@@ -1,8 +1,8 @@
+import { formatContactName, formatCustomerName } from '@/domain/contacts/names';
+import type { Language } from '@/domain/languages';
 import { type Intent, INTENTS } from './command';
 import { listOpenDeals, type RecordIndex } from './names/recordIndex';
 import { VOCABULARIES } from './vocabulary';
-import { formatContactName, formatCustomerName } from '@/domain/contacts/names';
-import type { Language } from '@/domain/languages';
 
 export interface Example {
   intent: Intent;

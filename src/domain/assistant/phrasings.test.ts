@@ -1,10 +1,10 @@
 import { mapValues, uniq } from 'es-toolkit';
-import { INTENTS } from './command';
-import { listExamples } from './examples';
 import { LANGUAGES } from '@/domain/languages';
 import { indexRecordsFile } from '@dev/cli/assistantRecords';
 import { formatResultValue, readPhrasings } from '@dev/testing/assistantPhrasings';
 import { buildTestRecords, parseTestCommand } from '@dev/testing/assistantWorkspace';
+import { INTENTS } from './command';
+import { listExamples } from './examples';
 
 describe.each(LANGUAGES)('%s', (language) => {
   const phrasings = readPhrasings(`${__dirname}/phrasings/${language}.txt`);

@@ -1,10 +1,10 @@
 import { union } from 'es-toolkit';
-import type { Command } from './command';
 import type { ActivityType } from '@/domain/activities/activity';
 import type { ContactName } from '@/domain/contacts/contact';
 import { formatContactName } from '@/domain/contacts/names';
 import type { LocalDate } from '@/domain/dates';
 import { countActiveCriteria } from '@/domain/filters/recordFilter';
+import type { Command } from './command';
 
 export type QuestionField =
   | 'contactId'

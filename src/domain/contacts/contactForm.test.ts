@@ -1,5 +1,5 @@
-import { buildContactFormSchema, fromContactFormValues, toContactFormValues } from './contactForm';
 import { createTranslator } from '@/i18n/translator';
+import { buildContactFormSchema, fromContactFormValues, toContactFormValues } from './contactForm';
 
 const schema = buildContactFormSchema(createTranslator('en'));
 const emptyValues = toContactFormValues({}, 'DE');

@@ -1,10 +1,10 @@
 import { compact, uniq } from 'es-toolkit';
 import { type AnyObjectSchema, array, object } from 'yup';
+import type { Translate } from '@/i18n/messages';
 import { trimToNull } from '../text';
 import { buildEmailSchema, buildTextSchema } from '../validation';
 import type { Address } from './address';
 import type { ContactDetails, ContactName } from './contact';
-import type { Translate } from '@/i18n/messages';
 
 export type ContactFormValues = Record<keyof ContactName | keyof Address, string> &
   Pick<ContactDetails, 'phones' | 'emails'>;

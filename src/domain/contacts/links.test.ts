@@ -1,5 +1,5 @@
-import { buildEmailUrl, buildPhoneUrl, getDirectionsDestination } from './links';
 import { buildAddress } from '@dev/testing/testStore';
+import { buildEmailUrl, buildPhoneUrl, getDirectionsDestination } from './links';
 
 const contact = { address: buildAddress(), lat: 1, lng: 2 };
 

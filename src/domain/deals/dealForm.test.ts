@@ -1,5 +1,5 @@
-import { buildDealFormSchema } from './dealForm';
 import { createTranslator } from '@/i18n/translator';
+import { buildDealFormSchema } from './dealForm';
 
 const schema = buildDealFormSchema(createTranslator('en', 'en-US'), '.');
 const VALID_VALUES = { title: 'Scanners', contactId: 'contact-1', value: '10', probability: '10' };

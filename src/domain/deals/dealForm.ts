@@ -1,7 +1,5 @@
 import { pick } from 'es-toolkit';
 import { type AnyObjectSchema, object, string } from 'yup';
-import { type DealFields, MAX_DEAL_VALUE } from './deal';
-import { buildProbabilitySchema, parseProbability } from './probability';
 import {
   type DecimalSeparator,
   formatAmountInput,
@@ -10,6 +8,8 @@ import {
 } from '@/domain/money/parseAmount';
 import { buildTextSchema } from '@/domain/validation';
 import type { Translate } from '@/i18n/messages';
+import { type DealFields, MAX_DEAL_VALUE } from './deal';
+import { buildProbabilitySchema, parseProbability } from './probability';
 
 /** The fields that the form edits. The others change by closing or reopening the deal. */
 export type DealDetails = Omit<DealFields, 'status' | 'closedAt' | 'lostReason'>;

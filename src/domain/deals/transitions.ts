@@ -1,6 +1,6 @@
-import type { DealFields } from './deal';
 import type { Instant } from '@/domain/records';
 import type { Stage } from '@/domain/stages/stage';
+import type { DealFields } from './deal';
 
 type DealProgress = Pick<DealFields, 'status' | 'stageId' | 'probability' | 'probabilityEdited'>;
 type StageDefaults = Pick<Stage, 'id' | 'defaultProbability'>;

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
-import type { DeviceContact } from './deviceContact';
-import { toContactDetails } from './deviceDetails';
 import { buildDeviceContact, buildEntries } from '@dev/fakes/fakeAddressBook';
 import { WORK_ADDRESS } from '@dev/testing/testDevice';
 import { buildAddress } from '@dev/testing/testStore';
+import type { DeviceContact } from './deviceContact';
+import { toContactDetails } from './deviceDetails';
 
 function convertContact(fields: Partial<DeviceContact>) {
   return toContactDetails(buildDeviceContact(fields));

@@ -1,6 +1,6 @@
-import { fillEmptyFields } from './fillEmptyFields';
 import { buildDetails } from '@dev/testing/contactDetails';
 import { buildAddress } from '@dev/testing/testStore';
+import { fillEmptyFields } from './fillEmptyFields';
 
 it('fills the empty fields', () => {
   const incoming = buildDetails({ company: 'Acme', address: buildAddress(), phones: ['110'] });

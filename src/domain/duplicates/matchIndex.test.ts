@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
-import type { ContactDetails } from '../contacts/contact';
-import { createMatchIndex } from './matchIndex';
 import { buildDetails } from '@dev/testing/contactDetails';
 import { buildAddress } from '@dev/testing/testStore';
+import type { ContactDetails } from '../contacts/contact';
+import { createMatchIndex } from './matchIndex';
 
 type Fields = Partial<ContactDetails>;
 

@@ -1,5 +1,5 @@
-import { parseValueRange, validateValueRange } from './valueRangeForm';
 import { createTranslator } from '@/i18n/translator';
+import { parseValueRange, validateValueRange } from './valueRangeForm';
 
 const t = createTranslator('en', 'en-US');
 const buildInput = (min: string, max: string) => ({ currency: 'EUR', min, max });

@@ -1,3 +1,4 @@
+import type { Translate } from '@/i18n/messages';
 import {
   type DecimalSeparator,
   formatAmountInput,
@@ -5,7 +6,6 @@ import {
   parseAmount,
 } from '../money/parseAmount';
 import type { ValueRange } from './recordFilter';
-import type { Translate } from '@/i18n/messages';
 
 export type ValueRangeInput = Record<keyof ValueRange, string>;
 

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import { calculateStageMix, findMostAdvancedDeal } from './stageMix';
 import { NO_DEAL_COLOR } from '@/constants/colors';
+import { calculateStageMix, findMostAdvancedDeal } from './stageMix';
 
 const STAGES = [
   { id: 'lead', color: 'blue' },

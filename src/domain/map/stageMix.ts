@@ -1,8 +1,8 @@
 import { countBy } from 'es-toolkit';
+import { NO_DEAL_COLOR } from '@/constants/colors';
 import type { Deal } from '../deals/deal';
 import type { Stage } from '../stages/stage';
 import type { PinRecord } from './pins';
-import { NO_DEAL_COLOR } from '@/constants/colors';
 
 /** An arc of a cluster's ring. `start` and `length` are fractions of the circle. */
 export interface RingSegment {

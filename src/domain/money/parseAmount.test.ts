@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
 import { fromCents, toCents } from './cents';
 import { formatAmountInput, getDecimalSeparator, parseAmount } from './parseAmount';
-import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
 
 fc.configureGlobal({ seed: 1, numRuns: 500 });
 

@@ -1,7 +1,7 @@
 import { sum, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { calculatePipelineTotals, type DealGroup, listAmounts } from './totals';
 import { toCents } from '@/domain/money/cents';
+import { calculatePipelineTotals, type DealGroup, listAmounts } from './totals';
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });
 

@@ -1,11 +1,11 @@
 import { range } from 'es-toolkit';
-import { addLocalDays, parseLocalDate } from '../dates';
-import { buildReminders } from './reminders';
 import { createFormatters } from '@/i18n/formatters';
 import { createTranslator } from '@/i18n/translator';
 import { loadReminderSources } from '@/services/database/repositories/reminderSources';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { addActivity, addDeal, createTestStore } from '@dev/testing/testStore';
+import { addLocalDays, parseLocalDate } from '../dates';
+import { buildReminders } from './reminders';
 
 const TODAY = '2027-01-12';
 const TOMORROW = '2027-01-13';

@@ -1,5 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { sortBy } from 'es-toolkit';
+import type { Formatters } from '@/i18n/formatters';
+import type { Translate } from '@/i18n/messages';
 import {
   type ActivitySummary,
   type DateCount,
@@ -10,8 +12,6 @@ import { type FollowUp, formatFollowUpTitle } from '../activities/followUps';
 import { formatContactName } from '../contacts/names';
 import { type LocalDate, type LocalTime, parseLocalDate } from '../dates';
 import type { Instant } from '../records';
-import type { Formatters } from '@/i18n/formatters';
-import type { Translate } from '@/i18n/messages';
 
 /** iOS keeps at most 64 pending notifications per app. */
 export const MAX_SCHEDULED_REMINDERS = 64;

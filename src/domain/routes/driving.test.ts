@@ -1,7 +1,7 @@
+import { buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { parseLocalDate } from '../dates';
 import { buildDeparture, selectCurrentRoute, skipRemainingStops } from './driving';
 import { updateStop } from './stopEdits';
-import { buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 
 const DEPARTURE = buildDeparture(parseLocalDate(ROUTE_DATE, '08:20'));
 

@@ -1,6 +1,6 @@
+import { buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { parseLocalDate, toLocalTime } from '../dates';
 import { calculateSchedule } from './schedule';
-import { buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 
 function getTimes(plan, now = '06:00') {
   const schedule = calculateSchedule(plan, parseLocalDate(ROUTE_DATE, now))!;

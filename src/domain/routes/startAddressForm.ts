@@ -1,7 +1,7 @@
 import { type AnyObjectSchema, object } from 'yup';
+import type { Translate } from '@/i18n/messages';
 import type { Address } from '../contacts/address';
 import { buildTextSchema } from '../validation';
-import type { Translate } from '@/i18n/messages';
 
 export interface StartAddressValues extends Omit<Address, 'line2' | 'region'> {
   label: string;

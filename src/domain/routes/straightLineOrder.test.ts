@@ -1,5 +1,5 @@
-import { findStraightLineOrder } from './straightLineOrder';
 import { buildMeasuredPlan, listKilometers } from '@dev/testing/testRoutes';
+import { findStraightLineOrder } from './straightLineOrder';
 
 const STOPS = [{ kilometer: 9 }, { kilometer: 1 }, { kilometer: 5 }];
 

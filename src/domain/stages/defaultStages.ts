@@ -1,5 +1,5 @@
-import type { StageFields } from './stage';
 import { RECORD_COLORS } from '@/constants/colors';
+import type { StageFields } from './stage';
 
 const DEFAULT_STAGES = [
   { key: 'lead', defaultProbability: 10, color: RECORD_COLORS.blue },

@@ -1,9 +1,9 @@
 import { type AnyObjectSchema, object } from 'yup';
-import type { StageDetails } from './stage';
 import { buildProbabilitySchema, parseProbability } from '@/domain/deals/probability';
 import { normalizeText } from '@/domain/text';
 import { buildTextSchema } from '@/domain/validation';
 import type { Translate } from '@/i18n/messages';
+import type { StageDetails } from './stage';
 
 const MAX_STAGE_NAME_LENGTH = 60;
 

@@ -1,3 +1,4 @@
+import { addContact, addDeal, buildAddress, createTestStore } from '@dev/testing/testStore';
 import type { Contact } from '../contacts/contact';
 import {
   buildGeocodedPosition,
@@ -6,7 +7,6 @@ import {
 } from '../contacts/position';
 import { applyOp, applyOps } from './applyOp';
 import { buildCreatePayload, type SyncOp } from './syncOp';
-import { addContact, addDeal, buildAddress, createTestStore } from '@dev/testing/testStore';
 
 const address = buildAddress();
 const otherAddress = buildAddress({ city: 'Hamburg' });

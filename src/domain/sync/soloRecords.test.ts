@@ -1,6 +1,6 @@
+import { addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import type { Route } from '../routes/route';
 import { prepareRecordForUpload } from './soloRecords';
-import { addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 const context = { accountId: 'account', queuedIds: new Set(['queued']), firstStageId: 'first' };
 

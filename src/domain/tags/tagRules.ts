@@ -1,9 +1,9 @@
 import { difference, minBy, union, without } from 'es-toolkit';
 import { type AnyObjectSchema, object } from 'yup';
-import { buildTextSchema } from '../validation';
-import { MAX_TAG_NAME_LENGTH, MAX_TAGS_PER_RECORD, type TagFields } from './tag';
 import { RECORD_COLORS } from '@/constants/colors';
 import type { Translate } from '@/i18n/messages';
+import { buildTextSchema } from '../validation';
+import { MAX_TAG_NAME_LENGTH, MAX_TAGS_PER_RECORD, type TagFields } from './tag';
 
 /** Ignores case and surrounding spaces. Accents count, because they distinguish words. */
 export function normalizeTagName(name: string): string {

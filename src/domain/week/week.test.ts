@@ -1,8 +1,8 @@
-import { parseLocalDate } from '../dates';
-import { countVisits, getWeekStart, groupByDay, sumTravel } from './week';
 import { listVisits } from '@/services/database/repositories/routeVisits';
 import { addRoute, buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { addActivity, createTestStore } from '@dev/testing/testStore';
+import { parseLocalDate } from '../dates';
+import { countVisits, getWeekStart, groupByDay, sumTravel } from './week';
 
 const WEEK = { firstDate: '2030-03-11', lastDate: '2030-03-17' };
 

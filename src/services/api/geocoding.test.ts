@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { buildAddress } from '@dev/testing/testStore';
 import { createApiClient } from './apiClient';
 import { geocodeAddress } from './geocoding';
-import { buildAddress } from '@dev/testing/testStore';
 
 async function geocodeAgainst(handleRequest) {
   const server = createServer((_, response) => handleRequest(response)).listen(0, '127.0.0.1');

@@ -1,7 +1,7 @@
-import type { ApiClient, ApiSchemas } from './apiClient';
-import { hasErrorCode } from './apiError';
 import type { Address } from '@/domain/contacts/address';
 import type { GeocodeMatch } from '@/domain/contacts/position';
+import type { ApiClient, ApiSchemas } from './apiClient';
+import { hasErrorCode } from './apiError';
 
 /** Returns null only when the server reports that no such address exists. */
 export async function geocodeAddress(

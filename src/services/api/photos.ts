@@ -1,7 +1,7 @@
 import { HttpStatusCode } from 'axios';
+import { PHOTO_MIME_TYPE } from '@/domain/photos/photo';
 import type { ApiClient } from './apiClient';
 import { ApiError } from './apiError';
-import { PHOTO_MIME_TYPE } from '@/domain/photos/photo';
 
 export const PHOTO_FIELD_NAME = 'file';
 

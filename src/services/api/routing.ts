@@ -1,5 +1,4 @@
 import { zip } from 'es-toolkit';
-import type { ApiClient, ApiSchemas } from './apiClient';
 import type { RouteLeg } from '@/domain/routes/route';
 import type { Itinerary } from '@/domain/routes/routePath';
 import {
@@ -12,6 +11,7 @@ import {
 import type { UnplannedVisit } from '@/domain/week/proposal';
 import type { WeekRequest, WeekVisit } from '@/domain/week/weekRequest';
 import type { WorkingDay } from '@/domain/week/workingDays';
+import type { ApiClient, ApiSchemas } from './apiClient';
 
 export interface ItineraryRequest extends Omit<ApiSchemas['RouteRequest'], 'stops'> {
   stops: RoutableStop[];

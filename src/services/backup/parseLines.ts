@@ -1,8 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { isPlainObject, isString, memoize, omit } from 'es-toolkit';
-import { DERIVED_COLUMNS, ENTITY_NAMES, ENTITY_TABLES } from '../database/entityTables';
-import type { WorkspaceStore } from '../database/workspaceStore';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -11,6 +9,8 @@ import {
 } from '@/domain/backup/backupFormat';
 import { FIELD_VALIDATORS, isCurrencyCode } from '@/domain/backup/fieldValidators';
 import type { EntityName, EntityRecord } from '@/domain/entities';
+import { DERIVED_COLUMNS, ENTITY_NAMES, ENTITY_TABLES } from '../database/entityTables';
+import type { WorkspaceStore } from '../database/workspaceStore';
 
 type JsonObject = Record<string, unknown>;
 

@@ -1,7 +1,3 @@
-import { createRecord } from '../database/recordWrites';
-import { FILE_CHUNK_SIZE } from '../device/files';
-import { restoreBackup } from './restoreBackup';
-import { buildBackupFile } from './writeBackup';
 import { createPickedFile, writeBlob } from '@dev/fakes/blobFile';
 import {
   addPhoto,
@@ -11,6 +7,10 @@ import {
   readJpegs,
 } from '@dev/testing/testPhotos';
 import { addActivity } from '@dev/testing/testStore';
+import { createRecord } from '../database/recordWrites';
+import { FILE_CHUNK_SIZE } from '../device/files';
+import { restoreBackup } from './restoreBackup';
+import { buildBackupFile } from './writeBackup';
 
 let context: PhotoTestContext;
 let activityId: string;

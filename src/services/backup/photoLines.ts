@@ -1,9 +1,9 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { isString } from 'es-toolkit';
+import { BackupError } from '@/domain/backup/backupFormat';
 import type { PhotoFile } from '../database/repositories/photoFiles';
 import type { PhotoStorage } from '../device/photos';
 import type { PhotoContent } from '../photos/storePhotoFile';
-import { BackupError } from '@/domain/backup/backupFormat';
 
 export async function buildPhotoLine(
   storage: PhotoStorage,

@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { omit, range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
+import { buildDefaultStages } from '@/domain/stages/defaultStages';
+import { createPickedFile, writeBlob } from '@dev/fakes/blobFile';
+import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
+import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import { ENTITY_NAMES } from '../database/entityTables';
 import { listRecords } from '../database/recordReads';
 import { listContacts } from '../database/repositories/contactList';
@@ -11,10 +15,6 @@ import { createWorkspaceStore, type WorkspaceStore } from '../database/workspace
 import { FILE_CHUNK_SIZE } from '../device/files';
 import { restoreBackup } from './restoreBackup';
 import { buildBackupFile } from './writeBackup';
-import { buildDefaultStages } from '@/domain/stages/defaultStages';
-import { createPickedFile, writeBlob } from '@dev/fakes/blobFile';
-import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
-import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 /** Never edit this file: it stands for the backups that users already have. */
 const VERSION_1_BACKUP = readFileSync(`${__dirname}/version1Backup.jsonl`, 'utf8');

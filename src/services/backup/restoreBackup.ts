@@ -1,4 +1,8 @@
 import { partition } from 'es-toolkit';
+import { BackupError, parseBackupLine } from '@/domain/backup/backupFormat';
+import type { StageFields } from '@/domain/stages/stage';
+import type { PickedFile } from '@/services/device/files';
+import type { PhotoStorage } from '@/services/device/photos';
 import type { Database } from '../database/database';
 import { ENTITY_NAMES, storeRecords } from '../database/entityTables';
 import { createRecords } from '../database/recordWrites';
@@ -10,10 +14,6 @@ import { storePhotoFile } from '../photos/storePhotoFile';
 import { parseHeader, parseRecord } from './parseLines';
 import { isPhotoLine, parsePhotoLine } from './photoLines';
 import { readLines } from './readLines';
-import { BackupError, parseBackupLine } from '@/domain/backup/backupFormat';
-import type { StageFields } from '@/domain/stages/stage';
-import type { PickedFile } from '@/services/device/files';
-import type { PhotoStorage } from '@/services/device/photos';
 
 export interface RestoreOptions {
   /** Derives the new workspace's name from the name in the backup. */

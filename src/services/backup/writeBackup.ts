@@ -1,9 +1,4 @@
 import { omit, pick } from 'es-toolkit';
-import { ENTITY_NAMES } from '../database/entityTables';
-import { readRecordBatches } from '../database/recordBatches';
-import { listPhotoFiles } from '../database/repositories/photoFiles';
-import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
-import { buildPhotoLine } from './photoLines';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
@@ -15,6 +10,11 @@ import type { EntityName } from '@/domain/entities';
 import type { RecordMetadata } from '@/domain/records';
 import type { SharedFile } from '@/services/device/files';
 import type { PhotoStorage } from '@/services/device/photos';
+import { ENTITY_NAMES } from '../database/entityTables';
+import { readRecordBatches } from '../database/recordBatches';
+import { listPhotoFiles } from '../database/repositories/photoFiles';
+import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
+import { buildPhotoLine } from './photoLines';
 
 export function buildBackupFile(
   store: WorkspaceStore,

@@ -1,5 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { v7 as createUuid } from 'uuid';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import type { SyncOp } from '@/domain/sync/syncOp';
 import { isInWorkspace } from './conditions';
 import { storeRecords } from './entityTables';
 import { replaceRows } from './replaceRows';
@@ -7,8 +9,6 @@ import { syncOps } from './schema/syncOps';
 import { syncStates } from './schema/syncStates';
 import { workspaces } from './schema/workspaces';
 import { runTransaction, type WorkspaceStore } from './workspaceStore';
-import type { EntityName, EntityRecord } from '@/domain/entities';
-import type { SyncOp } from '@/domain/sync/syncOp';
 
 export interface RecordChange<Name extends EntityName> extends Pick<SyncOp, 'op' | 'payload'> {
   /** The whole record after the change. */

@@ -1,7 +1,7 @@
 import { and, eq, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import type { WorkspaceStore } from './workspaceStore';
 import { parseSearchQuery } from '@/domain/contacts/search';
+import type { WorkspaceStore } from './workspaceStore';
 
 export function isInWorkspace(store: WorkspaceStore, table: { workspaceId: SQLiteColumn }): SQL {
   return eq(table.workspaceId, store.workspaceId);

@@ -1,3 +1,9 @@
+import { formatContactName } from '@/domain/contacts/names';
+import { buildSearchText } from '@/domain/contacts/search';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import { DEFAULT_LANGUAGE, type Language } from '@/domain/languages';
+import { buildSortKey } from '@/domain/sortKey';
+import { normalizeText } from '@/domain/text';
 import type { Database } from './database';
 import { replaceRows } from './replaceRows';
 import { activities } from './schema/activities';
@@ -8,12 +14,6 @@ import { photos } from './schema/photos';
 import { routes } from './schema/routes';
 import { stages } from './schema/stages';
 import { tags } from './schema/tags';
-import { formatContactName } from '@/domain/contacts/names';
-import { buildSearchText } from '@/domain/contacts/search';
-import type { EntityName, EntityRecord } from '@/domain/entities';
-import { DEFAULT_LANGUAGE, type Language } from '@/domain/languages';
-import { buildSortKey } from '@/domain/sortKey';
-import { normalizeText } from '@/domain/text';
 
 /** Each entity follows the entities that it references. */
 export const ENTITY_TABLES = {

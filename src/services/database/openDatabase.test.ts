@@ -1,7 +1,7 @@
 import { getTableConfig } from 'drizzle-orm/sqlite-core';
+import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 import { ENTITY_TABLES } from './entityTables';
 import { openDatabase } from './openDatabase';
-import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 
 const CREATE_NOTES = ['CREATE TABLE notes (text TEXT)', "INSERT INTO notes VALUES ('first')"];
 

@@ -1,6 +1,6 @@
+import type { SqlConnection } from '@/services/device/sqlite';
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
-import type { SqlConnection } from '@/services/device/sqlite';
 
 export async function openDatabase(
   connection: SqlConnection,

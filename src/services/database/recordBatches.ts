@@ -1,10 +1,10 @@
 import { chunk, compact } from 'es-toolkit';
+import type { EntityName, EntityRecord } from '@/domain/entities';
 import { isActiveRecord, isInWorkspace } from './conditions';
 import { ENTITY_TABLES } from './entityTables';
 import { getRecordsById } from './recordReads';
 import { ROWS_PER_STATEMENT } from './replaceRows';
 import type { WorkspaceStore } from './workspaceStore';
-import type { EntityName, EntityRecord } from '@/domain/entities';
 
 /** Passes the records to `handleBatch`, the oldest first, without loading them all at once. */
 export async function readRecordBatches<Name extends EntityName>(

@@ -1,11 +1,11 @@
 import { and, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk, omit } from 'es-toolkit';
+import type { EntityName, EntityRecord } from '@/domain/entities';
 import { isActiveRecord, isInWorkspace } from './conditions';
 import { DERIVED_COLUMNS, ENTITY_TABLES } from './entityTables';
 import { ROWS_PER_STATEMENT } from './replaceRows';
 import type { WorkspaceStore } from './workspaceStore';
-import type { EntityName, EntityRecord } from '@/domain/entities';
 
 /** Returns the workspace's records that match `condition`, deleted ones included. */
 export async function listRecords<Name extends EntityName>(

@@ -1,8 +1,8 @@
+import { addContact, createTestStore } from '@dev/testing/testStore';
 import { findRecord, listRecords } from './recordReads';
 import { deleteRecords, restoreRecords, updateRecords } from './recordWrites';
 import { syncOps } from './schema/syncOps';
 import { runTransaction } from './workspaceStore';
-import { addContact, createTestStore } from '@dev/testing/testStore';
 
 async function getLastOp(store) {
   return (await store.database.orm.select().from(syncOps).orderBy(syncOps.sequence)).at(-1);

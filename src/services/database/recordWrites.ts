@@ -1,10 +1,10 @@
 import { v7 as createUuid } from 'uuid';
-import { commitChanges, getCorrectedTime, type RecordChange } from './commitChanges';
-import { getRecordsById } from './recordReads';
-import { runTransaction, type WorkspaceStore } from './workspaceStore';
 import type { EntityFields, EntityName, EntityRecord } from '@/domain/entities';
 import { type Instant, pickChangedFields } from '@/domain/records';
 import { buildEditPayload, calculateEditTime } from '@/domain/sync/syncOp';
+import { commitChanges, getCorrectedTime, type RecordChange } from './commitChanges';
+import { getRecordsById } from './recordReads';
+import { runTransaction, type WorkspaceStore } from './workspaceStore';
 
 /** The fields to set, or a function that computes them from the stored record. */
 export type RecordEdit<Name extends EntityName> =

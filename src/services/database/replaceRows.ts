@@ -1,8 +1,8 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { chunk } from 'es-toolkit';
-import type { Database } from './database';
 import type { SqlValue } from '@/services/device/sqlite';
+import type { Database } from './database';
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 export const ROWS_PER_STATEMENT = 250;

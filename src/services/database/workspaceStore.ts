@@ -1,5 +1,5 @@
-import type { Database } from './database';
 import { type LocalDate, toLocalDate } from '@/domain/dates';
+import type { Database } from './database';
 
 /** The database as one user sees one workspace. Every repository function takes it first. */
 export interface WorkspaceStore {

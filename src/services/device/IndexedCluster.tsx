@@ -1,9 +1,9 @@
 import { attempt, flatMap } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import type Supercluster from 'supercluster';
-import type { MapViewProps } from './map';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import { getPositionKey, type PinIndex } from '@/domain/map/pins';
+import type { MapViewProps } from './map';
 
 interface Props extends Coordinates, Pick<MapViewProps, 'renderCluster'> {
   index: PinIndex;

@@ -1,7 +1,7 @@
+import { createTestDevice, DEVICE_DANA, type TestDevice } from '@dev/testing/testDevice';
 import { storeRecords } from '../database/entityTables';
 import { unlinkContact } from '../database/repositories/deviceLinks';
 import { writeBackEditedFields } from './automaticWriteBack';
-import { createTestDevice, DEVICE_DANA, type TestDevice } from '@dev/testing/testDevice';
 
 let device: TestDevice;
 

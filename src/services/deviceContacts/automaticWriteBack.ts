@@ -1,7 +1,7 @@
-import { findWriteBackLink } from '../database/repositories/deviceLinks';
-import { applyWriteBack, planWriteBack, type WriteBackContext } from './writeBack';
 import type { ContactDetails } from '@/domain/contacts/contact';
 import { listPendingFields } from '@/domain/deviceContacts/deviceLink';
+import { findWriteBackLink } from '../database/repositories/deviceLinks';
+import { applyWriteBack, planWriteBack, type WriteBackContext } from './writeBack';
 
 /** One save of the contact form. */
 export interface ContactEdit {

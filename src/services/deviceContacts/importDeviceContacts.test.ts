@@ -1,7 +1,4 @@
 import { range } from 'es-toolkit';
-import { setManualPosition } from '../database/repositories/contactPositions';
-import { deleteContacts } from '../database/repositories/contacts';
-import { syncOps } from '../database/schema/syncOps';
 import { buildDeviceContact, buildEntries } from '@dev/fakes/fakeAddressBook';
 import {
   createTestDevice,
@@ -12,6 +9,9 @@ import {
   WORK_PHONE,
 } from '@dev/testing/testDevice';
 import { addContact, buildAddress } from '@dev/testing/testStore';
+import { setManualPosition } from '../database/repositories/contactPositions';
+import { deleteContacts } from '../database/repositories/contacts';
+import { syncOps } from '../database/schema/syncOps';
 
 const MOVED_DANA = {
   ...DEVICE_DANA,

@@ -1,10 +1,4 @@
 import { chunk, zip } from 'es-toolkit';
-import { createRecords, updateRecords } from '../database/recordWrites';
-import { ROWS_PER_STATEMENT } from '../database/replaceRows';
-import { buildContactFields } from '../database/repositories/contacts';
-import { saveDeviceLinks } from '../database/repositories/deviceLinks';
-import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
-import { type ImportSource, type ImportTarget, listImportTargets } from './importTargets';
 import type { ContactDetails } from '@/domain/contacts/contact';
 import { getPositionChanges } from '@/domain/contacts/position';
 import {
@@ -15,6 +9,12 @@ import {
 } from '@/domain/deviceContacts/deviceLink';
 import type { ImportCandidate } from '@/domain/deviceContacts/importCandidates';
 import { fillEmptyFields } from '@/domain/duplicates/fillEmptyFields';
+import { createRecords, updateRecords } from '../database/recordWrites';
+import { ROWS_PER_STATEMENT } from '../database/replaceRows';
+import { buildContactFields } from '../database/repositories/contacts';
+import { saveDeviceLinks } from '../database/repositories/deviceLinks';
+import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
+import { type ImportSource, type ImportTarget, listImportTargets } from './importTargets';
 
 export interface DeviceImportRequest {
   candidates: ImportCandidate[];

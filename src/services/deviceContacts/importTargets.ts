@@ -1,11 +1,11 @@
 import { uniq } from 'es-toolkit';
+import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
+import { findCandidateLink, type ImportCandidate } from '@/domain/deviceContacts/importCandidates';
+import { createMatchIndex } from '@/domain/duplicates/matchIndex';
 import { readRecordBatches } from '../database/recordBatches';
 import { getLinksByDeviceContactId } from '../database/repositories/deviceLinks';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import { mapInTimeSlices } from '../fileImport/timeSlices';
-import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
-import { findCandidateLink, type ImportCandidate } from '@/domain/deviceContacts/importCandidates';
-import { createMatchIndex } from '@/domain/duplicates/matchIndex';
 
 export interface ImportSource extends ImportCandidate {
   link: DeviceLink | null;

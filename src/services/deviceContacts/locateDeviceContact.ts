@@ -1,9 +1,9 @@
-import type { AddressBook } from '../device/addressBook';
 import type { ContactDetails } from '@/domain/contacts/contact';
 import type { DeviceContact } from '@/domain/deviceContacts/deviceContact';
 import { toContactDetails } from '@/domain/deviceContacts/deviceDetails';
 import { type DeviceLink, isLinkValid } from '@/domain/deviceContacts/deviceLink';
 import { createMatchIndex } from '@/domain/duplicates/matchIndex';
+import type { AddressBook } from '../device/addressBook';
 
 /**
  * Finds `contact` in the address book. Without a valid link it searches by the contact's details,

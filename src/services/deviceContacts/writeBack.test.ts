@@ -1,7 +1,5 @@
 import { difference } from 'es-toolkit';
 import fc from 'fast-check';
-import { unlinkContact } from '../database/repositories/deviceLinks';
-import { applyWriteBack, planWriteBack } from './writeBack';
 import { buildDeviceContact, buildEntries } from '@dev/fakes/fakeAddressBook';
 import {
   createTestDevice,
@@ -12,6 +10,8 @@ import {
   WORK_PHONE,
 } from '@dev/testing/testDevice';
 import { buildAddress } from '@dev/testing/testStore';
+import { unlinkContact } from '../database/repositories/deviceLinks';
+import { applyWriteBack, planWriteBack } from './writeBack';
 
 const NEW_PHONE = '030 2594111';
 const DEVICE_PHONE = '030 2594222';

@@ -1,14 +1,4 @@
 import { isEqual, partition, pick } from 'es-toolkit';
-import { findRecord } from '../database/recordReads';
-import { updateContact } from '../database/repositories/contacts';
-import {
-  deleteDeviceLink,
-  findWriteBackLink,
-  saveDeviceLinks,
-} from '../database/repositories/deviceLinks';
-import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
-import type { AddressBook } from '../device/addressBook';
-import { locateDeviceContact } from './locateDeviceContact';
 import type { Contact, ContactDetails } from '@/domain/contacts/contact';
 import { getCountryNames } from '@/domain/countryNames';
 import {
@@ -24,6 +14,16 @@ import {
 import { adoptDeviceValues, buildDeviceEdit } from '@/domain/deviceContacts/writeBackEdits';
 import type { Language } from '@/domain/languages';
 import { pickChangedFields } from '@/domain/records';
+import { findRecord } from '../database/recordReads';
+import { updateContact } from '../database/repositories/contacts';
+import {
+  deleteDeviceLink,
+  findWriteBackLink,
+  saveDeviceLinks,
+} from '../database/repositories/deviceLinks';
+import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
+import type { AddressBook } from '../device/addressBook';
+import { locateDeviceContact } from './locateDeviceContact';
 
 export interface WriteBackContext {
   store: WorkspaceStore;

@@ -1,8 +1,8 @@
-import { readRecordBatches } from '../database/recordBatches';
-import type { WorkspaceStore } from '../database/workspaceStore';
 import type { Contact } from '@/domain/contacts/contact';
 import { createMatchIndex } from '@/domain/duplicates/matchIndex';
 import type { MatchReason } from '@/domain/duplicates/matchRules';
+import { readRecordBatches } from '../database/recordBatches';
+import type { WorkspaceStore } from '../database/workspaceStore';
 
 export interface DuplicatePair {
   id: string;

@@ -1,10 +1,10 @@
 import Papa from 'papaparse';
-import { buildExportFile, type ExportKind } from './exportFiles';
 import { deleteContacts } from '@/services/database/repositories/contacts';
 import { countReferringRecords } from '@/services/database/repositories/fileContacts';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { writeBlob } from '@dev/fakes/blobFile';
 import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
+import { buildExportFile, type ExportKind } from './exportFiles';
 
 let store: WorkspaceStore;
 beforeEach(async () => {

@@ -1,15 +1,15 @@
-import {
-  type ExportRowReader,
-  readActivityRows,
-  readContactRows,
-  readDealRows,
-} from './exportRows';
 import { ACTIVITY_COLUMNS, CONTACT_COLUMNS, DEAL_COLUMNS } from '@/domain/fileExport/csvColumns';
 import { type CsvColumns, formatCsvHeader, formatCsvRows } from '@/domain/fileExport/csvFormat';
 import { formatVcard } from '@/domain/fileExport/vcardFormat';
 import type { DecimalSeparator } from '@/domain/money/parseAmount';
 import { getCurrentDate, type WorkspaceStore } from '@/services/database/workspaceStore';
 import type { SharedFile } from '@/services/device/files';
+import {
+  type ExportRowReader,
+  readActivityRows,
+  readContactRows,
+  readDealRows,
+} from './exportRows';
 
 export type ExportKind = 'contactsCsv' | 'contactsVcard' | 'dealsCsv' | 'activitiesCsv';
 

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { buildExportFile, type ExportKind } from './exportFiles';
 import { buildManualPosition } from '@/domain/contacts/position';
 import { toLocalDate } from '@/domain/dates';
 import { DECIMAL_SEPARATORS } from '@/domain/fileImport/values/moneyText';
@@ -12,6 +11,7 @@ import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { writeBlob } from '@dev/fakes/blobFile';
 import { importFile } from '@dev/testing/importFiles';
 import { addContact, addDeal, createTestStore } from '@dev/testing/testStore';
+import { buildExportFile, type ExportKind } from './exportFiles';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 150 };
 

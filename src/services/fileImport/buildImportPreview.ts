@@ -1,5 +1,4 @@
 import { compact } from 'es-toolkit';
-import { mapInTimeSlices } from './timeSlices';
 import { buildCsvMapping, getDataRows } from '@/domain/fileImport/csv/csvMapping';
 import { createCsvRowReader } from '@/domain/fileImport/csv/csvRowReader';
 import type { RowIssue, SourceRow } from '@/domain/fileImport/importIssues';
@@ -13,6 +12,7 @@ import { inferDealFormats } from '@/domain/fileImport/records/dealFormats';
 import { readContact } from '@/domain/fileImport/records/readContact';
 import { readDeal } from '@/domain/fileImport/records/readDeal';
 import { readRow, type RecordReader } from '@/domain/fileImport/records/readRow';
+import { mapInTimeSlices } from './timeSlices';
 
 /** Turns the rows of `source` into records and issues. It stores nothing. */
 export async function buildImportPreview(

@@ -1,5 +1,4 @@
 import { groupBy, isEqual, zip } from 'es-toolkit';
-import type { TagImporter } from './tagImporter';
 import type { ContactFields } from '@/domain/contacts/contact';
 import { buildManualPosition } from '@/domain/contacts/position';
 import { buildContactChange, completeContact } from '@/domain/fileImport/contactChanges';
@@ -19,6 +18,7 @@ import {
   logImportChanges,
 } from '@/services/database/repositories/importChanges';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import type { TagImporter } from './tagImporter';
 
 interface RowMatch {
   row: ContactFields;

@@ -1,6 +1,4 @@
 import { zip } from 'es-toolkit';
-import { createContactImporter } from './contactImporter';
-import type { TagImporter } from './tagImporter';
 import type { DealFields } from '@/domain/deals/deal';
 import type { RowOutcome } from '@/domain/fileImport/importRun';
 import type { ImportedDeal } from '@/domain/fileImport/records/readDeal';
@@ -10,6 +8,8 @@ import { buildDealFields } from '@/services/database/repositories/deals';
 import { createImportedRecords } from '@/services/database/repositories/importChanges';
 import { listStages } from '@/services/database/repositories/stages';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { createContactImporter } from './contactImporter';
+import type { TagImporter } from './tagImporter';
 
 export type DealImporter = (
   transaction: WorkspaceStore,

@@ -2,8 +2,6 @@ import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { range } from 'es-toolkit';
-import { IMPORT_BATCH_SIZE } from './runImport';
-import { undoImport } from './undoImport';
 import { getImportStatus } from '@/domain/fileImport/importRun';
 import { openDatabase } from '@/services/database/openDatabase';
 import { countContacts } from '@/services/database/repositories/contactList';
@@ -12,6 +10,8 @@ import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { openFileConnection } from '@dev/fakes/nodeSqlite';
 import { importFile } from '@dev/testing/importFiles';
 import { createTestStore } from '@dev/testing/testStore';
+import { IMPORT_BATCH_SIZE } from './runImport';
+import { undoImport } from './undoImport';
 
 const ROW_COUNT = IMPORT_BATCH_SIZE + 10;
 const CONTENT = ['Company', ...range(ROW_COUNT).map((index) => `Branch ${index}`)].join('\n');

@@ -1,5 +1,5 @@
-import { readImportSource } from './readImportSource';
 import { createPickedFile } from '@dev/fakes/blobFile';
+import { readImportSource } from './readImportSource';
 
 const createFile = (content: string, name = 'customers.csv') =>
   createPickedFile(name, new Blob([content]));

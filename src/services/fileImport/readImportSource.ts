@@ -1,5 +1,4 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { mapInTimeSlices } from './timeSlices';
 import { detectCsvLayout } from '@/domain/fileImport/csv/csvLayout';
 import { parseCsvRows } from '@/domain/fileImport/csv/csvRows';
 import {
@@ -11,6 +10,7 @@ import {
 import { DEFAULT_ENCODING, type ImportSource } from '@/domain/fileImport/importPreview';
 import { isVcardText, parseVcardRows } from '@/domain/fileImport/vcard/vcardRows';
 import type { PickedFile } from '@/services/device/files';
+import { mapInTimeSlices } from './timeSlices';
 
 const SPREADSHEET_NAME = /\.(xls[xmb]?|ods|numbers)$/i;
 

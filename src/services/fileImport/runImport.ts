@@ -1,7 +1,4 @@
 import { chunk, delay } from 'es-toolkit';
-import { createContactImporter } from './contactImporter';
-import { createDealImporter } from './dealImporter';
-import { createTagImporter } from './tagImporter';
 import {
   countRecords,
   countSkippedRows,
@@ -10,6 +7,9 @@ import {
 import { countOutcomes, type RowOutcome } from '@/domain/fileImport/importRun';
 import { addImportCounts, createImportRun } from '@/services/database/repositories/importRuns';
 import { runTransaction, type WorkspaceStore } from '@/services/database/workspaceStore';
+import { createContactImporter } from './contactImporter';
+import { createDealImporter } from './dealImporter';
+import { createTagImporter } from './tagImporter';
 
 export const IMPORT_BATCH_SIZE = 500;
 

@@ -1,5 +1,4 @@
 import { omit } from 'es-toolkit';
-import { undoImport } from './undoImport';
 import { buildGeocodedPosition } from '@/domain/contacts/position';
 import { findRecord, listActiveRecords } from '@/services/database/recordReads';
 import {
@@ -12,6 +11,7 @@ import { findOrCreateTag, listTags } from '@/services/database/repositories/tags
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { importFile } from '@dev/testing/importFiles';
 import { addContact, buildAddress, createTestStore } from '@dev/testing/testStore';
+import { undoImport } from './undoImport';
 
 const GEOCODE_MATCH = { lat: 52.5, lng: 13.4, precision: 'address' } as const;
 

@@ -1,5 +1,4 @@
 import { delay, omit, partition, pick } from 'es-toolkit';
-import { IMPORT_BATCH_SIZE } from './runImport';
 import type { Contact } from '@/domain/contacts/contact';
 import { POSITION_FIELDS } from '@/domain/contacts/position';
 import { revertContactChange } from '@/domain/fileImport/contactChanges';
@@ -12,6 +11,7 @@ import {
 } from '@/services/database/repositories/importChanges';
 import { markImportUndone } from '@/services/database/repositories/importRuns';
 import { runTransaction, type WorkspaceStore } from '@/services/database/workspaceStore';
+import { IMPORT_BATCH_SIZE } from './runImport';
 
 /** Reverts the run's changes, the latest first. After an interruption, a second call continues. */
 export async function undoImport(store: WorkspaceStore, runId: string): Promise<void> {

@@ -1,4 +1,3 @@
-import { startGeocodeQueue } from './geocodeQueue';
 import { ApiError } from '@/services/api/apiError';
 import { findRecord } from '@/services/database/recordReads';
 import { setManualPosition } from '@/services/database/repositories/contactPositions';
@@ -6,6 +5,7 @@ import { updateContact } from '@/services/database/repositories/contacts';
 import { RETRY_INTERVAL_MS } from '@/services/retryingQueue';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { addContact, buildAddress, createTestStore } from '@dev/testing/testStore';
+import { startGeocodeQueue } from './geocodeQueue';
 
 const MATCH = { lat: 52.5, lng: 13.4, precision: 'address' };
 const RESPONSE_DELAY_MS = 100;

@@ -1,7 +1,7 @@
-import { type GeocodeFunction, geocodePendingAddresses } from './geocodePendingAddresses';
 import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import type { Connectivity } from '@/services/device/connectivity';
 import { startRetryingQueue } from '@/services/retryingQueue';
+import { type GeocodeFunction, geocodePendingAddresses } from './geocodePendingAddresses';
 
 /**
  * Geocodes pending contacts. The queue is the `pending` status in the database, so it survives a

@@ -1,11 +1,6 @@
 import { setImmediate as waitForPendingPromises } from 'node:timers/promises';
 import { addDays } from 'date-fns';
 import { createStore } from 'zustand/vanilla';
-import { deleteRecords } from '../database/recordWrites';
-import { purgeExpiredRecords } from '../database/repositories/purge';
-import { evictRecords } from '../sync/localRecords';
-import { wipeWorkspace } from '../sync/wipeWorkspace';
-import { reconcilePhotoFiles, startPhotoCleanup } from './photoCleanup';
 import {
   addPhoto,
   buildJpeg,
@@ -14,6 +9,11 @@ import {
   readJpegs,
 } from '@dev/testing/testPhotos';
 import { addActivity, createTestStore } from '@dev/testing/testStore';
+import { deleteRecords } from '../database/recordWrites';
+import { purgeExpiredRecords } from '../database/repositories/purge';
+import { evictRecords } from '../sync/localRecords';
+import { wipeWorkspace } from '../sync/wipeWorkspace';
+import { reconcilePhotoFiles, startPhotoCleanup } from './photoCleanup';
 
 let context: PhotoTestContext;
 let idsByEntity: Record<'photo' | 'activity' | 'contact', string>;

@@ -1,10 +1,4 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
-import { createApiClient } from '../api/apiClient';
-import { createRecord } from '../database/recordWrites';
-import { deletePhoto, listPhotos, retryFailedUploads } from '../database/repositories/photos';
-import { RETRY_INTERVAL_MS } from '../retryingQueue';
-import { dequeueOps, listPendingOps } from '../sync/opQueue';
-import { MIN_FREE_BYTE_COUNT, startPhotoQueue } from './photoQueue';
 import { getPhotoStatus, PHOTO_MIME_TYPE } from '@/domain/photos/photo';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import {
@@ -14,6 +8,12 @@ import {
   type PhotoTestContext,
 } from '@dev/testing/testPhotos';
 import { addActivity } from '@dev/testing/testStore';
+import { createApiClient } from '../api/apiClient';
+import { createRecord } from '../database/recordWrites';
+import { deletePhoto, listPhotos, retryFailedUploads } from '../database/repositories/photos';
+import { RETRY_INTERVAL_MS } from '../retryingQueue';
+import { dequeueOps, listPendingOps } from '../sync/opQueue';
+import { MIN_FREE_BYTE_COUNT, startPhotoQueue } from './photoQueue';
 
 const sendRequest = jest.fn<ReturnType<AxiosAdapter>, Parameters<AxiosAdapter>>();
 const connectivity = createFakeConnectivity();

@@ -1,4 +1,5 @@
 import { HttpStatusCode } from 'axios';
+import type { LocalPhoto } from '@/domain/photos/photo';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import { fetchPhoto, PHOTO_FIELD_NAME, putPhoto } from '../api/photos';
@@ -12,7 +13,6 @@ import type { Connectivity } from '../device/connectivity';
 import type { PhotoStorage } from '../device/photos';
 import { startRetryingQueue } from '../retryingQueue';
 import { storePhotoFile } from './storePhotoFile';
-import type { LocalPhoto } from '@/domain/photos/photo';
 
 /** Downloads stop below this, so that teammates' photos cannot keep the user from saving. */
 export const MIN_FREE_BYTE_COUNT = 500 * 1024 * 1024;

@@ -1,5 +1,3 @@
-import { listRecords } from '../database/recordReads';
-import { type ActivitySubmission, saveActivityWithPhotos } from './saveActivityWithPhotos';
 import { fromActivityFormValues, toActivityFormValues } from '@/domain/activities/activityForm';
 import {
   addPhoto,
@@ -9,6 +7,8 @@ import {
   readJpegs,
 } from '@dev/testing/testPhotos';
 import { addActivity, addContact } from '@dev/testing/testStore';
+import { listRecords } from '../database/recordReads';
+import { type ActivitySubmission, saveActivityWithPhotos } from './saveActivityWithPhotos';
 
 const readTemporaryFile = jest.fn(async (uri: string) => buildJpeg(uri));
 

@@ -1,11 +1,11 @@
+import type { Activity } from '@/domain/activities/activity';
+import type { ActivityDetails } from '@/domain/activities/activityForm';
+import type { PhotoChanges } from '@/domain/photos/photo';
 import { createRecord, deleteRecords } from '../database/recordWrites';
 import { createActivity, updateActivity } from '../database/repositories/activities';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
 import type { PhotoPicker, PhotoStorage } from '../device/photos';
 import { storePhotoFile } from './storePhotoFile';
-import type { Activity } from '@/domain/activities/activity';
-import type { ActivityDetails } from '@/domain/activities/activityForm';
-import type { PhotoChanges } from '@/domain/photos/photo';
 
 type ActivityWrite =
   { details: ActivityDetails } | { original: Activity; changes: Partial<ActivityDetails> };

@@ -1,4 +1,3 @@
-import { optimizeRemainingStops, optimizeRoute, undoOptimization } from './optimizeRoute';
 import { isOptimizationCurrent } from '@/domain/routes/optimization';
 import { getCurrentPath } from '@/domain/routes/routePath';
 import { getStartCoordinates } from '@/domain/routes/routePlan';
@@ -13,6 +12,7 @@ import {
   UNREACHABLE_KILOMETER,
 } from '@dev/testing/testRoutes';
 import { createTestStore } from '@dev/testing/testStore';
+import { optimizeRemainingStops, optimizeRoute, undoOptimization } from './optimizeRoute';
 
 async function setUpRoute(kilometers, fields = {}) {
   const store = await createTestStore();

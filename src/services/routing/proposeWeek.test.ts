@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit';
-import { measureProposedPlan, proposeWeek } from './proposeWeek';
 import { addLocalDays } from '@/domain/dates';
 import { getCurrentPath } from '@/domain/routes/routePath';
 import { countOvertimeMinutes } from '@/domain/week/proposal';
@@ -23,6 +22,7 @@ import {
   ROUTE_DATE,
 } from '@dev/testing/testRoutes';
 import { addRegularContact, addVisit, createMorningStore } from '@dev/testing/testVisits';
+import { measureProposedPlan, proposeWeek } from './proposeWeek';
 
 const NEXT_DATE = addLocalDays(ROUTE_DATE, 1);
 const DAYS = [ROUTE_DATE, NEXT_DATE].map((date) => ({

@@ -1,4 +1,3 @@
-import { refreshPath } from './refreshPath';
 import { getCurrentPath, getRouteLine } from '@/domain/routes/routePath';
 import { moveStop, updateStop } from '@/domain/routes/stopEdits';
 import { setManualPosition } from '@/services/database/repositories/contactPositions';
@@ -13,6 +12,7 @@ import {
   UNREACHABLE_KILOMETER,
 } from '@dev/testing/testRoutes';
 import { createTestStore } from '@dev/testing/testStore';
+import { refreshPath } from './refreshPath';
 
 const { client } = createRoutingClient();
 

@@ -1,7 +1,7 @@
 import { jwtDecode } from 'jwt-decode';
+import type { Account } from '@/domain/accounts/account';
 import type { ApiSchemas } from '../api/apiClient';
 import type { SecureStorage } from '../device/secureStorage';
-import type { Account } from '@/domain/accounts/account';
 
 export interface Tokens {
   accessToken: string;

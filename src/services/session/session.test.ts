@@ -1,12 +1,12 @@
-import { logIn } from '../api/auth';
-import { geocodeAddress } from '../api/geocoding';
-import { fetchWorkspaces } from '../api/workspaces';
-import { loadSession } from './session';
 import { ACCESS_TOKEN_TTL_SECONDS } from '@dev/fakes/apiServer/authRoutes';
 import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
 import { createFakeSecureStorage } from '@dev/fakes/fakeSecureStorage';
 import { buildAddress } from '@dev/testing/testStore';
 import { createTestTeam, createTestUser, type TestUser } from '@dev/testing/testUsers';
+import { logIn } from '../api/auth';
+import { geocodeAddress } from '../api/geocoding';
+import { fetchWorkspaces } from '../api/workspaces';
+import { loadSession } from './session';
 
 const DAY_MS = 86_400_000;
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { HttpStatusCode } from 'axios';
 import { isEqual } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Account } from '@/domain/accounts/account';
 import type { ApiClient, ApiSchemas } from '../api/apiClient';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { logOut, refreshTokens } from '../api/auth';
@@ -15,7 +16,6 @@ import {
   type Tokens,
   writeCredentials,
 } from './credentials';
-import type { Account } from '@/domain/accounts/account';
 
 export interface SessionState {
   account: Account | null;

@@ -1,3 +1,5 @@
+import { calculateClockOffset, type RoundTrip } from '@/domain/sync/clockOffset';
+import type { SyncOp } from '@/domain/sync/syncOp';
 import type { SyncResponse } from '../api/sync';
 import { ENTITY_NAMES } from '../database/entityTables';
 import { saveSharedWorkspace } from '../database/repositories/workspaces';
@@ -13,8 +15,6 @@ import {
   unmarkStaleRecords,
 } from './staleRecords';
 import { findSyncState, saveClockOffset, type SyncState, updateSyncState } from './syncState';
-import { calculateClockOffset, type RoundTrip } from '@/domain/sync/clockOffset';
-import type { SyncOp } from '@/domain/sync/syncOp';
 
 export interface SyncExchange extends RoundTrip {
   /** The state from which the request was built. */

@@ -1,12 +1,12 @@
 import { and } from 'drizzle-orm';
 import { compact, groupBy } from 'es-toolkit';
+import type { EntityName } from '@/domain/entities';
+import { applyOps } from '@/domain/sync/applyOp';
+import type { SyncOp } from '@/domain/sync/syncOp';
 import { isInWorkspace, isOneOf } from '../database/conditions';
 import { ENTITY_NAMES, ENTITY_TABLES, storeRecords } from '../database/entityTables';
 import { getRecordsById } from '../database/recordReads';
 import type { WorkspaceStore } from '../database/workspaceStore';
-import type { EntityName } from '@/domain/entities';
-import { applyOps } from '@/domain/sync/applyOp';
-import type { SyncOp } from '@/domain/sync/syncOp';
 
 type RecordKey = Pick<SyncOp, 'entity' | 'entityId'>;
 

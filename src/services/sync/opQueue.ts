@@ -1,11 +1,11 @@
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { omit } from 'es-toolkit';
+import { MAX_BATCH_OP_COUNT, takeBatch } from '@/domain/sync/batch';
+import type { SyncOp } from '@/domain/sync/syncOp';
 import { isInWorkspace, isOneOf } from '../database/conditions';
 import { syncOps } from '../database/schema/syncOps';
 import type { WorkspaceStore } from '../database/workspaceStore';
-import { MAX_BATCH_OP_COUNT, takeBatch } from '@/domain/sync/batch';
-import type { SyncOp } from '@/domain/sync/syncOp';
 
 const OP_COLUMNS = omit(getTableColumns(syncOps), ['sequence']);
 

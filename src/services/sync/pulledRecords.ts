@@ -1,13 +1,13 @@
 import { isEqual } from 'es-toolkit';
+import type { EntityName, EntityRecord } from '@/domain/entities';
+import { applyOp } from '@/domain/sync/applyOp';
+import type { SyncOp } from '@/domain/sync/syncOp';
 import type { SyncResponse } from '../api/sync';
 import { storeRecords } from '../database/entityTables';
 import { getRecordsById } from '../database/recordReads';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import { groupOpsByRecordId, listRecordIds } from './localRecords';
 import { listPendingOpsOfRecords } from './opQueue';
-import type { EntityName, EntityRecord } from '@/domain/entities';
-import { applyOp } from '@/domain/sync/applyOp';
-import type { SyncOp } from '@/domain/sync/syncOp';
 
 type PulledRecord = EntityRecord<EntityName>;
 

@@ -1,12 +1,12 @@
+import { applyOp } from '@/domain/sync/applyOp';
+import { isRejectedCreate, type Rejection } from '@/domain/sync/rejection';
+import { buildCreatePayload, calculateEditTime } from '@/domain/sync/syncOp';
 import { commitChanges, getCorrectedTime } from '../database/commitChanges';
 import { getRecordsById } from '../database/recordReads';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
 import { evictRecords } from './localRecords';
 import { dequeueOps, listPendingOpsOfRecords } from './opQueue';
 import { deleteRejections, listRejections } from './rejections';
-import { applyOp } from '@/domain/sync/applyOp';
-import { isRejectedCreate, type Rejection } from '@/domain/sync/rejection';
-import { buildCreatePayload, calculateEditTime } from '@/domain/sync/syncOp';
 
 type Resolver = (
   store: WorkspaceStore,

@@ -1,13 +1,13 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
+import type { EntityName } from '@/domain/entities';
+import { isRejectedCreate, type Rejection } from '@/domain/sync/rejection';
 import { isInWorkspace, isOneOf } from '../database/conditions';
 import { getRecordsById } from '../database/recordReads';
 import { replaceRows } from '../database/replaceRows';
 import { syncRejections } from '../database/schema/syncOps';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import { hasIdOf, isOwnOp } from './opQueue';
-import type { EntityName } from '@/domain/entities';
-import { isRejectedCreate, type Rejection } from '@/domain/sync/rejection';
 
 /** Returns the user's rejections in the order in which their ops were made. */
 export function listRejections(store: WorkspaceStore, recordId?: string): Promise<Rejection[]> {

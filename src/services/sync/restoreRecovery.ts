@@ -1,11 +1,11 @@
 import { partition } from 'es-toolkit';
+import { buildCreatePayload, type SyncOp } from '@/domain/sync/syncOp';
 import { buildSyncOp, enqueueSyncOps } from '../database/commitChanges';
 import { ENTITY_NAMES } from '../database/entityTables';
 import { readRecordBatches } from '../database/recordBatches';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import { dequeueOps, listPendingOps } from './opQueue';
 import { listRejectedCreateIds } from './rejections';
-import { buildCreatePayload, type SyncOp } from '@/domain/sync/syncOp';
 
 /**
  * Queues a copy of every record and tombstone, with its own `updatedAt`, ahead of the pending ops.

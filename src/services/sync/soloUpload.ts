@@ -1,3 +1,6 @@
+import { prepareRecordForUpload } from '@/domain/sync/soloRecords';
+import { buildCreatePayload } from '@/domain/sync/syncOp';
+import type { Workspace } from '@/domain/workspaces/workspace';
 import type { ApiClient } from '../api/apiClient';
 import { createWorkspace } from '../api/workspaces';
 import { commitChanges } from '../database/commitChanges';
@@ -10,9 +13,6 @@ import { syncOps } from '../database/schema/syncOps';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
 import { updateSyncState } from './syncState';
 import { claimWorkspace } from './workspaceClaim';
-import { prepareRecordForUpload } from '@/domain/sync/soloRecords';
-import { buildCreatePayload } from '@/domain/sync/syncOp';
-import type { Workspace } from '@/domain/workspaces/workspace';
 
 /**
  * Turns a solo workspace into a shared one that the account `store.userId` owns. The records are

@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { EntityName } from '@/domain/entities';
 import { isInWorkspace } from '../database/conditions';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../database/entityTables';
 import { syncStaleRecords } from '../database/schema/syncStates';
@@ -7,7 +8,6 @@ import { evictRecords } from './localRecords';
 import { hasIdOf } from './opQueue';
 import { listRejectedCreateIds } from './rejections';
 import { updateSyncState } from './syncState';
-import type { EntityName } from '@/domain/entities';
 
 /** Starts a mark and sweep: any record may be one whose tombstone the server has purged. */
 export async function markAllRecordsStale(store: WorkspaceStore): Promise<void> {

@@ -1,4 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { SyncActivity, SyncFailure } from '@/domain/sync/syncStatus';
+import type { Workspace } from '@/domain/workspaces/workspace';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import type { SyncResponse } from '../api/sync';
 import { findWorkspace } from '../database/repositories/workspaces';
@@ -7,8 +9,6 @@ import type { Connectivity } from '../device/connectivity';
 import type { PreferenceStore } from '../preferences/preferenceStore';
 import { type SyncOptions, syncWorkspace } from './syncWorkspace';
 import { wipeWorkspace } from './wipeWorkspace';
-import type { SyncActivity, SyncFailure } from '@/domain/sync/syncStatus';
-import type { Workspace } from '@/domain/workspaces/workspace';
 
 export interface SyncDependencies extends Pick<SyncOptions, 'apiClient' | 'session'> {
   connectivity: Connectivity;

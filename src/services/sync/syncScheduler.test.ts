@@ -1,4 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
+import { FakeWebSocket } from '@dev/fakes/FakeWebSocket';
+import { addContact, createTestStore } from '@dev/testing/testStore';
 import { createApiClient } from '../api/apiClient';
 import type { SyncResponse } from '../api/sync';
 import type { Session, SessionState } from '../session/session';
@@ -7,9 +10,6 @@ import { MIN_RECONNECT_DELAY_MS } from './revisionSocket';
 import { createActivityStore } from './syncRunner';
 import { startSyncScheduler, SYNC_INTERVAL_MS } from './syncScheduler';
 import { syncWorkspace } from './syncWorkspace';
-import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
-import { FakeWebSocket } from '@dev/fakes/FakeWebSocket';
-import { addContact, createTestStore } from '@dev/testing/testStore';
 
 jest.mock('./syncWorkspace');
 

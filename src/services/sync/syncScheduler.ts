@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { SyncActivity } from '@/domain/sync/syncStatus';
 import type { WorkspaceStore } from '../database/workspaceStore';
 import { hasPendingOps } from './opQueue';
 import { openRevisionSocket } from './revisionSocket';
 import { createSyncRunner, type SyncDependencies, type SyncRunner } from './syncRunner';
-import type { SyncActivity } from '@/domain/sync/syncStatus';
 
 export const SYNC_INTERVAL_MS = 60_000;
 

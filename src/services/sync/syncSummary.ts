@@ -1,11 +1,11 @@
 import { and, eq, exists } from 'drizzle-orm';
+import type { SyncSummary } from '@/domain/sync/syncStatus';
 import type { Database } from '../database/database';
 import { syncOps, syncRejections } from '../database/schema/syncOps';
 import { syncStates } from '../database/schema/syncStates';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
 import { isOwnOp } from './opQueue';
 import { findSyncState } from './syncState';
-import type { SyncSummary } from '@/domain/sync/syncStatus';
 
 export function readSyncSummary(store: WorkspaceStore): Promise<SyncSummary> {
   return runTransaction(store, async (transaction) => {

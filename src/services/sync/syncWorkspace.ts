@@ -1,4 +1,5 @@
 import { HttpStatusCode } from 'axios';
+import { isCreateOp, type SyncOp } from '@/domain/sync/syncOp';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError, hasErrorCode } from '../api/apiError';
 import { postSync, type SyncRequest, type SyncResponse } from '../api/sync';
@@ -9,7 +10,6 @@ import { dequeueOps, incrementAttempts, readNextBatch } from './opQueue';
 import { saveRejection } from './rejections';
 import { getDeviceId, type SyncState, updateSyncState } from './syncState';
 import { claimWorkspace } from './workspaceClaim';
-import { isCreateOp, type SyncOp } from '@/domain/sync/syncOp';
 
 export interface SyncOptions {
   apiClient: ApiClient;

@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
+import type { SyncOp } from '@/domain/sync/syncOp';
 import { DERIVED_COLUMNS, ENTITY_NAMES, ENTITY_TABLES } from '../database/entityTables';
 import { replaceRows } from '../database/replaceRows';
 import { syncStates } from '../database/schema/syncStates';
@@ -8,7 +9,6 @@ import { evictRecords, replayOps } from './localRecords';
 import { listPendingOps } from './opQueue';
 import { listRejections } from './rejections';
 import { findSyncState, type SyncState, updateSyncState } from './syncState';
-import type { SyncOp } from '@/domain/sync/syncOp';
 
 const SCHEMA_SIGNATURE = ENTITY_NAMES.map((entity) => {
   const columns: Record<string, unknown> = getTableColumns(ENTITY_TABLES[entity]);

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createStore } from 'zustand/vanilla';
+import { buildDefaultStages } from '@/domain/stages/defaultStages';
+import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
+import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
+import { createTestStore } from '@dev/testing/testStore';
+import { createTestTeam, createTestUser } from '@dev/testing/testUsers';
 import { createWorkspace, fetchWorkspace, leaveWorkspace } from '../api/workspaces';
 import { openDatabase } from '../database/openDatabase';
 import { findWorkspace, listVisibleWorkspaces } from '../database/repositories/workspaces';
@@ -13,11 +18,6 @@ import {
   saveAccountWorkspace,
   wipeAccountWorkspaces,
 } from './accountWorkspaces';
-import { buildDefaultStages } from '@/domain/stages/defaultStages';
-import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
-import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
-import { createTestStore } from '@dev/testing/testStore';
-import { createTestTeam, createTestUser } from '@dev/testing/testUsers';
 
 let server, database, owner, member, workspaceId;
 

@@ -1,4 +1,6 @@
 import { differenceBy } from 'es-toolkit';
+import type { StageFields } from '@/domain/stages/stage';
+import type { Workspace } from '@/domain/workspaces/workspace';
 import { hasErrorCode } from '../api/apiError';
 import {
   createWorkspace,
@@ -21,8 +23,6 @@ import {
 import type { Services } from '../services';
 import { wipeWorkspace } from '../sync/wipeWorkspace';
 import { claimWorkspace } from '../sync/workspaceClaim';
-import type { StageFields } from '@/domain/stages/stage';
-import type { Workspace } from '@/domain/workspaces/workspace';
 
 /** The services, and the account on whose behalf they are used. */
 export interface AccountScope extends Pick<Services, 'apiClient' | 'database' | 'preferences'> {

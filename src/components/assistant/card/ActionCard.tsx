@@ -1,8 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { CommandSummary } from './CommandSummary';
-import { OutcomeRow } from './OutcomeRow';
-import { useCardRecords } from './useCardRecords';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +10,9 @@ import { useI18n } from '@/context/I18nContext';
 import type { Command } from '@/domain/assistant/command';
 import type { CardRecords, Exchange } from '@/domain/assistant/conversation';
 import { useRunCommand } from '@/hooks/useRunCommand';
+import { CommandSummary } from './CommandSummary';
+import { OutcomeRow } from './OutcomeRow';
+import { useCardRecords } from './useCardRecords';
 
 interface Props {
   command: Command;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Caption } from './summaryParts';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
@@ -9,6 +8,7 @@ import { useI18n } from '@/context/I18nContext';
 import type { ResultLink } from '@/domain/assistant/conversation';
 import { useOpenLinkedRecord } from '@/hooks/useOpenLinkedRecord';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
+import { Caption } from './summaryParts';
 
 /** `link` is null for a canceled command. */
 export function OutcomeRow({ link }: { link: ResultLink | null }): ReactNode {

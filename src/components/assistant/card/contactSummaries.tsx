@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Caption, RecordHeading, type SummaryProps, ValueRow } from './summaryParts';
 import { ACTIVITY_ICONS } from '@/components/activities/activityIcons';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
@@ -9,6 +8,7 @@ import type { ContactDetails } from '@/domain/contacts/contact';
 import { findTagByName, pickLeastUsedColor } from '@/domain/tags/tagRules';
 import { joinNonEmpty } from '@/domain/text';
 import { useTags } from '@/hooks/useTags';
+import { Caption, RecordHeading, type SummaryProps, ValueRow } from './summaryParts';
 
 export function ActivitySummary({
   command,

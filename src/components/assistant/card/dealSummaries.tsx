@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Caption, RecordHeading, type SummaryProps, ValueRow } from './summaryParts';
 import { DealStatusPill } from '@/components/deals/DealStatusPill';
 import { StagePill } from '@/components/stages/StagePill';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +7,7 @@ import { useI18n } from '@/context/I18nContext';
 import { CLOSED_PROBABILITIES, getStageChanges } from '@/domain/deals/transitions';
 import { joinNonEmpty } from '@/domain/text';
 import { useStage } from '@/hooks/useStages';
+import { Caption, RecordHeading, type SummaryProps, ValueRow } from './summaryParts';
 
 export function DealChangeSummary({
   command,

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Caption, Heading, type SummaryProps, ValueRow } from './summaryParts';
 import { formatValueRange } from '@/components/filters/formatValueRange';
 import { StagePill } from '@/components/stages/StagePill';
 import { Pill } from '@/components/ui/Pill';
@@ -9,6 +8,7 @@ import { formatCustomerName } from '@/domain/contacts/names';
 import { countActiveCriteria, type RecordFilter } from '@/domain/filters/recordFilter';
 import { joinNonEmpty } from '@/domain/text';
 import { useTags } from '@/hooks/useTags';
+import { Caption, Heading, type SummaryProps, ValueRow } from './summaryParts';
 
 export function RouteSummary({ command, records }: SummaryProps<'planRoute'>): ReactNode {
   const { t, formatLongDate, formatTime } = useI18n();

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { ChoiceList, MAX_CHOICE_COUNT, type QuestionProps } from './ChoiceList';
 import { ContactPickerSheet } from '@/components/contacts/ContactPickerSheet';
 import { Button } from '@/components/ui/Button';
 import { useI18n } from '@/context/I18nContext';
@@ -8,6 +7,7 @@ import type { IndexedContact } from '@/domain/assistant/names/recordIndex';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
 import { joinNonEmpty } from '@/domain/text';
 import { useContactsById } from '@/hooks/useAssistantRecords';
+import { ChoiceList, MAX_CHOICE_COUNT, type QuestionProps } from './ChoiceList';
 
 export function ContactChoices(props: QuestionProps): ReactNode {
   const { t } = useI18n();

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { ChoiceList, type QuestionProps } from './ChoiceList';
 import { Button } from '@/components/ui/Button';
 import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { useI18n } from '@/context/I18nContext';
@@ -7,6 +6,7 @@ import { listDueDateShortcuts } from '@/domain/activities/followUps';
 import type { Choice } from '@/domain/assistant/conversation';
 import { type LocalDate, parseLocalDate, toLocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useToday';
+import { ChoiceList, type QuestionProps } from './ChoiceList';
 
 export function DateChoices(props: QuestionProps): ReactNode {
   const { t, formatRelativeDate } = useI18n();

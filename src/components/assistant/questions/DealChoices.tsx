@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
-import { ChoiceList, MAX_CHOICE_COUNT, type QuestionProps } from './ChoiceList';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +7,7 @@ import { useI18n } from '@/context/I18nContext';
 import type { Choice } from '@/domain/assistant/conversation';
 import { type IndexedDeal, listOpenDeals } from '@/domain/assistant/names/recordIndex';
 import { formatCustomerName } from '@/domain/contacts/names';
+import { ChoiceList, MAX_CHOICE_COUNT, type QuestionProps } from './ChoiceList';
 
 export function DealChoices(props: QuestionProps): ReactNode {
   const { question, index, selectedChoice, onSelect } = props;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
+import { useI18n } from '@/context/I18nContext';
+import { ACTIVITY_TYPES } from '@/domain/activities/activity';
+import type { Choice } from '@/domain/assistant/conversation';
+import { splitFullName } from '@/domain/fileImport/values/splitFullName';
+import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
 import { ReplyBubble } from '../ReplyBubble';
 import { ChoiceList, MAX_CHOICE_COUNT, type QuestionProps } from './ChoiceList';
 import { ContactChoices } from './ContactChoices';
 import { DateChoices } from './DateChoices';
 import { DealChoices } from './DealChoices';
 import { TextChoices } from './TextChoices';
-import { useI18n } from '@/context/I18nContext';
-import { ACTIVITY_TYPES } from '@/domain/activities/activity';
-import type { Choice } from '@/domain/assistant/conversation';
-import { splitFullName } from '@/domain/fileImport/values/splitFullName';
-import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
 
 export function QuestionBubble(props: QuestionProps): ReactNode {
   const { t } = useI18n();

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { CommandInput } from '../CommandInput';
-import { ChoiceList, type QuestionProps } from './ChoiceList';
 import { useI18n } from '@/context/I18nContext';
 import type { Choice } from '@/domain/assistant/conversation';
 import type { Answer } from '@/domain/assistant/questions';
 import { MAX_TEXT_LENGTH } from '@/domain/records';
+import { CommandInput } from '../CommandInput';
+import { ChoiceList, type QuestionProps } from './ChoiceList';
 
 interface Props extends QuestionProps {
   suggestions?: string[];

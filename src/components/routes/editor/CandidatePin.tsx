@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { SmallPin } from '../SmallPin';
 import { PIN_ANCHOR, PinShape } from '@/components/map/PinShape';
 import { NO_DEAL_COLOR } from '@/constants/colors';
 import { useAdapters } from '@/context/ServicesContext';
 import { useStage } from '@/hooks/useStages';
 import type { StopCandidate } from '@/services/database/repositories/stopCandidates';
+import { SmallPin } from '../SmallPin';
 
 interface Props {
   record: StopCandidate;

@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { RoutePanelFooter } from '../RoutePanelFooter';
 import { Button } from '@/components/ui/Button';
 import { useI18n } from '@/context/I18nContext';
 import { findNextStop, getRoutePhase } from '@/domain/routes/driving';
@@ -7,6 +6,7 @@ import type { RoutePlan } from '@/domain/routes/routePlan';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useOptimizeRemainingStops } from '@/hooks/useRouteOptimization';
 import { useUndoableRouteEdit } from '@/hooks/useUndoableRouteEdit';
+import { RoutePanelFooter } from '../RoutePanelFooter';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { RouteMenu } from '../RouteMenu';
-import { RoutePanelHeader } from '../RoutePanelHeader';
-import { RoutePhasePill } from '../RoutePhasePill';
 import { useI18n } from '@/context/I18nContext';
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import type { Schedule } from '@/domain/routes/schedule';
 import { joinNonEmpty } from '@/domain/text';
+import { RouteMenu } from '../RouteMenu';
+import { RoutePanelHeader } from '../RoutePanelHeader';
+import { RoutePhasePill } from '../RoutePhasePill';
 
 export function EditorHeader({
   plan,

@@ -1,8 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { RouteLayer } from '../RouteLayer';
-import { RouteMap } from '../RouteMap';
-import { CandidatePin } from './CandidatePin';
-import { StartPointBar } from './StartPointBar';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
 import { listWaypoints } from '@/domain/routes/routePath';
@@ -10,6 +6,10 @@ import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { useAddToRoute } from '@/hooks/useRoutePlanning';
 import { useStopCandidates } from '@/hooks/useRoutes';
 import type { StartPointPicker } from '@/hooks/useStartPointPicker';
+import { RouteLayer } from '../RouteLayer';
+import { RouteMap } from '../RouteMap';
+import { CandidatePin } from './CandidatePin';
+import { StartPointBar } from './StartPointBar';
 
 interface Props {
   plan: RoutePlan;

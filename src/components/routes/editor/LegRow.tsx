@@ -1,9 +1,6 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { STOP_BADGE_SIZE } from '../StopBadge';
-import { describeTravel } from '../travelText';
-import { TIMELINE_CARD_PADDING } from './TimelineCard';
 import { Icon } from '@/components/ui/Icon';
 import { ColorDot } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
@@ -12,6 +9,9 @@ import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { RouteLeg } from '@/domain/routes/route';
 import { joinNonEmpty } from '@/domain/text';
+import { STOP_BADGE_SIZE } from '../StopBadge';
+import { describeTravel } from '../travelText';
+import { TIMELINE_CARD_PADDING } from './TimelineCard';
 
 /** iOS cannot draw a dotted border on a single side, so the line consists of views. */
 const DOT_COUNT = 6;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { describeOptimization } from '../optimizationText';
 import { Button } from '@/components/ui/Button';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
@@ -15,6 +14,7 @@ import {
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import { useStoreMutation } from '@/hooks/useStoreMutation';
 import { undoOptimization } from '@/services/routing/optimizeRoute';
+import { describeOptimization } from '../optimizationText';
 
 interface Props {
   plan: RoutePlan;

@@ -1,16 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import { DrivingCard } from '../DrivingCard';
-import { ROUTE_PANEL_PADDING, RouteMapLayout } from '../RouteMapLayout';
-import { RouteTotals } from '../RouteTotals';
-import { RouteViewTabs } from '../RouteViewTabs';
-import { AlongTheWay } from './AlongTheWay';
-import { EditorFooter } from './EditorFooter';
-import { EditorHeader } from './EditorHeader';
-import { EditorMap } from './EditorMap';
-import { OptimizationBanner } from './OptimizationBanner';
-import { RouteNotices } from './RouteNotices';
 import { RouteTimeline } from './RouteTimeline';
 import { StartPointSheets } from './StartPointSheets';
 import { StopSheet } from './StopSheet';
@@ -34,6 +24,16 @@ import { useIsOwnRoute, useUpdateRoute } from '@/hooks/useRoutes';
 import { useStartPointPicker } from '@/hooks/useStartPointPicker';
 import { useStraightLineOrder } from '@/hooks/useStraightLineOrder';
 import { useCurrentMinute } from '@/hooks/useToday';
+import { DrivingCard } from '../DrivingCard';
+import { ROUTE_PANEL_PADDING, RouteMapLayout } from '../RouteMapLayout';
+import { RouteTotals } from '../RouteTotals';
+import { RouteViewTabs } from '../RouteViewTabs';
+import { AlongTheWay } from './AlongTheWay';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader } from './EditorHeader';
+import { EditorMap } from './EditorMap';
+import { OptimizationBanner } from './OptimizationBanner';
+import { RouteNotices } from './RouteNotices';
 
 export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNode {
   const { t, formatDuration } = useI18n();

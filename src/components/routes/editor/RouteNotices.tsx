@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ScheduleWarnings } from '../ScheduleWarnings';
 import { Banner } from '@/components/ui/Banner';
 import { useI18n } from '@/context/I18nContext';
 import { getCurrentPath } from '@/domain/routes/routePath';
@@ -12,6 +11,7 @@ import { useMemberName } from '@/hooks/useMembers';
 import type { MeasuredRoute } from '@/hooks/useRoutePaths';
 import { useIsOwnRoute } from '@/hooks/useRoutes';
 import { translateError } from '@/i18n/errorMessages';
+import { ScheduleWarnings } from '../ScheduleWarnings';
 
 /** Everything that keeps the route from being driven as shown. */
 export function RouteNotices({

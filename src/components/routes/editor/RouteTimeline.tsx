@@ -3,12 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { StartBadge } from '../StopBadge';
-import { StopPickerSheet } from '../StopPickerSheet';
-import { LegRow } from './LegRow';
-import { StartRow } from './StartRow';
-import { StopRow } from './StopRow';
-import { TimelineCard } from './TimelineCard';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
@@ -19,6 +13,12 @@ import { arrangeStops } from '@/domain/routes/stopEdits';
 import { useAddToRoute } from '@/hooks/useRoutePlanning';
 import { useIsRouteEditable, useUpdateRoute } from '@/hooks/useRoutes';
 import { playImpactHaptic, playSelectionHaptic } from '@/services/device/haptics';
+import { StartBadge } from '../StopBadge';
+import { StopPickerSheet } from '../StopPickerSheet';
+import { LegRow } from './LegRow';
+import { StartRow } from './StartRow';
+import { StopRow } from './StopRow';
+import { TimelineCard } from './TimelineCard';
 
 interface Props {
   plan: RoutePlan;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
-import { StartAddressSheet } from './StartAddressSheet';
 import { ContactPickerSheet } from '@/components/contacts/ContactPickerSheet';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet, SheetBody } from '@/components/ui/Sheet';
@@ -13,6 +12,7 @@ import { getCoordinates } from '@/domain/geo/coordinates';
 import type { StartPointPicker } from '@/hooks/useStartPointPicker';
 import { useLocateUser } from '@/hooks/useUserLocation';
 import type { ContactSummary } from '@/services/database/repositories/contactList';
+import { StartAddressSheet } from './StartAddressSheet';
 
 interface Props {
   picker: StartPointPicker;

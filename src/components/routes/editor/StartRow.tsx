@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { StartBadge } from '../StopBadge';
-import { TIMELINE_CARD_PADDING, TimelineCard } from './TimelineCard';
 import { Chip } from '@/components/ui/Chip';
 import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { Column } from '@/components/ui/Stack';
@@ -10,6 +8,8 @@ import { useI18n } from '@/context/I18nContext';
 import { parseLocalDate, toLocalTime } from '@/domain/dates';
 import { getStartCoordinates, type RoutePlan } from '@/domain/routes/routePlan';
 import { useIsRouteEditable, useUpdateRoute } from '@/hooks/useRoutes';
+import { StartBadge } from '../StopBadge';
+import { TIMELINE_CARD_PADDING, TimelineCard } from './TimelineCard';
 
 export function StartRow({ plan, onPress }: { plan: RoutePlan; onPress: () => void }): ReactNode {
   const { t, formatTime } = useI18n();

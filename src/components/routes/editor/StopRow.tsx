@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
-import { StopBadge } from '../StopBadge';
-import { StopTimes } from '../StopTimes';
-import { LegRow } from './LegRow';
-import { TimelineCard } from './TimelineCard';
 import { Icon } from '@/components/ui/Icon';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { getStartCoordinates, type PlanStop, type RoutePlan } from '@/domain/routes/routePlan';
 import { findStopProblem, type Schedule } from '@/domain/routes/schedule';
 import { useIsRouteEditable } from '@/hooks/useRoutes';
+import { StopBadge } from '../StopBadge';
+import { StopTimes } from '../StopTimes';
+import { LegRow } from './LegRow';
+import { TimelineCard } from './TimelineCard';
 
 interface StopProps {
   plan: RoutePlan;

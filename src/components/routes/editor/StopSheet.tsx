@@ -1,7 +1,4 @@
 import type { ReactNode } from 'react';
-import { DwellField } from '../DwellField';
-import { StopOrderButtons } from '../StopOrderButtons';
-import { StopActions } from './StopActions';
 import { TimeField } from '@/components/ui/DateField';
 import { Sheet, SheetBody } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
@@ -11,6 +8,9 @@ import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { getVisitStart, type Schedule } from '@/domain/routes/schedule';
 import { moveStop, updateStop } from '@/domain/routes/stopEdits';
 import { useUpdateRoute } from '@/hooks/useRoutes';
+import { DwellField } from '../DwellField';
+import { StopOrderButtons } from '../StopOrderButtons';
+import { StopActions } from './StopActions';
 
 interface Props {
   plan: RoutePlan;

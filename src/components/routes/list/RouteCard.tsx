@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RouteMenu } from '../RouteMenu';
-import { RoutePhasePill } from '../RoutePhasePill';
-import { summarizeStopNames } from '../stopNamesText';
-import { describeTravel } from '../travelText';
-import { RouteThumbnail } from './RouteThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +14,11 @@ import { useMemberName } from '@/hooks/useMembers';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useMeasuredRoute } from '@/hooks/useRoutePaths';
 import { useIsOwnRoute } from '@/hooks/useRoutes';
+import { RouteMenu } from '../RouteMenu';
+import { RoutePhasePill } from '../RoutePhasePill';
+import { summarizeStopNames } from '../stopNamesText';
+import { describeTravel } from '../travelText';
+import { RouteThumbnail } from './RouteThumbnail';
 
 const MAX_NAME_COUNT = 3;
 

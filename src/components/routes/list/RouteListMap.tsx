@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { RouteMap } from '../RouteMap';
 import { WeekdayRouteLayers } from '@/components/week/WeekdayRouteLayers';
 import { listWaypoints } from '@/domain/routes/routePath';
 import type { RoutePlan } from '@/domain/routes/routePlan';
 import { useMeasuredRoutes } from '@/hooks/useRoutePaths';
+import { RouteMap } from '../RouteMap';
 
 /** More routes than this cannot be told apart on one map. */
 const MAX_ROUTE_COUNT = 5;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { DayHeader } from '../DayHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import type { RoutePlan } from '@/domain/routes/routePlan';
+import { DayHeader } from '../DayHeader';
 
 export function KeptRouteSection({ route }: { route: RoutePlan }): ReactNode {
   const { t, formatLongDate } = useI18n();

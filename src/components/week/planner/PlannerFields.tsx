@@ -1,6 +1,5 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { DayToggle } from '../DayToggle';
 import { DwellField } from '@/components/routes/DwellField';
 import { TimeField } from '@/components/ui/DateField';
 import { ListGroup } from '@/components/ui/ListRow';
@@ -17,6 +16,7 @@ import { listWeekDates } from '@/domain/week/week';
 import { hasValidHours } from '@/domain/week/workingDays';
 import { useToday } from '@/hooks/useToday';
 import { usePlannerSettings } from '@/hooks/useWeekSetup';
+import { DayToggle } from '../DayToggle';
 
 interface Props {
   firstDate: LocalDate;

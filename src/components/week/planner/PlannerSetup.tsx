@@ -1,9 +1,5 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { describeWeek } from '../weekText';
-import { PlannerFields } from './PlannerFields';
-import { SetupMap } from './SetupMap';
-import { SetupNotice } from './SetupNotice';
 import { StartPointSheets } from '@/components/routes/editor/StartPointSheets';
 import { ROUTE_PANEL_PADDING, RouteMapLayout } from '@/components/routes/RouteMapLayout';
 import { RoutePanelFooter } from '@/components/routes/RoutePanelFooter';
@@ -26,6 +22,10 @@ import { useCurrentMinute } from '@/hooks/useToday';
 import { useProposeWeek } from '@/hooks/useWeekProposal';
 import { type PlannerRecords, usePlannerSettings } from '@/hooks/useWeekSetup';
 import { translateError } from '@/i18n/errorMessages';
+import { describeWeek } from '../weekText';
+import { PlannerFields } from './PlannerFields';
+import { SetupMap } from './SetupMap';
+import { SetupNotice } from './SetupNotice';
 
 interface Props {
   firstDate: LocalDate;

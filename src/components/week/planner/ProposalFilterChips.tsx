@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { getWeekdayColor } from '../weekdayColors';
 import { ROUTE_PANEL_PADDING } from '@/components/routes/RouteMapLayout';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
 import { joinNonEmpty } from '@/domain/text';
 import { hasTimeConflict, type WeekProposal } from '@/domain/week/proposal';
+import { getWeekdayColor } from '../weekdayColors';
 
 export type ProposalFilter = 'all' | 'unplanned' | LocalDate;
 

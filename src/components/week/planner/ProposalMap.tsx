@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { VisitPin } from '../VisitPin';
-import { getWeekdayColor } from '../weekdayColors';
 import { RouteLayer } from '@/components/routes/RouteLayer';
 import { RouteMap } from '@/components/routes/RouteMap';
 import { useI18n } from '@/context/I18nContext';
@@ -8,6 +6,8 @@ import { listWaypoints } from '@/domain/routes/routePath';
 import type { PlanFields } from '@/domain/routes/routePlan';
 import type { UnplannedVisit } from '@/domain/week/proposal';
 import type { ProposedStop } from '@/domain/week/proposalEdits';
+import { VisitPin } from '../VisitPin';
+import { getWeekdayColor } from '../weekdayColors';
 
 interface Props {
   plans: PlanFields[];

@@ -1,14 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { Fragment, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { describeWeek } from '../weekText';
-import { KeptRouteSection } from './KeptRouteSection';
-import { type ProposalFilter, ProposalFilterChips } from './ProposalFilterChips';
-import { ProposalMap } from './ProposalMap';
-import { ProposedDaySection } from './ProposedDaySection';
-import { ProposedStopSheet } from './ProposedStopSheet';
-import { UnplannedSection } from './UnplannedSection';
-import { UnplannedVisitSheet } from './UnplannedVisitSheet';
 import { ROUTE_PANEL_PADDING, RouteMapLayout } from '@/components/routes/RouteMapLayout';
 import { RoutePanelFooter } from '@/components/routes/RoutePanelFooter';
 import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
@@ -22,6 +14,14 @@ import { listProposedPlans, type UnplannedVisit, type WeekProposal } from '@/dom
 import type { ProposedStop } from '@/domain/week/proposalEdits';
 import { listWeekDates, sumTravel } from '@/domain/week/week';
 import { useConfirmProposal, useMeasuredProposal } from '@/hooks/useWeekProposal';
+import { describeWeek } from '../weekText';
+import { KeptRouteSection } from './KeptRouteSection';
+import { type ProposalFilter, ProposalFilterChips } from './ProposalFilterChips';
+import { ProposalMap } from './ProposalMap';
+import { ProposedDaySection } from './ProposedDaySection';
+import { ProposedStopSheet } from './ProposedStopSheet';
+import { UnplannedSection } from './UnplannedSection';
+import { UnplannedVisitSheet } from './UnplannedVisitSheet';
 
 interface Props {
   firstDate: LocalDate;

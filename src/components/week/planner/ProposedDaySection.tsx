@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { DayHeader } from '../DayHeader';
-import { getWeekdayColor } from '../weekdayColors';
 import { ScheduleWarnings } from '@/components/routes/ScheduleWarnings';
 import { StopBadge } from '@/components/routes/StopBadge';
 import { StopTimes } from '@/components/routes/StopTimes';
@@ -15,6 +13,8 @@ import { getCurrentPath, needsPath } from '@/domain/routes/routePath';
 import { calculateDaySchedule, countOvertimeMinutes } from '@/domain/week/proposal';
 import type { ProposedStop } from '@/domain/week/proposalEdits';
 import type { MeasuredDay } from '@/hooks/useWeekProposal';
+import { DayHeader } from '../DayHeader';
+import { getWeekdayColor } from '../weekdayColors';
 
 const BADGE_SIZE = 24;
 

@@ -1,7 +1,5 @@
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { TargetDayList } from './TargetDayList';
-import { VisitSheet } from './VisitSheet';
 import { StopOrderButtons } from '@/components/routes/StopOrderButtons';
 import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
@@ -13,6 +11,8 @@ import {
   type ProposedStop,
   removeProposedStop,
 } from '@/domain/week/proposalEdits';
+import { TargetDayList } from './TargetDayList';
+import { VisitSheet } from './VisitSheet';
 
 interface Props {
   proposal: WeekProposal;

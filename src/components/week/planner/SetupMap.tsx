@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { VisitPin } from '../VisitPin';
 import { StartPointBar } from '@/components/routes/editor/StartPointBar';
 import { StartMarker } from '@/components/routes/RouteLayer';
 import { RouteMap } from '@/components/routes/RouteMap';
@@ -8,6 +7,7 @@ import { useInspector } from '@/context/InspectorContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
 import type { WeekVisit } from '@/domain/week/weekRequest';
 import type { StartPointPicker } from '@/hooks/useStartPointPicker';
+import { VisitPin } from '../VisitPin';
 
 interface Props {
   visits: WeekVisit[];

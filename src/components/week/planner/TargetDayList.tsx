@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { getWeekdayColor } from '../weekdayColors';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ColorDot } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
@@ -10,6 +9,7 @@ import type { PlanStop } from '@/domain/routes/routePlan';
 import { joinNonEmpty } from '@/domain/text';
 import { calculateDaySchedule, type ProposedDay } from '@/domain/week/proposal';
 import { findMoveRefusal } from '@/domain/week/proposalEdits';
+import { getWeekdayColor } from '../weekdayColors';
 
 interface Props {
   title: string;

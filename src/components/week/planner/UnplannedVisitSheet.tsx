@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { TargetDayList } from './TargetDayList';
-import { VisitSheet } from './VisitSheet';
 import { Banner } from '@/components/ui/Banner';
 import { useI18n } from '@/context/I18nContext';
 import type { LocalDate } from '@/domain/dates';
 import type { UnplannedVisit, WeekProposal } from '@/domain/week/proposal';
 import { addUnplannedVisit, listTargetDays } from '@/domain/week/proposalEdits';
+import { TargetDayList } from './TargetDayList';
+import { VisitSheet } from './VisitSheet';
 
 interface Props {
   proposal: WeekProposal;

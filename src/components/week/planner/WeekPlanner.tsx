@@ -1,7 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { PlannerSetup } from './PlannerSetup';
-import { ProposalReview } from './ProposalReview';
 import { RouteMap } from '@/components/routes/RouteMap';
 import { RouteMapLayout } from '@/components/routes/RouteMapLayout';
 import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
@@ -14,6 +12,8 @@ import type { WeekProposal } from '@/domain/week/proposal';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { usePlannerRecords } from '@/hooks/useWeekSetup';
 import { isBackAction } from '@/navigation/backActions';
+import { PlannerSetup } from './PlannerSetup';
+import { ProposalReview } from './ProposalReview';
 
 interface Props {
   firstDate: LocalDate;

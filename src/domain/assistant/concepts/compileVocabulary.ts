@@ -1,7 +1,7 @@
 import { escapeRegExp, memoize } from 'es-toolkit';
+import { normalizeText } from '@/domain/text';
 import { NUMERAL_PATTERN } from '../text/numerals';
 import type { Concept, Vocabulary } from '../vocabulary/vocabulary';
-import { normalizeText } from '@/domain/text';
 
 interface CompiledConcept {
   concept: Concept;

@@ -1,11 +1,11 @@
 import { sortBy, sumBy, uniqBy } from 'es-toolkit';
+import type { Language } from '@/domain/languages';
 import { parseNumeral } from '../text/numerals';
 import { getLength, isInsideLonger, overlapsAny, type Span, type TextSpan } from '../text/spans';
 import { isCjk, isOneEditApart } from '../text/words';
 import { VOCABULARIES } from '../vocabulary';
 import type { Concept, Vocabulary } from '../vocabulary/vocabulary';
 import { compileVocabulary } from './compileVocabulary';
-import type { Language } from '@/domain/languages';
 
 export interface ConceptMatch extends Span {
   concept: Concept;

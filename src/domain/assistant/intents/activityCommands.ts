@@ -1,4 +1,6 @@
 import { endOfDay } from 'date-fns';
+import { ACTIVITY_TYPES, type ActivityType } from '@/domain/activities/activity';
+import { parseLocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
 import {
   type Analysis,
   hasConcept,
@@ -12,8 +14,6 @@ import { getDate } from '../values/findDates';
 import type { DateMatch } from '../values/relativeDates';
 import { readEmbeddedNote, readSeparatedNote, readTask } from './readNote';
 import type { NotedCommand } from './splitNote';
-import { ACTIVITY_TYPES, type ActivityType } from '@/domain/activities/activity';
-import { parseLocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
 
 export function buildLogActivity(
   analysis: Analysis,

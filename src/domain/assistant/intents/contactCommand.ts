@@ -1,3 +1,8 @@
+import type { Address } from '@/domain/contacts/address';
+import { findCountryCode } from '@/domain/fileImport/values/countries';
+import { splitAddress } from '@/domain/fileImport/values/splitAddress';
+import { splitFullName } from '@/domain/fileImport/values/splitFullName';
+import { MAX_TEXT_LENGTH } from '@/domain/records';
 import type { Analysis } from '../analysis';
 import type { Command } from '../command';
 import { findConcepts } from '../concepts/findConcepts';
@@ -6,11 +11,6 @@ import { maskSpans } from '../text/spans';
 import { findEmails, findPhones } from '../values/channels';
 import { findContactFields } from '../values/contactFields';
 import { readSpan } from '../values/freeText';
-import type { Address } from '@/domain/contacts/address';
-import { findCountryCode } from '@/domain/fileImport/values/countries';
-import { splitAddress } from '@/domain/fileImport/values/splitAddress';
-import { splitFullName } from '@/domain/fileImport/values/splitFullName';
-import { MAX_TEXT_LENGTH } from '@/domain/records';
 
 export function buildCreateContact({ text, vocabulary }: Analysis): Command<'createContact'> {
   const emails = findEmails(text.normalized);

@@ -1,4 +1,6 @@
 import { compact, maxBy, partition } from 'es-toolkit';
+import { MAX_TEXT_LENGTH } from '@/domain/records';
+import { truncateText } from '@/domain/text';
 import { type Analysis, hasConcept, listConcepts, listMentions } from '../analysis';
 import type { Command } from '../command';
 import { RANKS } from '../names/findMentions';
@@ -10,8 +12,6 @@ import { getDate } from '../values/findDates';
 import { findQuotation, listSegments, readSpan } from '../values/freeText';
 import { readSeparatedNote } from './readNote';
 import type { NotedCommand } from './splitNote';
-import { MAX_TEXT_LENGTH } from '@/domain/records';
-import { truncateText } from '@/domain/text';
 
 /** A smaller number without a currency is a quantity in the title, as in "20 scanners". */
 const MIN_BARE_VALUE = 100;

@@ -1,4 +1,6 @@
 import { minBy } from 'es-toolkit';
+import { ACTIVITY_TYPES } from '@/domain/activities/activity';
+import { toLocalDate } from '@/domain/dates';
 import {
   type Analysis,
   hasConcept,
@@ -19,8 +21,6 @@ import { getDate } from '../values/findDates';
 import type { Concept } from '../vocabulary/vocabulary';
 import { type Evidence, INTENT_RULES } from './intentRules';
 import { listStops } from './routeCommand';
-import { ACTIVITY_TYPES } from '@/domain/activities/activity';
-import { toLocalDate } from '@/domain/dates';
 
 export function detectIntent(analysis: Analysis): Intent | null {
   if (hasConcept(analysis, 'negation')) {

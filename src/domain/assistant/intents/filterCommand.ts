@@ -1,10 +1,10 @@
 import { uniq } from 'es-toolkit';
+import { countActiveCriteria, type ValueRange } from '@/domain/filters/recordFilter';
 import { type Analysis, hasConcept } from '../analysis';
 import type { Command } from '../command';
 import { listLabels, listStageLabels } from '../names/resolveLabels';
 import { overlapsAny } from '../text/spans';
 import { findAmounts } from '../values/findAmounts';
-import { countActiveCriteria, type ValueRange } from '@/domain/filters/recordFilter';
 
 export function buildFilterMap(analysis: Analysis): Command<'filterMap'> {
   const allStages = listStageLabels(analysis);

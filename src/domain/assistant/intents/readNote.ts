@@ -1,10 +1,10 @@
 import { maxBy } from 'es-toolkit';
+import { MAX_NOTE_LENGTH } from '@/domain/activities/activity';
 import { type Analysis, listConcepts, listMentions, listUnknownWords } from '../analysis';
 import { RANKS } from '../names/findMentions';
 import { getLength, overlapsAny, type Span } from '../text/spans';
 import { findQuotation, listSegments, readSpan, trimSpan } from '../values/freeText';
 import type { NotedCommand } from './splitNote';
-import { MAX_NOTE_LENGTH } from '@/domain/activities/activity';
 
 /** Reads the note after its separator, without a closing date or verb that belongs to the command. */
 export function readSeparatedNote(analysis: Analysis, { note, isVerbatim }: NotedCommand): string {

@@ -1,11 +1,11 @@
 import { intersection, uniq } from 'es-toolkit';
+import { toLocalDate } from '@/domain/dates';
 import { type Analysis, hasConcept, listMentions } from '../analysis';
 import type { Command } from '../command';
 import { type Mention, RANKS } from '../names/findMentions';
 import { listMentionedContactIds, resolveContact } from '../names/resolveTarget';
 import { isProperNoun } from '../text/commandText';
 import { getDate } from '../values/findDates';
-import { toLocalDate } from '@/domain/dates';
 
 export function buildPlanRoute(analysis: Analysis): Command<'planRoute'> {
   const stops = listStops(analysis).map((group) => resolveContact(analysis, group));

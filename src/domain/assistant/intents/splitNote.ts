@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 import {
   type Analysis,
   hasConcept,
@@ -12,7 +13,6 @@ import { RANKS } from '../names/findMentions';
 import { getOriginalText, isProperNoun } from '../text/commandText';
 import { findSpans, getLength, overlapsAny, type Span } from '../text/spans';
 import { detectIntent } from './detectIntent';
-import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 
 /** A command whose ending is free text, in which names and negations have no effect. */
 export interface NotedCommand {

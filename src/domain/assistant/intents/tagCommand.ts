@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit';
+import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
 import {
   type Analysis,
   hasConcept,
@@ -12,7 +13,6 @@ import { listLabels } from '../names/resolveLabels';
 import { listMentionedContactIds, resolveContact, resolveDeal } from '../names/resolveTarget';
 import { containsSpan, getGap, overlapsAny, type Span } from '../text/spans';
 import { findQuotation, listSegments, readSpan } from '../values/freeText';
-import { MAX_TAG_NAME_LENGTH } from '@/domain/tags/tag';
 
 export function buildAddTag(analysis: Analysis): Command<'addTag'> {
   const target = isDealTargeted(analysis) ? resolveDeal(analysis) : resolveContact(analysis);

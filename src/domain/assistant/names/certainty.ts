@@ -1,3 +1,4 @@
+import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 import { type Analysis, listConcepts, listMentions } from '../analysis';
 import type { ConceptMatch } from '../concepts/findConcepts';
 import {
@@ -9,7 +10,6 @@ import {
 import { getGap, getLength, maskSpans, type TextSpan } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
 import { type Mention, RANKS } from './findMentions';
-import { ACTIVITY_TYPES } from '@/domain/activities/activity';
 
 /** Two characters of one script. Hiragana is left out, because it spells the grammar. */
 const SAME_SCRIPT_PAIR = /^([\u3400-\u9fff]{2}|[\u30a1-\u30fc]{2}|[\uac00-\ud7af]{2})$/;

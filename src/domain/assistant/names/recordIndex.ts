@@ -1,10 +1,10 @@
 import { compact, range, sortBy, uniq } from 'es-toolkit';
-import { isCjk, splitWords } from '../text/words';
 import type { Contact, ContactName } from '@/domain/contacts/contact';
 import type { Deal } from '@/domain/deals/deal';
 import type { Stage } from '@/domain/stages/stage';
 import type { Tag } from '@/domain/tags/tag';
 import { normalizeText } from '@/domain/text';
+import { isCjk, splitWords } from '../text/words';
 
 export type IndexedContact = ContactName & Pick<Contact, 'id'>;
 export type IndexedDeal = Pick<Deal, 'id' | 'contactId' | 'title' | 'stageId' | 'status'>;

@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
+import { normalizeText } from '@/domain/text';
 import { type Analysis, listConcepts, listMentions } from '../analysis';
 import { findConcepts } from '../concepts/findConcepts';
 import { overlapsAny, type Span } from '../text/spans';
 import { VOCABULARIES } from '../vocabulary';
-import { normalizeText } from '@/domain/text';
 
 /** A stage or a tag in the text. */
 export interface Label extends Span {

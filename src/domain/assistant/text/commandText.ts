@@ -1,5 +1,5 @@
-import type { Span } from './spans';
 import { normalizeText } from '@/domain/text';
+import type { Span } from './spans';
 
 const SENTENCE_START = /^[¿¡]?$|[!?] [¿¡]?$/;
 

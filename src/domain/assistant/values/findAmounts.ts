@@ -1,13 +1,13 @@
 import { sortBy } from 'es-toolkit';
+import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
+import { findCurrency } from '@/domain/fileImport/values/moneyText';
+import { fromCents, toCents } from '@/domain/money/cents';
+import { COMMON_CURRENCY_CODES } from '@/domain/money/currencies';
 import { type Analysis, listConcepts } from '../analysis';
 import { RANKS } from '../names/findMentions';
 import { NUMERAL_PATTERN, parseNumeral } from '../text/numerals';
 import { findSpans, getGap, maskSpans, type Span } from '../text/spans';
 import { CURRENCIES } from '../vocabulary/vocabulary';
-import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
-import { findCurrency } from '@/domain/fileImport/values/moneyText';
-import { fromCents, toCents } from '@/domain/money/cents';
-import { COMMON_CURRENCY_CODES } from '@/domain/money/currencies';
 
 export interface Amount extends Span {
   value: number;

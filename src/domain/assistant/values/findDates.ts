@@ -1,11 +1,11 @@
 import type { ParsedComponents } from 'chrono-node';
 import { addYears, differenceInCalendarDays, set } from 'date-fns';
 import { sortBy } from 'es-toolkit';
+import { type LocalDate, type LocalTime, toLocalDate, toLocalTime } from '@/domain/dates';
+import { normalizeText } from '@/domain/text';
 import { type Analysis, hasConcept, listConcepts } from '../analysis';
 import { findSpans, maskSpans, overlapsAny } from '../text/spans';
 import { type DateMatch, findDaysOfMonth, findRelativeDates, type Tense } from './relativeDates';
-import { type LocalDate, type LocalTime, toLocalDate, toLocalTime } from '@/domain/dates';
-import { normalizeText } from '@/domain/text';
 
 /** "14h30" and "20.1.", which chrono-node does not read in every language that uses them. */
 const HOUR_AND_MINUTE = /\b([01]?\d|2[0-3])h([0-5]\d)?\b/g;

@@ -1,8 +1,8 @@
+import { truncateText } from '@/domain/text';
 import { type Analysis, listConcepts } from '../analysis';
 import { type CommandText, getOriginalText, isProperNoun } from '../text/commandText';
 import { findSpans, getLength, MASK, maskSpans, type Span } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
-import { truncateText } from '@/domain/text';
 
 type TextAnalysis = Pick<Analysis, 'text' | 'concepts'>;
 

@@ -1,9 +1,9 @@
 import { addDays, addMonths, addWeeks, endOfMonth, getISODay, setDate, setISODay } from 'date-fns';
+import type { LocalTime } from '@/domain/dates';
 import { type Analysis, listConcepts } from '../analysis';
 import type { ConceptMatch } from '../concepts/findConcepts';
 import { getGap, overlapsAny, type Span } from '../text/spans';
 import { type Concept, WEEKDAYS } from '../vocabulary/vocabulary';
-import type { LocalTime } from '@/domain/dates';
 
 export type Tense = 'past' | 'future';
 

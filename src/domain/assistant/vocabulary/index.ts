@@ -1,3 +1,4 @@
+import type { Language } from '@/domain/languages';
 import { de } from './de';
 import { en } from './en';
 import { es } from './es';
@@ -9,7 +10,6 @@ import { nl } from './nl';
 import { pt } from './pt';
 import type { Vocabulary } from './vocabulary';
 import { zh } from './zh';
-import type { Language } from '@/domain/languages';
 
 export const VOCABULARIES: Record<Language, Vocabulary> = {
   en,

@@ -1,7 +1,7 @@
 import type { Chrono } from 'chrono-node';
-import type { Intent } from '../command';
 import type { ActivityType } from '@/domain/activities/activity';
 import type { DefaultStageKey } from '@/domain/stages/defaultStages';
+import type { Intent } from '../command';
 
 export const WEEKDAYS = [
   'monday',

@@ -1,9 +1,9 @@
+import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
+import { addActivity, createTestStore } from '@dev/testing/testStore';
 import { openDatabase } from '../openDatabase';
 import { findRecord } from '../recordReads';
 import { ADD_VISIT_INTERVAL } from './addVisitInterval';
 import { MIGRATIONS } from '.';
-import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
-import { addActivity, createTestStore } from '@dev/testing/testStore';
 
 const INSERT_CONTACT = `INSERT INTO contacts (workspace_id, id, created_at, updated_at, updated_by,
     deleted, first_name, last_name, phones, emails, tag_ids, owner_id, search_text, name_sort_key)

@@ -1,15 +1,15 @@
-import { ENTITY_NAMES } from '../entityTables';
-import { openDatabase } from '../openDatabase';
-import { listRecords } from '../recordReads';
-import { createWorkspaceStore } from '../workspaceStore';
-import { CREATE_PHOTO_TABLES } from './createPhotoTables';
-import { MIGRATIONS } from '.';
 import type { SqlConnection } from '@/services/device/sqlite';
 import { listPendingOps } from '@/services/sync/opQueue';
 import { claimWorkspace } from '@/services/sync/workspaceClaim';
 import { createFakePhotoStorage } from '@dev/fakes/fakePhotoStorage';
 import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 import { addPhoto, buildJpeg, readJpegs } from '@dev/testing/testPhotos';
+import { ENTITY_NAMES } from '../entityTables';
+import { openDatabase } from '../openDatabase';
+import { listRecords } from '../recordReads';
+import { createWorkspaceStore } from '../workspaceStore';
+import { CREATE_PHOTO_TABLES } from './createPhotoTables';
+import { MIGRATIONS } from '.';
 
 const TIME = "'2027-01-08T09:00:00.000Z'";
 

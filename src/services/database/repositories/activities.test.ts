@@ -1,10 +1,10 @@
+import { getLinkedRecord } from '@/domain/activities/activity';
+import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import { deleteRecords } from '../recordWrites';
 import type { WorkspaceStore } from '../workspaceStore';
 import { deleteActivity, updateActivity } from './activities';
 import { listOpenFollowUps, listTimeline } from './activityList';
 import { deleteContacts } from './contacts';
-import { getLinkedRecord } from '@/domain/activities/activity';
-import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 const LIMIT = 10;
 

@@ -1,6 +1,6 @@
+import type { Activity, ActivityFields } from '@/domain/activities/activity';
 import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { Activity, ActivityFields } from '@/domain/activities/activity';
 
 export type NewActivity = Pick<ActivityFields, 'contactId' | 'type'> & Partial<ActivityFields>;
 

@@ -1,3 +1,5 @@
+import { parseLocalDate } from '@/domain/dates';
+import { addActivity, createTestStore } from '@dev/testing/testStore';
 import { deleteRecords } from '../recordWrites';
 import { members } from '../schema/workspaces';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -6,8 +8,6 @@ import {
   getActivityInsights,
   listFigureActivities,
 } from './activityInsights';
-import { parseLocalDate } from '@/domain/dates';
-import { addActivity, createTestStore } from '@dev/testing/testStore';
 
 const SUNDAY = 0;
 const MONDAY = 1;

@@ -1,11 +1,5 @@
 import { addMinutes, type Day, startOfMinute } from 'date-fns';
 import { and, count, desc, eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
-import type { Page } from '../paging';
-import { activities } from '../schema/activities';
-import type { WorkspaceStore } from '../workspaceStore';
-import { countActivities, isCountedActivity, listActivities } from './activityList';
-import { toInstantRange } from './dateRangeCondition';
-import { listMembers } from './members';
 import type { ActivitySummary } from '@/domain/activities/activity';
 import {
   type ActivityCriteria,
@@ -14,6 +8,12 @@ import {
 } from '@/domain/insights/activityCounts';
 import { splitIntoWeeks } from '@/domain/insights/periods';
 import type { Instant } from '@/domain/records';
+import type { Page } from '../paging';
+import { activities } from '../schema/activities';
+import type { WorkspaceStore } from '../workspaceStore';
+import { countActivities, isCountedActivity, listActivities } from './activityList';
+import { toInstantRange } from './dateRangeCondition';
+import { listMembers } from './members';
 
 export async function getActivityInsights(
   store: WorkspaceStore,

@@ -1,5 +1,8 @@
 import { and, asc, desc, eq, getTableColumns, notInArray, type SQL, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
+import type { ActivitySummary } from '@/domain/activities/activity';
+import { type FollowUp, hasFollowUp } from '@/domain/activities/followUps';
+import type { LocalDate } from '@/domain/dates';
 import { isActiveRecord, isInWorkspace } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { activities } from '../schema/activities';
@@ -7,9 +10,6 @@ import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
 import { isInDateRange } from './dateRangeCondition';
-import type { ActivitySummary } from '@/domain/activities/activity';
-import { type FollowUp, hasFollowUp } from '@/domain/activities/followUps';
-import type { LocalDate } from '@/domain/dates';
 
 /** The activities of a deal, or without `dealId`, all activities of a contact. */
 export interface ActivityScope {

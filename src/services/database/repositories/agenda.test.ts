@@ -1,10 +1,10 @@
 import { mapValues } from 'es-toolkit';
-import type { WorkspaceStore } from '../workspaceStore';
-import { countRecentActivities, loadAgenda } from './agenda';
-import { deleteContacts } from './contacts';
 import { parseLocalDate } from '@/domain/dates';
 import { type AgendaScope, INITIAL_SECTION_LIMITS } from '@/domain/today/agenda';
 import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
+import type { WorkspaceStore } from '../workspaceStore';
+import { countRecentActivities, loadAgenda } from './agenda';
+import { deleteContacts } from './contacts';
 
 const TODAY = '2027-01-12';
 const NO_ITEMS = { overdue: 0, dueToday: 0, upcoming: 0, appointments: 0, dueVisits: 0, deals: 0 };

@@ -1,4 +1,8 @@
 import { and, asc, desc, eq, gt, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import type { ActivitySummary, DateCount } from '@/domain/activities/activity';
+import type { FollowUp } from '@/domain/activities/followUps';
+import { type AgendaFilter, listRecentDates, type SectionLimits } from '@/domain/today/agenda';
+import type { DueContact } from '@/domain/visits/dueDate';
 import { isOneOf } from '../conditions';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
@@ -14,10 +18,6 @@ import {
 } from './activityList';
 import { type DealSummary, isIdleDeal, isVisibleDeal, listDealSummaries } from './dealSummaries';
 import { joinContacts, listDueContactRows } from './dueContacts';
-import type { ActivitySummary, DateCount } from '@/domain/activities/activity';
-import type { FollowUp } from '@/domain/activities/followUps';
-import { type AgendaFilter, listRecentDates, type SectionLimits } from '@/domain/today/agenda';
-import type { DueContact } from '@/domain/visits/dueDate';
 
 export interface AgendaSection<Item> {
   /** The first items, up to the section's limit. */

@@ -1,7 +1,7 @@
-import { loadRecordIndex, previewVisitRoute } from './assistantRecords';
-import { deleteContacts } from './contacts';
 import { addLocalDays, parseLocalDate, toLocalDate } from '@/domain/dates';
 import { addActivity, addDeal, createTestStore } from '@dev/testing/testStore';
+import { loadRecordIndex, previewVisitRoute } from './assistantRecords';
+import { deleteContacts } from './contacts';
 
 it('indexes only the deals of active contacts', async () => {
   const store = await createTestStore();

@@ -1,9 +1,3 @@
-import { readRecordBatches } from '../recordBatches';
-import type { WorkspaceStore } from '../workspaceStore';
-import { listOwnRoutePlans } from './routePlans';
-import { listVisits } from './routeVisits';
-import { listStages } from './stages';
-import { listTags } from './tags';
 import { isPlanned } from '@/domain/activities/activity';
 import type { VisitRoutePreview } from '@/domain/assistant/conversation';
 import {
@@ -13,6 +7,12 @@ import {
   type RecordIndex,
 } from '@/domain/assistant/names/recordIndex';
 import type { LocalDate } from '@/domain/dates';
+import { readRecordBatches } from '../recordBatches';
+import type { WorkspaceStore } from '../workspaceStore';
+import { listOwnRoutePlans } from './routePlans';
+import { listVisits } from './routeVisits';
+import { listStages } from './stages';
+import { listTags } from './tags';
 
 /** Indexes one batch per query, so the interface handles input while the next batch is read. */
 export async function loadRecordIndex(store: WorkspaceStore): Promise<RecordIndex> {

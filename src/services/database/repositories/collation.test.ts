@@ -1,6 +1,6 @@
+import { addContact, createTestStore } from '@dev/testing/testStore';
 import { setSortLanguage } from './collation';
 import { listContacts } from './contactList';
-import { addContact, createTestStore } from '@dev/testing/testStore';
 
 let store;
 

@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
+import type { Language } from '@/domain/languages';
 import { getSortLanguage, storeRecords } from '../entityTables';
 import { collation } from '../schema/collation';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { Language } from '@/domain/languages';
 
 // ASCII text has the same sort key in every language.
 const HAS_NON_ASCII_TEXT = sql`concat(${contacts.firstName}, ${contacts.lastName},

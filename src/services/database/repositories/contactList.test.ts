@@ -1,7 +1,7 @@
+import { addContact, addDeal, buildAddress, createTestStore } from '@dev/testing/testStore';
 import { listContacts } from './contactList';
 import { deleteContacts } from './contacts';
 import { listStages } from './stages';
-import { addContact, addDeal, buildAddress, createTestStore } from '@dev/testing/testStore';
 
 let store;
 

@@ -1,9 +1,9 @@
 import { and, desc, type SQL, sql } from 'drizzle-orm';
+import type { Contact, ContactName } from '@/domain/contacts/contact';
 import { hasAnyTag, isActiveRecord, isOneOf, matchesSearch } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { Contact, ContactName } from '@/domain/contacts/contact';
 
 export const CONTACT_SORT_ORDERS = ['name', 'company', 'city', 'newest', 'updated'] as const;
 export type ContactSortOrder = (typeof CONTACT_SORT_ORDERS)[number];

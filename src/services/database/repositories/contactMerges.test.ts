@@ -1,12 +1,4 @@
 import { omit } from 'es-toolkit';
-import { ENTITY_NAMES } from '../entityTables';
-import { findRecord, listRecords } from '../recordReads';
-import { createRecord, deleteRecords } from '../recordWrites';
-import type { WorkspaceStore } from '../workspaceStore';
-import { mergeContacts, previewMerge, undoMerge } from './contactMerges';
-import { setManualPosition } from './contactPositions';
-import { deleteContacts } from './contacts';
-import { findWriteBackLink } from './deviceLinks';
 import type { MergeField } from '@/domain/duplicates/mergeRules';
 import { buildRouteFields, buildStop, toStoredStops } from '@/domain/routes/route';
 import { listDuplicatePairs } from '@/services/duplicates/listDuplicatePairs';
@@ -18,6 +10,14 @@ import {
   buildAddress,
   createTestStore,
 } from '@dev/testing/testStore';
+import { ENTITY_NAMES } from '../entityTables';
+import { findRecord, listRecords } from '../recordReads';
+import { createRecord, deleteRecords } from '../recordWrites';
+import type { WorkspaceStore } from '../workspaceStore';
+import { mergeContacts, previewMerge, undoMerge } from './contactMerges';
+import { setManualPosition } from './contactPositions';
+import { deleteContacts } from './contacts';
+import { findWriteBackLink } from './deviceLinks';
 
 let store: WorkspaceStore;
 let targetId: string;

@@ -1,4 +1,9 @@
 import { omit, pick } from 'es-toolkit';
+import type { Contact, ContactFields } from '@/domain/contacts/contact';
+import { POSITION_FIELDS } from '@/domain/contacts/position';
+import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
+import { buildMergedFields, type MergeField } from '@/domain/duplicates/mergeRules';
+import type { Route } from '@/domain/routes/route';
 import { findRecord } from '../recordReads';
 import { deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
@@ -11,11 +16,6 @@ import {
   moveDeviceLinks,
   moveStops,
 } from './mergeReferences';
-import type { Contact, ContactFields } from '@/domain/contacts/contact';
-import { POSITION_FIELDS } from '@/domain/contacts/position';
-import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
-import { buildMergedFields, type MergeField } from '@/domain/duplicates/mergeRules';
-import type { Route } from '@/domain/routes/route';
 
 export interface MergePreview {
   /** The contact that remains. */

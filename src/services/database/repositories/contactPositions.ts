@@ -1,9 +1,4 @@
 import { and, desc, eq, isNull } from 'drizzle-orm';
-import { isActiveRecord } from '../conditions';
-import type { Page } from '../paging';
-import { updateRecords } from '../recordWrites';
-import { contacts } from '../schema/contacts';
-import type { WorkspaceStore } from '../workspaceStore';
 import { type Address, isSameLocation } from '@/domain/contacts/address';
 import type { Contact } from '@/domain/contacts/contact';
 import {
@@ -13,6 +8,11 @@ import {
   type GeocodeMatch,
 } from '@/domain/contacts/position';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { isActiveRecord } from '../conditions';
+import type { Page } from '../paging';
+import { updateRecords } from '../recordWrites';
+import { contacts } from '../schema/contacts';
+import type { WorkspaceStore } from '../workspaceStore';
 
 export interface PendingAddress {
   contactId: string;

@@ -1,12 +1,12 @@
-import { findRecord } from '../recordReads';
-import { mergeContacts } from './contactMerges';
-import { getContactVisits, restoreVisitIntervals, setVisitInterval } from './contactVisits';
-import { createRoute } from './routes';
 import { addLocalDays } from '@/domain/dates';
 import { buildStop } from '@/domain/routes/route';
 import { ROUTE_DATE } from '@dev/testing/testRoutes';
 import { addContact } from '@dev/testing/testStore';
 import { addRegularContact, addVisit, createMorningStore } from '@dev/testing/testVisits';
+import { findRecord } from '../recordReads';
+import { mergeContacts } from './contactMerges';
+import { getContactVisits, restoreVisitIntervals, setVisitInterval } from './contactVisits';
+import { createRoute } from './routes';
 
 let store;
 let contactId: string;

@@ -1,14 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
+import type { Contact } from '@/domain/contacts/contact';
+import { type LocalDate, toLocalDate } from '@/domain/dates';
+import type { Instant } from '@/domain/records';
 import { isActiveRecord } from '../conditions';
 import { getRecordsById } from '../recordReads';
 import { updateRecords } from '../recordWrites';
 import { activities } from '../schema/activities';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { selectPlannedStops } from './dueContacts';
-import type { Contact } from '@/domain/contacts/contact';
-import { type LocalDate, toLocalDate } from '@/domain/dates';
-import type { Instant } from '@/domain/records';
 
 export interface ContactVisits {
   lastVisitAt: Instant | null;

@@ -1,8 +1,8 @@
+import { buildGeocodedPosition, isManualPinOutdated } from '@/domain/contacts/position';
+import { addContact, buildAddress, createTestStore } from '@dev/testing/testStore';
 import { findRecord } from '../recordReads';
 import { setManualPosition } from './contactPositions';
 import { updateContact } from './contacts';
-import { buildGeocodedPosition, isManualPinOutdated } from '@/domain/contacts/position';
-import { addContact, buildAddress, createTestStore } from '@dev/testing/testStore';
 
 const address = buildAddress();
 const geocoded = buildGeocodedPosition(address, { lat: 52.5, lng: 13.4, precision: 'address' });

@@ -1,12 +1,12 @@
 import { and } from 'drizzle-orm';
+import type { Contact, ContactDetails, ContactFields } from '@/domain/contacts/contact';
+import { buildInitialPosition, getPositionChanges } from '@/domain/contacts/position';
 import { isActiveRecord, isOneOf } from '../conditions';
 import { getRecordsById } from '../recordReads';
 import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
 import { activities } from '../schema/activities';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { Contact, ContactDetails, ContactFields } from '@/domain/contacts/contact';
-import { buildInitialPosition, getPositionChanges } from '@/domain/contacts/position';
 
 export type NewContact = ContactDetails & Partial<ContactFields>;
 

@@ -1,4 +1,8 @@
 import { sumBy } from 'es-toolkit';
+import { parseLocalDate } from '@/domain/dates';
+import type { DealFields } from '@/domain/deals/deal';
+import { getStageByName } from '@dev/testing/testStages';
+import { addDeal, createTestStore } from '@dev/testing/testStore';
 import { deleteRecords } from '../recordWrites';
 import type { WorkspaceStore } from '../workspaceStore';
 import {
@@ -8,10 +12,6 @@ import {
   listFigureDeals,
 } from './dealInsights';
 import { getInsightSources } from './insightSources';
-import { parseLocalDate } from '@/domain/dates';
-import type { DealFields } from '@/domain/deals/deal';
-import { getStageByName } from '@dev/testing/testStages';
-import { addDeal, createTestStore } from '@dev/testing/testStore';
 
 const SCOPE = { currency: 'EUR', ownerId: null, today: '2027-01-12' };
 const DECEMBER = { firstDate: '2026-12-01', lastDate: '2026-12-31' };

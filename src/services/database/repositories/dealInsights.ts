@@ -1,14 +1,5 @@
 import { and, count, desc, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
-import { isOneOf } from '../conditions';
-import type { Page } from '../paging';
-import { contacts } from '../schema/contacts';
-import { deals } from '../schema/deals';
-import type { WorkspaceStore } from '../workspaceStore';
-import { isInDateRange } from './dateRangeCondition';
-import { type DealSummary, isVisibleDeal, listDealSummaries } from './dealSummaries';
-import { selectColumnId } from './pipeline';
-import { listStages } from './stages';
 import type { LocalDate } from '@/domain/dates';
 import {
   buildClosedDealInsights,
@@ -29,6 +20,15 @@ import {
   type OpenDealInsights,
 } from '@/domain/insights/openDeals';
 import type { DateRange } from '@/domain/insights/periods';
+import { isOneOf } from '../conditions';
+import type { Page } from '../paging';
+import { contacts } from '../schema/contacts';
+import { deals } from '../schema/deals';
+import type { WorkspaceStore } from '../workspaceStore';
+import { isInDateRange } from './dateRangeCondition';
+import { type DealSummary, isVisibleDeal, listDealSummaries } from './dealSummaries';
+import { selectColumnId } from './pipeline';
+import { listStages } from './stages';
 
 export async function getOpenDealInsights(
   store: WorkspaceStore,

@@ -1,11 +1,11 @@
-import { deleteRecords } from '../recordWrites';
-import type { WorkspaceStore } from '../workspaceStore';
-import { isIdleDeal, listDealSummaries } from './dealSummaries';
 import type { ActivityFields } from '@/domain/activities/activity';
 import { parseLocalDate } from '@/domain/dates';
 import type { Deal } from '@/domain/deals/deal';
 import { getFollowUpStatus } from '@/domain/deals/followUpStatus';
 import { addActivity, addDeal, createTestStore } from '@dev/testing/testStore';
+import { deleteRecords } from '../recordWrites';
+import type { WorkspaceStore } from '../workspaceStore';
+import { isIdleDeal, listDealSummaries } from './dealSummaries';
 
 let store: WorkspaceStore;
 let deal: Deal;

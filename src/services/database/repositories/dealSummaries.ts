@@ -1,13 +1,13 @@
 import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { ContactName } from '@/domain/contacts/contact';
+import type { LocalDate } from '@/domain/dates';
+import type { DealFields } from '@/domain/deals/deal';
+import { type DealActivityDates, getIdleCutoff } from '@/domain/deals/followUpStatus';
 import { isActiveRecord, matchesSearch } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { ContactName } from '@/domain/contacts/contact';
-import type { LocalDate } from '@/domain/dates';
-import type { DealFields } from '@/domain/deals/deal';
-import { type DealActivityDates, getIdleCutoff } from '@/domain/deals/followUpStatus';
 
 /** What a card or a list row shows about a deal. */
 export interface DealSummary extends Omit<DealFields, 'tagIds'>, DealActivityDates {

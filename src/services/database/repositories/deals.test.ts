@@ -1,4 +1,7 @@
 import fc from 'fast-check';
+import { resolveStage } from '@/domain/stages/stage';
+import { getStageByName } from '@dev/testing/testStages';
+import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import { findRecord } from '../recordReads';
 import type { WorkspaceStore } from '../workspaceStore';
 import { deleteContacts } from './contacts';
@@ -12,9 +15,6 @@ import {
   updateDeal,
 } from './deals';
 import { listStages } from './stages';
-import { resolveStage } from '@/domain/stages/stage';
-import { getStageByName } from '@dev/testing/testStages';
-import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 const CURRENT_TIME = '2027-03-01T10:00:00.000Z';
 

@@ -1,14 +1,5 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
-import { getCorrectedTime } from '../commitChanges';
-import { listActiveRecords, listRecords } from '../recordReads';
-import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
-import { activities } from '../schema/activities';
-import { contacts } from '../schema/contacts';
-import { deals } from '../schema/deals';
-import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { isVisibleDeal } from './dealSummaries';
-import { listStages } from './stages';
 import type { Deal, DealFields } from '@/domain/deals/deal';
 import {
   CLOSED_PROBABILITIES,
@@ -19,6 +10,15 @@ import {
 } from '@/domain/deals/transitions';
 import { resolveStage, type Stage } from '@/domain/stages/stage';
 import { applyTagEdit } from '@/domain/tags/tagRules';
+import { getCorrectedTime } from '../commitChanges';
+import { listActiveRecords, listRecords } from '../recordReads';
+import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
+import { activities } from '../schema/activities';
+import { contacts } from '../schema/contacts';
+import { deals } from '../schema/deals';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { isVisibleDeal } from './dealSummaries';
+import { listStages } from './stages';
 
 export type NewDeal = Pick<DealFields, 'contactId' | 'title' | 'currency'> & Partial<DealFields>;
 

@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { updateSyncState } from '@/services/sync/syncState';
+import { claimWorkspace } from '@/services/sync/workspaceClaim';
+import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import { findRecord, listRecords } from '../recordReads';
 import { deleteRecords } from '../recordWrites';
 import { listDeletedRecords } from './deletedRecords';
 import { purgeExpiredRecords } from './purge';
-import { updateSyncState } from '@/services/sync/syncState';
-import { claimWorkspace } from '@/services/sync/workspaceClaim';
-import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 let store;
 let contact;

@@ -1,13 +1,13 @@
 import { and, desc, eq, gte, type SQL, sql } from 'drizzle-orm';
 import { type SQLiteColumn, unionAll } from 'drizzle-orm/sqlite-core';
+import type { ActivityType } from '@/domain/activities/activity';
+import type { ContactName } from '@/domain/contacts/contact';
+import { countRemainingDays, getRetentionCutoff } from '@/domain/retention';
 import { getCorrectedTime } from '../commitChanges';
 import { isActiveRecord, isInWorkspace } from '../conditions';
 import { ENTITY_TABLES } from '../entityTables';
 import { FIRST_PAGE, type Page } from '../paging';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { ActivityType } from '@/domain/activities/activity';
-import type { ContactName } from '@/domain/contacts/contact';
-import { countRemainingDays, getRetentionCutoff } from '@/domain/retention';
 
 export type RestorableEntity = 'contact' | 'deal' | 'activity' | 'route';
 

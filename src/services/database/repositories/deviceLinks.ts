@@ -1,5 +1,6 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { omit, sortBy } from 'es-toolkit';
+import { type DeviceLink, listPendingFields } from '@/domain/deviceContacts/deviceLink';
 import { isActiveRecord, isInWorkspace } from '../conditions';
 import { findRecord } from '../recordReads';
 import { replaceRows } from '../replaceRows';
@@ -7,7 +8,6 @@ import { contacts } from '../schema/contacts';
 import { deviceLinks } from '../schema/deviceLinks';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { countGeocodeProgress, type GeocodeProgress } from './geocodeProgress';
-import { type DeviceLink, listPendingFields } from '@/domain/deviceContacts/deviceLink';
 
 /** Returns the links of `contactId`, or of all contacts, except those of deleted contacts. */
 export function listDeviceLinks(store: WorkspaceStore, contactId?: string): Promise<DeviceLink[]> {

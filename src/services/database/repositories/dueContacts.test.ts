@@ -1,14 +1,14 @@
-import { loadAgenda } from './agenda';
-import { deleteContacts } from './contacts';
-import { listDueContactRows } from './dueContacts';
-import { listRankedContacts } from './rankedContacts';
-import { createRoute } from './routes';
 import { addLocalDays } from '@/domain/dates';
 import { buildStop } from '@/domain/routes/route';
 import { INITIAL_SECTION_LIMITS } from '@/domain/today/agenda';
 import { ROUTE_DATE } from '@dev/testing/testRoutes';
 import { addActivity, addDeal } from '@dev/testing/testStore';
 import { addRegularContact, addVisit, createMorningStore } from '@dev/testing/testVisits';
+import { loadAgenda } from './agenda';
+import { deleteContacts } from './contacts';
+import { listDueContactRows } from './dueContacts';
+import { listRankedContacts } from './rankedContacts';
+import { createRoute } from './routes';
 
 let store;
 

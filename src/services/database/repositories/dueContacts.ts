@@ -1,13 +1,13 @@
 import { endOfDay } from 'date-fns';
 import { and, isNotNull, type SQL, sql } from 'drizzle-orm';
-import { isActiveRecord } from '../conditions';
-import { getRecordsById } from '../recordReads';
-import { contacts } from '../schema/contacts';
-import { getCurrentDate, type WorkspaceStore } from '../workspaceStore';
 import type { Contact } from '@/domain/contacts/contact';
 import { type LocalDate, parseLocalDate } from '@/domain/dates';
 import type { Instant } from '@/domain/records';
 import type { VisitHistory } from '@/domain/visits/dueDate';
+import { isActiveRecord } from '../conditions';
+import { getRecordsById } from '../recordReads';
+import { contacts } from '../schema/contacts';
+import { getCurrentDate, type WorkspaceStore } from '../workspaceStore';
 
 export interface DueContactRow
   extends Omit<VisitHistory, 'createdAt'>, Pick<Contact, 'id' | 'lat' | 'lng'> {

@@ -1,9 +1,9 @@
 import { and, count, desc, eq } from 'drizzle-orm';
+import type { ContactReference } from '@/domain/fileExport/csvColumns';
 import { isActiveRecord } from '../conditions';
 import { ENTITY_TABLES } from '../entityTables';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { ContactReference } from '@/domain/fileExport/csvColumns';
 
 /** Returns the fields by which a file refers to each contact, the newest contact first. */
 export function listContactReferences(

@@ -1,5 +1,7 @@
 import { and, eq, gte, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
+import type { RecordFilter } from '@/domain/filters/recordFilter';
 import { hasAnyTag, isActiveRecord } from '../conditions';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
@@ -7,8 +9,6 @@ import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
 import { IS_OPEN_FOLLOW_UP } from './activityList';
 import { isVisitDue } from './dueContacts';
-import { MAX_DEAL_VALUE } from '@/domain/deals/deal';
-import type { RecordFilter } from '@/domain/filters/recordFilter';
 
 /**
  * For a query on `contacts`. A tag may be on the contact or on one of its open deals, and one open

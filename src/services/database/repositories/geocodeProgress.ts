@@ -1,8 +1,8 @@
 import { and, count, inArray, type SQLWrapper } from 'drizzle-orm';
+import type { GeocodeStatus } from '@/domain/contacts/position';
 import { isActiveRecord } from '../conditions';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { GeocodeStatus } from '@/domain/contacts/position';
 
 export interface GeocodeProgress {
   placedCount: number;

@@ -1,5 +1,6 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
+import type { EntityFields, EntityRecord } from '@/domain/entities';
 import { hasAnyTag } from '../conditions';
 import { listActiveRecords } from '../recordReads';
 import { createRecords } from '../recordWrites';
@@ -9,7 +10,6 @@ import { deals } from '../schema/deals';
 import { importChanges } from '../schema/imports';
 import type { WorkspaceStore } from '../workspaceStore';
 import { countGeocodeProgress, type GeocodeProgress } from './geocodeProgress';
-import type { EntityFields, EntityRecord } from '@/domain/entities';
 
 export type ImportChange = Pick<
   typeof importChanges.$inferSelect,

@@ -1,11 +1,11 @@
 import { and, desc, eq, notInArray, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
+import { isWarning } from '@/domain/fileImport/importIssues';
+import { countOutcomes, type ImportCounts, type ImportRun } from '@/domain/fileImport/importRun';
 import { isInWorkspace } from '../conditions';
 import { importChanges, importRuns } from '../schema/imports';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { isWarning } from '@/domain/fileImport/importIssues';
-import { countOutcomes, type ImportCounts, type ImportRun } from '@/domain/fileImport/importRun';
 
 const RETAINED_RUN_COUNT = 5;
 const RETAINED_ISSUE_COUNT = 1000;

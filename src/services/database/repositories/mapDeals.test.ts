@@ -1,5 +1,5 @@
-import { countMapDeals, listMapDeals } from './mapDeals';
 import { addContact, addDeal, createTestStore } from '@dev/testing/testStore';
+import { countMapDeals, listMapDeals } from './mapDeals';
 
 test('a search may combine words of the title and of the contact', async () => {
   const store = await createTestStore();

@@ -1,7 +1,7 @@
+import type { Member } from '@/domain/workspaces/workspace';
 import { isInWorkspace } from '../conditions';
 import { formerMembers, members } from '../schema/workspaces';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { Member } from '@/domain/workspaces/workspace';
 
 /** A solo workspace has no members. */
 export function listMembers(store: WorkspaceStore): Promise<Member[]> {

@@ -1,14 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
+import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
+import { mergeStops } from '@/domain/duplicates/mergeRules';
+import type { EntityFields, EntityName } from '@/domain/entities';
+import type { Route } from '@/domain/routes/route';
 import { ENTITY_TABLES } from '../entityTables';
 import { listRecords } from '../recordReads';
 import { updateRecords } from '../recordWrites';
 import { routes } from '../schema/routes';
 import type { WorkspaceStore } from '../workspaceStore';
 import { listDeviceLinks, saveDeviceLinks } from './deviceLinks';
-import type { DeviceLink } from '@/domain/deviceContacts/deviceLink';
-import { mergeStops } from '@/domain/duplicates/mergeRules';
-import type { EntityFields, EntityName } from '@/domain/entities';
-import type { Route } from '@/domain/routes/route';
 
 /** The entities with a `contactId`. A new one fails to compile until a merge moves it too. */
 export type ChildEntityName = {

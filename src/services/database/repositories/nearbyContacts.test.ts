@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { computeDestinationPoint } from 'geolib';
-import { listNearbyContacts } from './nearbyContacts';
 import { EMPTY_FILTER } from '@/domain/filters/recordFilter';
 import { addContact, createTestStore } from '@dev/testing/testStore';
+import { listNearbyContacts } from './nearbyContacts';
 
 const BERLIN = { lat: 52.5, lng: 13.4 };
 

@@ -1,5 +1,9 @@
 import { and, between, ne, type SQL, sql } from 'drizzle-orm';
 import { toRad } from 'geolib';
+import type { ContactName } from '@/domain/contacts/contact';
+import type { RecordFilter } from '@/domain/filters/recordFilter';
+import { type Circle, METERS_PER_DEGREE } from '@/domain/geo/circle';
+import type { Coordinates } from '@/domain/geo/coordinates';
 import { isActiveRecord } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
@@ -7,10 +11,6 @@ import type { WorkspaceStore } from '../workspaceStore';
 import { MOST_ADVANCED_STAGE_ID } from './contactList';
 import { matchesContactFilter } from './filterConditions';
 import { POSITION_COLUMNS } from './pinRecords';
-import type { ContactName } from '@/domain/contacts/contact';
-import type { RecordFilter } from '@/domain/filters/recordFilter';
-import { type Circle, METERS_PER_DEGREE } from '@/domain/geo/circle';
-import type { Coordinates } from '@/domain/geo/coordinates';
 
 export interface NearbyQuery extends Circle {
   filter: RecordFilter;

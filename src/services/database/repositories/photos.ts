@@ -1,10 +1,10 @@
 import { and, asc, desc, eq, isNotNull, isNull, not, notExists, type SQL } from 'drizzle-orm';
+import type { LocalPhoto } from '@/domain/photos/photo';
 import { isActiveRecord, isInWorkspace, isOneOf } from '../conditions';
 import { deleteRecords, restoreRecords } from '../recordWrites';
 import { photoFiles, photos } from '../schema/photos';
 import { syncOps } from '../schema/syncOps';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { LocalPhoto } from '@/domain/photos/photo';
 
 const LOCAL_PHOTO_COLUMNS = {
   id: photos.id,

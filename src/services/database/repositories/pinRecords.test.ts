@@ -1,8 +1,8 @@
+import { EMPTY_FILTER } from '@/domain/filters/recordFilter';
+import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 import { deleteContacts } from './contacts';
 import { listContactPins, listDealPins } from './pinRecords';
 import { listStages } from './stages';
-import { EMPTY_FILTER } from '@/domain/filters/recordFilter';
-import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
 
 let store;
 let stageIds;

@@ -1,4 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { formatContactName } from '@/domain/contacts/names';
+import type { RecordFilter } from '@/domain/filters/recordFilter';
+import type { PinRecord } from '@/domain/map/pins';
 import { isActiveRecord, isInWorkspace } from '../conditions';
 import { contacts } from '../schema/contacts';
 import { deals } from '../schema/deals';
@@ -6,9 +9,6 @@ import { stages } from '../schema/stages';
 import type { WorkspaceStore } from '../workspaceStore';
 import { isVisibleDeal } from './dealSummaries';
 import { matchesContactFilter, matchesDealFilter } from './filterConditions';
-import { formatContactName } from '@/domain/contacts/names';
-import type { RecordFilter } from '@/domain/filters/recordFilter';
-import type { PinRecord } from '@/domain/map/pins';
 
 /** The coordinates of a query that excludes the contacts without any. */
 export const POSITION_COLUMNS = {

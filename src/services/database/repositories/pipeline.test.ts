@@ -1,15 +1,15 @@
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { deleteRecords } from '../recordWrites';
-import type { WorkspaceStore } from '../workspaceStore';
-import { deleteContacts } from './contacts';
-import { deleteDeals } from './deals';
-import { getPipelineTotals, listPipelineDeals, type PipelineQuery } from './pipeline';
 import { DEAL_STATUSES } from '@/domain/deals/deal';
 import { EMPTY_FILTER } from '@/domain/filters/recordFilter';
 import { fromCents, toCents } from '@/domain/money/cents';
 import { getStageByName } from '@dev/testing/testStages';
 import { addActivity, addContact, addDeal, createTestStore } from '@dev/testing/testStore';
+import { deleteRecords } from '../recordWrites';
+import type { WorkspaceStore } from '../workspaceStore';
+import { deleteContacts } from './contacts';
+import { deleteDeals } from './deals';
+import { getPipelineTotals, listPipelineDeals, type PipelineQuery } from './pipeline';
 
 let store: WorkspaceStore;
 

@@ -1,5 +1,9 @@
 import { and, count, desc, eq, gte, inArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { DealStatus } from '@/domain/deals/deal';
+import { EMPTY_FILTER, type RecordFilter } from '@/domain/filters/recordFilter';
+import { calculatePipelineTotals, type PipelineTotals } from '@/domain/pipeline/totals';
+import type { Instant } from '@/domain/records';
 import { isActiveRecord, isInWorkspace } from '../conditions';
 import type { Page } from '../paging';
 import { contacts } from '../schema/contacts';
@@ -14,10 +18,6 @@ import {
   NEXT_FOLLOW_UP_DUE,
 } from './dealSummaries';
 import { matchesDealFilter } from './filterConditions';
-import type { DealStatus } from '@/domain/deals/deal';
-import { EMPTY_FILTER, type RecordFilter } from '@/domain/filters/recordFilter';
-import { calculatePipelineTotals, type PipelineTotals } from '@/domain/pipeline/totals';
-import type { Instant } from '@/domain/records';
 
 /** A column shows about six cards, and the board loads a page of every column at once. */
 export const PIPELINE_PAGE_SIZE = 25;

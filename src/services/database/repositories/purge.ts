@@ -1,4 +1,8 @@
 import { and, eq, lt, or } from 'drizzle-orm';
+import type { EntityName } from '@/domain/entities';
+import type { Instant } from '@/domain/records';
+import { getRetentionCutoff } from '@/domain/retention';
+import { findSyncState } from '@/services/sync/syncState';
 import { getCorrectedTime } from '../commitChanges';
 import { isInWorkspace, isOneOf } from '../conditions';
 import { ENTITY_NAMES, ENTITY_TABLES } from '../entityTables';
@@ -7,10 +11,6 @@ import { deviceLinks } from '../schema/deviceLinks';
 import { syncOps } from '../schema/syncOps';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { findWorkspace } from './workspaces';
-import type { EntityName } from '@/domain/entities';
-import type { Instant } from '@/domain/records';
-import { getRetentionCutoff } from '@/domain/retention';
-import { findSyncState } from '@/services/sync/syncState';
 
 /**
  * Erases the records that were deleted more than 30 days ago, with everything that belongs to a

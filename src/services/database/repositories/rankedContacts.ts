@@ -1,4 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
+import type { LocalDate } from '@/domain/dates';
+import { type ContactDealValue, rankDueContacts } from '@/domain/visits/ranking';
+import { MAX_WEEK_VISIT_COUNT, type RankedContacts } from '@/domain/week/weekRequest';
 import { isActiveRecord, isOneOf } from '../conditions';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
@@ -6,9 +9,6 @@ import { deals } from '../schema/deals';
 import type { WorkspaceStore } from '../workspaceStore';
 import { IS_OPEN_FOLLOW_UP } from './activityList';
 import { joinContacts, listDueContactRows } from './dueContacts';
-import type { LocalDate } from '@/domain/dates';
-import { type ContactDealValue, rankDueContacts } from '@/domain/visits/ranking';
-import { MAX_WEEK_VISIT_COUNT, type RankedContacts } from '@/domain/week/weekRequest';
 
 export interface RankedContactQuery {
   /** The contacts are due on this date or earlier. */

@@ -1,6 +1,14 @@
 import { addMinutes } from 'date-fns';
 import { and, count, eq, gt, gte, inArray, type SQL, sql } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
+import type { DateCount } from '@/domain/activities/activity';
+import { type LocalDate, toLocalDate } from '@/domain/dates';
+import {
+  APPOINTMENT_LEAD_MINUTES,
+  MAX_SCHEDULED_REMINDERS,
+  MAX_SEPARATE_FOLLOW_UPS,
+  type ReminderSources,
+} from '@/domain/reminders/reminders';
 import { activities } from '../schema/activities';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -10,14 +18,6 @@ import {
   listAppointments,
   listFollowUps,
 } from './activityList';
-import type { DateCount } from '@/domain/activities/activity';
-import { type LocalDate, toLocalDate } from '@/domain/dates';
-import {
-  APPOINTMENT_LEAD_MINUTES,
-  MAX_SCHEDULED_REMINDERS,
-  MAX_SEPARATE_FOLLOW_UPS,
-  type ReminderSources,
-} from '@/domain/reminders/reminders';
 
 /** Reads the user's own next appointments and follow-ups. */
 export async function loadReminderSources(

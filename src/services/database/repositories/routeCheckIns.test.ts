@@ -1,8 +1,8 @@
-import { findRecord } from '../recordReads';
-import { completeCheckIn, findScheduledVisit } from './routeCheckIns';
 import { parseLocalDate } from '@/domain/dates';
 import { addRoute, reloadRoute, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { addActivity, createTestStore } from '@dev/testing/testStore';
+import { findRecord } from '../recordReads';
+import { completeCheckIn, findScheduledVisit } from './routeCheckIns';
 
 const NOON = parseLocalDate(ROUTE_DATE, '12:00');
 

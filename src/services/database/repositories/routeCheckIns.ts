@@ -1,10 +1,10 @@
 import { differenceInMinutes } from 'date-fns';
+import { type Activity, isPlanned } from '@/domain/activities/activity';
+import { updateStop } from '@/domain/routes/stopEdits';
 import { getCurrentDate, runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { updateActivity } from './activities';
 import { updateRoute } from './routes';
 import { listVisits } from './routeVisits';
-import { type Activity, isPlanned } from '@/domain/activities/activity';
-import { updateStop } from '@/domain/routes/stopEdits';
 
 /** Returns today's visit to the contact that the user scheduled ahead, which a check-in completes. */
 export async function findScheduledVisit(

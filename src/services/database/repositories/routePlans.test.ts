@@ -1,9 +1,9 @@
-import { FIRST_PAGE } from '../paging';
-import { deleteContacts } from './contacts';
-import { findRouteDraft, findRoutePlan, listRoutePlans } from './routePlans';
 import { toLocalDate } from '@/domain/dates';
 import { addRoute, listKilometers, reloadRoute, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { createTestStore } from '@dev/testing/testStore';
+import { FIRST_PAGE } from '../paging';
+import { deleteContacts } from './contacts';
+import { findRouteDraft, findRoutePlan, listRoutePlans } from './routePlans';
 
 test.each([
   ['planned', [2]],

@@ -1,12 +1,12 @@
 import { and, asc, between, desc, eq, gte, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import type { LocalDate } from '@/domain/dates';
+import { buildRoutePlan, type RoutePlan } from '@/domain/routes/routePlan';
 import { isActiveRecord } from '../conditions';
 import type { Page } from '../paging';
 import { getRecordsById } from '../recordReads';
 import { routes } from '../schema/routes';
 import { getCurrentDate, type WorkspaceStore } from '../workspaceStore';
-import type { LocalDate } from '@/domain/dates';
-import { buildRoutePlan, type RoutePlan } from '@/domain/routes/routePlan';
 
 export interface RouteListQuery {
   period: 'upcoming' | 'past';

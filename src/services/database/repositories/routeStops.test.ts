@@ -1,6 +1,4 @@
 import { range } from 'es-toolkit';
-import { findRouteDraft } from './routePlans';
-import { addContactsToDraft, addContactsToRoute, planRouteForVisits } from './routeStops';
 import { parseLocalDate } from '@/domain/dates';
 import {
   addRoadContact,
@@ -10,6 +8,8 @@ import {
   ROUTE_DATE,
 } from '@dev/testing/testRoutes';
 import { addActivity, addContact, createTestStore } from '@dev/testing/testStore';
+import { findRouteDraft } from './routePlans';
+import { addContactsToDraft, addContactsToRoute, planRouteForVisits } from './routeStops';
 
 async function createStoreAt(time) {
   return {

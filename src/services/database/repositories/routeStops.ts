@@ -1,8 +1,3 @@
-import { getRecordsById } from '../recordReads';
-import { getCurrentDate, runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { findRouteDraft, getRoutePlan, listOwnRoutePlans } from './routePlans';
-import { createRoute, type NewRoute, updateRoute } from './routes';
-import { listVisits } from './routeVisits';
 import { isPlanned } from '@/domain/activities/activity';
 import { type LocalDate, toLocalTime } from '@/domain/dates';
 import { getCoordinates } from '@/domain/geo/coordinates';
@@ -12,6 +7,11 @@ import { listContactIds, type RoutePlan } from '@/domain/routes/routePlan';
 import { suggestStartTime } from '@/domain/routes/schedule';
 import { appendStops, type StopAddition } from '@/domain/routes/stopAddition';
 import { replaceStops } from '@/domain/routes/stopEdits';
+import { getRecordsById } from '../recordReads';
+import { getCurrentDate, runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { findRouteDraft, getRoutePlan, listOwnRoutePlans } from './routePlans';
+import { createRoute, type NewRoute, updateRoute } from './routes';
+import { listVisits } from './routeVisits';
 
 export interface RouteAddition extends StopAddition {
   /** Null when no route was created, because no contact could become a stop. */

@@ -1,10 +1,10 @@
 import { and, asc, eq } from 'drizzle-orm';
+import type { ActivitySummary } from '@/domain/activities/activity';
 import { activities } from '../schema/activities';
 import type { WorkspaceStore } from '../workspaceStore';
 import { listActivities } from './activityList';
 import { isInDateRange } from './dateRangeCondition';
 import type { OwnerDateRange } from './routePlans';
-import type { ActivitySummary } from '@/domain/activities/activity';
 
 /** Far more than one person makes in a week, and few enough to draw without clustering. */
 const MAX_VISIT_COUNT = 300;

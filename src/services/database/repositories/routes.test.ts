@@ -1,8 +1,8 @@
-import { findRecord } from '../recordReads';
-import { duplicateRoute, updateRoute } from './routes';
 import { removeStops } from '@/domain/routes/stopEdits';
 import { addRoute } from '@dev/testing/testRoutes';
 import { createTestStore } from '@dev/testing/testStore';
+import { findRecord } from '../recordReads';
+import { duplicateRoute, updateRoute } from './routes';
 
 test('refuses to edit a teammate’s route', async () => {
   const store = await createTestStore();

@@ -1,10 +1,5 @@
 import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { isInWorkspace } from '../conditions';
-import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
-import { routes } from '../schema/routes';
-import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { findRoutePlan } from './routePlans';
 import type { LocalDate } from '@/domain/dates';
 import {
   buildRouteFields,
@@ -14,6 +9,11 @@ import {
   toStoredStops,
 } from '@/domain/routes/route';
 import type { RoutePlan } from '@/domain/routes/routePlan';
+import { isInWorkspace } from '../conditions';
+import { createRecord, deleteRecords, restoreRecords, updateRecords } from '../recordWrites';
+import { routes } from '../schema/routes';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { findRoutePlan } from './routePlans';
 
 /** The fields to set, or a function that computes them from the route as it is stored now. */
 export type RouteEdit = RouteChanges | ((plan: RoutePlan) => RouteChanges);

@@ -1,13 +1,13 @@
 import { range } from 'es-toolkit';
+import { RECORD_COLORS } from '@/constants/colors';
+import { DEAL_STATUSES } from '@/domain/deals/deal';
+import { getStageByName } from '@dev/testing/testStages';
+import { addDeal, createTestStore } from '@dev/testing/testStore';
 import type { WorkspaceStore } from '../workspaceStore';
 import { deleteContacts, restoreContacts } from './contacts';
 import { deleteDeals, findDeal, restoreDeals } from './deals';
 import { createStage, deleteStage, reorderStages, updateStage } from './stageEdits';
 import { listStages } from './stages';
-import { RECORD_COLORS } from '@/constants/colors';
-import { DEAL_STATUSES } from '@/domain/deals/deal';
-import { getStageByName } from '@dev/testing/testStages';
-import { addDeal, createTestStore } from '@dev/testing/testStore';
 
 let store: WorkspaceStore;
 let leadId: string;

@@ -1,10 +1,4 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-import { listRecords } from '../recordReads';
-import { createRecord, deleteRecords, updateRecords } from '../recordWrites';
-import { deals } from '../schema/deals';
-import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { getPipelineTotals } from './pipeline';
-import { listStages } from './stages';
 import { getStageChanges } from '@/domain/deals/transitions';
 import {
   MAX_STAGE_COUNT,
@@ -13,6 +7,12 @@ import {
   type Stage,
   type StageDetails,
 } from '@/domain/stages/stage';
+import { listRecords } from '../recordReads';
+import { createRecord, deleteRecords, updateRecords } from '../recordWrites';
+import { deals } from '../schema/deals';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { getPipelineTotals } from './pipeline';
+import { listStages } from './stages';
 
 export interface StageUpdate {
   id: string;

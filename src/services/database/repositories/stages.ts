@@ -1,7 +1,7 @@
+import type { Stage } from '@/domain/stages/stage';
 import { isActiveRecord } from '../conditions';
 import { stages } from '../schema/stages';
 import type { WorkspaceStore } from '../workspaceStore';
-import type { Stage } from '@/domain/stages/stage';
 
 export function listStages(store: WorkspaceStore): Promise<Stage[]> {
   return store.database.orm

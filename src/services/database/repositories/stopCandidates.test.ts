@@ -1,6 +1,6 @@
-import { listStopCandidates } from './stopCandidates';
 import { addRoadContact, buildRoadPoint } from '@dev/testing/testRoutes';
 import { createTestStore } from '@dev/testing/testStore';
+import { listStopCandidates } from './stopCandidates';
 
 test.each([
   ['offers a contact between the waypoints', [40], 1],

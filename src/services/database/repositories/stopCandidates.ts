@@ -1,13 +1,13 @@
 import { and, between, not, sql } from 'drizzle-orm';
+import { formatCustomerName } from '@/domain/contacts/names';
+import { type Coordinates, getCoordinates } from '@/domain/geo/coordinates';
+import { fitRegion } from '@/domain/geo/region';
+import { selectSpacedPoints } from '@/domain/routes/spacedPoints';
 import { isActiveRecord, isOneOf } from '../conditions';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
 import { listContacts } from './contactList';
 import { POSITION_COLUMNS } from './pinRecords';
-import { formatCustomerName } from '@/domain/contacts/names';
-import { type Coordinates, getCoordinates } from '@/domain/geo/coordinates';
-import { fitRegion } from '@/domain/geo/region';
-import { selectSpacedPoints } from '@/domain/routes/spacedPoints';
 
 /** A contact that the editor's map offers as a further stop. */
 export interface StopCandidate extends Coordinates {

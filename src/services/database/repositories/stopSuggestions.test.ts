@@ -1,10 +1,10 @@
-import { updateRoute } from './routes';
-import { insertContactIntoRoute } from './routeStops';
-import { listStopSuggestions } from './stopSuggestions';
 import { listGaps } from '@/domain/routes/insertion';
 import { updateStop } from '@/domain/routes/stopEdits';
 import { addRoadContact, addRoute, listKilometers, reloadRoute } from '@dev/testing/testRoutes';
 import { addRegularContact, createMorningStore } from '@dev/testing/testVisits';
+import { updateRoute } from './routes';
+import { insertContactIntoRoute } from './routeStops';
+import { listStopSuggestions } from './stopSuggestions';
 
 let store;
 

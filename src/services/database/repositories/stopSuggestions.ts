@@ -1,12 +1,12 @@
 import { not } from 'drizzle-orm';
-import { isOneOf } from '../conditions';
-import { contacts } from '../schema/contacts';
-import type { WorkspaceStore } from '../workspaceStore';
-import { joinContacts, listDueContactRows } from './dueContacts';
 import type { LocalDate } from '@/domain/dates';
 import type { Gap } from '@/domain/routes/insertion';
 import { selectShortestDetours } from '@/domain/visits/alongTheWay';
 import type { DueContact } from '@/domain/visits/dueDate';
+import { isOneOf } from '../conditions';
+import { contacts } from '../schema/contacts';
+import type { WorkspaceStore } from '../workspaceStore';
+import { joinContacts, listDueContactRows } from './dueContacts';
 
 export type StopSuggestion = DueContact & { detourMinutes: number };
 

@@ -1,13 +1,13 @@
 import { countBy, sortBy } from 'es-toolkit';
+import { buildSortKey } from '@/domain/sortKey';
+import type { Tag } from '@/domain/tags/tag';
+import { findTagByName, pickLeastUsedColor, setTagId } from '@/domain/tags/tagRules';
 import { hasAnyTag, isActiveRecord } from '../conditions';
 import { ENTITY_TABLES, getSortLanguage } from '../entityTables';
 import { listActiveRecords, listRecords } from '../recordReads';
 import { createRecord, deleteRecords, updateRecords } from '../recordWrites';
 import { contacts } from '../schema/contacts';
 import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { buildSortKey } from '@/domain/sortKey';
-import type { Tag } from '@/domain/tags/tag';
-import { findTagByName, pickLeastUsedColor, setTagId } from '@/domain/tags/tagRules';
 
 const TAGGED_ENTITIES = ['contact', 'deal'] as const;
 

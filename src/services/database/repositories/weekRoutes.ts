@@ -1,10 +1,4 @@
 import { isEqual, pick } from 'es-toolkit';
-import { getRecordsById } from '../recordReads';
-import { deleteRecords } from '../recordWrites';
-import { runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { listOwnRoutePlans, listSavedRoutePlans } from './routePlans';
-import { createRoute, restoreRoute, updateRoute } from './routes';
-import { listVisits } from './routeVisits';
 import { isPlanned } from '@/domain/activities/activity';
 import { type LocalDate, toLocalDate, toLocalTime } from '@/domain/dates';
 import {
@@ -17,6 +11,12 @@ import { buildPlanStop, type RoutePlan } from '@/domain/routes/routePlan';
 import type { ProposedDay } from '@/domain/week/proposal';
 import { getWeekEnd } from '@/domain/week/week';
 import { isDayReplaceable, type ScheduledWeek } from '@/domain/week/weekRequest';
+import { getRecordsById } from '../recordReads';
+import { deleteRecords } from '../recordWrites';
+import { runTransaction, type WorkspaceStore } from '../workspaceStore';
+import { listOwnRoutePlans, listSavedRoutePlans } from './routePlans';
+import { createRoute, restoreRoute, updateRoute } from './routes';
+import { listVisits } from './routeVisits';
 
 /** What `undoWeekRoutes` needs to revert a confirmed proposal. */
 export interface WeekReceipt {

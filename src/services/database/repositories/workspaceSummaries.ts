@@ -1,12 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import { sum } from 'es-toolkit';
+import type { WorkspaceSummary } from '@/domain/workspaces/workspace';
 import { isInWorkspace } from '../conditions';
 import type { Database } from '../database';
 import { syncOps, syncRejections } from '../schema/syncOps';
 import { members } from '../schema/workspaces';
 import { createWorkspaceStore } from '../workspaceStore';
 import { listVisibleWorkspaces } from './workspaces';
-import type { WorkspaceSummary } from '@/domain/workspaces/workspace';
 
 export async function listWorkspaceSummaries(
   database: Database,

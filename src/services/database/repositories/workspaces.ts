@@ -1,15 +1,15 @@
 import { and, eq, inArray, or } from 'drizzle-orm';
 import { isEqual, omit, sortBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
+import type { StageFields } from '@/domain/stages/stage';
+import type { FormerMember, Workspace, WorkspaceFields } from '@/domain/workspaces/workspace';
+import type { WorkspaceDetails } from '@/services/api/workspaces';
 import { isInWorkspace } from '../conditions';
 import type { Database } from '../database';
 import { createRecords } from '../recordWrites';
 import { formerMembers, members, workspaceAccess, workspaces } from '../schema/workspaces';
 import { createWorkspaceStore, runTransaction, type WorkspaceStore } from '../workspaceStore';
 import { listMembers } from './members';
-import type { StageFields } from '@/domain/stages/stage';
-import type { FormerMember, Workspace, WorkspaceFields } from '@/domain/workspaces/workspace';
-import type { WorkspaceDetails } from '@/services/api/workspaces';
 
 export interface NewWorkspace extends WorkspaceFields {
   stages: StageFields[];

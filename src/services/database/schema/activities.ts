@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { recordColumns } from './recordColumns';
 import type { ActivityType } from '@/domain/activities/activity';
+import { recordColumns } from './recordColumns';
 
 export const activities = sqliteTable('activities', {
   ...recordColumns,

@@ -1,7 +1,7 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { recordColumns } from './recordColumns';
 import type { Address } from '@/domain/contacts/address';
 import type { GeocodePrecision, GeocodeStatus } from '@/domain/contacts/position';
+import { recordColumns } from './recordColumns';
 
 export const contacts = sqliteTable('contacts', {
   ...recordColumns,

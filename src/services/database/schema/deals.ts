@@ -1,7 +1,7 @@
 import { customType, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { recordColumns } from './recordColumns';
 import type { DealStatus } from '@/domain/deals/deal';
 import { fromCents, toCents } from '@/domain/money/cents';
+import { recordColumns } from './recordColumns';
 
 /** A decimal amount in TypeScript and integer cents in SQL. */
 const money = customType<{ data: number; driverData: number }>({

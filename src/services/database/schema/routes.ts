@@ -1,6 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { recordColumns } from './recordColumns';
 import type { OrderSource, RouteLeg, RouteStatus, RouteStop } from '@/domain/routes/route';
+import { recordColumns } from './recordColumns';
 
 export const routes = sqliteTable('routes', {
   ...recordColumns,

@@ -1,6 +1,6 @@
 import type { ContactsPermissionResponse } from 'expo-contacts';
-import { nativeAddressBook } from './nativeAddressBook';
 import { Contact, contactMethods, requestPermissionsAsync } from '@dev/testing/mockExpoContacts';
+import { nativeAddressBook } from './nativeAddressBook';
 
 jest.mock('expo-contacts', () => jest.requireActual('@dev/testing/mockExpoContacts'));
 

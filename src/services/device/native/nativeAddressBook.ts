@@ -6,9 +6,9 @@ import {
   getPermissionsAsync,
   requestPermissionsAsync,
 } from 'expo-contacts';
+import type { DeviceContact } from '@/domain/deviceContacts/deviceContact';
 import type { AddressBook, AddressBookAccess } from '../addressBook';
 import { buildContactRecord, toDeviceContact } from './addressBookRecords';
-import type { DeviceContact } from '@/domain/deviceContacts/deviceContact';
 
 /** Listed explicitly, because the default includes the note, which needs an iOS entitlement. */
 const READ_FIELDS = [

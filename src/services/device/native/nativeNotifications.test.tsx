@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createNativeNotifications } from './nativeNotifications';
 import type { Reminder, ReminderTarget } from '@/domain/reminders/reminders';
+import { createNativeNotifications } from './nativeNotifications';
 
 jest.mock('expo-notifications');
 

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { isFuture } from 'date-fns';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { NotificationsAdapter } from '../notifications';
 import type { Reminder, ReminderTarget } from '@/domain/reminders/reminders';
+import type { NotificationsAdapter } from '../notifications';
 
 const CHANNEL_ID = 'reminders';
 

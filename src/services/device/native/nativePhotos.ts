@@ -4,9 +4,9 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import { PHOTO_MIME_TYPE } from '@/domain/photos/photo';
 import type { PhotoPicker, PhotoStorage } from '../photos';
 import { encodeJpeg } from './encodeJpeg';
-import { PHOTO_MIME_TYPE } from '@/domain/photos/photo';
 
 declare global {
   interface FormData {

@@ -1,9 +1,9 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
+import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 import { NativeMapView } from './NativeMapView';
 import { NativeMarker } from './NativeMarker';
 import { NativePolyline } from './NativePolyline';
-import { DARK_THEME, LIGHT_THEME } from '@/constants/theme';
 
 const BERLIN = { lat: 52.5, lng: 13.4 };
 const HAMBURG = { lat: 53.55, lng: 10 };

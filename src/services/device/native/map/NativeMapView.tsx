@@ -12,6 +12,7 @@ import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
 import { type LatLng, PROVIDER_GOOGLE } from 'react-native-maps';
 import type Supercluster from 'supercluster';
+import type { Pin, PinIndex } from '@/domain/map/pins';
 import { renderClusterFeature } from '../../IndexedCluster';
 import { CLUSTER_RADIUS, type MapHandle, type MapViewProps, MAX_CLUSTER_ZOOM } from '../../map';
 import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from './conversions';
@@ -19,7 +20,6 @@ import { buildGoogleMapStyle } from './googleMapStyle';
 import { createMapHandle } from './mapHandle';
 import { IsDarkContext } from './NativeMarker';
 import { useStablePinOrder } from './pinOrder';
-import type { Pin, PinIndex } from '@/domain/map/pins';
 
 const NO_PINS: Pin[] = [];
 

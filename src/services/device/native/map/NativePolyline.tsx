@@ -2,9 +2,9 @@ import { getPathLength } from 'geolib';
 import type { ReactNode } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
+import type { Coordinates } from '@/domain/geo/coordinates';
 import type { MapPolylineProps } from '../../map';
 import { toLatLng } from './conversions';
-import type { Coordinates } from '@/domain/geo/coordinates';
 
 const DASH_LENGTH = 8;
 const DASHES_PER_PATH = 80;

@@ -1,8 +1,8 @@
 import { debounce } from 'es-toolkit';
 import type MapView from 'react-native-maps';
+import type { Region } from '@/domain/geo/region';
 import type { MapHandle } from '../../map';
 import { fromLatLng, toLatLng, toNativeRegion } from './conversions';
-import type { Region } from '@/domain/geo/region';
 
 /**
  * On Android a change of `mapPadding` moves the camera, which cancels a running animation. A
