@@ -71,7 +71,7 @@ test('a selection is tagged at once', async ({ app }) => {
 
 test('a deleted selection can be restored from Recently deleted', async ({ app }) => {
   await app.longPress(app.getButton(/Harbor Tools/, app.main));
-  await app.pressButton('More actions');
+  await app.pressButton('More actions', app.main);
   await app.selectMenuItem('Delete');
   await app.pressButton('Delete', app.dialog);
   await app.openDestination('Settings');

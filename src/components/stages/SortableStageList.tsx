@@ -38,6 +38,8 @@ export function SortableStageList({ stages, countDeals, onEdit, onDelete }: Prop
         customHandle
         overDrag="vertical"
         dragActivationDelay={0}
+        // By default, a drag that moves 5 points before the next frame is cancelled.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1}
         enableActiveItemSnap={false}
         itemEntering={null}

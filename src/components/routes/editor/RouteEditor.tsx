@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import { RouteTimeline } from './RouteTimeline';
-import { StartPointSheets } from './StartPointSheets';
-import { StopSheet } from './StopSheet';
 import { DateField } from '@/components/ui/DateField';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -34,6 +31,9 @@ import { EditorHeader } from './EditorHeader';
 import { EditorMap } from './EditorMap';
 import { OptimizationBanner } from './OptimizationBanner';
 import { RouteNotices } from './RouteNotices';
+import { RouteTimeline } from './RouteTimeline';
+import { StartPointSheets } from './StartPointSheets';
+import { StopSheet } from './StopSheet';
 
 export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNode {
   const { t, formatDuration } = useI18n();

@@ -61,6 +61,8 @@ export function RouteTimeline({
           )}
           customHandle
           dragActivationDelay={0}
+          // By default, a drag that moves 5 points before the next frame is cancelled.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           activeItemShadowOpacity={0}
           enableActiveItemSnap={false}
