@@ -20,7 +20,7 @@ const SEARCH_WIDTH = 400;
 
 interface Props {
   resultCount: number;
-  /** Leaves only the search and the filter button, while the inspector covers part of the map. */
+  /** Hides the filter chips and Nearby, while the inspector covers part of the map. */
   isCollapsed: boolean;
 }
 
@@ -60,6 +60,11 @@ export const MapToolbar = memo(function MapToolbar({ resultCount, isCollapsed }:
         <Column style={[styles.results, !isPhone && styles.search]}>
           <MapSearchResults search={search} onClear={() => setSearch('')} />
         </Column>
+      )}
+      {!isSearching && isCollapsed && (
+        <Row style={overlayStyles.passThrough}>
+          <UnplacedButton />
+        </Row>
       )}
       {!isSearching && !isCollapsed && (
         <Row wrap style={[overlayStyles.passThrough, styles.chips]}>
