@@ -17,6 +17,7 @@ from dev.fake_router import FakeRouter
 from dev.mail_inbox import create_inbox_router
 from dev.settings import DevSettings
 from pinroute.app import create_app
+from pinroute.garbage_collection import freeze_startup_objects
 from pinroute.geocoding.nominatim import NominatimGeocoder
 from pinroute.routing.osrm import OsrmRouter
 
@@ -65,6 +66,7 @@ def main() -> None:
     app = create_dev_app(settings)
     seed_demo_team(app.state.engine, settings)
     print(format_test_logins(), flush=True)
+    freeze_startup_objects()
     uvicorn.run(app, host=settings.host, port=settings.port, log_level="warning")
 
 

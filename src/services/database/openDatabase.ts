@@ -8,6 +8,8 @@ export async function openDatabase(
 ): Promise<Database> {
   const database = createDatabase(connection);
   await database.execute('PRAGMA journal_mode = WAL');
+  // A multi-row insert otherwise writes its statement journal to a temporary file.
+  await database.execute('PRAGMA temp_store = MEMORY');
   await applyMigrations(database, migrations);
   return database;
 }
