@@ -1,6 +1,7 @@
 // Lets this file import TypeScript modules.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
+import { UNUSED_ANDROID_PERMISSIONS } from './plugins/unusedAndroidPermissions';
 import { CATALOGS } from './src/i18n/catalogs';
 import { permissions } from './src/i18n/locales/en/permissions';
 
@@ -37,29 +38,27 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
-    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it up to Android 9.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    // Without it, Android 12 and later may deliver a reminder after its appointment has begun.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     ['expo-localization', { supportedLocales: { ios: Object.keys(locales) } }],
     'expo-sqlite',
     // Absolute paths, because the dev entry loads this file from another project root.
+    `${__dirname}/plugins/withAndroidBackupRules.js`,
     `${__dirname}/plugins/withoutPushEntitlement.js`,
     [
       'expo-notifications',
       { icon: `${__dirname}/assets/notification-icon.png`, color: BRAND_COLOR },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
