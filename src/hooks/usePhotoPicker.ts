@@ -39,7 +39,7 @@ export function usePhotoPicker(onAdded: (uri: string) => void): PhotoPickerContr
 
   async function pickPhotos(source: PhotoSource, maxCount: number): Promise<void> {
     const imageUris = await pickImages(source, maxCount);
-    // The document picker, which Android uses where it has no photo picker, ignores the limit.
+    // Not every `PhotoPicker` enforces `maxCount`.
     const acceptedUris = imageUris.slice(0, maxCount);
     let failedCount = imageUris.length - acceptedUris.length;
     setPendingCount(acceptedUris.length);

@@ -4,7 +4,16 @@ import { encodeDestination, type Links } from '../links';
 
 export const nativeLinks: Links = {
   async openUrl(url) {
-    await Linking.openURL(url);
+    try {
+      await Linking.openURL(url);
+    } catch (error) {
+      // iOS asks before it calls, and reports Cancel with the same error as a missing app.
+      const isCanceledCall =
+        Platform.OS === 'ios' && url.startsWith('tel:') && (await Linking.canOpenURL(url));
+      if (!isCanceledCall) {
+        throw error;
+      }
+    }
   },
   async openDirections(destination) {
     const query = encodeDestination(destination);

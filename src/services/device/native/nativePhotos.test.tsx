@@ -73,6 +73,12 @@ test('deletes a temporary file', async () => {
   expect(file.exists).toBe(false);
 });
 
+test('does not delete the original of a picked image', async () => {
+  const deleteFile = jest.spyOn(File.prototype, 'delete');
+  await nativePhotoPicker.deleteTemporaryFile('content://downloads.documents/document/17');
+  expect(deleteFile).not.toHaveBeenCalled();
+});
+
 test('lists no files before the first write', async () => {
   expect(await nativePhotoStorage.listFileNames()).toEqual([]);
 });

@@ -32,7 +32,13 @@ export const nativePhotoPicker: PhotoPicker = {
 
   encodeJpeg,
   readTemporaryFile: (uri) => new File(uri).bytes(),
-  deleteTemporaryFile: async (uri) => new File(uri).delete(),
+
+  async deleteTemporaryFile(uri) {
+    // For an unknown MIME type, Android's picker returns the user's original instead of a copy.
+    if (!uri.startsWith('content:')) {
+      new File(uri).delete();
+    }
+  },
 };
 
 export const nativePhotoStorage: PhotoStorage = {
@@ -60,6 +66,7 @@ export const nativePhotoStorage: PhotoStorage = {
   getFreeByteCount: async () => Paths.availableDiskSpace,
 };
 
+/** The rules in plugins/androidBackupRules name this directory. */
 function getDirectory(): Directory {
   return new Directory(Paths.document, 'photos');
 }
