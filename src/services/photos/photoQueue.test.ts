@@ -1,4 +1,5 @@
 import { type AxiosAdapter, AxiosError } from 'axios';
+import { createStore } from 'zustand/vanilla';
 import { getPhotoStatus, PHOTO_MIME_TYPE } from '@/domain/photos/photo';
 import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import {
@@ -16,7 +17,8 @@ import { dequeueOps, listPendingOps } from '../sync/opQueue';
 import { MIN_FREE_BYTE_COUNT, startPhotoQueue } from './photoQueue';
 
 const sendRequest = jest.fn<ReturnType<AxiosAdapter>, Parameters<AxiosAdapter>>();
-const connectivity = createFakeConnectivity();
+const connectivity = { ...createFakeConnectivity(), isMetered: jest.fn<boolean, []>() };
+const displayedActivityIds = createStore<string[]>(() => []);
 
 let context: PhotoTestContext;
 let activityId: string;
@@ -32,15 +34,26 @@ function buildResponder(status: number, data: unknown = '', headers = {}): Axios
   };
 }
 
+const respondWithJpeg = buildResponder(200, buildJpeg().buffer, {
+  'content-type': PHOTO_MIME_TYPE,
+});
+
 beforeEach(async () => {
   jest.useFakeTimers();
   sendRequest.mockReset().mockImplementation(buildResponder(204));
   connectivity.setOnline(true);
+  connectivity.isMetered.mockReturnValue(false);
+  displayedActivityIds.setState([], true);
   context = await createPhotoTestContext();
   activityId = (await addActivity(context.store)).id;
   const apiClient = createApiClient('');
   apiClient.defaults.adapter = sendRequest;
-  stopQueue = startPhotoQueue(context.store, { ...context, apiClient, connectivity });
+  stopQueue = startPhotoQueue(context.store, {
+    ...context,
+    apiClient,
+    connectivity,
+    displayedActivityIds,
+  });
 });
 
 afterEach(() => stopQueue());
@@ -143,9 +156,7 @@ it('does not store the page of a captive portal as a photo', async () => {
 });
 
 it('postpones downloads while free storage is low', async () => {
-  sendRequest.mockImplementation(
-    buildResponder(200, buildJpeg().buffer, { 'content-type': PHOTO_MIME_TYPE }),
-  );
+  sendRequest.mockImplementation(respondWithJpeg);
   jest
     .spyOn(context.photoStorage, 'getFreeByteCount')
     .mockResolvedValueOnce(MIN_FREE_BYTE_COUNT - 1);
@@ -154,4 +165,57 @@ it('postpones downloads while free storage is low', async () => {
 
   expect(await listStatuses()).toEqual(['notDownloaded']);
   expect(await listStatuses({ afterMs: RETRY_INTERVAL_MS })).toEqual(['ready']);
+});
+
+describe('on a metered connection', () => {
+  beforeEach(() => {
+    connectivity.isMetered.mockReturnValue(true);
+  });
+
+  it('uploads a photo', async () => {
+    await addSyncedPhoto();
+
+    expect(await listStatuses()).toEqual(['ready']);
+  });
+
+  it('does not download a photo that is not displayed', async () => {
+    displayedActivityIds.setState([(await addActivity(context.store)).id], true);
+
+    await addTeammatePhoto();
+
+    expect(sendRequest).not.toHaveBeenCalled();
+  });
+
+  it('downloads a photo when it is displayed', async () => {
+    sendRequest.mockImplementation(respondWithJpeg);
+    await addTeammatePhoto();
+
+    displayedActivityIds.setState([activityId], true);
+
+    expect(await listStatuses()).toEqual(['ready']);
+  });
+
+  it('continues with the next displayed photo after status 404', async () => {
+    const lostPhoto = await createRecord(context.store, 'photo', { activityId, isUploaded: true });
+    const respondWithNotFound = buildResponder(404, { code: 'photo_not_found' });
+    sendRequest.mockImplementation((config) =>
+      config.url?.endsWith(lostPhoto.id) ? respondWithNotFound(config) : respondWithJpeg(config),
+    );
+    await addTeammatePhoto();
+
+    displayedActivityIds.setState([activityId], true);
+
+    expect(await listStatuses()).toEqual(['notDownloaded', 'ready']);
+  });
+
+  it('downloads the other photos after a change to Wi-Fi', async () => {
+    sendRequest.mockImplementation(respondWithJpeg);
+    await addTeammatePhoto();
+
+    connectivity.setOnline(false);
+    connectivity.isMetered.mockReturnValue(false);
+    connectivity.setOnline(true);
+
+    expect(await listStatuses()).toEqual(['ready']);
+  });
 });

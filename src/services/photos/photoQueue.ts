@@ -1,10 +1,12 @@
 import { HttpStatusCode } from 'axios';
+import type { StoreApi } from 'zustand/vanilla';
 import type { LocalPhoto } from '@/domain/photos/photo';
 import type { ApiClient } from '../api/apiClient';
 import { ApiError } from '../api/apiError';
 import { fetchPhoto, PHOTO_FIELD_NAME, putPhoto } from '../api/photos';
 import {
   findNextTransfer,
+  listPhotos,
   markPhotoUploaded,
   markUploadFailed,
 } from '../database/repositories/photos';
@@ -30,20 +32,58 @@ interface TransferDependencies {
   photoStorage: PhotoStorage;
 }
 
+interface QueueDependencies extends TransferDependencies {
+  connectivity: Connectivity;
+  /** On a metered connection, only the photos of these activities are downloaded. */
+  displayedActivityIds: StoreApi<string[]>;
+}
+
+type FindNextPhoto = (skippedIds: string[]) => Promise<LocalPhoto | undefined>;
+
 /**
  * Uploads and downloads a shared workspace's photos. The queue is each photo's `isUploaded` and
  * file, so it survives a restart. Returns a function that stops it.
  */
 export function startPhotoQueue(
   store: WorkspaceStore,
-  dependencies: TransferDependencies & { connectivity: Connectivity },
+  dependencies: QueueDependencies,
 ): () => void {
+  const { connectivity, displayedActivityIds } = dependencies;
+
+  // Displaying a photo runs the queue, as a reconnect does.
+  function subscribe(listener: () => void): () => void {
+    const unsubscribers = [
+      connectivity.subscribe(listener),
+      displayedActivityIds.subscribe(listener),
+    ];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }
+
+  const findNextPhoto: FindNextPhoto = async (skippedIds) => {
+    const photo = await findNextTransfer(store, skippedIds);
+    const isMeteredDownload = photo?.fileName === null && connectivity.isMetered?.();
+    return isMeteredDownload
+      ? findDownload(store, displayedActivityIds.getState(), skippedIds)
+      : photo;
+  };
+
   return startRetryingQueue({
     database: store.database,
-    connectivity: dependencies.connectivity,
+    connectivity: { ...connectivity, subscribe },
     topics: ['photo', 'syncOp'],
-    processQueue: (signal) => transferPhotos(store, dependencies, signal),
+    processQueue: (signal) => transferPhotos(store, dependencies, signal, findNextPhoto),
   });
+}
+
+async function findDownload(
+  store: WorkspaceStore,
+  activityIds: string[],
+  skippedIds: string[],
+): Promise<LocalPhoto | undefined> {
+  const photoLists = await Promise.all(activityIds.map((id) => listPhotos(store, id)));
+  return photoLists
+    .flat()
+    .find(({ id, isUploaded, fileName }) => isUploaded && !fileName && !skippedIds.includes(id));
 }
 
 /** Rejects when a transfer is left to retry. */
@@ -51,9 +91,10 @@ export async function transferPhotos(
   store: WorkspaceStore,
   dependencies: TransferDependencies,
   signal: AbortSignal,
+  findNextPhoto: FindNextPhoto = (skippedIds) => findNextTransfer(store, skippedIds),
 ): Promise<void> {
   const skippedIds: string[] = [];
-  let photo = await findNextTransfer(store, skippedIds);
+  let photo = await findNextPhoto(skippedIds);
   while (photo && !signal.aborted) {
     try {
       await transferPhoto(store, dependencies, photo, signal);
@@ -67,7 +108,7 @@ export async function transferPhotos(
         throw error;
       }
     }
-    photo = await findNextTransfer(store, skippedIds);
+    photo = await findNextPhoto(skippedIds);
   }
   if (skippedIds.length > 0) {
     throw new Error(`${skippedIds.length} photos are not on the server`);
