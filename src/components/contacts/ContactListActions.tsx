@@ -6,7 +6,7 @@ import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import type { ContactListQuery } from '@/hooks/useContactListQuery';
 import {
   type ContactSortOrder,
-  listContactIds,
+  listMatchingContactIds,
 } from '@/services/database/repositories/contactList';
 import { ContactSortMenu } from './ContactSortMenu';
 
@@ -25,7 +25,7 @@ export function ContactListActions({ query, isSelecting, onSelect, onSort }: Pro
       <Button
         label={t('contacts.selection.selectAll')}
         variant="text"
-        onPress={() => listContactIds(store, query).then(onSelect)}
+        onPress={() => listMatchingContactIds(store, query).then(onSelect)}
       />
     );
   }

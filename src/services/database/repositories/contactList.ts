@@ -67,7 +67,7 @@ export function countContacts(store: WorkspaceStore, query: ContactQuery = {}): 
   return store.database.orm.$count(contacts, matchesContactQuery(store, query));
 }
 
-export async function listContactIds(
+export async function listMatchingContactIds(
   store: WorkspaceStore,
   query: ContactQuery,
 ): Promise<string[]> {
