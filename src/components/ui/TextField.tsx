@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
+import { sanitizeLine, sanitizeText } from '@/domain/sanitizeText';
 import { Field, type FieldProps, useInputStyles } from './Field';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
@@ -37,8 +38,9 @@ export function TextField({
         style={[styles.input, inputProps.multiline && styles.multiline]}
         value={text}
         onChangeText={(typedText) => {
-          setText(typedText);
-          inputProps.onChangeText?.(typedText);
+          const newText = sanitizeInput(typedText, inputProps);
+          setText(newText);
+          inputProps.onChangeText?.(newText);
         }}
         onFocus={(event) => {
           setIsFocused(true);
@@ -52,6 +54,14 @@ export function TextField({
       {trailing}
     </Field>
   );
+}
+
+/** A password stays as typed, because it must match its stored hash. */
+function sanitizeInput(text: string, { autoComplete, multiline }: TextInputProps): string {
+  if (autoComplete?.endsWith('password')) {
+    return text;
+  }
+  return multiline ? sanitizeText(text) : sanitizeLine(text);
 }
 
 /**

@@ -1,18 +1,20 @@
+import { sanitizeText } from '../sanitizeText';
+
 const MAX_ABBREVIATED_LENGTH = 60;
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
-const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 const EMPTY_MARKER = /^(#?N\/A|n\/a|NULL|null|NaN|[-–—]+)$/;
 
 const LIST_ITEM = /"((?:[^"]|"")*)"(?= *(?:[,;|\n]|$))|(?::::|([^,;|\s](?:(?!:::)[^,;|\n])*))/g;
 const LIST_SYNTAX = /[",;|\n]|:::/;
 
-/** Removes characters that a user cannot see, including NUL, which the server rejects. */
+/** Sanitizes and trims an imported value, and removes its zero-width and bidirectional marks. */
 export function cleanText(text: string): string {
   return PRINTABLE_ASCII.test(text)
     ? text.trim()
-    : text
+    : sanitizeText(text)
         .replace(INVISIBLE_CHARACTERS, '')
         .replace(/[\t\u00a0\u202f]/g, ' ')
         .normalize('NFC')

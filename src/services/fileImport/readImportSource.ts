@@ -9,6 +9,7 @@ import {
 } from '@/domain/fileImport/importIssues';
 import { DEFAULT_ENCODING, type ImportSource } from '@/domain/fileImport/importPreview';
 import { isVcardText, parseVcardRows } from '@/domain/fileImport/vcard/vcardRows';
+import { removeAnsiEscapes } from '@/domain/sanitizeText';
 import type { PickedFile } from '@/services/device/files';
 import { mapInTimeSlices } from './timeSlices';
 
@@ -25,8 +26,7 @@ export async function readImportSource(
   if (file.size > MAX_FILE_MEGABYTES * 1_000_000) {
     throw new ImportFileError('tooLarge');
   }
-  // Some versions of iOS end a line with CR CR LF.
-  const text = legacyHookDecode(await file.readBytes(), encoding).replace(/\r\r\n|\r\n?/g, '\n');
+  const text = await readFileText(file, encoding);
   if (isVcardText(text)) {
     return { format: 'vcard', rows: await collectRows(parseVcardRows(text, encoding), 0) };
   }
@@ -43,6 +43,13 @@ export async function readImportSource(
     throw new ImportFileError('tooManyColumns');
   }
   return { format: 'csv', table: { ...layout, rows } };
+}
+
+async function readFileText(file: PickedFile, encoding: string): Promise<string> {
+  // A color code can contain semicolons, so it must go before the text is split into values.
+  const text = removeAnsiEscapes(legacyHookDecode(await file.readBytes(), encoding));
+  // Some versions of iOS end a line with CR CR LF.
+  return text.replace(/\r\r\n|\r\n?/g, '\n');
 }
 
 async function collectRows<Row>(

@@ -19,6 +19,7 @@ test('decodes a quoted-printable address', async () => {
 test.each([
   ['a soft line break inside a character', 'N;ENCODING=QUOTED-PRINTABLE:M=C3=\r\n=BCller'],
   ['its own character set', 'N;CHARSET=ISO-8859-1;QUOTED-PRINTABLE:M=FCller'],
+  ['encoded color codes', 'N;QUOTED-PRINTABLE:=1B[31mM=C3=BCller=1B[0m'],
   ['a folded line', 'N:Mül\r\n ler'],
   ['a group and lower case', 'item1.n;language=de:Müller'],
 ])('reads a property with %s', async (_description, line) => {
