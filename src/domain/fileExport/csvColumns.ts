@@ -49,6 +49,7 @@ export const CONTACT_COLUMNS: CsvColumns<ContactRow> = {
   Longitude: ({ contact }) => contact.lng,
   Tags: ({ tagNames }) => joinList(tagNames),
   Owner: ({ ownerEmail }) => ownerEmail,
+  'Weeks between visits': ({ contact }) => contact.visitIntervalWeeks,
 };
 
 export const DEAL_COLUMNS: CsvColumns<DealRow> = {

@@ -18,7 +18,7 @@ export interface ContactChange {
   after: Partial<ContactFields>;
 }
 
-/** Adds the details, tags and coordinates that `stored` lacks, and overwrites nothing. */
+/** Adds the values that `stored` lacks, and overwrites nothing. */
 export function completeContact(stored: ContactFields, imported: ContactFields): ContactFields {
   const details = fillEmptyFields(stored, imported);
   const coordinates = stored.lat === null ? getCoordinates(imported) : null;
@@ -29,6 +29,7 @@ export function completeContact(stored: ContactFields, imported: ContactFields):
       ? buildManualPosition(details.address, coordinates)
       : getPositionChanges(stored, details.address)),
     tagIds: union(stored.tagIds, imported.tagIds).slice(0, MAX_TAGS_PER_RECORD),
+    visitIntervalWeeks: stored.visitIntervalWeeks ?? imported.visitIntervalWeeks,
   };
 }
 

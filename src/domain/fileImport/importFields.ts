@@ -21,6 +21,7 @@ const CONTACT_FIELDS = [
   'phone',
   'tags',
   ...ADDRESS_FIELDS,
+  'visitIntervalWeeks',
 ] as const;
 
 const DEAL_FIELDS = [

@@ -17,11 +17,19 @@ export class ImportFileError extends Error {
   }
 }
 
+/** A shared workspace has no stages until the owner's device has pushed them and this one has pulled. */
+export class MissingStagesError extends Error {
+  constructor() {
+    super('importing deals requires at least 1 stage, got 0');
+  }
+}
+
 /** The record is imported without the value. */
 const WARNING_CODES = [
   'invalidEmail',
   'invalidPhone',
   'invalidCoordinates',
+  'invalidVisitInterval',
   'unknownCountry',
   'missingAmount',
   'tagTooLong',

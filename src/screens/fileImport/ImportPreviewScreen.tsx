@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ImportButton } from '@/components/fileImport/ImportButton';
 import { PreviewContent } from '@/components/fileImport/PreviewContent';
+import { FirstPullGate } from '@/components/sync/FirstPullGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useI18n } from '@/context/I18nContext';
-import { ImportFileError } from '@/domain/fileImport/importIssues';
+import { ImportFileError, MissingStagesError } from '@/domain/fileImport/importIssues';
 import { useImportChoices } from '@/hooks/useImportChoices';
 import {
   type ImportFile,
@@ -19,7 +20,8 @@ import { translateFileError } from '@/i18n/importMessages';
 
 export function ImportPreviewScreen(): ReactNode {
   const file = useImportFile();
-  return file && <FilePreview key={file.id} file={file} />;
+  // A row cannot match a record that the first pull has not delivered, so it would be duplicated.
+  return <FirstPullGate>{file && <FilePreview key={file.id} file={file} />}</FirstPullGate>;
 }
 
 function FilePreview({ file }: { file: ImportFile }): ReactNode {
@@ -52,6 +54,15 @@ function FilePreview({ file }: { file: ImportFile }): ReactNode {
 function FileErrorState({ error }: { error: Error }): ReactNode {
   const { t } = useI18n();
   const chooseFile = useChooseImportFile();
+  if (error instanceof MissingStagesError) {
+    return (
+      <EmptyState
+        icon="cloud-download-outline"
+        title={t('fileImport.missingStages.title')}
+        message={t('fileImport.missingStages.message')}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="document-outline"

@@ -116,6 +116,18 @@ test.each(['contactsCsv', 'contactsVcard'] as const)(
   },
 );
 
+test.each([6, null])(
+  'the visit interval %s survives a CSV export and an import',
+  async (visitIntervalWeeks) => {
+    const source = await createTestStore();
+    await addContact(source, { visitIntervalWeeks });
+
+    const target = await importIntoNewStore(source, 'contactsCsv', '.');
+
+    expect(await listActiveRecords(target, 'contact')).toMatchObject([{ visitIntervalWeeks }]);
+  },
+);
+
 test('a deal is the same after an export and an import', async () => {
   await fc.assert(
     fc.asyncProperty(

@@ -1,7 +1,11 @@
 import { compact } from 'es-toolkit';
 import { buildCsvMapping, getDataRows } from '@/domain/fileImport/csv/csvMapping';
 import { createCsvRowReader } from '@/domain/fileImport/csv/csvRowReader';
-import type { RowIssue, SourceRow } from '@/domain/fileImport/importIssues';
+import {
+  MissingStagesError,
+  type RowIssue,
+  type SourceRow,
+} from '@/domain/fileImport/importIssues';
 import type {
   ImportChoices,
   ImportContext,
@@ -35,6 +39,9 @@ export async function buildImportPreview(
     return { ...(await buildContactPreview(rows, countryCode)), mapping };
   }
 
+  if (context.stages.length === 0) {
+    throw new MissingStagesError();
+  }
   const dealFormats = inferDealFormats(
     { rows, columns, delimiter: table.delimiter },
     choices,

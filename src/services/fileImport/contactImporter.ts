@@ -54,6 +54,7 @@ export async function createContactImporter(
       phones,
       emails,
       tagIds,
+      visitIntervalWeeks: row.visitIntervalWeeks,
       ...position,
     });
   }

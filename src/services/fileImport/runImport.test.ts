@@ -35,6 +35,20 @@ test('fills the empty fields of a match and overwrites none', async () => {
   });
 });
 
+test.each([
+  [null, 6],
+  [2, 2],
+])(
+  'a match with the visit interval %s has %i after importing 6',
+  async (visitIntervalWeeks, expected) => {
+    const { id } = await addContact(store, { visitIntervalWeeks });
+
+    await importFile(store, 'Name,Weeks between visits\nDana Reyes,6');
+
+    expect(await findRecord(store, 'contact', id)).toMatchObject({ visitIntervalWeeks: expected });
+  },
+);
+
 test('keeps the pin of a match', async () => {
   const { id } = await addContact(store, {
     company: 'Acme',

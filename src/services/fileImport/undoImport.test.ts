@@ -42,7 +42,7 @@ test('restores a contact that the import changed', async () => {
     store,
     await importFile(
       store,
-      'Name,Company,Phone,City,Lat,Lng,Tags\nDana Reyes,Acme,415 555 0142,Oakland,37.8,-122.3,Retail',
+      'Name,Company,Phone,City,Lat,Lng,Tags,Weeks between visits\nDana Reyes,Acme,415 555 0142,Oakland,37.8,-122.3,Retail,6',
     ),
   );
   expect(await findRecord(store, 'contact', contact.id)).toMatchObject(

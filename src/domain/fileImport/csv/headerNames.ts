@@ -57,6 +57,10 @@ export const CONTACT_HEADER_NAMES: HeaderNames = {
     経度`,
   coordinates: `coordinates, lat/lng, lat/long, GPS, coordonnées GPS, Koordinaten, coordinate,
     coordenadas, coördinaten, 坐标, 좌표, 座標`,
+  // Every name states the unit, because other tools count a "Visit interval" in days.
+  visitIntervalWeeks: `weeks between visits, visit interval weeks, semaines entre deux visites,
+    Wochen zwischen Besuchen, settimane tra le visite, semanas entre visitas, weken tussen bezoeken,
+    拜访间隔周数, 방문 간격 주수, 訪問間隔の週数`,
 };
 
 /** In a contact file these name a person, a salutation or a job. */

@@ -1,6 +1,7 @@
 import type { ContactDetails } from '../../contacts/contact';
 import { formatContactName } from '../../contacts/names';
 import type { Coordinates } from '../../geo/coordinates';
+import { isVisitInterval } from '../../visits/visitInterval';
 import type { FieldValues } from '../importFields';
 import type { ReportIssue } from '../importIssues';
 import { splitFullName } from '../values/splitFullName';
@@ -14,6 +15,7 @@ const NAME_WITH_EMAIL = /^([^(<]*)[(<]([^\s)>]+@[^\s)>]+)[)>]/;
 export interface ImportedContact extends ContactDetails {
   coordinates: Coordinates | null;
   tagNames: string[];
+  visitIntervalWeeks: number | null;
 }
 
 export function readContact(
@@ -48,5 +50,18 @@ export function readContactFields(
     emails: readEmails([...(values.email ?? []), ...emailsInName], reportIssue),
     coordinates: readCoordinates(values, reportIssue),
     tagNames: readTagNames(values.tags ?? [], reportIssue),
+    visitIntervalWeeks: readVisitInterval(getText(values, 'visitIntervalWeeks'), reportIssue),
   };
+}
+
+/** An empty cell and 0 both mean no regular visits. */
+function readVisitInterval(text: string, reportIssue: ReportIssue): number | null {
+  const weekCount = Number(text.normalize('NFKC').replace(',', '.'));
+  if (isVisitInterval(weekCount)) {
+    return weekCount;
+  }
+  if (weekCount !== 0) {
+    reportIssue('invalidVisitInterval', text);
+  }
+  return null;
 }

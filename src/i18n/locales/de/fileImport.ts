@@ -83,6 +83,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: 'Breitengrad',
     longitude: 'Längengrad',
     coordinates: 'Breiten- und Längengrad',
+    visitIntervalWeeks: 'Wochen zwischen Besuchen',
     title: 'Deal-Titel',
     value: 'Wert',
     currency: 'Währung',
@@ -122,6 +123,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '„%{value}“ ist keine E-Mail-Adresse.',
     invalidPhone: '„%{value}“ ist keine Telefonnummer.',
     invalidCoordinates: '„%{value}“ ist kein Breiten- und Längengrad.',
+    invalidVisitInterval: '„%{value}“ ist keine Wochenzahl von 1 bis %{max}.',
     unknownCountry: 'Das Land „%{value}“ ist unbekannt.',
     missingAmount: '„%{value}“ ist kein Betrag, daher wird der Wert auf 0 gesetzt.',
     tagTooLong: 'Das Label „%{value}“ ist länger als %{max} Zeichen.',
@@ -138,6 +140,11 @@ export const fileImport: Catalog['fileImport'] = {
     notText:
       'Das ist keine CSV- oder vCard-Datei. Exportieren Sie Ihre Daten erneut als CSV UTF-8.',
     empty: 'Die Datei enthält keine Kontakte oder Deals.',
+  },
+  missingStages: {
+    title: 'Warten auf die Pipeline-Phasen',
+    message:
+      'Die Phasen dieses Arbeitsbereichs sind noch nicht synchronisiert. Die Vorschau öffnet sich, sobald sie da sind.',
   },
   result: {
     title: 'Import',

@@ -82,6 +82,7 @@ export const fileImport = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     coordinates: 'Latitude and longitude',
+    visitIntervalWeeks: 'Weeks between visits',
     title: 'Deal title',
     value: 'Value',
     currency: 'Currency',
@@ -118,6 +119,7 @@ export const fileImport = {
     invalidEmail: '“%{value}” is not an e-mail address.',
     invalidPhone: '“%{value}” is not a phone number.',
     invalidCoordinates: '“%{value}” is not a latitude and longitude.',
+    invalidVisitInterval: '“%{value}” is not a number of weeks from 1 to %{max}.',
     unknownCountry: 'The country “%{value}” is not known.',
     missingAmount: '“%{value}” is not an amount, so the value is set to 0.',
     tagTooLong: 'The tag “%{value}” is longer than %{max} characters.',
@@ -133,6 +135,11 @@ export const fileImport = {
       'Save the spreadsheet as CSV first. In Excel, choose File, Save As, CSV UTF-8. In Numbers or Google Sheets, export or download it as CSV.',
     notText: 'This is not a CSV or vCard file. Export your data again as CSV UTF-8.',
     empty: 'The file has no contacts or deals in it.',
+  },
+  missingStages: {
+    title: 'Waiting for the pipeline stages',
+    message:
+      'Deals need this workspace’s stages, which have not synced yet. The preview opens as soon as they arrive.',
   },
   result: {
     title: 'Import',

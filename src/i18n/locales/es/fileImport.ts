@@ -84,6 +84,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: 'Latitud',
     longitude: 'Longitud',
     coordinates: 'Latitud y longitud',
+    visitIntervalWeeks: 'Semanas entre visitas',
     title: 'Título de la oportunidad',
     value: 'Valor',
     currency: 'Moneda',
@@ -121,6 +122,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '«%{value}» no es una dirección de correo.',
     invalidPhone: '«%{value}» no es un número de teléfono.',
     invalidCoordinates: '«%{value}» no es una latitud y longitud.',
+    invalidVisitInterval: '«%{value}» no es un número de semanas del 1 al %{max}.',
     unknownCountry: 'No se reconoce el país «%{value}».',
     missingAmount: '«%{value}» no es un importe, así que el valor queda en 0.',
     tagTooLong: 'La etiqueta «%{value}» tiene más de %{max} caracteres.',
@@ -136,6 +138,11 @@ export const fileImport: Catalog['fileImport'] = {
       'Guarda primero la hoja de cálculo como CSV. En Excel, elige Archivo, Guardar como, CSV UTF-8. En Numbers u Hojas de cálculo de Google, expórtala o descárgala como CSV.',
     notText: 'No es un archivo CSV ni vCard. Vuelve a exportar tus datos como CSV UTF-8.',
     empty: 'El archivo no contiene contactos ni oportunidades.',
+  },
+  missingStages: {
+    title: 'Esperando las etapas',
+    message:
+      'Las etapas de este espacio de trabajo aún no se han sincronizado. La vista previa se abrirá en cuanto lleguen.',
   },
   result: {
     title: 'Importación',

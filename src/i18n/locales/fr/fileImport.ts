@@ -83,6 +83,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     coordinates: 'Latitude et longitude',
+    visitIntervalWeeks: 'Semaines entre deux visites',
     title: 'Titre de l’affaire',
     value: 'Montant',
     currency: 'Devise',
@@ -122,6 +123,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '« %{value} » n’est pas une adresse e-mail.',
     invalidPhone: '« %{value} » n’est pas un numéro de téléphone.',
     invalidCoordinates: '« %{value} » ne correspond pas à une latitude et une longitude.',
+    invalidVisitInterval: '« %{value} » n’est pas un nombre de semaines de 1 à %{max}.',
     unknownCountry: 'Le pays « %{value} » est inconnu.',
     missingAmount: '« %{value} » n’est pas un montant. La valeur est donc fixée à 0.',
     tagTooLong: 'L’étiquette « %{value} » dépasse %{max} caractères.',
@@ -137,6 +139,11 @@ export const fileImport: Catalog['fileImport'] = {
       'Enregistrez d’abord le tableau au format CSV. Dans Excel, choisissez Fichier, Enregistrer sous, CSV UTF-8. Dans Numbers ou Google Sheets, exportez-le ou téléchargez-le en CSV.',
     notText: 'Ce n’est pas un fichier CSV ou vCard. Exportez à nouveau vos données en CSV UTF-8.',
     empty: 'Le fichier ne contient ni contact ni affaire.',
+  },
+  missingStages: {
+    title: 'En attente des étapes du pipeline',
+    message:
+      'Les étapes de cet espace de travail ne sont pas encore synchronisées. L’aperçu s’ouvrira dès leur arrivée.',
   },
   result: {
     title: 'Import',

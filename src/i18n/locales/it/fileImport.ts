@@ -83,6 +83,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: 'Latitudine',
     longitude: 'Longitudine',
     coordinates: 'Latitudine e longitudine',
+    visitIntervalWeeks: 'Settimane tra le visite',
     title: 'Titolo della trattativa',
     value: 'Valore',
     currency: 'Valuta',
@@ -120,6 +121,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '“%{value}” non è un indirizzo e-mail.',
     invalidPhone: '“%{value}” non è un numero di telefono.',
     invalidCoordinates: '“%{value}” non indica latitudine e longitudine.',
+    invalidVisitInterval: '“%{value}” non è un numero di settimane da 1 a %{max}.',
     unknownCountry: 'Il paese “%{value}” non è riconosciuto.',
     missingAmount: '“%{value}” non è un importo, quindi il valore è impostato a 0.',
     tagTooLong: 'Il tag “%{value}” supera il limite di %{max} caratteri.',
@@ -135,6 +137,11 @@ export const fileImport: Catalog['fileImport'] = {
       'Salva prima il foglio di calcolo come CSV. In Excel scegli File, Salva con nome, CSV UTF-8. In Numbers o Fogli Google, esportalo o scaricalo come CSV.',
     notText: 'Non è un file CSV o vCard. Esporta di nuovo i dati come CSV UTF-8.',
     empty: 'Il file non contiene contatti né trattative.',
+  },
+  missingStages: {
+    title: 'In attesa delle fasi della pipeline',
+    message:
+      'Le fasi di quest’area di lavoro non sono ancora sincronizzate. L’anteprima si aprirà appena arrivano.',
   },
   result: {
     title: 'Importazione',

@@ -76,6 +76,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: '緯度',
     longitude: '経度',
     coordinates: '緯度と経度',
+    visitIntervalWeeks: '訪問の間隔（週）',
     title: '商談名',
     value: '金額',
     currency: '通貨',
@@ -114,6 +115,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '「%{value}」はメールアドレスではありません。',
     invalidPhone: '「%{value}」は電話番号ではありません。',
     invalidCoordinates: '「%{value}」は緯度と経度ではありません。',
+    invalidVisitInterval: '「%{value}」は1〜%{max}の週数ではありません。',
     unknownCountry: '国名「%{value}」を認識できません。',
     missingAmount: '「%{value}」は金額ではないため、0として扱います。',
     tagTooLong: 'タグ「%{value}」が%{max}文字を超えています。',
@@ -129,6 +131,11 @@ export const fileImport: Catalog['fileImport'] = {
       '先にCSV形式で保存してください。Excelでは「ファイル」→「名前を付けて保存」→「CSV UTF-8」を選択します。NumbersやGoogleスプレッドシートでは、CSVで書き出すかダウンロードします。',
     notText: 'CSVまたはvCardファイルではありません。CSV UTF-8形式でエクスポートし直してください。',
     empty: 'ファイルに連絡先や商談が含まれていません。',
+  },
+  missingStages: {
+    title: 'ステージの同期を待っています',
+    message:
+      'このワークスペースのステージはまだ同期されていません。同期されるとプレビューが表示されます。',
   },
   result: {
     title: 'インポート',

@@ -74,6 +74,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: '위도',
     longitude: '경도',
     coordinates: '위도 및 경도',
+    visitIntervalWeeks: '방문 간격(주)',
     title: '거래명',
     value: '금액',
     currency: '통화 단위',
@@ -111,6 +112,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '‘%{value}’ 값은 이메일 주소가 아닙니다.',
     invalidPhone: '‘%{value}’ 값은 전화번호가 아닙니다.',
     invalidCoordinates: '‘%{value}’ 값은 위도와 경도가 아닙니다.',
+    invalidVisitInterval: '‘%{value}’ 값은 1에서 %{max} 사이의 주 수가 아닙니다.',
     unknownCountry: '‘%{value}’ 국가를 인식할 수 없습니다.',
     missingAmount: '‘%{value}’ 값은 금액이 아니므로 0으로 설정됩니다.',
     tagTooLong: '‘%{value}’ 태그가 %{max}자를 초과합니다.',
@@ -126,6 +128,11 @@ export const fileImport: Catalog['fileImport'] = {
       '먼저 스프레드시트를 CSV로 저장하세요. Excel에서는 파일, 다른 이름으로 저장, CSV UTF-8을 선택합니다. Numbers나 Google 스프레드시트에서는 CSV로 내보내거나 다운로드합니다.',
     notText: 'CSV 또는 vCard 파일이 아닙니다. CSV UTF-8 형식으로 다시 내보내세요.',
     empty: '파일에 연락처나 거래가 없습니다.',
+  },
+  missingStages: {
+    title: '단계 동기화를 기다리는 중',
+    message:
+      '이 워크스페이스의 단계가 아직 동기화되지 않았습니다. 동기화되면 미리보기가 바로 열립니다.',
   },
   result: {
     title: '가져오기',

@@ -83,6 +83,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: 'Breedtegraad',
     longitude: 'Lengtegraad',
     coordinates: 'Breedte- en lengtegraad',
+    visitIntervalWeeks: 'Weken tussen bezoeken',
     title: 'Dealtitel',
     value: 'Waarde',
     currency: 'Valuta',
@@ -121,6 +122,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '‘%{value}’ is geen e-mailadres.',
     invalidPhone: '‘%{value}’ is geen telefoonnummer.',
     invalidCoordinates: '‘%{value}’ is geen breedte- en lengtegraad.',
+    invalidVisitInterval: '‘%{value}’ is geen aantal weken van 1 tot en met %{max}.',
     unknownCountry: 'Het land ‘%{value}’ is onbekend.',
     missingAmount: '‘%{value}’ is geen bedrag, dus de waarde wordt 0.',
     tagTooLong: 'De tag ‘%{value}’ is langer dan %{max} tekens.',
@@ -137,6 +139,11 @@ export const fileImport: Catalog['fileImport'] = {
       'Sla de spreadsheet eerst op als CSV. Kies in Excel Bestand, Opslaan als, CSV UTF-8. In Numbers of Google Spreadsheets exporteer of download je als CSV.',
     notText: 'Dit is geen CSV- of vCard-bestand. Exporteer je gegevens opnieuw als CSV UTF-8.',
     empty: 'Het bestand bevat geen contacten of deals.',
+  },
+  missingStages: {
+    title: 'Wachten op de fasen',
+    message:
+      'De fasen van deze werkruimte zijn nog niet gesynchroniseerd. Het voorbeeld opent zodra ze binnen zijn.',
   },
   result: {
     title: 'Import',

@@ -81,6 +81,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: 'Latitude',
     longitude: 'Longitude',
     coordinates: 'Latitude e longitude',
+    visitIntervalWeeks: 'Semanas entre visitas',
     title: 'Título do negócio',
     value: 'Valor',
     currency: 'Moeda',
@@ -117,6 +118,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '“%{value}” não é um endereço de e-mail.',
     invalidPhone: '“%{value}” não é um número de telefone.',
     invalidCoordinates: '“%{value}” não é uma latitude e longitude.',
+    invalidVisitInterval: '“%{value}” não é um número de semanas de 1 a %{max}.',
     unknownCountry: 'O país “%{value}” não foi reconhecido.',
     missingAmount: '“%{value}” não é um número, então o valor fica em 0.',
     tagTooLong: 'A etiqueta “%{value}” tem mais de %{max} caracteres.',
@@ -132,6 +134,11 @@ export const fileImport: Catalog['fileImport'] = {
       'Primeiro salve a planilha como CSV. No Excel, escolha Arquivo, Salvar como, CSV UTF-8. No Numbers ou no Planilhas Google, exporte ou baixe como CSV.',
     notText: 'Este não é um arquivo CSV ou vCard. Exporte seus dados de novo como CSV UTF-8.',
     empty: 'O arquivo não contém contatos nem negócios.',
+  },
+  missingStages: {
+    title: 'Aguardando as etapas',
+    message:
+      'As etapas deste espaço de trabalho ainda não foram sincronizadas. A prévia será aberta assim que chegarem.',
   },
   result: {
     title: 'Importação',

@@ -74,6 +74,7 @@ export const fileImport: Catalog['fileImport'] = {
     latitude: '纬度',
     longitude: '经度',
     coordinates: '纬度和经度',
+    visitIntervalWeeks: '拜访间隔周数',
     title: '商机名称',
     value: '金额',
     currency: '币种',
@@ -110,6 +111,7 @@ export const fileImport: Catalog['fileImport'] = {
     invalidEmail: '“%{value}”不是邮箱地址。',
     invalidPhone: '“%{value}”不是电话号码。',
     invalidCoordinates: '“%{value}”不是经纬度。',
+    invalidVisitInterval: '“%{value}”不是 1 到 %{max} 之间的周数。',
     unknownCountry: '无法识别国家或地区“%{value}”。',
     missingAmount: '“%{value}”不是金额，按 0 处理。',
     tagTooLong: '标签“%{value}”超过 %{max} 个字符。',
@@ -125,6 +127,10 @@ export const fileImport: Catalog['fileImport'] = {
       '请先将表格保存为 CSV。在 Excel 中，依次选择“文件”“另存为”“CSV UTF-8”；在 Numbers 或 Google 表格中，导出或下载为 CSV。',
     notText: '这不是 CSV 或 vCard 文件，请将数据重新导出为 CSV UTF-8。',
     empty: '文件中没有联系人或商机。',
+  },
+  missingStages: {
+    title: '正在等待阶段同步',
+    message: '此工作区的阶段尚未同步。同步完成后会自动显示预览。',
   },
   result: {
     title: '导入',
