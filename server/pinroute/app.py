@@ -51,6 +51,8 @@ def create_app(settings: Settings, geocoder: Geocoder, router: Router, mailer: M
     app.add_middleware(BodyLimitMiddleware, max_body_bytes=settings.max_body_bytes)
     register_error_handlers(app)
 
+    # Routes are matched in order, and most requests are syncs.
+    app.include_router(sync_endpoints.router)
     app.include_router(health.router)
     app.include_router(auth_endpoints.router)
     app.include_router(account_endpoints.router)
@@ -58,7 +60,6 @@ def create_app(settings: Settings, geocoder: Geocoder, router: Router, mailer: M
     app.include_router(invite_endpoints.router)
     app.include_router(geocoding_endpoints.router)
     app.include_router(routing_endpoints.router)
-    app.include_router(sync_endpoints.router)
     app.include_router(photo_endpoints.router)
     return app
 

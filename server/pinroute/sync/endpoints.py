@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from pinroute.auth.dependencies import CurrentUserDep
+from pinroute.auth.dependencies import AccessTokenClaimsDep
 from pinroute.database import SessionDep
 from pinroute.sync import service
 from pinroute.sync.json_route import LenientJsonRoute
@@ -12,7 +12,9 @@ router.include_router(notification_endpoints.router)
 
 
 @router.post("/sync", response_model=SyncResponse)
-def sync_workspace(request: SyncRequest, user: CurrentUserDep, session: SessionDep) -> Response:
+def sync_workspace(
+    request: SyncRequest, claims: AccessTokenClaimsDep, session: SessionDep
+) -> Response:
     """Apply the device's ops, then return the next page of changes after `cursor`."""
-    body = service.sync_workspace(session, user.id, request)
+    body = service.sync_workspace(session, claims, request)
     return Response(body, media_type="application/json")

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
+from pinroute.sync.access import SyncAccess
 from pinroute.sync.cursor import Cursor
 from pinroute.sync.entities import ENTITIES, EntityName, RecordKey
-from pinroute.sync.epochs import get_current_epoch
 from pinroute.sync.lookups import RECORDS_QUERY, fetch_rows
 from pinroute.sync.schemas import ResetReason
 from pinroute.workspaces.models import Workspace
@@ -46,7 +46,7 @@ class Page:
 
 def pull_changes(
     session: Session,
-    workspace: Workspace,
+    access: SyncAccess,
     cursor: Cursor | None,
     pushed_keys: list[RecordKey],
     *,
@@ -56,7 +56,7 @@ def pull_changes(
 
     `restart` returns the first page. Unlike a null cursor, it still detects a restore or a purge.
     """
-    epoch = get_current_epoch(session)
+    workspace, epoch = access.workspace, access.epoch
     start_cursor = Cursor(epoch, purged_revision=workspace.purged_revision)
     if cursor is None:
         page = read_page(session, workspace, start_cursor)

@@ -24,6 +24,8 @@ OVERLAPPING_RESULTS_QUERY = text("""
         AND max_op_id >= :min_op_id AND min_op_id <= :max_op_id
 """)
 
+INSERT_STATEMENT = insert(PushReceipt).inline()
+
 DELETE_SUPERSEDED_STATEMENT = text("""
     DELETE FROM push_receipts AS receipt
     USING (
@@ -63,7 +65,7 @@ def save_results(
         "results": orjson.dumps(list(results.values())).decode(),
         "received_at": get_current_time(),
     }
-    session.connection().execute(insert(PushReceipt), parameters)
+    session.connection().execute(INSERT_STATEMENT, parameters)
 
 
 def delete_superseded_receipts(session: Session) -> None:

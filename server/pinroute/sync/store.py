@@ -20,6 +20,8 @@ class RecordStore:
         self.session = session
         self.workspace_id = workspace_id
         self.epoch = epoch
+        # Each written record advances the workspace's revision by one.
+        self.write_count = 0
         self._records: dict[RecordKey, Record | None] = {}
         self._unwritten_records: dict[RecordKey, Record] = {}
         self._purged_keys: set[RecordKey] = set()
@@ -57,6 +59,7 @@ class RecordStore:
         if self._unwritten_records:
             records = self._unwritten_records.values()
             write_records(self.session, self.workspace_id, self.epoch, records)
+            self.write_count += len(records)
             self._unwritten_records.clear()
 
     def _read_purged_keys(self, entity: EntityName, ids: set[str]) -> None:

@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import bindparam
 from sqlmodel import Session, select
 
+from pinroute.errors import ApiError
 from pinroute.workspaces.errors import MembershipEndedError, NotAMemberError, OwnerRequiredError
 from pinroute.workspaces.models import EndedMembership, Member, Workspace
 
-# Built once, because every sync runs them.
 MEMBERSHIP_QUERY = (
     select(Workspace)
     .join(Member)
@@ -30,13 +30,17 @@ def require_membership(
         lock_workspace(session, workspace_id)
     parameters = {"workspace_id": workspace_id, "user_id": user_id}
     workspace = session.exec(MEMBERSHIP_QUERY, params=parameters).first()
-    if workspace is not None:
-        return workspace
+    if workspace is None:
+        raise build_membership_error(session, workspace_id, user_id)
+    return workspace
+
+
+def build_membership_error(session: Session, workspace_id: UUID, user_id: UUID) -> ApiError:
     if ended_membership := session.get(EndedMembership, (workspace_id, user_id)):
-        raise MembershipEndedError(
+        return MembershipEndedError(
             f"membership of workspace {workspace_id} ended: {ended_membership.reason}"
         )
-    raise NotAMemberError(f"workspace {workspace_id} is unknown or the user is not a member")
+    return NotAMemberError(f"workspace {workspace_id} is unknown or the user is not a member")
 
 
 def require_owner(
@@ -49,4 +53,4 @@ def require_owner(
 
 
 def lock_workspace(session: Session, workspace_id: UUID) -> None:
-    session.exec(LOCK_QUERY, params={"workspace_id": workspace_id})
+    session.connection().execute(LOCK_QUERY, {"workspace_id": workspace_id})

@@ -8,7 +8,7 @@ from pinroute.workspaces.models import EndedMembership, Member, Workspace
 from pinroute.workspaces.schemas import FormerMember, WorkspaceDetails, WorkspaceMember
 
 MEMBERS_QUERY = (
-    select(User, Member.joined_at)
+    select(User.id, User.email, User.name, Member.joined_at)
     .join(Member)
     .where(Member.workspace_id == bindparam("workspace_id"))
     .order_by(col(Member.joined_at))
@@ -33,20 +33,20 @@ def load_workspace_details(session: Session, workspace: Workspace) -> WorkspaceD
 
 
 def list_members(session: Session, workspace: Workspace) -> list[WorkspaceMember]:
-    rows = session.exec(MEMBERS_QUERY, params={"workspace_id": workspace.id})
+    rows = session.connection().execute(MEMBERS_QUERY, {"workspace_id": workspace.id})
     return [
         WorkspaceMember(
             workspace_id=workspace.id,
-            user_id=user.id,
-            email=user.email,
-            name=user.name,
-            role="owner" if user.id == workspace.owner_id else "member",
+            user_id=user_id,
+            email=email,
+            name=name,
+            role="owner" if user_id == workspace.owner_id else "member",
             joined_at=joined_at,
         )
-        for user, joined_at in rows
+        for user_id, email, name, joined_at in rows
     ]
 
 
 def list_former_members(session: Session, workspace: Workspace) -> list[FormerMember]:
-    rows = session.exec(FORMER_MEMBERS_QUERY, params={"workspace_id": workspace.id})
+    rows = session.connection().execute(FORMER_MEMBERS_QUERY, {"workspace_id": workspace.id})
     return [FormerMember(user_id=user_id, name=name) for user_id, name in rows]

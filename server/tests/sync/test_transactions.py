@@ -2,8 +2,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from pinroute.sync.access import SyncAccess
+from pinroute.sync.epochs import get_current_epoch
 from pinroute.sync.push import push_ops
 from pinroute.sync.schemas import SyncRequest
+from pinroute.workspaces.access import require_membership
 from tests.sync.backends import terminate_backend, wait_for_backend
 from tests.sync.ops import build_create
 
@@ -16,7 +19,8 @@ def uncommitted_push(session, owner, populated_workspace):
     request = SyncRequest(
         workspace_id=populated_workspace.id, device_id="slow", ops=[build_create("contact", "slow")]
     )
-    push_ops(session, owner.id, request, cursor=None)
+    workspace = require_membership(session, populated_workspace.id, owner.id, lock=True)
+    push_ops(session, SyncAccess(owner.id, workspace, get_current_epoch(session)), request, None)
     yield session
     session.rollback()
 

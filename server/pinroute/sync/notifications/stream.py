@@ -9,9 +9,8 @@ from sqlalchemy import Engine
 from sqlmodel import Session
 
 from pinroute.auth.access_tokens import AccessTokenClaims
-from pinroute.auth.device_sessions import get_signed_in_user
+from pinroute.sync.access import require_sync_access
 from pinroute.sync.notifications.subscriptions import SubscriptionRegistry
-from pinroute.workspaces.access import require_membership
 
 
 async def send_until_disconnect(
@@ -60,5 +59,4 @@ async def send_revisions(
 def read_revision(engine: Engine, claims: AccessTokenClaims, workspace_id: UUID) -> int:
     """Check the user's access in a session of its own: an open WebSocket holds no connection."""
     with Session(engine) as session:
-        user = get_signed_in_user(session, claims)
-        return require_membership(session, workspace_id, user.id).revision
+        return require_sync_access(session, claims, workspace_id).workspace.revision
