@@ -4,6 +4,7 @@ import type { EntityName, EntityRecord } from '@/domain/entities';
 import type { SyncOp } from '@/domain/sync/syncOp';
 import { isInWorkspace } from './conditions';
 import { storeRecords } from './entityTables';
+import { prepareQuery, STORE_PLACEHOLDERS } from './preparedQuery';
 import { replaceRows } from './replaceRows';
 import { syncOps } from './schema/syncOps';
 import { syncStates } from './schema/syncStates';
@@ -56,25 +57,31 @@ export async function enqueueSyncOps({ database }: WorkspaceStore, ops: SyncOp[]
   database.publishChange('syncOp');
 }
 
-/** A store can outlive an upload or an account switch, after which its ops would never be sent. */
-async function requireClaim(store: WorkspaceStore): Promise<void> {
-  const claim = await store.database.orm
+const getClaimQuery = prepareQuery((orm) =>
+  orm
     .select({ userId: syncStates.userId })
     .from(syncStates)
-    .where(isInWorkspace(store, syncStates))
-    .get();
+    .where(isInWorkspace(STORE_PLACEHOLDERS, syncStates)),
+);
+
+/** A store can outlive an upload or an account switch, after which its ops would never be sent. */
+async function requireClaim(store: WorkspaceStore): Promise<void> {
+  const claim = await getClaimQuery(store.database).get(store);
   if (claim && claim.userId !== store.userId) {
     throw new Error(`user ${store.userId} has not claimed workspace ${store.workspaceId}`);
   }
 }
 
-/** Returns the device time, corrected by its offset from the server at the last sync. */
-export async function getCorrectedTime(store: WorkspaceStore): Promise<number> {
-  const workspace = await store.database.orm
+const getClockOffsetQuery = prepareQuery((orm) =>
+  orm
     .select({ clockOffsetMs: workspaces.clockOffsetMs })
     .from(workspaces)
-    .where(eq(workspaces.id, store.workspaceId))
-    .get();
+    .where(eq(workspaces.id, STORE_PLACEHOLDERS.workspaceId)),
+);
+
+/** Returns the device time, corrected by its offset from the server at the last sync. */
+export async function getCorrectedTime(store: WorkspaceStore): Promise<number> {
+  const workspace = await getClockOffsetQuery(store.database).get(store);
   if (!workspace) {
     throw new Error(`workspace ${store.workspaceId} does not exist on this device`);
   }

@@ -1,9 +1,12 @@
-import { and, eq, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, or, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { parseSearchQuery } from '@/domain/contacts/search';
 import type { WorkspaceStore } from './workspaceStore';
 
-export function isInWorkspace(store: WorkspaceStore, table: { workspaceId: SQLiteColumn }): SQL {
+/** A store, or `STORE_PLACEHOLDERS`. */
+export type StoreScope = Record<'workspaceId' | 'userId', string | Placeholder>;
+
+export function isInWorkspace(store: StoreScope, table: { workspaceId: SQLiteColumn }): SQL {
   return eq(table.workspaceId, store.workspaceId);
 }
 
@@ -16,8 +19,9 @@ export function isActiveRecord(
 }
 
 /** Like `inArray`, but without SQLite's limit on the number of parameters. */
-export function isOneOf(column: SQLiteColumn, values: string[]): SQL {
-  return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
+export function isOneOf(column: SQLiteColumn, values: string[] | Placeholder): SQL {
+  const json = sql.param(values, { mapToDriverValue: JSON.stringify });
+  return sql`${column} IN (SELECT value FROM json_each(${json}))`;
 }
 
 /** Matches normalized `searchText` against what the user typed. An empty query matches all. */

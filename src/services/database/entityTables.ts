@@ -5,6 +5,7 @@ import { DEFAULT_LANGUAGE, type Language } from '@/domain/languages';
 import { buildSortKey } from '@/domain/sortKey';
 import { normalizeText } from '@/domain/text';
 import type { Database } from './database';
+import { prepareQuery } from './preparedQuery';
 import { replaceRows } from './replaceRows';
 import { activities } from './schema/activities';
 import { collation } from './schema/collation';
@@ -61,11 +62,17 @@ export async function storeRecords<Name extends EntityName>(
   }
   const deriveColumns = COLUMN_DERIVERS[entity];
   const language = await getSortLanguage(database);
-  const rows = records.map((record) => ({ ...record, ...deriveColumns?.(record, language) }));
-  await replaceRows(database, ENTITY_TABLES[entity], rows);
+  await replaceRows(
+    database,
+    ENTITY_TABLES[entity],
+    records,
+    deriveColumns && ((record) => deriveColumns(record, language)),
+  );
   database.publishChange(entity);
 }
 
-export async function getSortLanguage({ orm }: Database): Promise<Language> {
-  return (await orm.select().from(collation).get())?.language ?? DEFAULT_LANGUAGE;
+const getCollationQuery = prepareQuery((orm) => orm.select().from(collation));
+
+export async function getSortLanguage(database: Database): Promise<Language> {
+  return (await getCollationQuery(database).get())?.language ?? DEFAULT_LANGUAGE;
 }

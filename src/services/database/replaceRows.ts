@@ -7,24 +7,29 @@ import type { Database } from './database';
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 export const ROWS_PER_STATEMENT = 250;
 
+type ColumnValues = Record<string, unknown>;
+
 /**
  * Inserts `rows`, replacing those with the same key; a missing column becomes NULL. The statement
  * is built here because Drizzle's insert builder allocates several objects per value.
  */
-export async function replaceRows(
+export async function replaceRows<Row extends object>(
   database: Database,
   table: SQLiteTable,
-  rows: object[],
+  rows: Row[],
+  deriveColumns?: (row: Row) => ColumnValues,
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
   const columnNames = columns.map(([, column]) => column.name).join(',');
   const rowPlaceholders = `(${columns.map(() => '?').join(',')})`;
 
-  for (const batch of chunk(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
+  for (const batch of chunk(rows, ROWS_PER_STATEMENT)) {
     const parameters: SqlValue[] = [];
     for (const row of batch) {
+      const derivedValues = deriveColumns?.(row) ?? {};
       for (const [field, column] of columns) {
-        const value = row[field] ?? null;
+        const values = field in derivedValues ? derivedValues : (row as ColumnValues);
+        const value = values[field] ?? null;
         parameters.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
       }
     }

@@ -2,13 +2,13 @@ import { type LocalDate, toLocalDate } from '@/domain/dates';
 import type { Database } from './database';
 
 /** The database as one user sees one workspace. Every repository function takes it first. */
-export interface WorkspaceStore {
+export type WorkspaceStore = {
   database: Database;
   workspaceId: string;
   userId: string;
   /** The device clock, in milliseconds since the epoch. */
   getDeviceTime: () => number;
-}
+};
 
 export function createWorkspaceStore(
   database: Database,

@@ -1,8 +1,9 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EntityName } from '@/domain/entities';
 import { isRejectedCreate, type Rejection } from '@/domain/sync/rejection';
 import { isInWorkspace, isOneOf } from '../database/conditions';
+import { prepareQuery, STORE_PLACEHOLDERS } from '../database/preparedQuery';
 import { getRecordsById } from '../database/recordReads';
 import { replaceRows } from '../database/replaceRows';
 import { syncRejections } from '../database/schema/syncOps';
@@ -35,6 +36,19 @@ export async function saveRejection(
   await replaceRows(store.database, syncRejections, [{ ...rejection, record }]);
 }
 
+const getPresenceUpdate = prepareQuery((orm) =>
+  orm
+    .update(syncRejections)
+    .set({ isMissingOnServer: false })
+    .where(
+      and(
+        isInWorkspace(STORE_PLACEHOLDERS, syncRejections),
+        eq(syncRejections.entity, sql.placeholder('entity')),
+        isOneOf(syncRejections.entityId, sql.placeholder('ids')),
+      ),
+    ),
+);
+
 /** After a database restore, another device can supply a record whose copy was rejected here. */
 export async function markPresentOnServer(
   store: WorkspaceStore,
@@ -42,16 +56,7 @@ export async function markPresentOnServer(
   records: { id: string }[],
 ): Promise<void> {
   const ids = records.map((record) => record.id);
-  await store.database.orm
-    .update(syncRejections)
-    .set({ isMissingOnServer: false })
-    .where(
-      and(
-        isInWorkspace(store, syncRejections),
-        eq(syncRejections.entity, entity),
-        isOneOf(syncRejections.entityId, ids),
-      ),
-    );
+  await getPresenceUpdate(store.database).run({ ...store, entity, ids });
 }
 
 export async function deleteRejections(

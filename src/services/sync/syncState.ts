@@ -1,14 +1,26 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isInWorkspace } from '../database/conditions';
 import type { Database } from '../database/database';
+import { prepareQuery, STORE_PLACEHOLDERS } from '../database/preparedQuery';
 import { syncDevice, syncStates } from '../database/schema/syncStates';
 import { workspaces } from '../database/schema/workspaces';
 import type { WorkspaceStore } from '../database/workspaceStore';
 
 export type SyncState = typeof syncStates.$inferSelect;
 
+const getStateQuery = prepareQuery((orm) =>
+  orm.select().from(syncStates).where(isInWorkspace(STORE_PLACEHOLDERS, syncStates)),
+);
+const getDeviceQuery = prepareQuery((orm) => orm.select().from(syncDevice));
+const getClockOffsetUpdate = prepareQuery((orm) =>
+  orm
+    .update(workspaces)
+    .set({ clockOffsetMs: sql`${sql.placeholder('clockOffsetMs')}` })
+    .where(eq(workspaces.id, STORE_PLACEHOLDERS.workspaceId)),
+);
+
 export function findSyncState(store: WorkspaceStore): Promise<SyncState | undefined> {
-  return store.database.orm.select().from(syncStates).where(isInWorkspace(store, syncStates)).get();
+  return getStateQuery(store.database).get(store);
 }
 
 export async function updateSyncState(
@@ -20,14 +32,11 @@ export async function updateSyncState(
 }
 
 export async function saveClockOffset(store: WorkspaceStore, clockOffsetMs: number): Promise<void> {
-  await store.database.orm
-    .update(workspaces)
-    .set({ clockOffsetMs })
-    .where(eq(workspaces.id, store.workspaceId));
+  await getClockOffsetUpdate(store.database).run({ ...store, clockOffsetMs });
 }
 
 export async function getDeviceId(database: Database): Promise<string> {
-  const device = await database.orm.select().from(syncDevice).get();
+  const device = await getDeviceQuery(database).get();
   if (!device) {
     throw new Error('sync_device must contain one row, got 0');
   }

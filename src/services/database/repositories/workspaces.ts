@@ -1,4 +1,4 @@
-import { and, eq, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { isEqual, omit, sortBy } from 'es-toolkit';
 import { v7 as createUuid } from 'uuid';
 import type { StageFields } from '@/domain/stages/stage';
@@ -6,10 +6,11 @@ import type { FormerMember, Workspace, WorkspaceFields } from '@/domain/workspac
 import type { WorkspaceDetails } from '@/services/api/workspaces';
 import { isInWorkspace } from '../conditions';
 import type { Database } from '../database';
+import { prepareQuery, STORE_PLACEHOLDERS } from '../preparedQuery';
 import { createRecords } from '../recordWrites';
 import { formerMembers, members, workspaceAccess, workspaces } from '../schema/workspaces';
 import { createWorkspaceStore, runTransaction, type WorkspaceStore } from '../workspaceStore';
-import { listMembers } from './members';
+import { listFormerMembers, listMembers } from './members';
 
 export interface NewWorkspace extends WorkspaceFields {
   stages: StageFields[];
@@ -36,8 +37,15 @@ export async function createSoloWorkspace(
   return store;
 }
 
+const getWorkspaceQuery = prepareQuery((orm) =>
+  orm
+    .select()
+    .from(workspaces)
+    .where(eq(workspaces.id, sql.placeholder('id'))),
+);
+
 export async function findWorkspace(database: Database, id: string): Promise<Workspace | null> {
-  const row = await database.orm.select().from(workspaces).where(eq(workspaces.id, id)).get();
+  const row = await getWorkspaceQuery(database).get({ id });
   return row ? omit(row, ['clockOffsetMs']) : null;
 }
 
@@ -142,19 +150,12 @@ function toSharedWorkspace({
   return { id, name, ownerId, currency, createdAt, isSolo: false };
 }
 
-function listFormerMembers(store: WorkspaceStore): Promise<FormerMember[]> {
-  return store.database.orm
-    .select({ userId: formerMembers.userId, name: formerMembers.name })
-    .from(formerMembers)
-    .where(isInWorkspace(store, formerMembers));
-}
+const getAccessQuery = prepareQuery((orm) =>
+  orm.select().from(workspaceAccess).where(isInWorkspace(STORE_PLACEHOLDERS, workspaceAccess)),
+);
 
 async function listAccountIds(store: WorkspaceStore): Promise<string[]> {
-  const { orm } = store.database;
-  const rows = await orm
-    .select()
-    .from(workspaceAccess)
-    .where(isInWorkspace(store, workspaceAccess));
+  const rows = await getAccessQuery(store.database).all(store);
   return rows.map((row) => row.userId);
 }
 

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../sqlite';
+import { createCachingConnection } from '../statementCache';
 
 const DATABASE_NAME = 'pinroute.db';
 
@@ -7,16 +8,15 @@ export async function openNativeSqlConnection(): Promise<SqlConnection> {
   // A retried startup would share the first attempt's connection, which Android closes when that
   // attempt is garbage collected.
   const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
-  return {
-    async execute(sql, parameters = []) {
-      const statement = await database.prepareAsync(sql);
-      try {
+  return createCachingConnection(async (sql) => {
+    const statement = await database.prepareAsync(sql);
+    return {
+      async execute(parameters) {
         const result =
           await statement.executeForRawResultAsync<Record<string, unknown>>(parameters);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
-      }
-    },
-  };
+        return result.getAllAsync();
+      },
+      finalize: () => statement.finalizeAsync(),
+    };
+  });
 }
