@@ -1,4 +1,10 @@
-import { dropRequest, interceptRequestAt, recordRequests } from './support/interceptors';
+import { syncWorkspace } from '@/services/sync/syncWorkspace';
+import {
+  delayResponseUntil,
+  dropRequest,
+  interceptRequestAt,
+  recordRequests,
+} from './support/interceptors';
 import { addContacts, createOwner, installSecondDevice } from './support/team';
 import type { TestDevice } from './support/TestDevice';
 
@@ -9,13 +15,13 @@ let owner: TestDevice;
 beforeAll(async () => {
   owner = await createOwner();
   await addContacts(owner, PAGE_RECORD_COUNT + 500);
-  await owner.syncWorkspace();
 });
 
+beforeEach(() => owner.syncWorkspace());
+
 async function killDuringSecondPage(device: TestDevice) {
-  const requests = recordRequests(device);
-  device.killAppAt((sql) => requests.length === 2 && sql === 'COMMIT');
-  await expect(device.syncWorkspace()).rejects.toThrow('killed');
+  const onResponse = () => device.killAppAt((sql) => sql === 'COMMIT');
+  await expect(syncWorkspace(device.store, { ...device, onResponse })).rejects.toThrow('killed');
   await device.launchApp();
 }
 
@@ -34,6 +40,36 @@ test('reports the progress of an unfinished first pull', async () => {
 
   expect(device.activity.getState().pullProgress).toBeCloseTo(0.83);
   expect(await device.readSummary()).toMatchObject({ isFirstPull: true, lastSyncAt: null });
+});
+
+test('requests the second page before it has stored the first', async () => {
+  const device = await installSecondDevice(owner);
+  const requests = recordRequests(device);
+  const requestCounts: number[] = [];
+
+  await syncWorkspace(device.store, {
+    ...device,
+    onResponse: () => requestCounts.push(requests.length),
+  });
+
+  expect(requestCounts).toEqual([2, 2]);
+});
+
+test('pushes an edit made during one page with the request for the next', async () => {
+  const device = await installSecondDevice(owner);
+  const opCounts: number[] = [];
+  const editDuringFirstPage = interceptRequestAt(
+    0,
+    delayResponseUntil(() => addContacts(device, 1)),
+  );
+  device.interceptSync = (forwardRequest, request) => {
+    opCounts.push(request.ops.length);
+    return editDuringFirstPage(forwardRequest, request);
+  };
+
+  await device.syncWorkspace();
+
+  expect(opCounts).toEqual([0, 1]);
 });
 
 test('keeps only whole pages when the app is killed', async () => {

@@ -1,4 +1,5 @@
 import { Agent } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 import axios, { type AxiosResponse } from 'axios';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
@@ -72,6 +73,8 @@ export class TestDevice {
     this.interceptStatement = null;
     this.database = await openDatabase({
       execute: async (sql, parameters) => {
+        // expo-sqlite answers from another thread, so requests make progress between statements.
+        await setImmediate();
         this.interceptStatement?.(sql);
         return this.connection.execute(sql, parameters);
       },

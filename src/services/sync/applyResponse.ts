@@ -1,6 +1,4 @@
-import { calculateClockOffset, type RoundTrip } from '@/domain/sync/clockOffset';
-import type { SyncOp } from '@/domain/sync/syncOp';
-import type { SyncResponse } from '../api/sync';
+import { calculateClockOffset } from '@/domain/sync/clockOffset';
 import { ENTITY_NAMES } from '../database/entityTables';
 import { saveSharedWorkspace } from '../database/repositories/workspaces';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
@@ -14,41 +12,43 @@ import {
   sweepStaleRecords,
   unmarkStaleRecords,
 } from './staleRecords';
+import type { SyncExchange } from './syncExchange';
 import { findSyncState, saveClockOffset, type SyncState, updateSyncState } from './syncState';
 
-export interface SyncExchange extends RoundTrip {
-  /** The state from which the request was built. */
-  state: SyncState;
-  ops: SyncOp[];
-  response: SyncResponse;
-}
+/** `complete` means that nothing is left to push or pull. A `superseded` response is discarded. */
+type SyncOutcome = 'complete' | 'incomplete' | 'superseded';
 
-/** Commits a response's results, page and cursor together. Returns true when nothing is left. */
-export function applyResponse(store: WorkspaceStore, exchange: SyncExchange): Promise<boolean> {
+/** Commits a response's results, page and cursor together. */
+export function applyResponse(store: WorkspaceStore, exchange: SyncExchange): Promise<SyncOutcome> {
   const { state, response } = exchange;
   return runTransaction(store, async (transaction) => {
     if (await isSuperseded(transaction, state)) {
-      return false;
+      return 'superseded';
     }
     await saveSharedWorkspace(transaction, response.workspace);
     await applyResults(transaction, exchange);
     const hasStaleRecords = await applyReset(transaction, exchange);
     await applyChanges(transaction, exchange, hasStaleRecords);
-    await updateSyncState(transaction, { cursor: response.cursor, needsFullPull: false });
 
     const clockOffsetMs = calculateClockOffset(response.serverTime, exchange);
     if (clockOffsetMs !== null) {
       await saveClockOffset(transaction, clockOffsetMs);
     }
+    const progress = { cursor: response.cursor, needsFullPull: false };
     if (response.hasMore || (await hasPendingOps(transaction))) {
-      return false;
+      await updateSyncState(transaction, progress);
+      return 'incomplete';
     }
     if (hasStaleRecords) {
       await sweepStaleRecords(transaction);
     }
-    const lastSyncAt = new Date(exchange.receivedAtMs).toISOString();
-    await updateSyncState(transaction, { isFirstPull: false, uploadOpCount: null, lastSyncAt });
-    return true;
+    await updateSyncState(transaction, {
+      ...progress,
+      isFirstPull: false,
+      uploadOpCount: null,
+      lastSyncAt: new Date(exchange.receivedAtMs).toISOString(),
+    });
+    return 'complete';
   });
 }
 
@@ -63,6 +63,9 @@ async function isSuperseded(store: WorkspaceStore, requestState: SyncState): Pro
 }
 
 async function applyResults(store: WorkspaceStore, { ops, response }: SyncExchange): Promise<void> {
+  if (ops.length === 0) {
+    return;
+  }
   const resultsById = new Map(response.results.map((result) => [result.id, result]));
   for (const op of ops) {
     const result = resultsById.get(op.id);

@@ -1,79 +1,73 @@
 import { HttpStatusCode } from 'axios';
+import { noop } from 'es-toolkit';
 import { isCreateOp, type SyncOp } from '@/domain/sync/syncOp';
-import type { ApiClient } from '../api/apiClient';
 import { ApiError, hasErrorCode } from '../api/apiError';
-import { postSync, type SyncRequest, type SyncResponse } from '../api/sync';
+import type { SyncResponse } from '../api/sync';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
-import type { Session } from '../session/session';
 import { applyResponse } from './applyResponse';
-import { dequeueOps, incrementAttempts, readNextBatch } from './opQueue';
+import { dequeueOps, hasPendingOps, incrementAttempts, readNextBatch } from './opQueue';
 import { saveRejection } from './rejections';
-import { getDeviceId, type SyncState, updateSyncState } from './syncState';
+import {
+  requireSignedInUser,
+  sendSyncRequest,
+  type SyncConnection,
+  type SyncExchange,
+} from './syncExchange';
+import { getDeviceId, updateSyncState } from './syncState';
 import { claimWorkspace } from './workspaceClaim';
 
-export interface SyncOptions {
-  apiClient: ApiClient;
-  session: Session;
-  signal?: AbortSignal;
+export interface SyncOptions extends Omit<SyncConnection, 'deviceId'> {
   onResponse?: (response: SyncResponse) => void;
 }
 
 /** Pushes and pulls until the queue is empty and the last page is stored. */
-export async function syncWorkspace(store: WorkspaceStore, options: SyncOptions): Promise<void> {
-  let isComplete = false;
-  while (!isComplete) {
-    isComplete = await exchangeBatch(store, options);
+export async function syncWorkspace(
+  store: WorkspaceStore,
+  { apiClient, session, signal, onResponse }: SyncOptions,
+): Promise<void> {
+  const connection = { apiClient, session, signal, deviceId: await getDeviceId(store.database) };
+  let exchange = await sendNextBatch(store, connection);
+  while (true) {
+    const prefetch = prefetchNextPage(store, connection, exchange);
+    // A failed prefetch is reported only where it is awaited, after this page has been stored.
+    prefetch.catch(noop);
+    const outcome = await applyResponse(store, exchange);
+    onResponse?.(exchange.response);
+    if (outcome === 'complete') {
+      return;
+    }
+    const prefetchedExchange = outcome === 'superseded' ? null : await prefetch;
+    exchange = prefetchedExchange ?? (await sendNextBatch(store, connection));
   }
 }
 
-async function exchangeBatch(
+async function sendNextBatch(
   store: WorkspaceStore,
-  { apiClient, session, signal, onResponse }: SyncOptions,
-): Promise<boolean> {
-  requireSignedInUser(store, session);
+  connection: SyncConnection,
+): Promise<SyncExchange> {
+  requireSignedInUser(store, connection.session);
   const state = await claimWorkspace(store);
   const ops = await readNextBatch(store);
-  const request = buildRequest(state, await getDeviceId(store.database), ops);
-
-  // The client sends the current account's token, which may have changed during the reads.
-  requireSignedInUser(store, session);
-  const sentAtMs = store.getDeviceTime();
-  let response: SyncResponse;
   try {
-    response = await postSync(apiClient, request, signal);
+    return await sendSyncRequest(store, connection, state, ops);
   } catch (error) {
     await incrementAttempts(store, ops);
     await recoverOrThrow(store, ops, error);
-    return false;
-  }
-  const receivedAtMs = store.getDeviceTime();
-  const isComplete = await applyResponse(store, { state, ops, response, sentAtMs, receivedAtMs });
-  onResponse?.(response);
-  return isComplete;
-}
-
-function requireSignedInUser({ userId }: WorkspaceStore, session: Session): void {
-  if (session.state.getState().account?.id !== userId) {
-    const message = `user ${userId} is not signed in`;
-    throw new ApiError('session_expired', message, HttpStatusCode.Unauthorized);
+    return sendNextBatch(store, connection);
   }
 }
 
-function buildRequest(state: SyncState, deviceId: string, ops: SyncOp[]): SyncRequest {
-  return {
-    workspaceId: state.workspaceId,
-    deviceId,
-    cursor: state.cursor,
-    restartPull: state.needsFullPull,
-    ops: ops.map(({ id, entity, entityId, op, payload, createdAt }) => ({
-      id,
-      entity,
-      entityId,
-      op,
-      payload,
-      updatedAt: createdAt,
-    })),
-  };
+/** Downloads the next page while this one is stored. Returns null if ops or a reset come first. */
+async function prefetchNextPage(
+  store: WorkspaceStore,
+  connection: SyncConnection,
+  { state, response }: SyncExchange,
+): Promise<SyncExchange | null> {
+  if (!response.hasMore || response.reset || (await hasPendingOps(store))) {
+    return null;
+  }
+  const nextState = { ...state, cursor: response.cursor, needsFullPull: false };
+  return sendSyncRequest(store, connection, nextState, []);
 }
 
 /** Returns if the next request can succeed at once. After a 413, `attempts` halves the batch. */
