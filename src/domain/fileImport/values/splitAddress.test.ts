@@ -38,6 +38,18 @@ test.each([
     '〒100-0005 東京都千代田区丸の内1-1',
     { postalCode: '100-0005', street: '東京都千代田区丸の内1-1' },
   ],
+  ['Rua Augusta, 1500, São Paulo', { street: 'Rua Augusta, 1500', city: 'São Paulo' }],
+  [
+    'Rua 25 de Março, 1500, São Paulo - SP',
+    { street: 'Rua 25 de Março, 1500', city: 'São Paulo', region: 'SP' },
+  ],
+  ['Av. Corrientes 1234, Buenos Aires', { street: 'Av. Corrientes 1234', city: 'Buenos Aires' }],
+  ['Edifício Sol, Rua Augusta, 1500', { street: 'Edifício Sol, Rua Augusta, 1500' }],
+  [
+    'Rua Augusta, 1100-053 Lisboa',
+    { street: 'Rua Augusta', postalCode: '1100-053', city: 'Lisboa' },
+  ],
+  ['Rathausplatz, 1010 Wien', { street: 'Rathausplatz', postalCode: '1010', city: 'Wien' }],
   ['12500 Ocean Avenue', { street: '12500 Ocean Avenue' }],
 ])('splits %j', (text, expectedParts) => {
   expect(splitAddress(text)).toEqual(expectedParts);

@@ -14,12 +14,16 @@ const REGION_CODE = '(?<region>[A-Z]{2,3})';
 const STREET_SUFFIX =
   / (street|st|road|rd|avenue|ave|boulevard|blvd|drive|dr|lane|ln|way|court|ct|place|highway|hwy|parkway|pkwy)\.?$/i;
 
+/** In Portuguese and Spanish, the number after a street's name is its house number. */
+const NUMBER_AFTER_STREET_NAME =
+  /(?:^|, )(?:rua|r|avenida|avda|av|alameda|estrada|rodovia|travessa|praça|calle)\.? [^,]*[^\d, ]{2},? (\d{4})(?![\d-])/i;
+
 const ADDRESS_FORMATS = [
   `${STREET}${CITY}(?:,| -)? ${REGION_CODE},? ${POSTAL_CODE}`,
   String.raw`(?<street>\d.*), ${CITY}, (?<region>[^,\d]+) (?<postalCode>\d{5}(?:-\d{4})?)`,
   String.raw`(?<street>.+?),? (?:[A-Z]{1,2}-)?${POSTAL_CODE},? ${CITY}(?:,? \(?${REGION_CODE}\)?)?`,
   `(?<street>.+), ${CITY},? ${POSTAL_CODE}`,
-  `${STREET}${CITY}, ${REGION_CODE}`,
+  `${STREET}${CITY}(?:,| -) ${REGION_CODE}`,
   `(?<street>.+), ${CITY}`,
   String.raw`〒? ?(?<postalCode>\d{3}-\d{4}),? ?(?<street>.+)`,
 ].map((format) => new RegExp(`^${format}$`));
@@ -29,10 +33,21 @@ export function splitAddress(text: string): AddressParts {
   const segments = compact(text.split(/[,\n]/).map((segment) => segment.trim()));
   const country = endsWithCountry(segments) ? segments.pop() : undefined;
   const address = segments.join(', ');
-  const parts = ADDRESS_FORMATS.find((format) => format.test(address))?.exec(address)?.groups;
+  const parts = matchAddressFormat(address);
   return parts && !STREET_SUFFIX.test(parts.city ?? '')
     ? { ...parts, country }
     : { street: address, country };
+}
+
+function matchAddressFormat(address: string): AddressParts | null {
+  const houseNumber = NUMBER_AFTER_STREET_NAME.exec(address)?.[1] ?? null;
+  for (const format of ADDRESS_FORMATS) {
+    const parts = format.exec(address)?.groups;
+    if (parts && parts.postalCode !== houseNumber) {
+      return parts;
+    }
+  }
+  return null;
 }
 
 function endsWithCountry(segments: string[]): boolean {
