@@ -67,8 +67,9 @@ export function parseTestCommand(
   text: string,
   language: Language = 'en',
   records: RecordsFile = buildTestRecords(language),
+  referenceTime = REFERENCE_TIME,
 ): Record<string, unknown> {
   const index = indexRecordsFile(records);
-  const context = { index, language, referenceTime: REFERENCE_TIME, currency: 'EUR', userId: 'me' };
+  const context = { index, language, referenceTime, currency: 'EUR', userId: 'me' };
   return serializeResult(parseCommand(text, context), index);
 }

@@ -27,6 +27,8 @@ export interface Analysis {
   dates: DateMatch[];
 }
 
+export type TextAnalysis = Pick<Analysis, 'text' | 'concepts'>;
+
 export function listConcepts(
   { concepts }: Pick<Analysis, 'concepts'>,
   ...names: Concept[]

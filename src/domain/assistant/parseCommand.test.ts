@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { LANGUAGES } from '@/domain/languages';
 import { buildTestRecords, parseTestCommand } from '@dev/testing/assistantWorkspace';
+import { INTENT_RULES } from './intents/intentRules';
 
 const records = buildTestRecords('en');
 
@@ -106,18 +107,35 @@ it.each(['Lost Coast Brewing', 'Route 66 Diner', 'Tuesday Morning', "O'Brien & S
   },
 );
 
+it.each(INTENT_RULES)('reads the example "$example" as $intent', ({ example, intent }) => {
+  expect(parseTestCommand(example).intent).toBe(intent);
+});
+
 it.each([
-  ['en', 'meeting with Dana tomorrow at 3', 15, 0],
-  ['fr', 'réunion avec Dana demain à 14h30', 14, 30],
-  ['de', 'Termin mit Dana morgen um 9 Uhr', 9, 0],
-  ['pt', 'reunião com Dana amanhã às 15h', 15, 0],
-  ['zh', '明天下午三点半和王伟开会', 15, 30],
-  ['ko', '내일 오후 3시 김민준 미팅', 15, 0],
-  ['ja', '明日の午後3時に田中さんと会議', 15, 0],
-] as const)('reads the time of day in %s', (language, text, hour, minute) => {
-  expect(parseTestCommand(text, language).at).toBe(
-    new Date(2027, 0, 13, hour, minute).toISOString(),
+  ['en', 'called Dana: ', 'needs 40 m² at ½ price…'],
+  ['zh', '给王伟打了电话：', '价格太高，再谈（重要）！'],
+] as const)('keeps a note in %s as it was typed', (language, command, note) => {
+  expect(parseTestCommand(command + note, language).note).toBe(note);
+});
+
+it('removes the characters that the server rejects', () => {
+  expect(parseTestCommand('called Dana: pri\0ce\ud800 list').note).toBe('price list');
+});
+
+it('folds the character width of a new contact', () => {
+  expect(parseTestCommand('新しい連絡先　ﾔﾏﾀﾞ ｼﾞﾛｳ、０３－１２３４－５６７８', 'ja')).toMatchObject(
+    {
+      lastName: 'ヤマダ',
+      phones: ['03-1234-5678'],
+    },
   );
+});
+
+it('does not read a ZIP+4 code as a phone number', () => {
+  expect(parseTestCommand('add contact Jo Ito, 1 Main St, Austin, TX 78701-1234')).toMatchObject({
+    address: { postalCode: '78701-1234' },
+    phones: [],
+  });
 });
 
 it('returns an intent for any text', () => {

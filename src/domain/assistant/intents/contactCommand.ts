@@ -1,38 +1,46 @@
 import type { Address } from '@/domain/contacts/address';
+import { EMAIL_PATTERN } from '@/domain/contacts/email';
 import { findCountryCode } from '@/domain/fileImport/values/countries';
 import { splitAddress } from '@/domain/fileImport/values/splitAddress';
 import { splitFullName } from '@/domain/fileImport/values/splitFullName';
 import { MAX_TEXT_LENGTH } from '@/domain/records';
+import { truncateText } from '@/domain/text';
 import type { Analysis } from '../analysis';
 import type { Command } from '../command';
 import { findConcepts } from '../concepts/findConcepts';
-import { getOriginalText } from '../text/commandText';
-import { maskSpans } from '../text/spans';
-import { findEmails, findPhones } from '../values/channels';
+import { type CommandText, getOriginalText } from '../text/commandText';
+import { findSpans, maskSpans, type Span } from '../text/spans';
+import { findChannels, findEmails, findPhones } from '../values/channels';
 import { findContactFields } from '../values/contactFields';
-import { readSpan } from '../values/freeText';
 
 export function buildCreateContact({ text, vocabulary }: Analysis): Command<'createContact'> {
-  const emails = findEmails(text.normalized);
-  const phones = findPhones(text.normalized);
-  const channels = [...emails, ...phones];
+  const { familyNamePattern, givenNamePattern } = vocabulary;
+  const channels = findChannels(text.normalized);
+  const givenNames = givenNamePattern ? findSpans(text.normalized, givenNamePattern) : [];
   // The contact is new, so the names of existing records must not hide any term.
-  const analysis = {
-    text,
-    concepts: findConcepts(maskSpans(text.normalized, channels), vocabulary),
-  };
-  const fields = findContactFields(analysis, channels);
-  const fullName = readSpan(analysis, fields.name, MAX_TEXT_LENGTH) ?? '';
-  const { familyNamePattern } = vocabulary;
-  const address = readSpan(analysis, fields.address, MAX_TEXT_LENGTH);
+  const concepts = findConcepts(
+    maskSpans(text.normalized, [...channels, ...givenNames]),
+    vocabulary,
+  );
+  const fields = findContactFields({ text, concepts }, channels);
+  const fullName = readField(text, fields.name);
+  const address = readField(text, fields.address);
   return {
     intent: 'createContact',
     ...splitFullName(familyNamePattern ? fullName.replace(familyNamePattern, '$& ') : fullName),
-    company: readSpan(analysis, fields.company, MAX_TEXT_LENGTH),
-    address: address === null ? null : parseAddress(address),
-    phones: phones.map((phone) => getOriginalText(text, phone)),
-    emails: emails.map((email) => getOriginalText(text, email)),
+    company: readField(text, fields.company) || null,
+    address: address ? parseAddress(address) : null,
+    phones: findPhones(text.normalized).map((phone) => readField(text, phone)),
+    emails: findEmails(text.normalized)
+      .map((email) => readField(text, email))
+      .filter((email) => EMAIL_PATTERN.test(email)),
   };
+}
+
+/** Folds character width, because the name, address and e-mail formats expect the standard forms. */
+function readField(text: CommandText, span: Span | undefined): string {
+  const value = span ? getOriginalText(text, span).normalize('NFKC').trim() : '';
+  return truncateText(value, MAX_TEXT_LENGTH);
 }
 
 function parseAddress(text: string): Address {

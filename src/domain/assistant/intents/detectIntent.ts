@@ -15,7 +15,7 @@ import { listStageLabels } from '../names/resolveLabels';
 import { resolveContact } from '../names/resolveTarget';
 import { isProperNoun } from '../text/commandText';
 import { getGap, overlapsAny } from '../text/spans';
-import { findEmails, findPhones } from '../values/channels';
+import { findChannels } from '../values/channels';
 import { findAmounts } from '../values/findAmounts';
 import { getDate } from '../values/findDates';
 import type { Concept } from '../vocabulary/vocabulary';
@@ -62,9 +62,7 @@ function collectEvidence(analysis: Analysis): Evidence {
     hasRecordName: records.some(({ rank }) => rank >= RANKS.partialName),
     hasKnownContact: resolveContact(analysis).contactId !== null,
     hasUnknownName: listUnknownWords(analysis).some((word) => isProperNoun(text, word)),
-    hasChannel: [...findEmails(text.normalized), ...findPhones(text.normalized)].some(
-      (channel) => !overlapsAny(channel, dates),
-    ),
+    hasChannel: findChannels(text.normalized).some((channel) => !overlapsAny(channel, dates)),
     hasStage: stages.length > 0,
     hasStageName: stages.some((stage) => stage.isComplete),
     hasTag: tags.some(({ matches }) => matches.some((match) => match.isComplete)),
@@ -90,11 +88,8 @@ function findCreatedObject(analysis: Analysis): Concept | null {
     'followUp',
     ...ACTIVITY_TYPES,
   );
-  const channels = [
-    ...findEmails(analysis.text.normalized),
-    ...findPhones(analysis.text.normalized),
-  ];
-  const labels = listConcepts(analysis, 'channelLabel').filter(() => channels.length > 0);
+  const hasChannel = findChannels(analysis.text.normalized).length > 0;
+  const labels = hasChannel ? listConcepts(analysis, 'channelLabel') : [];
   const pairs = listConcepts(analysis, 'create', 'new', 'log').flatMap((verb) =>
     nouns
       .filter((noun) => !overlapsAny(noun, labels))

@@ -41,7 +41,7 @@ export function splitNote(analysis: Analysis): NotedCommand | null {
       intent &&
       getLength(note) > 0 &&
       takesNote(intent, head) &&
-      namesSomeone(head) &&
+      hasRecordOrProperNoun(head) &&
       !overlapsAny(separator, analysis.dates)
     ) {
       return { intent, head, note, isVerbatim: text.normalized[separator.start] === ':' };
@@ -58,7 +58,7 @@ function takesNote(intent: Intent, head: Analysis): boolean {
   );
 }
 
-function namesSomeone(head: Analysis): boolean {
+function hasRecordOrProperNoun(head: Analysis): boolean {
   return (
     listRecordMentions(head).some(({ rank }) => rank > RANKS.ordinaryWord) ||
     listUnknownWords(head).some((word) => isProperNoun(head.text, word))

@@ -3,7 +3,7 @@ import { type Analysis, listConcepts, listMentions } from '../analysis';
 import type { ConceptMatch } from '../concepts/findConcepts';
 import {
   type CommandText,
-  getOriginalText,
+  getNormalizedText,
   isCapitalized,
   isProperNoun,
 } from '../text/commandText';
@@ -102,7 +102,8 @@ function continuesName({ text }: Analysis, mention: Mention, word: TextSpan): bo
       separator === ' ' && isPerson(mention) && getLength(word) <= SHORT_CJK_NAME_LENGTH;
     return (
       (isAttached && getLength(mention) === 1 && isAfter) ||
-      (replacesPart && (isAttached || (isSpacedNamePart && isCjk(getOriginalText(text, mention)))))
+      (replacesPart &&
+        (isAttached || (isSpacedNamePart && isCjk(getNormalizedText(text, mention)))))
     );
   }
   return (

@@ -1,11 +1,10 @@
-import { type Analysis, listConcepts } from '../analysis';
-import { getOriginalText, isProperNoun } from '../text/commandText';
+import { listConcepts, type TextAnalysis } from '../analysis';
+import { getNormalizedText, getOriginalText, isProperNoun } from '../text/commandText';
 import { containsSpan, getGap, getLength, type Span } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
 import type { Concept } from '../vocabulary/vocabulary';
 import { listSegments, trimSpan } from './freeText';
 
-type TextAnalysis = Pick<Analysis, 'text' | 'concepts'>;
 type ContactSpans = Partial<Record<'name' | 'company' | 'address', Span>>;
 
 const FIELD_MARKERS: Concept[] = [
@@ -16,7 +15,7 @@ const FIELD_MARKERS: Concept[] = [
   'channelLabel',
 ];
 const COMMAND_WORDS: Concept[] = ['create', 'log', 'contact', 'polite'];
-const HOUSE_NUMBER = /(?<![a-z])\d+[a-d]?(?![a-z\d])/i;
+const HOUSE_NUMBER = /(?<![a-z])\d+[a-d]?(?![a-z\d])/;
 
 /** Assigns the free text of a "create contact" command to the name, the company and the address. */
 export function findContactFields(analysis: TextAnalysis, channels: Span[]): ContactSpans {
@@ -48,7 +47,7 @@ export function findContactFields(analysis: TextAnalysis, channels: Span[]): Con
     .find(
       (segment) =>
         followsMarker(segment, 'addressLabel') ||
-        HOUSE_NUMBER.test(getOriginalText(analysis.text, segment)),
+        HOUSE_NUMBER.test(getNormalizedText(analysis.text, segment)),
     );
   const address = street && extendAddress(analysis, street, segments, delimiters);
   const others = segments.filter((segment) => !address || !containsSpan(address, segment));
@@ -93,7 +92,7 @@ function extendAddress(
   segments: Span[],
   delimiters: Span[],
 ): Span {
-  const isBareNumber = /^\d+$/.test(getOriginalText(analysis.text, street));
+  const isBareNumber = /^\d+$/.test(getNormalizedText(analysis.text, street));
   const first = (isBareNumber && segments.slice(1)[segments.indexOf(street) - 2]) || street;
   const limit = Math.min(
     ...delimiters.map(({ start }) => start).filter((start) => start >= street.end),
@@ -129,7 +128,7 @@ function splitNameAndCompany(analysis: TextAnalysis, segment: Span): ContactSpan
   const company = words.find((word) => containsSpan(word, companyType));
   if (
     !company ||
-    !isCjk(getOriginalText(analysis.text, company)) ||
+    !isCjk(getNormalizedText(analysis.text, company)) ||
     getLength(company) === getLength(companyType)
   ) {
     return { company: segment };

@@ -1,10 +1,13 @@
 import { truncateText } from '@/domain/text';
-import { type Analysis, listConcepts } from '../analysis';
-import { type CommandText, getOriginalText, isProperNoun } from '../text/commandText';
+import { type Analysis, listConcepts, type TextAnalysis } from '../analysis';
+import {
+  type CommandText,
+  getNormalizedText,
+  getOriginalText,
+  isProperNoun,
+} from '../text/commandText';
 import { findSpans, getLength, MASK, maskSpans, type Span } from '../text/spans';
 import { isCjk, splitWords } from '../text/words';
-
-type TextAnalysis = Pick<Analysis, 'text' | 'concepts'>;
 
 const QUOTATION = /(?<=["“„«「『])[^"“”»」』]+(?=["“”»」』])|(?<=(?:^| )')[^']+(?='(?![a-z]))/g;
 const SEGMENT = new RegExp(`(?:(?! [-–—] )[^${MASK},;:、。!?()])+`, 'g');
@@ -27,7 +30,7 @@ export function trimSpan(analysis: TextAnalysis, { start, end }: Span): Span {
   const words = listFunctionWords(analysis).filter(
     // A one-character CJK filler is as likely to be a syllable of a name.
     (word) =>
-      word.concept === 'connector' || getLength(word) > 1 || !isCjk(getOriginalText(text, word)),
+      word.concept === 'connector' || getLength(word) > 1 || !isCjk(getNormalizedText(text, word)),
   );
   const isPunctuation = (index: number): boolean =>
     EDGE_PUNCTUATION.test(text.normalized.charAt(index));

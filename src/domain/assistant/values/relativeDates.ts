@@ -1,4 +1,4 @@
-import { addDays, addMonths, addWeeks, endOfMonth, getISODay, setDate, setISODay } from 'date-fns';
+import { addDays, addMonths, addWeeks, endOfMonth, getISODay, setISODay } from 'date-fns';
 import type { LocalTime } from '@/domain/dates';
 import { type Analysis, listConcepts } from '../analysis';
 import type { ConceptMatch } from '../concepts/findConcepts';
@@ -55,10 +55,19 @@ export function findDaysOfMonth(analysis: Analysis): DateMatch[] {
   return listConcepts(analysis, 'dayOfMonth')
     .filter(({ count }) => Number.isInteger(count) && count >= 1 && count <= 31)
     .map(({ start, end, count }) => {
-      const past = setDate(addMonths(today, count > today.getDate() ? -1 : 0), count);
-      const future = setDate(addMonths(today, count < today.getDate() ? 1 : 0), count);
+      const past = findDayOfMonth(today, count, -1);
+      const future = findDayOfMonth(today, count, 1);
       return { start, end, days: { past, future }, time: null };
     });
+}
+
+/** Steps day by day, because not every month has a 29th, 30th or 31st. */
+function findDayOfMonth(today: Date, dayOfMonth: number, step: 1 | -1): Date {
+  let day = today;
+  while (day.getDate() !== dayOfMonth) {
+    day = addDays(day, step);
+  }
+  return day;
 }
 
 function resolveWeekday(analysis: Analysis, weekday: ConceptMatch): DateMatch {

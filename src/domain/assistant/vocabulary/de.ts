@@ -107,6 +107,7 @@ export const de: Vocabulary = {
     monthEnd: 'monatsende, ende des monats',
     next: 'nächste*, naechste*, kommende*',
     last: 'letzte*, vergangene*, vorige*',
+    morning: 'früh, morgens, vormittag*, heute morgen',
     afternoon: 'nachmittag*, abend*',
     inDays: 'in # tag*',
     daysAgo: 'vor # tag*',

@@ -117,6 +117,7 @@ export const en: Vocabulary = {
     monthEnd: 'end of the month, end of month',
     next: 'next, coming',
     last: 'last, past',
+    morning: 'morning, this morning',
     afternoon: 'afternoon, evening, tonight, this afternoon, this evening',
     inDays: 'in # day*, # day* from now, after # day*, in a day',
     daysAgo: '# day* ago',

@@ -96,6 +96,7 @@ export const es: Vocabulary = {
     monthEnd: 'fin de mes, final* de mes',
     next: 'próximo, que viene',
     last: 'pasado',
+    morning: 'de la mañana, por la mañana, en la mañana, esta mañana',
     afternoon: 'tarde, noche, esta tarde, esta noche, por la tarde',
     inDays: 'en # día*, dentro de # día*',
     daysAgo: 'hace # día*',

@@ -98,6 +98,7 @@ export const fr: Vocabulary = {
     monthEnd: 'fin du mois, fin de mois',
     next: 'prochain',
     last: 'dernier',
+    morning: 'matin, ce matin',
     afternoon: 'après midi, cet après midi, soir, ce soir',
     inDays: "dans # jour*, d'ici # jour*, sous # jour*",
     daysAgo: 'il y a # jour*',

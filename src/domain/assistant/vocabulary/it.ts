@@ -92,6 +92,7 @@ export const it: Vocabulary = {
     monthEnd: 'fine mese, fine del mese',
     next: 'prossim*',
     last: 'scors*',
+    morning: 'mattin*, stamattina, stamani, domattina',
     afternoon: 'pomeriggio, sera, stasera',
     inDays: 'tra # giorn*, fra # giorn*, entro # giorn*',
     daysAgo: '# giorn* fa',

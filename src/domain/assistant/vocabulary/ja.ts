@@ -1,9 +1,22 @@
 import { ja as chronoLocale } from 'chrono-node';
 import type { Vocabulary } from './vocabulary';
 
+const GIVEN_NAMES_WITH_PARTICLE =
+  `のぞみ のぞむ のりこ のりか のりお のどか のぶこ のぶえ のぶお のぼる
+  ののか のあ のえる みのり みのる いのり このみ ほのか りのん かのん そのこ しのぶ あやの ゆきの
+  ひなの しの りの ことは ことね まこと みこと はると ゆうと はやと ひろと なおと みなと やまと かえで
+  かなで いろは あおは`.split(/\s+/);
+/** An honorific, a title, a particle, or anything but Japanese text. */
+const NAME_END = String.raw`さん|さま|様|氏|.長|先生|[をのともは]|(?![\u3041-\u9fff])`;
+
 export const ja: Vocabulary = {
   dateParser: chronoLocale.casual,
-  familyNamePattern: /^(.々.|長谷川|[\u3400-\u9fff]{2})(?=[\u3041-\u9fff]{1,3}$)/,
+  familyNamePattern:
+    /^(?:[\u3400-\u9fff]+(?=[\u3041-\u30fc]{2,}$)|(?:.々.|長谷川|[\u3400-\u9fff]{2})(?=[\u3041-\u9fff]{1,3}$))/,
+  givenNamePattern: new RegExp(
+    String.raw`(?<=[\u3400-\u9fff々] ?)(?:${GIVEN_NAMES_WITH_PARTICLE.join('|')})(?=${NAME_END})`,
+    'g',
+  ),
   numberWords: 'ひと=1',
   terms: {
     create: '作成, 追加, 登録, 作って, つくって, 作る, 加えて, 立てて, 起票',
@@ -99,6 +112,7 @@ export const ja: Vocabulary = {
     monthEnd: '月末',
     next: '次の, 今度の',
     last: 'この前の, 前の',
+    morning: '午前, 朝, 今朝',
     afternoon: '午後, 夕方, 今夜',
     inDays: '#日後',
     daysAgo: '#日前',

@@ -91,6 +91,7 @@ export const ko: Vocabulary = {
     monthEnd: '월말, 이달 말',
     next: '다음, 오는',
     last: '지난, 저번',
+    morning: '오전, 아침',
     afternoon: '오후, 저녁',
     inDays: '#일 후$, #일 후에, #일 후로, #일 뒤',
     daysAgo: '#일 전$, #일 전에',

@@ -92,6 +92,7 @@ export const nl: Vocabulary = {
     monthEnd: 'eind* van de maand',
     next: 'volgende, komende, aanstaande',
     last: 'vorige, afgelopen',
+    morning: '*ochtend, ochtends, vanmorgen',
     afternoon: '*middag, middags, *avond, avonds',
     inDays: 'over # dag*, binnen # dag*',
     daysAgo: '# dag* geleden',

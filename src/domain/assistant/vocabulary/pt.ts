@@ -93,6 +93,7 @@ export const pt: Vocabulary = {
     monthEnd: 'fim do mês, final do mês',
     next: 'próxim*, que vem',
     last: 'passad*, últim*',
+    morning: 'manhã, esta manhã',
     afternoon: 'tarde, noite, esta tarde',
     inDays: 'em # dia*, daqui a # dia*, daqui # dia*, dentro de # dia*',
     daysAgo: 'há # dia*, faz # dia*, # dia* atrás',

@@ -20,7 +20,8 @@ type Noun = 'contact' | 'deal' | 'stage' | 'tag' | 'route' | 'stops' | 'map' | '
 type DealChange = 'won' | 'lost' | 'close' | 'nextStage' | 'previousStage';
 type Quantity = 'minimum' | 'maximum' | 'thousand' | 'million';
 type RelativeDay = 'today' | 'tomorrow' | 'yesterday' | 'inTwoDays' | 'twoDaysAgo';
-type Period = 'thisWeek' | 'nextWeek' | 'lastWeek' | 'monthEnd' | 'next' | 'last' | 'afternoon';
+type Period = 'thisWeek' | 'nextWeek' | 'lastWeek' | 'monthEnd' | 'next' | 'last';
+type DayPart = 'morning' | 'afternoon';
 type CountedDate = 'inDays' | 'daysAgo' | 'inWeeks' | 'weeksAgo' | 'inMonths' | 'dayOfMonth';
 
 type Mood =
@@ -75,6 +76,7 @@ type RequiredConcept =
   | Quantity
   | RelativeDay
   | Period
+  | DayPart
   | CountedDate
   | (typeof WEEKDAYS)[number]
   | Mood
@@ -98,6 +100,8 @@ export interface Vocabulary {
   accentedMonths?: string[];
   /** Matches the family name in a full name that is written without a space. */
   familyNamePattern?: RegExp;
+  /** A global pattern of the given names that contain a particle, like the の of のぞみ. */
+  givenNamePattern?: RegExp;
   /** `{contact}`, `{deal}`, `{stage}` and `{tag}` stand for the workspace's own names. */
   examples: Record<Intent, string>;
 }

@@ -89,6 +89,7 @@ export const zh: Vocabulary = {
     monthEnd: '月底, 月末',
     next: '下个',
     last: '上个',
+    morning: '上午, 早上, 今早, 明早',
     afternoon: '下午, 晚上, 今晚, 明晚, 昨晚',
     inDays: '#天后, #天以后, #天之后, #天内, 过#天',
     daysAgo: '#天前, #天之前',
