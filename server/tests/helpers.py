@@ -45,6 +45,14 @@ def get_workspace(client, workspace, account):
     return client.get(f"/workspaces/{workspace.id}", headers=account.headers)
 
 
+def remove_member(client, workspace, owner, member, assignee=None):
+    return client.delete(
+        f"/workspaces/{workspace.id}/members/{member.id}",
+        params={"reassignTo": str(assignee.id)} if assignee else {},
+        headers=owner.headers,
+    )
+
+
 def send_invite(client, workspace, owner, email, **fields):
     url = f"/workspaces/{workspace.id}/invites"
     return client.post(url, json={"email": email, **fields}, headers=owner.headers)

@@ -29,10 +29,15 @@ def test_profile_update_changes_only_the_given_field(client, owner):
     assert (profile["name"], profile["language"]) == (owner.name, "ja")
 
 
-def test_name_change_reaches_the_team(client, session, workspace, owner, member):
+def test_name_change_reaches_the_team(client, workspace, owner, member):
     client.patch("/account", json={"name": "김서준"}, headers=member.headers)
 
     assert get_workspace(client, workspace, owner).json()["members"][1]["name"] == "김서준"
+
+
+def test_name_change_increments_the_revision(client, session, workspace, member):
+    client.patch("/account", json={"name": "김서준"}, headers=member.headers)
+
     assert read_revision(session, workspace) == 1
 
 
@@ -73,10 +78,15 @@ def test_password_checks_share_the_limit_of_login(client, settings, owner):
     assert delete_account(client, owner).status_code == 429
 
 
-def test_deleted_account_has_no_access(client, owner):
+def test_deleted_account_cannot_log_in(client, owner):
     delete_account(client, owner)
 
     assert log_in(client, owner.email).status_code == 401
+
+
+def test_deletion_revokes_both_tokens(client, owner):
+    delete_account(client, owner)
+
     assert refresh_tokens(client, owner.refresh_token).status_code == 401
     assert client.get("/account", headers=owner.headers).status_code == 401
 

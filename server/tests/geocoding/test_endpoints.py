@@ -1,5 +1,7 @@
 import pytest
 
+from tests.helpers import get_error
+
 DOWNING_STREET = {"line1": "10 Downing Street", "city": "London", "countryCode": "GB"}
 
 
@@ -12,7 +14,7 @@ def test_known_address_returns_coordinates_without_token(client):
 def test_unknown_street_returns_address_not_found(client):
     response = client.post("/geocode", json=DOWNING_STREET | {"line1": "1 Qwxz Lane"})
 
-    assert (response.status_code, response.json()["code"]) == (404, "address_not_found")
+    assert get_error(response) == (404, "address_not_found")
 
 
 def test_address_with_unit_matches_the_building(client):
@@ -33,7 +35,7 @@ def test_city_alone_has_locality_precision(client):
 def test_invalid_address_is_refused(client, address):
     response = client.post("/geocode", json=address)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_request_past_the_rate_limit_gets_retry_after(client, settings):

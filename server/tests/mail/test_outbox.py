@@ -46,18 +46,32 @@ def publish_pending_jobs(app, session):
     app.state.celery_app.tasks["publish_due_mail_jobs"]()
 
 
-@pytest.mark.parametrize("port_fixture", ["free_tcp_port", "unresponsive_port"])
-def test_invite_made_while_redis_fails_is_sent_later(
-    request, app, client, session, settings, mailer, workspace, owner, outsider, port_fixture
-):
-    redis_url = f"redis://127.0.0.1:{request.getfixturevalue(port_fixture)}"
+@pytest.fixture(params=["free_tcp_port", "unresponsive_port"])
+def client_without_redis(request, settings, mailer):
+    redis_url = f"redis://127.0.0.1:{request.getfixturevalue(request.param)}"
     failing_settings = settings.model_copy(update={"redis_url": redis_url})
-    failing_app = create_app(failing_settings, FakeGeocoder(), FakeRouter(), mailer)
-    with TestClient(failing_app) as failing_client:
-        start_time = time.monotonic()
-        response = send_invite(failing_client, workspace, owner, outsider.email)
-        assert time.monotonic() - start_time < APP_REQUEST_TIMEOUT_SECONDS
-    assert (response.json()["mailStatus"], mailer.sent_mail) == ("pending", [])
+    with TestClient(create_app(failing_settings, FakeGeocoder(), FakeRouter(), mailer)) as client:
+        yield client
+
+
+def test_invite_is_answered_in_time_while_redis_fails(client_without_redis, workspace, owner):
+    start_time = time.monotonic()
+
+    send_invite(client_without_redis, workspace, owner, generate_email()).raise_for_status()
+
+    assert time.monotonic() - start_time < APP_REQUEST_TIMEOUT_SECONDS
+
+
+def test_invite_stays_pending_while_redis_fails(client_without_redis, workspace, owner):
+    send_invite(client_without_redis, workspace, owner, generate_email())
+
+    assert list_invites(client_without_redis, workspace, owner)[0]["mailStatus"] == "pending"
+
+
+def test_invite_made_while_redis_fails_is_sent_later(
+    app, client, client_without_redis, session, mailer, workspace, owner, outsider
+):
+    send_invite(client_without_redis, workspace, owner, outsider.email)
 
     publish_pending_jobs(app, session)
 

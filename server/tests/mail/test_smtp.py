@@ -26,11 +26,17 @@ def create_mailer(**fields):
     return SmtpMailer(SmtpSettings(host="127.0.0.1", sender=SENDER, **fields))
 
 
-def test_mail_arrives_with_its_subject_and_both_bodies(mailer, inbox):
+def test_mail_arrives_with_its_headers(mailer, inbox):
     mailer.send_mail(MAIL)
 
     [message] = inbox.messages
     assert (message["From"], message["Subject"]) == (SENDER, MAIL.subject)
+
+
+def test_mail_arrives_with_both_bodies(mailer, inbox):
+    mailer.send_mail(MAIL)
+
+    [message] = inbox.messages
     assert get_plain_text(message) == MAIL.text
     assert message.get_body(["html"]).get_content().strip() == MAIL.html
 

@@ -46,6 +46,14 @@ async def test_polyline_is_the_route_geometry(osrm_router, route_service):
     assert await osrm_router.fetch_polyline(POINTS) == "_p~iF~ps|U"
 
 
+async def test_geometry_is_requested_with_precision_5(osrm_router, route_service):
+    route_service.respond(json=ROUTE)
+
+    await osrm_router.fetch_polyline(POINTS)
+
+    assert route_service.calls.last.request.url.params["geometries"] == "polyline"
+
+
 async def test_path_may_turn_around_at_a_stop(osrm_router, route_service):
     route_service.respond(json=ROUTE)
 

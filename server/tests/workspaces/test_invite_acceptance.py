@@ -11,6 +11,7 @@ from tests.helpers import (
     list_invites,
     read_latest_code,
     read_revision,
+    remove_member,
     run_concurrently,
     send_invite,
 )
@@ -29,10 +30,6 @@ def code(client, mailer, workspace, owner):
 
 def read_invite(session, workspace):
     return session.exec(select(Invite).where(Invite.workspace_id == workspace.id)).one()
-
-
-def remove_member(client, workspace, owner, member):
-    client.delete(f"/workspaces/{workspace.id}/members/{member.id}", headers=owner.headers)
 
 
 def test_code_grants_membership(client, workspace, outsider, code):

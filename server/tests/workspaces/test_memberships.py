@@ -1,21 +1,13 @@
 import pytest
 
 from tests.factories import add_member
-from tests.helpers import get_error, get_workspace, read_revision
+from tests.helpers import get_error, get_workspace, read_revision, remove_member
 from tests.sync.device import Device
 from tests.sync.ops import build_create
 
 MEMBERSHIP_ENDED = (403, "membership_ended")
 TRANSFER_REQUIRED = (409, "ownership_transfer_required")
 MEMBER_NOT_FOUND = (404, "member_not_found")
-
-
-def remove_member(client, workspace, owner, member, assignee=None):
-    return client.delete(
-        f"/workspaces/{workspace.id}/members/{member.id}",
-        params={"reassignTo": str(assignee.id)} if assignee else {},
-        headers=owner.headers,
-    )
 
 
 def leave_workspace(client, workspace, account):

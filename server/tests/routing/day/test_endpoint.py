@@ -4,6 +4,7 @@ import polyline
 import pytest
 
 from pinroute.routing import endpoints
+from tests.helpers import get_error
 from tests.routing.points import UNREACHABLE_KM, build_point
 
 STOPS = [build_point(9), build_point(1), build_point(5)]
@@ -40,7 +41,7 @@ def test_polyline_leads_to_the_end(client):
 def test_unreachable_end_is_rejected(client):
     response = post_route(client, end=build_point(UNREACHABLE_KM))
 
-    assert (response.status_code, response.json()["code"]) == (422, "start_unreachable")
+    assert get_error(response) == (422, "start_unreachable")
 
 
 def test_legs_follow_the_order(client):
@@ -135,7 +136,7 @@ def test_route_without_reachable_stops_is_empty(client):
 def test_invalid_request_is_refused(client, fields):
     response = post_route(client, **fields)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_request_past_the_rate_limit_is_refused(client, settings):
@@ -150,7 +151,7 @@ def test_router_failure_returns_router_unavailable(client, app, osrm_router, tab
 
     response = post_route(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "router_unavailable")
+    assert get_error(response) == (503, "router_unavailable")
 
 
 def test_router_that_never_answers_returns_routing_timeout(client, app, monkeypatch):
@@ -159,4 +160,4 @@ def test_router_that_never_answers_returns_routing_timeout(client, app, monkeypa
 
     response = post_route(client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "routing_timeout")
+    assert get_error(response) == (503, "routing_timeout")

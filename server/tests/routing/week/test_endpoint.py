@@ -2,13 +2,14 @@ import polyline
 import pytest
 
 from pinroute.routing.week import planner
+from tests.helpers import get_error
 from tests.routing.points import UNREACHABLE_KM, build_point
 
 MORNING = {"startTime": "09:00", "endTime": "12:00"}
 
 
 @pytest.fixture(autouse=True)
-def shorten_search(monkeypatch):
+def _shorten_search(monkeypatch):
     monkeypatch.setattr(planner, "TIME_LIMIT_MS_PER_VISIT", 10)
 
 
@@ -29,12 +30,22 @@ def test_neighbouring_visits_share_a_day(client):
     assert sorted(list_orders(week)) == [[1, 3], [2, 0]]
 
 
-def test_day_has_legs_totals_and_a_polyline(client):
+@pytest.fixture
+def round_trip_day(client):
     [day] = post_week(client, [build_point(10)], returnToStart=True).json()["days"]
+    return day
 
-    assert [leg["distanceMeters"] for leg in day["legs"]] == [10000, 10000]
-    assert (day["distanceMeters"], day["durationSeconds"]) == (20000, 30 * 60)
-    assert len(polyline.decode(day["polyline"])) == 3
+
+def test_round_trip_has_a_leg_each_way(round_trip_day):
+    assert [leg["distanceMeters"] for leg in round_trip_day["legs"]] == [10000, 10000]
+
+
+def test_totals_include_the_return(round_trip_day):
+    assert (round_trip_day["distanceMeters"], round_trip_day["durationSeconds"]) == (20000, 30 * 60)
+
+
+def test_polyline_includes_the_return(round_trip_day):
+    assert len(polyline.decode(round_trip_day["polyline"])) == 3
 
 
 def test_appointment_keeps_its_day_and_time(client):
@@ -107,7 +118,7 @@ def test_unplanned_visit_has_a_reason(client, visit, expected_reason):
 def test_invalid_request_is_refused(client, visits, days):
     response = post_week(client, visits, days)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_request_past_the_rate_limit_is_refused(client, settings):
