@@ -25,10 +25,10 @@ export interface RecordsFile {
 
 export function indexRecordsFile({ contacts, deals, stages, tags }: RecordsFile): RecordIndex {
   const index = createRecordIndex(
-    listActive(stages).map(({ id, name, order }, position) => ({
+    listActive(stages).map(({ id, name, order }, stageIndex) => ({
       id,
       name: name ?? '',
-      order: order ?? position,
+      order: order ?? stageIndex,
     })),
     listActive(tags).map(({ id, name }) => ({ id, name: name ?? '' })),
   );

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { isValid, parseISO } from 'date-fns';
 import { parseCommand } from '@/domain/assistant/parseCommand';
 import { DEFAULT_LANGUAGE, isSupportedLanguage, LANGUAGES } from '@/domain/languages';
+import { resolveArgumentPath } from './argumentPath';
 import { indexRecordsFile, type RecordsFile, serializeResult } from './assistantRecords';
 
 const USAGE =
@@ -30,10 +30,7 @@ function printParseResult(): void {
   if (!isValid(referenceTime)) {
     throw new Error(`--reference-time must be an ISO 8601 date and time, got ${isoTime}`);
   }
-  // npm runs a script in the package's directory, and sets INIT_CWD to the caller's.
-  const records: RecordsFile = JSON.parse(
-    readFileSync(resolve(process.env.INIT_CWD ?? '.', file), 'utf8'),
-  );
+  const records: RecordsFile = JSON.parse(readFileSync(resolveArgumentPath(file), 'utf8'));
   const index = indexRecordsFile(records);
   const currency = values.currency ?? records.deals?.[0]?.currency ?? 'USD';
   const result = parseCommand(positionals.join(' '), {

@@ -1,5 +1,5 @@
 import { openAsBlob, statSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { omit, partition } from 'es-toolkit';
 import { formatContactName } from '@/domain/contacts/names';
@@ -15,6 +15,7 @@ import { createTranslator } from '@/i18n/translator';
 import { buildImportPreview } from '@/services/fileImport/buildImportPreview';
 import { readImportSource } from '@/services/fileImport/readImportSource';
 import { createPickedFile } from '../fakes/blobFile';
+import { resolveArgumentPath } from './argumentPath';
 
 const USAGE =
   'usage: npm run parse:import-file -- FILE [--encoding NAME] [--date-order dayFirst|monthFirst] [--decimal-separator .|,]';
@@ -57,8 +58,7 @@ function parseArguments(): { path: string; choices: ImportChoices } {
   ) {
     throw new Error(USAGE);
   }
-  // npm runs a script in the package's directory, and sets INIT_CWD to the caller's.
-  const path = resolve(process.env.INIT_CWD ?? '.', file);
+  const path = resolveArgumentPath(file);
   if (!statSync(path).isFile()) {
     throw new Error(`FILE must be a regular file, got ${path}`);
   }

@@ -3,7 +3,7 @@ import { remove } from 'es-toolkit';
 import type { ApiSchemas } from '@/services/api/apiClient';
 import type { RouteHandlers } from './routeTypes';
 import {
-  mailCode,
+  sendCodeMail,
   requireSession,
   type ServerState,
   type StoredSession,
@@ -40,7 +40,7 @@ export const AUTH_ROUTES = {
   'POST /auth/password-reset': ({ state, body }) => {
     const user = findUser(state, body.email);
     if (user) {
-      user.resetCode = mailCode(state, body.email);
+      user.resetCode = sendCodeMail(state, body.email);
     }
   },
   'POST /auth/password-reset/confirm': ({ state, body }) => {

@@ -3,7 +3,7 @@ import { addWeeks } from 'date-fns';
 import type { Invite } from '@/services/api/invites';
 import { isMember, requireOwnership, startMembership } from './memberships';
 import type { RouteHandlers } from './routeTypes';
-import { mailCode, requireSession, type StoredWorkspace, throwHttpError } from './serverState';
+import { sendCodeMail, requireSession, type StoredWorkspace, throwHttpError } from './serverState';
 
 export const INVITE_ROUTES = {
   'GET /workspaces/{workspaceId}/invites': (request) => [
@@ -23,13 +23,13 @@ export const INVITE_ROUTES = {
       createdAt: now.toISOString(),
       expiresAt: addWeeks(now, 1).toISOString(),
     };
-    invitesByCode.set(mailCode(request.state, email), invite);
+    invitesByCode.set(sendCodeMail(request.state, email), invite);
     return invite;
   },
   'POST /workspaces/{workspaceId}/invites/{inviteId}/resend': (request) => {
     const workspace = requireOwnership(request);
     const invite = removeInvite(workspace, request.pathParameters.inviteId);
-    workspace.invitesByCode.set(mailCode(request.state, invite.email), invite);
+    workspace.invitesByCode.set(sendCodeMail(request.state, invite.email), invite);
     return invite;
   },
   'DELETE /workspaces/{workspaceId}/invites/{inviteId}': (request) => {

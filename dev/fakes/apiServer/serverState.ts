@@ -50,7 +50,7 @@ export function requireSession(request: {
   );
 }
 
-export function mailCode(state: ServerState, recipient: string): string {
+export function sendCodeMail(state: ServerState, recipient: string): string {
   const code = String(state.sentMail.length + 1).padStart(8, '0');
   state.sentMail.push({ recipient, code });
   return code;

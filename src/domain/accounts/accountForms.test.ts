@@ -12,7 +12,7 @@ test.each([
   ['newPassword', '1234567', false],
   ['newPassword', '1234567 ', true],
   ['newPassword', '🔑🔑🔑🔑', false],
-])('%s "%s" is valid: %s', (fieldName, value, expected) => {
+] as const)('%s "%s" is valid: %s', (fieldName, value, expected) => {
   const schema = buildAccountFormSchema(t, [fieldName]);
 
   expect(schema.isValidSync({ [fieldName]: value })).toBe(expected);

@@ -14,7 +14,7 @@ export interface MatchIndex<Value> {
   findMatch(contact: ContactDetails): Match<Value> | null;
 }
 
-interface IndexedContact {
+interface ContactKeys {
   fields: MatchFields;
   /** The name with each other value, and last the name alone. */
   nameKeys: string[];
@@ -28,11 +28,11 @@ const MAX_BUCKET_SIZE = 20;
 export function createMatchIndex<Value>(): MatchIndex<Value> {
   const buckets = new Map<string, { fields: MatchFields; value: Value }[]>();
   // Callers add the contact that they have just looked up, so it is normalized only once.
-  let lastLookup: { contact: ContactDetails; indexed: IndexedContact } | undefined;
+  let lastLookup: { contact: ContactDetails; keys: ContactKeys } | undefined;
 
   function addContact(contact: ContactDetails, value: Value): void {
     const { fields, nameKeys, channelKeys } =
-      lastLookup?.contact === contact ? lastLookup.indexed : toIndexedContact(contact);
+      lastLookup?.contact === contact ? lastLookup.keys : buildContactKeys(contact);
     const entry = { fields, value };
     for (const key of nameKeys.concat(channelKeys)) {
       const bucket = buckets.get(key);
@@ -45,8 +45,8 @@ export function createMatchIndex<Value>(): MatchIndex<Value> {
   }
 
   function findMatch(contact: ContactDetails): Match<Value> | null {
-    lastLookup = { contact, indexed: toIndexedContact(contact) };
-    const { fields, nameKeys, channelKeys } = lastLookup.indexed;
+    lastLookup = { contact, keys: buildContactKeys(contact) };
+    const { fields, nameKeys, channelKeys } = lastLookup.keys;
     // A full bucket is a switchboard or a shared mailbox, which identifies nobody on its own.
     const personalKeys = channelKeys.filter((key) => buckets.get(key)?.length !== MAX_BUCKET_SIZE);
     for (const key of nameKeys.concat(personalKeys)) {
@@ -63,7 +63,7 @@ export function createMatchIndex<Value>(): MatchIndex<Value> {
   return { addContact, findMatch };
 }
 
-function toIndexedContact(contact: ContactDetails): IndexedContact {
+function buildContactKeys(contact: ContactDetails): ContactKeys {
   const fields = buildMatchFields(contact);
   const { name, company, street, city, postalCode, emails, phones } = fields;
   const displayName = name || company;

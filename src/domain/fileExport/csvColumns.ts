@@ -2,7 +2,7 @@ import type { Activity } from '../activities/activity';
 import type { Contact, ContactName } from '../contacts/contact';
 import { toLocalDate, toLocalTime } from '../dates';
 import type { Deal } from '../deals/deal';
-import { joinList } from '../fileImport/cellText';
+import { joinList } from '../fileImport/cellLists';
 import type { CsvColumns } from './csvFormat';
 
 export type ContactReference = ContactName & Pick<Contact, 'emails'>;

@@ -7,9 +7,6 @@ const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u206
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 const EMPTY_MARKER = /^(#?N\/A|n\/a|NULL|null|NaN|[-–—]+)$/;
 
-const LIST_ITEM = /"((?:[^"]|"")*)"(?= *(?:[,;|\n]|$))|(?::::|([^,;|\s](?:(?!:::)[^,;|\n])*))/g;
-const LIST_SYNTAX = /[",;|\n]|:::/;
-
 /** Sanitizes and trims an imported value, and removes its zero-width and bidirectional marks. */
 export function cleanText(text: string): string {
   return PRINTABLE_ASCII.test(text)
@@ -49,21 +46,4 @@ export function readCell(cell: string): string {
     return '';
   }
   return text.startsWith("'") && needsEscape(text) ? text.slice(1) : text;
-}
-
-/** Puts several values in one cell. A value that contains a separator is quoted. */
-export function joinList(items: string[]): string {
-  return items
-    .map((item) => (LIST_SYNTAX.test(item) ? `"${item.replaceAll('"', '""')}"` : item))
-    .join('; ');
-}
-
-/** Splits at commas, semicolons, pipes, line breaks and Google's `:::`, except inside quotes. */
-export function splitList(text: string): string[] {
-  if (!LIST_SYNTAX.test(text)) {
-    return [text];
-  }
-  return Array.from(text.matchAll(LIST_ITEM), ([, quotedItem, plainItem = '']) =>
-    (quotedItem?.replaceAll('""', '"') ?? plainItem).trim(),
-  ).filter(Boolean);
 }

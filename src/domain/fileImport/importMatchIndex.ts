@@ -5,7 +5,7 @@ import { calculateDistanceMeters, getCoordinates } from '../geo/coordinates';
 
 const SAME_SITE_RADIUS_METERS = 100;
 
-export interface IndexedContact {
+export interface MatchableContact {
   /** Empty until the contact's batch is stored. */
   id: string;
   fields: ContactFields;
@@ -13,14 +13,14 @@ export interface IndexedContact {
 
 export interface ImportMatchIndex {
   /** Add a contact again after its fields change. */
-  addContact(contact: IndexedContact): void;
-  findContact(row: ContactFields): IndexedContact | null;
+  addContact(contact: MatchableContact): void;
+  findContact(row: ContactFields): MatchableContact | null;
 }
 
 /** Extends the duplicate rules to files in which only coordinates tell a chain's branches apart. */
 export function createImportMatchIndex(): ImportMatchIndex {
-  const detailsIndex = createMatchIndex<IndexedContact>();
-  const contactsByPin = new Map<string, IndexedContact>();
+  const detailsIndex = createMatchIndex<MatchableContact>();
+  const contactsByPin = new Map<string, MatchableContact>();
   const getPinKey = (fields: ContactFields): string =>
     `${formatContactName(fields)}|${fields.lat}|${fields.lng}`;
 

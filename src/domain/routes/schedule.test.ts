@@ -1,8 +1,9 @@
 import { buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { parseLocalDate, toLocalTime } from '../dates';
+import type { RoutePlan } from './routePlan';
 import { calculateSchedule } from './schedule';
 
-function getTimes(plan, now = '06:00') {
+function getTimes(plan: RoutePlan, now = '06:00') {
   const schedule = calculateSchedule(plan, parseLocalDate(ROUTE_DATE, now))!;
   const timings = [...schedule.timingsByContactId.values()];
   return {

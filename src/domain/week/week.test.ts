@@ -1,12 +1,14 @@
 import { listVisits } from '@/services/database/repositories/routeVisits';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { addRoute, buildMeasuredPlan, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { addActivity, createTestStore } from '@dev/testing/testStore';
 import { parseLocalDate } from '../dates';
+import type { RoutePlan } from '../routes/routePlan';
 import { countVisits, getWeekStart, groupByDay, sumTravel } from './week';
 
 const WEEK = { firstDate: '2030-03-11', lastDate: '2030-03-17' };
 
-function addVisit(store, date, time, fields = {}) {
+function addVisit(store: WorkspaceStore, date: string, time: string, fields = {}) {
   return addActivity(store, {
     type: 'visit',
     at: parseLocalDate(date, time).toISOString(),
@@ -14,7 +16,7 @@ function addVisit(store, date, time, fields = {}) {
   });
 }
 
-async function countVisitsPerDay(store, plans) {
+async function countVisitsPerDay(store: WorkspaceStore, plans: RoutePlan[]) {
   const visits = await listVisits(store, { ownerId: store.userId, ...WEEK });
   return groupByDay(WEEK.firstDate, { plans, visits }).map(countVisits);
 }

@@ -5,7 +5,7 @@ import type { Workspace } from './workspace';
  * who comes from a solo workspace always chooses, because uploading it is one of the options.
  */
 export function selectWorkspaceAfterSignIn(
-  visibleWorkspaces: Workspace[],
+  visibleWorkspaces: Pick<Workspace, 'id' | 'isSolo'>[],
   previousWorkspaceId: string | null,
 ): string | null {
   const workspace =

@@ -86,18 +86,23 @@ it('creates a new solo workspace', async () => {
     currency: 'EUR',
     isSolo: true,
   });
+});
+
+it('adds no record to the open workspace', async () => {
+  await restoreContent(VERSION_1_BACKUP);
+
   expect(await listRecords(store, 'contact')).toEqual([]);
 });
 
-it('assigns the records of all members to the local user', async () => {
+it.each([
+  ['deal', 'ownerId'],
+  ['deal', 'updatedBy'],
+  ['activity', 'authorId'],
+  ['route', 'ownerId'],
+] as const)('sets %s.%s to the local user', async (entity, field) => {
   const restored = await restoreContent(VERSION_1_BACKUP);
 
-  const { userId } = restored;
-  expect(await listRecords(restored, 'deal')).toMatchObject([
-    { ownerId: userId, updatedBy: userId },
-  ]);
-  expect(await listRecords(restored, 'activity')).toMatchObject([{ authorId: userId }]);
-  expect(await listRecords(restored, 'route')).toMatchObject([{ ownerId: userId }]);
+  expect(await listRecords(restored, entity)).toMatchObject([{ [field]: restored.userId }]);
 });
 
 it('makes the restored contacts searchable', async () => {
@@ -137,7 +142,7 @@ it.each([
   await expect(restoreContent(content)).rejects.toMatchObject({ code });
 });
 
-it('restores nothing from a file that is truncated at any position', async () => {
+it('refuses a file that is truncated at any position', async () => {
   await fc.assert(
     fc.asyncProperty(fc.nat(VERSION_1_BACKUP.trimEnd().length - 1), async (length) => {
       await expect(restoreContent(VERSION_1_BACKUP.slice(0, length))).rejects.toMatchObject({
@@ -146,6 +151,12 @@ it('restores nothing from a file that is truncated at any position', async () =>
     }),
     { seed: 6 },
   );
+});
+
+it('rolls back the workspace and the records of a truncated file', async () => {
+  const content = VERSION_1_BACKUP.slice(0, VERSION_1_BACKUP.indexOf('{"recordCount"'));
+
+  await expect(restoreContent(content)).rejects.toThrow();
 
   expect(await listVisibleWorkspaces(store.database, null)).toHaveLength(1);
   expect(await store.database.orm.$count(contacts)).toBe(0);

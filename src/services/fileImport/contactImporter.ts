@@ -5,7 +5,7 @@ import { buildContactChange, completeContact } from '@/domain/fileImport/contact
 import {
   createImportMatchIndex,
   type ImportMatchIndex,
-  type IndexedContact,
+  type MatchableContact,
 } from '@/domain/fileImport/importMatchIndex';
 import type { RowOutcome } from '@/domain/fileImport/importRun';
 import type { ImportedContact } from '@/domain/fileImport/records/readContact';
@@ -22,7 +22,7 @@ import type { TagImporter } from './tagImporter';
 
 interface RowMatch {
   row: ContactFields;
-  contact: IndexedContact;
+  contact: MatchableContact;
   outcome: RowOutcome;
 }
 
@@ -113,7 +113,7 @@ async function completeStoredContacts(
 async function storeNewContacts(
   transaction: WorkspaceStore,
   runId: string,
-  contacts: IndexedContact[],
+  contacts: MatchableContact[],
 ): Promise<void> {
   const records = await createImportedRecords(
     transaction,

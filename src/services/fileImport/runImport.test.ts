@@ -121,7 +121,13 @@ describe('deals', () => {
     expect(await listActiveRecords(store, 'deal')).toMatchObject([{ contactId: id }]);
   });
 
-  test('stay separate within a file, and are not added again by a second import', async () => {
+  test('stay separate when two rows of a file are equal', async () => {
+    await importFile(store, 'Deal,Value,Company\nRollout,500,Acme\nRollout,500,Acme');
+
+    expect(await listActiveRecords(store, 'deal')).toHaveLength(2);
+  });
+
+  test('are not added again by a second import', async () => {
     const content = 'Deal,Value,Company\nRollout,500,Acme\nRollout,500,Acme';
     await importFile(store, content);
     await importFile(store, content);

@@ -1,20 +1,23 @@
+import type { GeocodeMatch } from '@/domain/contacts/position';
 import { ApiError } from '@/services/api/apiError';
 import { findRecord } from '@/services/database/recordReads';
 import { setManualPosition } from '@/services/database/repositories/contactPositions';
 import { updateContact } from '@/services/database/repositories/contacts';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
 import { RETRY_INTERVAL_MS } from '@/services/retryingQueue';
-import { createFakeConnectivity } from '@dev/fakes/fakeConnectivity';
+import { createFakeConnectivity, type FakeConnectivity } from '@dev/fakes/fakeConnectivity';
 import { addContact, buildAddress, createTestStore } from '@dev/testing/testStore';
+import type { GeocodeFunction } from './geocodePendingAddresses';
 import { startGeocodeQueue } from './geocodeQueue';
 
-const MATCH = { lat: 52.5, lng: 13.4, precision: 'address' };
+const MATCH: GeocodeMatch = { lat: 52.5, lng: 13.4, precision: 'address' };
 const RESPONSE_DELAY_MS = 100;
 
-let store;
-let id;
-let geocode;
-let connectivity;
-let stopQueue;
+let store: WorkspaceStore;
+let id: string;
+let geocode: jest.MockedFunction<GeocodeFunction>;
+let connectivity: FakeConnectivity;
+let stopQueue: () => void;
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -34,12 +37,12 @@ async function startQueue() {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-async function getContactAfter(elapsedMs, contactId = id) {
+async function getContactAfter(elapsedMs: number, contactId = id) {
   await jest.advanceTimersByTimeAsync(elapsedMs);
-  return findRecord(store, 'contact', contactId);
+  return (await findRecord(store, 'contact', contactId))!;
 }
 
-function respondWithDelay(match) {
+function respondWithDelay(match: GeocodeMatch): GeocodeFunction {
   return () => new Promise((resolve) => setTimeout(() => resolve(match), RESPONSE_DELAY_MS));
 }
 
@@ -52,7 +55,7 @@ test('geocodes a contact that was pending before the start', async () => {
 test('leaves the stored address unchanged', async () => {
   await startQueue();
 
-  expect((await getContactAfter(0)).address.line1).toBe('100 Example St #210');
+  expect((await getContactAfter(0)).address?.line1).toBe('100 Example St #210');
 });
 
 test('geocodes a contact as soon as it is saved', async () => {
@@ -80,10 +83,17 @@ test('retries 60 s after a network error', async () => {
   expect((await getContactAfter(1)).geocodeStatus).toBe('ok');
 });
 
-test('waits while offline and resumes on reconnect', async () => {
+test('sends no request while offline', async () => {
+  connectivity.setOnline(false);
+
+  await startQueue();
+
+  expect(geocode).not.toHaveBeenCalled();
+});
+
+test('resumes on reconnect', async () => {
   connectivity.setOnline(false);
   await startQueue();
-  expect(geocode).not.toHaveBeenCalled();
 
   connectivity.setOnline(true);
 

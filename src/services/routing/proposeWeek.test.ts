@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { addLocalDays } from '@/domain/dates';
 import { getCurrentPath } from '@/domain/routes/routePath';
-import { countOvertimeMinutes } from '@/domain/week/proposal';
+import { countOvertimeMinutes, type ProposedDay } from '@/domain/week/proposal';
 import {
   findMoveRefusal,
   listTargetDays,
@@ -14,13 +14,9 @@ import {
   saveWeekRoutes,
   undoWeekRoutes,
 } from '@/services/database/repositories/weekRoutes';
-import {
-  addRoute,
-  buildRoadPoint,
-  createRoutingClient,
-  listKilometers,
-  ROUTE_DATE,
-} from '@dev/testing/testRoutes';
+import type { WorkspaceStore } from '@/services/database/workspaceStore';
+import { createFakeRoutingClient } from '@dev/fakes/fakeRoutingClient';
+import { addRoute, buildRoadPoint, listKilometers, ROUTE_DATE } from '@dev/testing/testRoutes';
 import { addRegularContact, addVisit, createMorningStore } from '@dev/testing/testVisits';
 import { measureProposedPlan, proposeWeek } from './proposeWeek';
 
@@ -31,12 +27,12 @@ const DAYS = [ROUTE_DATE, NEXT_DATE].map((date) => ({
   endTime: '10:30',
 }));
 
-let store;
-let routing;
+let store: WorkspaceStore;
+let routing: ReturnType<typeof createFakeRoutingClient>;
 
 beforeEach(async () => {
   store = await createMorningStore();
-  routing = createRoutingClient();
+  routing = createFakeRoutingClient();
 });
 
 async function proposeWithDueContacts(kilometers: number[]) {
@@ -58,8 +54,8 @@ async function listSavedKilometers() {
   return routes.map((route) => listKilometers(route.stops));
 }
 
-function getFirstStop({ plan }) {
-  return { stop: plan.stops[0], date: plan.date };
+function getFirstStop({ plan }: ProposedDay) {
+  return { stop: plan.stops[0]!, date: plan.date };
 }
 
 describe('proposing', () => {
@@ -97,7 +93,8 @@ describe('proposing', () => {
   test('sends at most 99 visits and counts the other due contacts', async () => {
     const { omittedCount } = await proposeWithDueContacts(range(1, 104));
 
-    expect([routing.requests[0].visits.length, omittedCount]).toEqual([99, 4]);
+    expect(routing.requests[0]).toHaveProperty('visits.length', 99);
+    expect(omittedCount).toBe(4);
   });
 
   test('gives the reason for each visit that is not in the plan', async () => {
@@ -129,7 +126,7 @@ describe('proposing', () => {
 describe('editing', () => {
   test('a move that exceeds the working hours is reported', async () => {
     const proposal = await proposeWithDueContacts([1, 2, 10]);
-    const [day] = moveStopToDay(proposal, getFirstStop(proposal.days[1]), ROUTE_DATE).days;
+    const day = moveStopToDay(proposal, getFirstStop(proposal.days[1]!), ROUTE_DATE).days[0]!;
 
     const plan = await measureProposedPlan(routing.client, day.plan);
 
@@ -140,16 +137,16 @@ describe('editing', () => {
     const proposal = await proposeWithDueContacts([1]);
     const fullPlan = await addRoute(store, range(25));
 
-    expect(findMoveRefusal(fullPlan, getFirstStop(proposal.days[0]).stop)).toBe('limit');
+    expect(findMoveRefusal(fullPlan, getFirstStop(proposal.days[0]!).stop)).toBe('limit');
   });
 
   test('a removed appointment can return only to its own day', async () => {
     await addVisit(store, (await addRegularContact(store)).id, 1);
     const proposal = await proposeWithDueContacts([]);
 
-    const edited = removeProposedStop(proposal, getFirstStop(proposal.days[1]));
+    const edited = removeProposedStop(proposal, getFirstStop(proposal.days[1]!));
 
-    expect(listTargetDays(edited, edited.unplannedVisits[0])).toEqual([edited.days[1]]);
+    expect(listTargetDays(edited, edited.unplannedVisits[0]!)).toEqual([edited.days[1]]);
   });
 });
 
@@ -189,7 +186,7 @@ describe('confirming', () => {
   test('Undo restores a route whose only stop moved to another day', async () => {
     const route = await addRoute(store, [9]);
     const proposal = await proposeWithDueContacts([]);
-    const { days } = moveStopToDay(proposal, getFirstStop(proposal.days[0]), NEXT_DATE);
+    const { days } = moveStopToDay(proposal, getFirstStop(proposal.days[0]!), NEXT_DATE);
 
     await undoWeekRoutes(store, (await saveWeekRoutes(store, days))!);
 

@@ -3,18 +3,12 @@ import { moveStop, updateStop } from '@/domain/routes/stopEdits';
 import { setManualPosition } from '@/services/database/repositories/contactPositions';
 import { deleteContacts } from '@/services/database/repositories/contacts';
 import { type RouteEdit, updateRoute } from '@/services/database/repositories/routes';
-import {
-  addRoute,
-  buildRoadPoint,
-  createRoutingClient,
-  listKilometers,
-  reloadRoute,
-  UNREACHABLE_KILOMETER,
-} from '@dev/testing/testRoutes';
+import { createFakeRoutingClient, UNREACHABLE_KILOMETER } from '@dev/fakes/fakeRoutingClient';
+import { addRoute, buildRoadPoint, listKilometers, reloadRoute } from '@dev/testing/testRoutes';
 import { createTestStore } from '@dev/testing/testStore';
 import { refreshPath } from './refreshPath';
 
-const { client } = createRoutingClient();
+const { client } = createFakeRoutingClient();
 
 async function setUpMeasuredRoute(kilometers = [9, 1, 5], fields = {}) {
   const store = await createTestStore();

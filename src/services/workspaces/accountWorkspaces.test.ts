@@ -4,22 +4,32 @@ import { buildDefaultStages } from '@/domain/stages/defaultStages';
 import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
 import { openMemoryConnection } from '@dev/fakes/nodeSqlite';
 import { createTestStore } from '@dev/testing/testStore';
-import { createTestTeam, createTestUser } from '@dev/testing/testUsers';
+import { createTestTeam, createTestUser, type TestUser } from '@dev/testing/testUsers';
 import { createWorkspace, fetchWorkspace, leaveWorkspace } from '../api/workspaces';
+import type { Database } from '../database/database';
 import { openDatabase } from '../database/openDatabase';
-import { findWorkspace, listVisibleWorkspaces } from '../database/repositories/workspaces';
+import {
+  findWorkspace,
+  listVisibleWorkspaces,
+  type NewWorkspace,
+} from '../database/repositories/workspaces';
 import {
   countUnsentChanges,
   listWorkspaceSummaries,
 } from '../database/repositories/workspaceSummaries';
 import {
+  type AccountScope,
   createSharedWorkspace,
   refreshAccountWorkspaces,
   saveAccountWorkspace,
   wipeAccountWorkspaces,
 } from './accountWorkspaces';
 
-let server, database, owner, member, workspaceId;
+let server: InMemoryApiServer;
+let database: Database;
+let owner: TestUser;
+let member: TestUser;
+let workspaceId: string;
 
 beforeEach(async () => {
   server = new InMemoryApiServer();
@@ -29,11 +39,11 @@ beforeEach(async () => {
   workspaceId = await createTestTeam(server, owner, [member]);
 });
 
-function buildScope({ id, apiClient }) {
+function buildScope({ id, apiClient }: TestUser): AccountScope {
   return { accountId: id, apiClient, database, preferences: createStore(() => ({})) };
 }
 
-async function listVisibleIds(accountId) {
+async function listVisibleIds(accountId: string | null) {
   return (await listVisibleWorkspaces(database, accountId)).map(({ id }) => id);
 }
 
@@ -51,13 +61,18 @@ test('a signed-in user keeps the local user id in a solo workspace', async () =>
   expect(await listWorkspaceSummaries(database, member.id)).toMatchObject([{ userId }]);
 });
 
-test('a shared workspace is hidden from other accounts and after sign-out', async () => {
+test('a shared workspace is hidden from other accounts', async () => {
   const outsider = await createTestUser(server);
 
   await refreshAccountWorkspaces(buildScope(owner));
   await refreshAccountWorkspaces(buildScope(outsider));
 
   expect(await listVisibleIds(outsider.id)).toEqual([]);
+});
+
+test('a shared workspace is hidden after sign-out', async () => {
+  await refreshAccountWorkspaces(buildScope(owner));
+
   expect(await listVisibleIds(null)).toEqual([]);
 });
 
@@ -110,7 +125,8 @@ test('a new shared workspace queues its stages', async () => {
 
 describe('after the response to creating a workspace is lost', () => {
   const stages = buildDefaultStages((key) => key);
-  let scope, workspace;
+  let scope: AccountScope;
+  let workspace: NewWorkspace & { id: string };
 
   beforeEach(async () => {
     scope = buildScope(owner);

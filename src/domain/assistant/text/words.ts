@@ -26,7 +26,7 @@ export function isOneEditApart(word: string, target: string): boolean {
 }
 
 function isTransposition(word: string, target: string): boolean {
-  const index = word.split('').findIndex((character, position) => character !== target[position]);
+  const index = word.split('').findIndex((character, offset) => character !== target[offset]);
   const swappedPair = word.charAt(index + 1) + word.charAt(index);
   return word.slice(0, index) + swappedPair + word.slice(index + 2) === target;
 }

@@ -1,5 +1,6 @@
 import { compact, partition } from 'es-toolkit';
-import { cleanText, readCell, splitList } from '../cellText';
+import { splitList } from '../cellLists';
+import { cleanText, readCell } from '../cellText';
 import { type FieldValues, type ImportField, isAddressField } from '../importFields';
 import type { SourceRow } from '../importIssues';
 import { ADDRESS_GROUPS, getAddressGroup } from './columnMapping';

@@ -1,6 +1,5 @@
 import { compact } from 'es-toolkit';
 import type { Address } from '../../contacts/address';
-import type { Coordinates } from '../../geo/coordinates';
 import { MAX_TEXT_LENGTH } from '../../records';
 import { joinNonEmpty, normalizeText } from '../../text';
 import type { FieldValues } from '../importFields';
@@ -61,26 +60,4 @@ function readAddressParts(values: FieldValues): AddressParts {
     return parts;
   }
   return { street: joinNonEmpty([text, getText(values, 'houseNumber')], ' ') };
-}
-
-export function readCoordinates(values: FieldValues, reportIssue: ReportIssue): Coordinates | null {
-  const pair = getText(values, 'coordinates');
-  const texts = pair
-    ? pair.replace(/^geo:/i, '').split(pair.includes('.') ? /[,; ]+/ : /; *|,? +/)
-    : [getText(values, 'latitude'), getText(values, 'longitude')];
-  const [lat = NaN, lng = NaN] = texts.map(parseDegrees);
-  // Other tools write 0, 0 for a record that they have not geocoded.
-  if (!texts.some(Boolean) || (lat === 0 && lng === 0)) {
-    return null;
-  }
-  if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) {
-    return { lat, lng };
-  }
-  reportIssue('invalidCoordinates', joinNonEmpty(texts, ', '));
-  return null;
-}
-
-function parseDegrees(text: string): number {
-  const decimalText = text.normalize('NFKC').replace(',', '.').replace('−', '-').replace(/°$/, '');
-  return decimalText ? Number(decimalText) : NaN;
 }

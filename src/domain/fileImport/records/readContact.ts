@@ -5,7 +5,8 @@ import { isVisitInterval } from '../../visits/visitInterval';
 import type { FieldValues } from '../importFields';
 import type { ReportIssue } from '../importIssues';
 import { splitFullName } from '../values/splitFullName';
-import { readAddress, readCoordinates } from './readAddress';
+import { readAddress } from './readAddress';
+import { readCoordinates } from './readCoordinates';
 import { readEmails, readPhones, readTagNames } from './readLists';
 import { getText } from './readRow';
 
