@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { InMemoryApiServer } from '@dev/fakes/apiServer/inMemoryApiServer';
 import { renderApp } from '@dev/testing/renderApp';
 import { addContact } from '@dev/testing/testStore';
+import { createTestUser } from '@dev/testing/testUsers';
 
 test('a field drops the pasted characters that the server rejects', async () => {
   await renderApp();
@@ -22,4 +24,18 @@ test('a note keeps its line breaks and tabs', async () => {
   fireEvent.changeText(input, 'Units\t40\0\r\nPrice\t12');
 
   await waitFor(() => expect(input).toHaveProp('value', 'Units\t40\nPrice\t12'));
+});
+
+test('a password stays as typed', async () => {
+  const apiServer = new InMemoryApiServer();
+  const { email, secureStorage } = await createTestUser(apiServer);
+  await renderApp({ apiServer, adapters: { secureStorage } });
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  fireEvent.press(await screen.findByText(email));
+  fireEvent.press(await screen.findByText('Change password'));
+  const input = await screen.findByLabelText('Current password');
+
+  fireEvent.changeText(input, 'correct\thorse');
+
+  await waitFor(() => expect(input).toHaveProp('value', 'correct\thorse'));
 });
