@@ -1,10 +1,9 @@
-import { and, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { and, getTableColumns, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { chunk, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { EntityName, EntityRecord } from '@/domain/entities';
-import { isActiveRecord, isInWorkspace } from './conditions';
+import { isActiveRecord, isInWorkspace, isOneOf } from './conditions';
 import { DERIVED_COLUMNS, ENTITY_TABLES } from './entityTables';
-import { ROWS_PER_STATEMENT } from './replaceRows';
 import type { WorkspaceStore } from './workspaceStore';
 
 /** Returns the workspace's records that match `condition`, deleted ones included. */
@@ -50,12 +49,11 @@ export async function getRecordsById<Name extends EntityName>(
   entity: Name,
   ids: string[],
 ): Promise<Map<string, EntityRecord<Name>>> {
-  const recordsById = new Map<string, EntityRecord<Name>>();
-  for (const batch of chunk(ids, ROWS_PER_STATEMENT)) {
-    const records = await listRecords(store, entity, inArray(ENTITY_TABLES[entity].id, batch));
-    records.forEach((record) => recordsById.set(record.id, record));
+  if (ids.length === 0) {
+    return new Map();
   }
-  return recordsById;
+  const records = await listRecords(store, entity, isOneOf(ENTITY_TABLES[entity].id, ids));
+  return new Map(records.map((record) => [record.id, record]));
 }
 
 /** Returns null when the record is missing or deleted. */

@@ -58,7 +58,7 @@ export function listContacts(
     })
     .from(contacts)
     .where(matchesContactQuery(store, query))
-    .orderBy(SORT_EXPRESSIONS[query.sortOrder ?? 'name'], contacts.id)
+    .orderBy(getSortExpression(query), contacts.id)
     .limit(page.limit)
     .offset(page.offset);
 }
@@ -76,6 +76,12 @@ export async function listMatchingContactIds(
     .from(contacts)
     .where(matchesContactQuery(store, query));
   return rows.map((row) => row.id);
+}
+
+/** The unary plus keeps SQLite from reading every row in name order to find a few ids. */
+function getSortExpression({ sortOrder = 'name', ids }: ContactQuery): SQL {
+  const expression = SORT_EXPRESSIONS[sortOrder];
+  return ids ? sql`+${expression}` : expression;
 }
 
 function matchesContactQuery(store: WorkspaceStore, query: ContactQuery): SQL | undefined {
