@@ -1,4 +1,3 @@
-import { pinyin } from 'pinyin-pro';
 import type { Language } from './languages';
 import { normalizeText } from './text';
 
@@ -10,12 +9,18 @@ const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
 const TAILORINGS: Partial<Record<Language, (text: string) => string>> = {
   // "~" follows "z", which makes ñ a letter of its own after n.
   es: (text) => text.replace(/ñ/gi, 'n~'),
-  zh: (text) => text.replace(HAN_RUN, (run) => pinyin(run, { toneType: 'num', surname: 'head' })),
+  zh: (text) => text.replace(HAN_RUN, convertToPinyin),
   ja: (text) =>
     text.replace(KATAKANA, (kana) =>
       String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
     ),
 };
+
+function convertToPinyin(hanText: string): string {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- its dictionary would slow every launch
+  const { pinyin }: typeof import('pinyin-pro') = require('pinyin-pro');
+  return pinyin(hanText, { toneType: 'num', surname: 'head' });
+}
 
 /** Returns a key that SQLite, which compares bytes, sorts in the order of `language`. */
 export function buildSortKey(text: string, language: Language): string {
