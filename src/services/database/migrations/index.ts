@@ -2,6 +2,7 @@ import { ADD_VISIT_INTERVAL } from './addVisitInterval';
 import { CREATE_ACTIVITY_INDEXES } from './createActivityIndexes';
 import { CREATE_COLLATION_TABLE } from './createCollationTable';
 import { CREATE_CONTACT_JOIN_INDEX } from './createContactJoinIndex';
+import { CREATE_CONTACT_SEARCH_INDEX } from './createContactSearchIndex';
 import { CREATE_DEAL_INDEXES } from './createDealIndexes';
 import { CREATE_DEVICE_LINKS } from './createDeviceLinks';
 import { CREATE_IMPORT_TABLES } from './createImportTables';
@@ -28,4 +29,5 @@ export const MIGRATIONS: string[][] = [
   CREATE_PHOTO_TABLES,
   ADD_VISIT_INTERVAL,
   CREATE_CONTACT_JOIN_INDEX,
+  CREATE_CONTACT_SEARCH_INDEX,
 ];

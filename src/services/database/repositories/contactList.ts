@@ -1,6 +1,6 @@
-import { and, desc, type SQL, sql } from 'drizzle-orm';
+import { and, desc, inArray, type SQL, sql } from 'drizzle-orm';
 import type { Contact, ContactName } from '@/domain/contacts/contact';
-import { hasAnyTag, isActiveRecord, isOneOf, matchesSearch } from '../conditions';
+import { hasAnyTag, isActiveRecord, isInWorkspace, isOneOf, matchesSearch } from '../conditions';
 import { FIRST_PAGE, type Page } from '../paging';
 import { contacts } from '../schema/contacts';
 import type { WorkspaceStore } from '../workspaceStore';
@@ -44,6 +44,16 @@ export function listContacts(
   query: ContactQuery = {},
   page: Page = FIRST_PAGE,
 ): Promise<ContactSummary[]> {
+  const order = SORT_EXPRESSIONS[query.sortOrder ?? 'name'];
+  // The unary plus keeps SQLite from reading every row in name order to find a few matches.
+  const unindexedOrder = sql`+${order}`;
+  const pageIds = store.database.orm
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(matchesContactQuery(store, query))
+    .orderBy(query.search || query.ids ? unindexedOrder : order, contacts.id)
+    .limit(page.limit)
+    .offset(page.offset);
   return store.database.orm
     .select({
       id: contacts.id,
@@ -57,10 +67,8 @@ export function listContacts(
       stageId: MOST_ADVANCED_STAGE_ID,
     })
     .from(contacts)
-    .where(matchesContactQuery(store, query))
-    .orderBy(getSortExpression(query), contacts.id)
-    .limit(page.limit)
-    .offset(page.offset);
+    .where(and(isInWorkspace(store, contacts), inArray(contacts.id, pageIds)))
+    .orderBy(unindexedOrder, contacts.id);
 }
 
 export function countContacts(store: WorkspaceStore, query: ContactQuery = {}): Promise<number> {
@@ -76,12 +84,6 @@ export async function listMatchingContactIds(
     .from(contacts)
     .where(matchesContactQuery(store, query));
   return rows.map((row) => row.id);
-}
-
-/** The unary plus keeps SQLite from reading every row in name order to find a few ids. */
-function getSortExpression({ sortOrder = 'name', ids }: ContactQuery): SQL {
-  const expression = SORT_EXPRESSIONS[sortOrder];
-  return ids ? sql`+${expression}` : expression;
 }
 
 function matchesContactQuery(store: WorkspaceStore, query: ContactQuery): SQL | undefined {

@@ -82,7 +82,7 @@ export async function listDealPins(
   );
   const rows = await store.database.orm.values<DealRow>(sql`
     SELECT ${deals.id}, contact_id, lat, lng, title, stage_id
-    FROM ${deals} CROSS JOIN ${contacts} WHERE ${condition}
+    FROM ${deals} CROSS JOIN ${contacts} INDEXED BY contacts_for_search WHERE ${condition}
   `);
   return rows.map(([dealId, contactId, lat, lng, label, stageId]) => ({
     contactId,

@@ -94,7 +94,10 @@ function matchesPipelineQuery(store: WorkspaceStore, query: PipelineQuery): SQL 
 /** Without a `condition`, excluding the few deleted contacts spares a lookup for every deal. */
 function hasActiveContact(store: WorkspaceStore, condition: SQL | undefined): SQL {
   return condition
-    ? sql`EXISTS (SELECT 1 FROM ${contacts} WHERE ${and(isVisibleDeal(store), condition)})`
+    ? sql`EXISTS (
+        SELECT 1 FROM ${contacts} INDEXED BY contacts_for_search
+        WHERE ${and(isVisibleDeal(store), condition)}
+      )`
     : sql`${deals.contactId} NOT IN (
         SELECT ${contacts.id} FROM ${contacts}
         WHERE ${isInWorkspace(store, contacts)} AND ${contacts.deleted} = 1
