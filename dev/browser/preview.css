@@ -7,3 +7,9 @@
 [data-testid='covered-panel'] {
   visibility: hidden;
 }
+
+/* The text size that simulatedFontScale.ts calculates. */
+.scaled-fonts [style*='--font-size'] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

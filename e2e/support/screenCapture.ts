@@ -4,10 +4,11 @@ import { expect, type Page, test } from '@playwright/test';
 import { listClippedTexts } from './clippedText';
 
 const VARIANTS = {
-  light: { colorScheme: 'light', locale: 'en-US' },
-  de: { colorScheme: 'light', locale: 'de-DE' },
-  ja: { colorScheme: 'light', locale: 'ja-JP' },
-  dark: { colorScheme: 'dark', locale: 'en-US' },
+  light: { colorScheme: 'light', locale: 'en-US', fontScale: 1 },
+  de: { colorScheme: 'light', locale: 'de-DE', fontScale: 1 },
+  ja: { colorScheme: 'light', locale: 'ja-JP', fontScale: 1 },
+  dark: { colorScheme: 'dark', locale: 'en-US', fontScale: 1 },
+  large: { colorScheme: 'light', locale: 'en-US', fontScale: 2 },
 } as const;
 
 type VariantName = keyof typeof VARIANTS;
@@ -15,7 +16,7 @@ type VariantName = keyof typeof VARIANTS;
 const VARIANT_NAMES = (process.env.SCREENSHOT_VARIANTS?.split(',') ??
   Object.keys(VARIANTS)) as VariantName[];
 
-/** Saves the current state in each variant, by changing the device's appearance and language. */
+/** Saves the current state in each variant of the device's appearance, language and text size. */
 export async function captureVariants(page: Page, stateName: string) {
   const device = test.info().project.name.replace('screenshots-', '');
   for (const variantName of VARIANT_NAMES) {
@@ -24,7 +25,7 @@ export async function captureVariants(page: Page, stateName: string) {
     // Ripples and map tiles have no completion event.
     await page.waitForTimeout(variantName === VARIANT_NAMES[0] ? 500 : 200);
     await page.screenshot({ path, animations: 'disabled' });
-    if (VARIANTS[variantName].locale === 'en-US') {
+    if (variantName === 'light' || variantName === 'dark') {
       expect.soft(await listSeriousViolations(page), `accessibility of ${path}`).toEqual([]);
     } else {
       const lines = (await page.evaluate(listClippedTexts)).map((text) => `${path}\t${text}\n`);
@@ -35,7 +36,7 @@ export async function captureVariants(page: Page, stateName: string) {
 }
 
 async function applyVariant(page: Page, variantName: VariantName) {
-  const { colorScheme, locale } = VARIANTS[variantName];
+  const { colorScheme, locale, fontScale } = VARIANTS[variantName];
   await page.emulateMedia({ colorScheme });
   // The change event fires on the next frame, unless a render reads the media query before it.
   await page.evaluate(() => new Promise(requestAnimationFrame));
@@ -45,6 +46,12 @@ async function applyVariant(page: Page, variantName: VariantName) {
       window.dispatchEvent(new Event('languagechange'));
     }
   }, locale);
+  await page.evaluate((scale) => {
+    if ((localStorage.getItem('fontScale') ?? '1') !== scale) {
+      localStorage.setItem('fontScale', scale);
+      window.visualViewport!.dispatchEvent(new Event('resize'));
+    }
+  }, String(fontScale));
 }
 
 async function listSeriousViolations(page: Page) {
