@@ -17,6 +17,8 @@ MAX_PAGE_RECORD_COUNT = 2500
 # A page ends with the record that reaches this size, so that it downloads within the app's timeout.
 MAX_PAGE_BYTES = 2 * 1024 * 1024
 
+# The subquery hides the limit from the planner, which then reads the index in order. If it expected
+# fewer rows than the limit, as it does after an upload, it would sort the workspace for each page.
 PAGE_QUERY = text("""
     SELECT entity, id, document, schema_checksum, revision, page_bytes
     FROM (
@@ -26,7 +28,7 @@ PAGE_QUERY = text("""
         WHERE workspace_id = :workspace_id AND revision > :revision
             AND revision > 0  -- the predicate of ix_records_revision
         ORDER BY revision
-        LIMIT :max_record_count
+        LIMIT (SELECT CAST(:max_record_count AS integer))
     ) AS candidates
     WHERE page_bytes - octet_length(document) < :max_bytes
     ORDER BY revision
