@@ -7,5 +7,5 @@ export interface FakeConnectivity extends Connectivity {
 
 export function createFakeConnectivity(): FakeConnectivity {
   const { getState, setState, subscribe } = createStore<boolean>(() => true);
-  return { isOnline: getState, setOnline: setState, subscribe };
+  return { isOnline: getState, isMetered: () => false, setOnline: setState, subscribe };
 }

@@ -61,7 +61,7 @@ export function startPhotoQueue(
 
   const findNextPhoto: FindNextPhoto = async (skippedIds) => {
     const photo = await findNextTransfer(store, skippedIds);
-    const isMeteredDownload = photo?.fileName === null && connectivity.isMetered?.();
+    const isMeteredDownload = photo?.fileName === null && connectivity.isMetered();
     return isMeteredDownload
       ? findDownload(store, displayedActivityIds.getState(), skippedIds)
       : photo;
