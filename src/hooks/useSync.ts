@@ -16,7 +16,7 @@ import { useStoreQuery } from './useStoreQuery';
 export function useSyncSummary(): UseQueryResult<SyncSummary> {
   return useStoreQuery({
     queryKey: ['sync', 'summary'],
-    topics: ['syncOp'],
+    topics: ['syncOp', 'photo'],
     queryFn: readSyncSummary,
     enabled: !useWorkspace().isSolo,
   });

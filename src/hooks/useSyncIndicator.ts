@@ -1,7 +1,12 @@
 import { SYNC_STATUS_STYLES, type SyncStatusStyle } from '@/components/sync/syncStatusStyles';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
-import { calculateProgress, deriveSyncStatus, type SyncStatus } from '@/domain/sync/syncStatus';
+import {
+  calculateProgress,
+  countPendingChanges,
+  deriveSyncStatus,
+  type SyncStatus,
+} from '@/domain/sync/syncStatus';
 import { joinNonEmpty } from '@/domain/text';
 import { useSyncActivity, useSyncSummary } from './useSync';
 
@@ -27,8 +32,9 @@ export function useSyncIndicator(labelSeparator?: string): SyncIndicator {
   }
   const status = deriveSyncStatus(summary, activity);
   const progress = calculateProgress(summary, activity);
-  if (status === 'offline' && summary.pendingOpCount > 0) {
-    return buildIndicator(status, t('sync.unsentCount', { count: summary.pendingOpCount }));
+  const pendingCount = countPendingChanges(summary);
+  if (status === 'offline' && pendingCount > 0) {
+    return buildIndicator(status, t('sync.unsentCount', { count: pendingCount }));
   }
   if (status === 'syncing' && progress !== null) {
     return buildIndicator(status, formatPercent(progress * 100));

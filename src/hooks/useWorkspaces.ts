@@ -43,7 +43,7 @@ export function useUnsentChangeCount(workspaceId: string): number {
   const query = useQuery({
     queryKey: ['unsentChangeCount', account?.id, workspaceId],
     queryFn: account ? () => countUnsentChanges(database, account.id, workspaceId) : skipToken,
-    meta: { topics: ['syncOp'] },
+    meta: { topics: ['syncOp', 'photo'] },
   });
   return query.data ?? 0;
 }

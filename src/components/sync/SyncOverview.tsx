@@ -3,7 +3,12 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
-import { calculateProgress, deriveSyncCondition, type SyncSummary } from '@/domain/sync/syncStatus';
+import {
+  calculateProgress,
+  countPendingChanges,
+  deriveSyncCondition,
+  type SyncSummary,
+} from '@/domain/sync/syncStatus';
 import { useSyncActivity } from '@/hooks/useSync';
 import { SyncActionButton } from './SyncActionButton';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -13,7 +18,7 @@ export function SyncOverview({ summary }: { summary: SyncSummary }): ReactNode {
   const activity = useSyncActivity();
   const condition = deriveSyncCondition(summary, activity);
   const progress = calculateProgress(summary, activity);
-  const { lastSyncAt, pendingOpCount } = summary;
+  const { lastSyncAt } = summary;
   return (
     <Column gap={16}>
       <SyncStatusCard condition={condition}>
@@ -29,7 +34,7 @@ export function SyncOverview({ summary }: { summary: SyncSummary }): ReactNode {
         <ListRow
           title={t('sync.waitingChanges')}
           icon="cloud-upload-outline"
-          value={formatNumber(pendingOpCount)}
+          value={formatNumber(countPendingChanges(summary))}
         />
       </ListGroup>
     </Column>

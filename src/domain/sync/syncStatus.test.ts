@@ -7,6 +7,7 @@ import {
 
 const summary: SyncSummary = {
   pendingOpCount: 0,
+  pendingPhotoCount: 0,
   rejectionCount: 0,
   isFirstPull: false,
   uploadOpCount: null,
@@ -18,6 +19,7 @@ test.each<[Partial<SyncSummary & SyncActivity>, string]>([
   [{}, 'synced'],
   [{ revision: null }, 'syncing'],
   [{ pendingOpCount: 1 }, 'syncing'],
+  [{ pendingPhotoCount: 1 }, 'syncing'],
   [{ pullProgress: 0.5 }, 'syncing'],
   [{ failure: 'offline', pendingOpCount: 1 }, 'offline'],
   [{ failure: 'unreachable' }, 'offline'],

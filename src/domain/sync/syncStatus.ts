@@ -3,6 +3,8 @@ import type { Instant } from '../records';
 /** What the database holds about a workspace's sync. */
 export interface SyncSummary {
   pendingOpCount: number;
+  /** The photos whose record is sent and whose file waits for its upload. */
+  pendingPhotoCount: number;
   rejectionCount: number;
   isFirstPull: boolean;
   uploadOpCount: number | null;
@@ -38,6 +40,10 @@ export const STATUSES_BY_CONDITION: Record<SyncCondition, SyncStatus> = {
   storage: 'attention',
 };
 
+export function countPendingChanges({ pendingOpCount, pendingPhotoCount }: SyncSummary): number {
+  return pendingOpCount + pendingPhotoCount;
+}
+
 export function deriveSyncCondition(summary: SyncSummary, activity: SyncActivity): SyncCondition {
   if (activity.failure) {
     return activity.failure;
@@ -50,7 +56,7 @@ export function deriveSyncCondition(summary: SyncSummary, activity: SyncActivity
   }
   const isPulling =
     summary.isFirstPull || activity.revision === null || activity.pullProgress !== null;
-  return isPulling || summary.pendingOpCount > 0 ? 'syncing' : 'synced';
+  return isPulling || countPendingChanges(summary) > 0 ? 'syncing' : 'synced';
 }
 
 /** A rejection needs attention even while the device is offline. */

@@ -1,6 +1,7 @@
 import { and, eq, exists } from 'drizzle-orm';
 import type { SyncSummary } from '@/domain/sync/syncStatus';
 import type { Database } from '../database/database';
+import { countPendingUploads } from '../database/repositories/photos';
 import { syncOps, syncRejections } from '../database/schema/syncOps';
 import { syncStates } from '../database/schema/syncStates';
 import { runTransaction, type WorkspaceStore } from '../database/workspaceStore';
@@ -13,6 +14,7 @@ export function readSyncSummary(store: WorkspaceStore): Promise<SyncSummary> {
     const state = await findSyncState(transaction);
     return {
       pendingOpCount: await orm.$count(syncOps, isOwnOp(store, syncOps)),
+      pendingPhotoCount: await countPendingUploads(transaction),
       rejectionCount: await orm.$count(syncRejections, isOwnOp(store, syncRejections)),
       isFirstPull: state?.isFirstPull ?? true,
       uploadOpCount: state?.uploadOpCount ?? null,

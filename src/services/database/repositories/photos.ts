@@ -1,9 +1,22 @@
-import { and, asc, desc, eq, isNotNull, isNull, not, notExists, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  isNotNull,
+  isNull,
+  not,
+  notExists,
+  notInArray,
+  type SQL,
+} from 'drizzle-orm';
 import type { LocalPhoto } from '@/domain/photos/photo';
 import { isActiveRecord, isInWorkspace, isOneOf } from '../conditions';
+import type { Database } from '../database';
 import { deleteRecords, restoreRecords } from '../recordWrites';
 import { photoFiles, photos } from '../schema/photos';
-import { syncOps } from '../schema/syncOps';
+import { syncOps, syncRejections } from '../schema/syncOps';
 import type { WorkspaceStore } from '../workspaceStore';
 
 const LOCAL_PHOTO_COLUMNS = {
@@ -67,6 +80,34 @@ export async function findNextTransfer(
       .limit(1)
       .get();
   return (await findNewest(NEEDS_UPLOAD)) ?? findNewest(NEEDS_DOWNLOAD);
+}
+
+/** Counts the photos in the upload queue of a shared workspace. */
+export function countPendingUploads(store: WorkspaceStore): Promise<number> {
+  return countUnsentPhotos(store.database, and(isInWorkspace(store, photos), NEEDS_UPLOAD));
+}
+
+/**
+ * Counts the photos that match `condition` and whose file is only on this device. A photo that
+ * has a queued or rejected op is omitted, because it is counted as that op.
+ */
+export async function countUnsentPhotos(
+  { orm }: Database,
+  condition: SQL | undefined,
+): Promise<number> {
+  const hasNoOp = [syncOps, syncRejections].map((table) =>
+    notInArray(
+      photos.id,
+      orm.select({ id: table.entityId }).from(table).where(eq(table.entity, 'photo')),
+    ),
+  );
+  const row = await orm
+    .select({ photoCount: count() })
+    .from(photos)
+    .innerJoin(photoFiles, IS_FILE_OF_PHOTO)
+    .where(and(condition, eq(photos.isUploaded, false), eq(photos.deleted, false), ...hasNoOp))
+    .get();
+  return row?.photoCount ?? 0;
 }
 
 /** Queues no op: the server has set the field itself. */

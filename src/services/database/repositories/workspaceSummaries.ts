@@ -1,11 +1,13 @@
-import { and, eq } from 'drizzle-orm';
+import { and, type Column, eq, inArray, type SQL } from 'drizzle-orm';
 import { sum } from 'es-toolkit';
 import type { WorkspaceSummary } from '@/domain/workspaces/workspace';
 import { isInWorkspace } from '../conditions';
 import type { Database } from '../database';
+import { photos } from '../schema/photos';
 import { syncOps, syncRejections } from '../schema/syncOps';
-import { members } from '../schema/workspaces';
+import { members, workspaceAccess } from '../schema/workspaces';
 import { createWorkspaceStore } from '../workspaceStore';
+import { countUnsentPhotos } from './photos';
 import { listVisibleWorkspaces } from './workspaces';
 
 export async function listWorkspaceSummaries(
@@ -23,15 +25,25 @@ export async function listWorkspaceSummaries(
   );
 }
 
-/** Counts the queued and rejected ops of `accountId` in `workspaceId`, or in all of its workspaces. */
+/**
+ * Counts the queued ops, the rejected ops and the unsent photos of `accountId` in `workspaceId`, or
+ * in all of its shared workspaces.
+ */
 export async function countUnsentChanges(
   database: Database,
   accountId: string,
   workspaceId?: string,
 ): Promise<number> {
-  const rowCounts = [syncOps, syncRejections].map((table) => {
-    const isInScope = workspaceId ? eq(table.workspaceId, workspaceId) : undefined;
-    return database.orm.$count(table, and(eq(table.userId, accountId), isInScope));
-  });
-  return sum(await Promise.all(rowCounts));
+  const isInScope = (table: { userId: Column; workspaceId: Column }): SQL | undefined =>
+    and(eq(table.userId, accountId), workspaceId ? eq(table.workspaceId, workspaceId) : undefined);
+  const sharedWorkspaceIds = database.orm
+    .select({ id: workspaceAccess.workspaceId })
+    .from(workspaceAccess)
+    .where(isInScope(workspaceAccess));
+  const counts = await Promise.all([
+    database.orm.$count(syncOps, isInScope(syncOps)),
+    database.orm.$count(syncRejections, isInScope(syncRejections)),
+    countUnsentPhotos(database, inArray(photos.workspaceId, sharedWorkspaceIds)),
+  ]);
+  return sum(counts);
 }
