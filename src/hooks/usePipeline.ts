@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { LocalDate } from '@/domain/dates';
 import type { PipelineTotals } from '@/domain/pipeline/totals';
 import type { DealSummary } from '@/services/database/repositories/dealSummaries';
 import {
@@ -8,17 +9,19 @@ import {
   type PipelineQuery,
 } from '@/services/database/repositories/pipeline';
 import { type PagedQueryResult, usePagedStoreQuery, useStoreQuery } from './useStoreQuery';
+import { useToday } from './useToday';
 
 const PIPELINE_TOPICS = ['deal', 'contact', 'stage', 'activity', 'route'] as const;
 
+// The keys contain the date, because a visit becomes due at midnight without any write.
 const pipelineQueryKeys = {
-  deals: (query: PipelineQuery) => ['pipeline', 'deals', query],
-  totals: (query: PipelineQuery) => ['pipeline', 'totals', query],
+  deals: (query: PipelineQuery, today: LocalDate) => ['pipeline', 'deals', query, today],
+  totals: (query: PipelineQuery, today: LocalDate) => ['pipeline', 'totals', query, today],
 };
 
 export function usePipelineDeals(query: PipelineQuery): PagedQueryResult<DealSummary> {
   return usePagedStoreQuery({
-    queryKey: pipelineQueryKeys.deals(query),
+    queryKey: pipelineQueryKeys.deals(query, useToday()),
     topics: PIPELINE_TOPICS,
     queryFn: (store, page) => listPipelineDeals(store, query, page),
     pageSize: PIPELINE_PAGE_SIZE,
@@ -27,7 +30,7 @@ export function usePipelineDeals(query: PipelineQuery): PagedQueryResult<DealSum
 
 export function usePipelineTotals(query: PipelineQuery): UseQueryResult<PipelineTotals> {
   return useStoreQuery({
-    queryKey: pipelineQueryKeys.totals(query),
+    queryKey: pipelineQueryKeys.totals(query, useToday()),
     topics: PIPELINE_TOPICS,
     queryFn: (store) => getPipelineTotals(store, query),
     keepsPreviousData: true,
