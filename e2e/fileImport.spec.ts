@@ -70,6 +70,17 @@ test(
   },
 );
 
+test('the empty pipeline imports deals from a file', async ({ app, page }) => {
+  const buffer = Buffer.from('Deal,Value,Company\nFleet rollout,500,Acme');
+  await app.openDestination('Pipeline');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await app.pressButton('Import deals');
+  await (await fileChooser).setFiles({ name: 'deals.csv', mimeType: 'text/csv', buffer });
+
+  await expect(app.getButton('Import 1 deal')).toBeEnabled();
+});
+
 test('asks before going back discards an edited mapping', async ({ app }) => {
   await chooseImportFile(app, CONTACT_FILE);
   await selectSheetOption(app, /^Company/, 'Tags');

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { VIEWPORTS } from './support/environment';
 import { expect } from './support/fixtures';
 import { test } from './support/PipelineDriver';
 
@@ -44,6 +46,20 @@ test(
   },
 );
 
+for (const device of ['tablet', 'portrait'] as const) {
+  test(`an open deal stays beside the inspector: ${device}`, async ({ app, page, pipeline }) => {
+    await pipeline.addDeal({ title: 'Scanners', stage: 'Closing' });
+    await page.setViewportSize(VIEWPORTS[device]);
+
+    await pipeline.getCard('Scanners').click();
+    await app.getButton('Mark won').waitFor();
+
+    await expect(pipeline.getCard('Scanners')).toBeInViewport({ ratio: 1 });
+    const card = (await pipeline.getCard('Scanners').boundingBox())!;
+    expect(card.x + card.width).toBeLessThan((await app.inspector.boundingBox())!.x);
+  });
+}
+
 test('a stage chip pages to its column', { tag: '@phone-only' }, async ({ page, pipeline }) => {
   const chip = page.getByRole('checkbox', { name: 'Proposal' });
 
@@ -60,4 +76,13 @@ test('the search narrows the cards and the totals', { tag: '@phone' }, async ({ 
 
   await expect(pipeline.getCard('Printers')).toBeHidden();
   await expect(pipeline.getGroup('Open value · 1 deal')).toContainText('$1,000');
+});
+
+test('Insights exports the deals in one tap', async ({ app, page }) => {
+  await page.getByRole('tab', { name: 'Insights' }).click();
+
+  const download = page.waitForEvent('download');
+  await app.pressButton('Deals as CSV');
+
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('Printers');
 });

@@ -49,6 +49,7 @@ test('write-back', async ({ app, page }) => {
   await app.pressButton('Edit', app.inspector);
   await app.fillFields({ 'Suite, floor or unit': 'Suite 1200', 'E-mail 1': '' });
   await app.pressButton('Save');
+  await app.getButton('Write back').waitFor();
   await app.saveScreenshot('write-back-pending');
   await app.pressButton('Write back');
   await app.saveScreenshot('write-back-preview');

@@ -21,8 +21,8 @@ test('tags and deleted records', async ({ app }) => {
   await app.loadDemoTerritory();
   await app.openDestination('Contacts');
   await app.pressButton('Select contacts');
-  await app.main.getByRole('checkbox', { name: /·/ }).nth(1).click();
-  await app.main.getByRole('checkbox', { name: /·/ }).nth(3).click();
+  await app.main.getByRole('checkbox', { name: /Abraham Bednar/ }).click();
+  await app.main.getByRole('checkbox', { name: /Adrienne Lubowitz/ }).click();
   await app.saveScreenshot('contacts-selection');
   await app.pressButton('Tag');
   await app.saveScreenshot('tag-picker');

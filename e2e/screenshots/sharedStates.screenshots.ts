@@ -8,11 +8,11 @@ function setReadFault(page: Page, fault: 'stall' | 'error') {
 test('loading and error states', async ({ app, page }) => {
   await app.loadDemoTerritory();
   await app.openDestination('Contacts');
-  const contactCards = app.getButton(/·/, app.main);
-  await expect(contactCards.first()).toBeVisible();
+  const contactCard = app.getButton(/Abel Stiedemann/, app.main);
+  await expect(contactCard).toBeVisible();
 
   await setReadFault(page, 'error');
-  await contactCards.first().click();
+  await contactCard.click();
   await expect(app.getButton('Retry', app.inspector)).toBeVisible();
   await app.saveScreenshot('error-panel');
   await app.closeInspector();

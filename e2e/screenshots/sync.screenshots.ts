@@ -1,5 +1,6 @@
 import { changePassword } from '@/services/api/account';
 import { deleteWorkspace, updateWorkspace } from '@/services/api/workspaces';
+import { deleteContacts } from '@/services/database/repositories/contacts';
 import { getHeading, pressRow, signInToMap, submitCredentials } from '../support/accounts';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -90,4 +91,16 @@ test('upload', async ({ app, page }) => {
   await app.pressButton('View');
   await expect(getHeading(app, 'Uploading your workspace')).toBeVisible();
   await app.saveScreenshot('sync-uploading');
+});
+
+test('contact deleted by a teammate', async ({ app }) => {
+  const { owner, member, contactId } = await createSyncedTeam();
+  await signInToMap(app, getCredentials(member));
+  await openDanaReyes(app);
+  await app.pressButton('Log activity');
+  await app.fillFields({ Note: 'Toured the depot.' });
+  await deleteContacts(owner.store, [contactId]);
+  await owner.syncWorkspace();
+  await app.getButton('Restore').waitFor();
+  await app.saveScreenshot('activity-form-contact-deleted');
 });

@@ -33,6 +33,10 @@ export async function captureVariants(page: Page, stateName: string) {
     }
   }
   await applyVariant(page, 'light');
+  if (VARIANT_NAMES.includes('large')) {
+    // The lists measure their rows again before the flow continues.
+    await page.waitForTimeout(200);
+  }
 }
 
 async function applyVariant(page: Page, variantName: VariantName) {

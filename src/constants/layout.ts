@@ -1,5 +1,6 @@
 export const TABLET_MIN_WIDTH = 700;
 export const INSPECTOR_COLUMN_MIN_WIDTH = 1000;
+export const LARGE_TEXT_MIN_FONT_SCALE = 1.4;
 
 export const SHELL_GAP = 12;
 export const SIDEBAR_WIDTH = 88;

@@ -46,3 +46,15 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+export const MAX_FONT_SCALE = 2;
+
+/** Large type grows less than body text, as in the text styles of iOS and Android. */
+export const HEADING_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  metric: 1.4,
+  largeTitle: 1.4,
+  title: 1.65,
+};
+
+/** For headers, bars and tabs, which do not scroll and must leave room for the content. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { READABLE_WIDTH, SHELL_GAP } from '@/constants/layout';
+import { SHELL_GAP } from '@/constants/layout';
 import { useLayout } from '@/hooks/useLayout';
 import { useSession } from '@/hooks/useSession';
 import { useIsSigningIn } from '@/hooks/useSignIn';
@@ -61,13 +61,7 @@ function StandaloneAccountScreen(): ReactNode {
   return (
     <SafeAreaView
       edges={isPhone ? [] : ['top', 'bottom']}
-      style={{
-        flex: 1,
-        width: '100%',
-        maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
-        paddingTop: isPhone ? 0 : SHELL_GAP,
-      }}
+      style={{ flex: 1, paddingTop: isPhone ? 0 : SHELL_GAP }}
     >
       <AccountScreen />
     </SafeAreaView>

@@ -10,6 +10,7 @@ import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { type PanelPresentation, useInspector } from '@/context/InspectorContext';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { SheetHandle } from './SheetHandle';
 
 const BACK_SWIPE_EDGE_WIDTH = 20;
@@ -24,6 +25,7 @@ export function InspectorFrame({ presentation, children }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const inspector = useInspector();
   const windowHeight = useWindowDimensions().height;
   const sheetFraction = useSharedValue(INSPECTOR_SHEET_FRACTION);
@@ -57,7 +59,7 @@ export function InspectorFrame({ presentation, children }: Props): ReactNode {
             heightStyle,
             {
               paddingTop: isScreen ? insets.top : 0,
-              paddingBottom: isScreen || isSheet ? insets.bottom : 0,
+              paddingBottom: isScreen || isSheet ? bottomInset : 0,
             },
           ]}
         >

@@ -2,6 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pull } from 'es-toolkit';
 import { Appearance, BackHandler, Platform } from 'react-native';
+import { showToast } from '@/components/ui/toast';
+import { PURGE_DELAY_MS } from '@/hooks/useDeletedRecords';
+import * as purge from '@/services/database/repositories/purge';
 import { renderApp } from '@dev/testing/renderApp';
 import { addContact } from '@dev/testing/testStore';
 
@@ -29,6 +32,47 @@ test('a dialog hides the screen from a screen reader until it closes', async () 
   fireEvent.press(keepButton);
 
   expect(await screen.findByLabelText('Company')).toBeOnTheScreen();
+});
+
+test('the sidebar selects the sync item while the Sync screen is open', async () => {
+  await renderApp();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'On this device' }));
+  await screen.findByText('Only on this device');
+
+  expect(screen.getByRole('tab', { selected: true })).toHaveTextContent(/On this device/);
+});
+
+test('a failed purge reports no unsaved change', async () => {
+  const purgeRecords = jest
+    .spyOn(purge, 'purgeExpiredRecords')
+    .mockRejectedValue(new Error('disk is full'));
+  await renderApp();
+
+  await act(() => jest.advanceTimersByTimeAsync(PURGE_DELAY_MS + 1000));
+
+  expect(purgeRecords).toHaveBeenCalled();
+  expect(screen.queryByText(/Your change was not saved/)).toBeNull();
+});
+
+test('a tap dismisses a toast', async () => {
+  await renderApp();
+  act(() => showToast('Contact saved'));
+
+  fireEvent.press(screen.getByText('Contact saved'));
+
+  expect(screen.queryByText('Contact saved')).toBeNull();
+});
+
+test('a sheet dismisses an earlier toast', async () => {
+  await renderApp();
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  const languageRow = await screen.findByText('Language');
+  act(() => showToast('Contact saved'));
+
+  fireEvent.press(languageRow);
+
+  expect(screen.queryByText('Contact saved', { includeHiddenElements: true })).toBeNull();
 });
 
 test("Android's back button ends the selection of contacts and stays on the screen", async () => {

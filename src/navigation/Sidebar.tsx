@@ -11,7 +11,7 @@ import { type Destination, DESTINATIONS } from './destinations';
 import { SidebarItem } from './SidebarItem';
 import { SidebarSyncItem } from './SidebarSyncItem';
 
-export function Sidebar({ activeTab }: { activeTab: string }): ReactNode {
+export function Sidebar({ activeItem }: { activeItem: string }): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -28,7 +28,7 @@ export function Sidebar({ activeTab }: { activeTab: string }): ReactNode {
   }
 
   function renderDestination(destination: Destination): ReactNode {
-    const isActive = destination.name === activeTab;
+    const isActive = destination.name === activeItem;
     return (
       <SidebarItem
         key={destination.name}
@@ -53,7 +53,7 @@ export function Sidebar({ activeTab }: { activeTab: string }): ReactNode {
         </View>
         {topDestinations.map(renderDestination)}
         <View style={styles.spacer} />
-        <SidebarSyncItem />
+        <SidebarSyncItem isActive={activeItem === 'Sync'} />
         {bottomDestinations.map(renderDestination)}
       </ScrollView>
     </View>

@@ -5,7 +5,7 @@ import { useInspector } from '@/context/InspectorContext';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
 import { SidebarItem } from './SidebarItem';
 
-export function SidebarSyncItem(): ReactNode {
+export function SidebarSyncItem({ isActive }: { isActive: boolean }): ReactNode {
   const navigation = useNavigation();
   const inspector = useInspector();
   const { label, icon, navigationColor } = useSyncIndicator('\n');
@@ -18,7 +18,13 @@ export function SidebarSyncItem(): ReactNode {
 
   return (
     <View style={styles.item}>
-      <SidebarItem label={label} icon={icon} color={navigationColor} onPress={openSyncScreen} />
+      <SidebarItem
+        label={label}
+        icon={icon}
+        color={navigationColor}
+        isActive={isActive}
+        onPress={openSyncScreen}
+      />
     </View>
   );
 }

@@ -1,7 +1,9 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
+import { useTheme } from '@/context/ThemeContext';
 import { DeviceImportScreen } from '@/screens/deviceContacts/DeviceImportScreen';
 import { DuplicatesScreen } from '@/screens/duplicates/DuplicatesScreen';
 import { ImportExportScreen } from '@/screens/fileImport/ImportExportScreen';
@@ -23,15 +25,23 @@ import type { AppParamList } from './types';
 const Stack = createNativeStackNavigator<AppParamList>();
 
 export function WorkspaceNavigator(): ReactNode {
+  const { colors } = useTheme();
   return (
     <Stack.Navigator
-      // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map.
-      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere goes back by default, which competes with panning a map.
+        fullScreenGestureEnabled: false,
+        // On Android a card detaches the screen below it, and react-native-maps leaks a map
+        // renderer each time its view is attached again.
+        presentation: Platform.OS === 'android' ? 'transparentModal' : 'card',
+        contentStyle: { backgroundColor: colors.background },
+      }}
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       layout={({ state: { routes, index }, children }) => (
         <Shell
           activeTab={(routes[0] && getFocusedRouteNameFromRoute(routes[0])) ?? 'Map'}
-          isTabCovered={index > 0}
+          topScreen={routes[index]?.name ?? 'Tabs'}
         >
           <BackgroundTasks />
           {children}

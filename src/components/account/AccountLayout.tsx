@@ -30,9 +30,9 @@ export function AccountLayout({
 }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
-  const { isPhone, hasInspectorColumn: isWide } = useLayout();
+  const { isPhone, hasLargeText, hasInspectorColumn: isWide } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasHero = !isPhone || (showsHeroOnPhone && !isKeyboardVisible);
+  const hasHero = !isPhone || (showsHeroOnPhone && !isKeyboardVisible && !hasLargeText);
   const isInShell = useActiveWorkspace() !== null && !isPhone;
   return (
     <SafeAreaView

@@ -1,12 +1,11 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { ContactPickerField } from '@/components/contacts/ContactPickerField';
+import { FormContactField } from '@/components/contacts/FormContactField';
 import { PhotosField } from '@/components/photos/PhotosField';
 import { DateField, TimeField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/Form';
 import { Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
-import { useInspector } from '@/context/InspectorContext';
 import { MAX_NOTE_LENGTH } from '@/domain/activities/activity';
 import type { ActivityFormValues } from '@/domain/activities/activityForm';
 import { ActivityDealField } from './ActivityDealField';
@@ -18,13 +17,11 @@ const MIN_LENGTH_FOR_COUNTER = MAX_NOTE_LENGTH * 0.9;
 interface Props {
   /** Null for a new activity. */
   activityId: string | null;
-  hasContactField: boolean;
 }
 
-export function ActivityFormFields({ activityId, hasContactField }: Props): ReactNode {
+export function ActivityFormFields({ activityId }: Props): ReactNode {
   const { t } = useI18n();
-  const inspector = useInspector();
-  const { values, errors, touched, setValues } = useFormikContext<ActivityFormValues>();
+  const { values, setValues } = useFormikContext<ActivityFormValues>();
   const noteLength = values.note.length;
 
   function changeValues(changes: Partial<ActivityFormValues>): void {
@@ -40,17 +37,11 @@ export function ActivityFormFields({ activityId, hasContactField }: Props): Reac
   return (
     <>
       <ActivityTypePicker value={values.type} onChange={(type) => changeValues({ type })} />
-      {hasContactField && (
-        <ContactPickerField
-          label={t('activities.form.contact')}
-          error={touched.contactId ? errors.contactId : undefined}
-          contactId={values.contactId || null}
-          onChange={selectContact}
-          onCreate={() =>
-            inspector.pushPanel('ContactForm', { onCreated: ({ id }) => selectContact(id) })
-          }
-        />
-      )}
+      <FormContactField
+        label={t('activities.form.contact')}
+        hidesInitialContact
+        onChange={selectContact}
+      />
       <FormTextField
         name="note"
         label={t('activities.form.note')}
@@ -63,7 +54,7 @@ export function ActivityFormFields({ activityId, hasContactField }: Props): Reac
         multiline
       />
       <PhotosField activityId={activityId} />
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <DateField
           label={t('activities.form.date')}
           value={values.date}

@@ -30,7 +30,7 @@ export function ContactFormFields({ focusedField }: Props): ReactNode {
   return (
     <>
       <Column gap={8}>
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           <FormTextField
             {...PROPER_NOUN_INPUT}
             name={leadingField}
@@ -68,7 +68,7 @@ export function ContactFormFields({ focusedField }: Props): ReactNode {
           nextName="city"
           label={t('contacts.form.line2')}
         />
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           <FormTextField
             {...PROPER_NOUN_INPUT}
             name="city"

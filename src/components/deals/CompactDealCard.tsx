@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { Deal } from '@/domain/deals/deal';
 import { joinNonEmpty } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 import { DealStatusPill } from './DealStatusPill';
 
 interface Props {
@@ -25,6 +26,7 @@ export function CompactDealCard({
   onPress,
 }: Props): ReactNode {
   const { formatMoney, formatPercent } = useI18n();
+  const { hasLargeText } = useLayout();
   const probability = deal.status === 'open' ? formatPercent(deal.probability) : null;
   return (
     <Card isSelected={isSelected} onPress={onPress}>
@@ -41,8 +43,13 @@ export function CompactDealCard({
               {warning}
             </Text>
           ) : null}
+          {hasLargeText && (
+            <Row>
+              <DealStatusPill deal={deal} />
+            </Row>
+          )}
         </Column>
-        <DealStatusPill deal={deal} />
+        {!hasLargeText && <DealStatusPill deal={deal} />}
       </Row>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
+import { FormContactField } from '@/components/contacts/FormContactField';
 import { TagField } from '@/components/tags/TagField';
 import { DateField } from '@/components/ui/DateField';
 import { FormTextField } from '@/components/ui/Form';
@@ -9,8 +10,8 @@ import { useI18n } from '@/context/I18nContext';
 import type { DealStatus } from '@/domain/deals/deal';
 import type { DealFormValues } from '@/domain/deals/dealForm';
 import type { Stage } from '@/domain/stages/stage';
+import { useLayout } from '@/hooks/useLayout';
 import { CurrencyField } from './CurrencyField';
-import { DealContactField } from './DealContactField';
 import { DealStageFields } from './DealStageFields';
 
 interface Props {
@@ -20,19 +21,24 @@ interface Props {
 
 export function DealFormFields({ stages, status }: Props): ReactNode {
   const { t } = useI18n();
-  const { values, setFieldValue } = useFormikContext<DealFormValues>();
+  const { hasLargeText } = useLayout();
+  const { values, initialValues, setFieldValue } = useFormikContext<DealFormValues>();
   return (
     <>
       <FormTextField
         name="title"
         nextName="value"
         label={t('deals.fields.title')}
+        autoFocus={initialValues.title === ''}
         autoCapitalize="sentences"
         autoComplete="off"
       />
-      <DealContactField />
-      <Row gap={12} align="flex-start">
-        <Column style={{ flex: 3 }}>
+      <FormContactField
+        label={t('deals.fields.contact')}
+        onChange={(contactId) => setFieldValue('contactId', contactId)}
+      />
+      <Row gap={12} align="flex-start" wrap>
+        <Column style={hasLargeText ? { width: '100%' } : { flex: 3 }}>
           <FormTextField
             name="value"
             label={t('deals.fields.value')}
@@ -42,7 +48,7 @@ export function DealFormFields({ stages, status }: Props): ReactNode {
             autoComplete="off"
           />
         </Column>
-        <Column style={{ flex: 2 }}>
+        <Column style={hasLargeText ? { width: '100%' } : { flex: 2 }}>
           <CurrencyField
             value={values.currency}
             onChange={(currency) => setFieldValue('currency', currency)}

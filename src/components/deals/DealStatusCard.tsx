@@ -34,7 +34,7 @@ export function DealStatusCard({ deal }: { deal: Deal }): ReactNode {
       {deal.status === 'open' ? (
         <>
           <StageProgressBar stageId={deal.stageId} onChange={(stage) => moveDeal(deal, stage)} />
-          <Row align="stretch">
+          <Row align="stretch" wrap>
             <Button
               label={t('deals.actions.markWon')}
               icon="trophy-outline"

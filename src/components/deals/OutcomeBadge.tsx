@@ -3,6 +3,10 @@ import { IconBadge } from '@/components/ui/IconBadge';
 
 export function OutcomeBadge({ isWon }: { isWon: boolean }): ReactNode {
   return (
-    <IconBadge icon={isWon ? 'trophy' : 'close'} tone={isWon ? 'success' : 'error'} size={40} />
+    <IconBadge
+      icon={isWon ? 'trophy' : 'trending-down'}
+      tone={isWon ? 'success' : 'error'}
+      size={40}
+    />
   );
 }

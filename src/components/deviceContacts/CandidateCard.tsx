@@ -11,6 +11,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
 import type { ImportCandidate } from '@/domain/deviceContacts/importCandidates';
 import { joinNonEmpty } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   candidate: ImportCandidate;
@@ -27,6 +28,7 @@ export const CandidateCard = memo(function CandidateCard({
 }: Props): ReactNode {
   const { t } = useI18n();
   const { colors } = useTheme();
+  const lineCount = useLayout().hasLargeText ? 2 : 1;
   const name = formatContactName(details);
   const description =
     joinNonEmpty([getSecondaryName(details), details.address?.city]) ||
@@ -38,11 +40,11 @@ export const CandidateCard = memo(function CandidateCard({
         <Avatar name={name} />
         <Row fill wrap gap={4} justify="space-between">
           <Column style={styles.text}>
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={lineCount}>
               {name}
             </Text>
             {description ? (
-              <Text variant="secondary" color="textMuted" numberOfLines={1}>
+              <Text variant="secondary" color="textMuted" numberOfLines={lineCount}>
                 {description}
               </Text>
             ) : null}

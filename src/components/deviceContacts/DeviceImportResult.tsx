@@ -41,7 +41,7 @@ export function DeviceImportResult({ summary }: { summary: DeviceImportSummary }
         ))}
       </ListGroup>
       {geocodeProgress && <GeocodeProgressCard {...geocodeProgress} />}
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         <Button
           label={t('deviceContacts.summary.showContacts')}
           variant="outlined"

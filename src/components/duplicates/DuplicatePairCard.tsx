@@ -34,7 +34,7 @@ export function DuplicatePairCard({ pair, onDismiss, onReview }: Props): ReactNo
           </View>
         ))}
       </Row>
-      <Row align="stretch" justify="flex-end">
+      <Row align="stretch" wrap justify="flex-end">
         <Button
           label={t('duplicates.dismiss')}
           variant="outlined"

@@ -44,13 +44,8 @@ export function ColumnMapping({
             key={column.index}
             title={getColumnName(column)}
             subtitle={abbreviateText(column.example)}
-            trailing={
-              <Text
-                variant="secondaryStrong"
-                color={column.field ? 'primary' : 'textMuted'}
-                align="right"
-                style={{ maxWidth: '40%' }}
-              >
+            value={
+              <Text variant="secondaryStrong" color={column.field ? 'primary' : 'textMuted'}>
                 {t(`fileImport.fields.${column.field ?? 'ignored'}`)}
               </Text>
             }

@@ -67,7 +67,7 @@ function DealRow({ deal }: { deal: ImportedDeal }): ReactNode {
         formatContactName(contact),
         deal.expectedClose && formatDate(deal.expectedClose),
       ])}
-      trailing={<DealStatusPill deal={deal} />}
+      value={<DealStatusPill deal={deal} />}
     />
   );
 }

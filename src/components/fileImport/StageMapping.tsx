@@ -32,9 +32,7 @@ export function StageMapping({ preview, choices, onChange }: PreviewProps): Reac
           <ListRow
             key={name}
             title={name}
-            trailing={
-              <DealStatusPill deal={{ stageId: target, status: getTargetStatus(target) }} />
-            }
+            value={<DealStatusPill deal={{ stageId: target, status: getTargetStatus(target) }} />}
             hasChevron
             onPress={() => setEditedName(name)}
           />

@@ -81,7 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     inset: 0,
     borderRadius: RADIUS.card,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceLow,
   },
   target: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   list: { paddingHorizontal: COLUMN_PADDING },

@@ -4,7 +4,7 @@ import { createStyles } from '@/components/ui/createStyles';
 import { ColorDot } from '@/components/ui/Pill';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { RADIUS } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import type { DealTotals } from '@/domain/pipeline/totals';
 import type { Stage } from '@/domain/stages/stage';
@@ -25,16 +25,26 @@ export function ColumnHeader({ stage, totals }: Props): ReactNode {
     <Column gap={2} style={styles.header}>
       <Row>
         <ColorDot color={stage.color} size={10} />
-        <Text role="heading" variant="bodyStrong" numberOfLines={2} fill>
+        <Text
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          role="heading"
+          variant="bodyStrong"
+          numberOfLines={2}
+          fill
+        >
           {stage.name}
         </Text>
         <View style={styles.count}>
-          <Text variant="caption" aria-label={t('deals.count', { count: dealCount })}>
+          <Text
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            variant="caption"
+            aria-label={t('deals.count', { count: dealCount })}
+          >
             {formatNumber(dealCount)}
           </Text>
         </View>
       </Row>
-      <Text variant="secondary" color="textMuted">
+      <Text maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} variant="secondary" color="textMuted">
         {joinNonEmpty(formatAmounts(totals?.value))}
       </Text>
     </Column>

@@ -4,6 +4,7 @@ import { EmptyState, NoResults } from '@/components/ui/EmptyState';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { countActiveCriteria } from '@/domain/filters/recordFilter';
+import { useChooseImportFile } from '@/hooks/useImportFile';
 import { usePipelineTotals } from '@/hooks/usePipeline';
 import { NO_CRITERIA, type PipelineViewProps } from './pipelineView';
 
@@ -12,6 +13,7 @@ const ICONS = { open: 'albums-outline', won: 'trophy-outline', lost: 'archive-ou
 export function NoDealsState({ view, onChange }: PipelineViewProps): ReactNode {
   const { t } = useI18n();
   const inspector = useInspector();
+  const chooseImportFile = useChooseImportFile();
   const hasAnyDeal = Boolean(usePipelineTotals({}).data?.dealCount);
   const { status, search, filter } = view;
   if (search.trim() !== '' || countActiveCriteria(filter) > 0) {
@@ -23,12 +25,14 @@ export function NoDealsState({ view, onChange }: PipelineViewProps): ReactNode {
     icon: 'add',
     onPress: () => inspector.openPanel('DealForm', {}),
   };
+  const importDeals: Action = { label: t('pipeline.importDeals'), onPress: chooseImportFile };
   return (
     <EmptyState
       icon={ICONS[status]}
       title={t(isOpen && hasAnyDeal ? 'pipeline.noOpenDeals' : `pipeline.empty.${status}.title`)}
       message={t(`pipeline.empty.${status}.message`)}
       action={isOpen ? addDeal : undefined}
+      secondaryAction={isOpen ? importDeals : undefined}
     />
   );
 }

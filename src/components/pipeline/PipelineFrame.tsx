@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { HeaderAddButton } from '@/components/ui/HeaderAddButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -8,15 +8,16 @@ import { Column, Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import { useLayout } from '@/hooks/useLayout';
+import { useViewWidth } from '@/hooks/useViewWidth';
 
 const MIN_WIDTH_FOR_ONE_ROW = 820;
 const MIN_WIDTH_FOR_BUTTON_LABELS = 1100;
 
 interface Props {
   tabs: ReactNode;
-  /** False hides the search and the filter button. */
   isSearchable: boolean;
-  renderFilterButton: (hasLabel: boolean) => ReactNode;
+  /** Renders the selected tab's own button, beside New deal. */
+  renderTabAction: (hasLabel: boolean) => ReactNode;
   search: string;
   onSearchChange: (search: string) => void;
   children: (width: number) => ReactNode;
@@ -29,7 +30,7 @@ interface Props {
 export function PipelineFrame({
   tabs,
   isSearchable,
-  renderFilterButton,
+  renderTabAction,
   search,
   onSearchChange,
   children,
@@ -37,19 +38,20 @@ export function PipelineFrame({
   const { t } = useI18n();
   const inspector = useInspector();
   const { isPhone, gutter } = useLayout();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const { fontScale } = useWindowDimensions();
+  const [width, measureWidth] = useViewWidth();
   const [isSearchRequested, setIsSearchRequested] = useState(false);
   const fitsOneRow = width >= MIN_WIDTH_FOR_ONE_ROW * fontScale;
   const hasButtonLabels = fitsOneRow ? width >= MIN_WIDTH_FOR_BUTTON_LABELS * fontScale : !isPhone;
   const isSearchVisible = isSearchable && (!isPhone || isSearchRequested || search !== '');
-  const newDeal = { label: t('deals.new'), onPress: () => inspector.openPanel('DealForm', {}) };
-  const newDealButton = hasButtonLabels ? (
-    <Button {...newDeal} icon="add" />
-  ) : (
-    <IconButton {...newDeal} icon="add" color="onPrimary" background="primary" />
+  const newDealButton = (
+    <HeaderAddButton
+      label={t('deals.new')}
+      hasLabel={hasButtonLabels}
+      onPress={() => inspector.openPanel('DealForm', {})}
+    />
   );
-  const filterButton = isSearchable && renderFilterButton(hasButtonLabels);
+  const tabAction = renderTabAction(hasButtonLabels);
   const searchField = (
     <SearchField
       label={t('pipeline.search')}
@@ -65,8 +67,7 @@ export function PipelineFrame({
   }
 
   return (
-    // A hidden tab is laid out with width 0.
-    <Column fill onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <Column fill onLayout={measureWidth}>
       <Screen
         kind="tab"
         title={t('navigation.Pipeline')}
@@ -81,7 +82,7 @@ export function PipelineFrame({
                   onPress={toggleSearch}
                 />
               )}
-              {filterButton}
+              {tabAction}
               {newDealButton}
             </Row>
           ) : (
@@ -89,10 +90,11 @@ export function PipelineFrame({
               {fitsOneRow && tabs}
               <Row
                 gap={12}
+                justify="flex-end"
                 style={fitsOneRow && (hasButtonLabels ? styles.criteria : styles.narrowCriteria)}
               >
                 {fitsOneRow && isSearchVisible && <Column fill>{searchField}</Column>}
-                {filterButton}
+                {tabAction}
               </Row>
               {newDealButton}
             </Row>

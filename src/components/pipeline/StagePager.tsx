@@ -14,7 +14,7 @@ interface Props {
   scroll: BoardScroll;
 }
 
-/** Marks the column that a paged board shows, and jumps to another. */
+/** Marks the columns that a narrow board shows, and scrolls to another. */
 export function StagePager({ stages, geometry, scroll }: Props): ReactNode {
   const { scrollOffset, scrollToColumn } = scroll;
   const listRef = useRef<FlatList<Stage>>(null);
@@ -49,7 +49,7 @@ export function StagePager({ stages, geometry, scroll }: Props): ReactNode {
         <Chip
           label={stage.name}
           dotColor={stage.color}
-          isSelected={index === pageIndex}
+          isSelected={index >= pageIndex && index < pageIndex + geometry.visibleColumnCount}
           onPress={() => scrollToColumn(index)}
         />
       )}

@@ -5,15 +5,18 @@ import {
   useAnimatedRef,
   useScrollOffset,
 } from 'react-native-reanimated';
-import type { BoardGeometry } from '@/domain/pipeline/boardGeometry';
+import { type BoardGeometry, calculateOffsetForColumn } from '@/domain/pipeline/boardGeometry';
 
 export interface BoardScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
   scrollToColumn: (index: number) => void;
+  /** Scrolls no further than necessary. */
+  scrollColumnIntoView: (index: number) => void;
 }
 
-export function useBoardScroll({ columnInterval, maxScrollOffset }: BoardGeometry): BoardScroll {
+export function useBoardScroll(geometry: BoardGeometry): BoardScroll {
+  const { columnInterval, maxScrollOffset } = geometry;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   return {
@@ -21,5 +24,9 @@ export function useBoardScroll({ columnInterval, maxScrollOffset }: BoardGeometr
     scrollOffset,
     scrollToColumn: (index) =>
       scrollRef.current?.scrollTo({ x: Math.min(index * columnInterval, maxScrollOffset) }),
+    scrollColumnIntoView: (index) =>
+      scrollRef.current?.scrollTo({
+        x: calculateOffsetForColumn(geometry, index, scrollOffset.get()),
+      }),
   };
 }

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { type I18n, useI18n } from '@/context/I18nContext';
 import { formatContactName } from '@/domain/contacts/names';
 import { joinNonEmpty } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 import type {
   DeletedRecord,
   RestorableEntity,
@@ -30,8 +31,12 @@ export function DeletedRecordRow({
   const i18n = useI18n();
   const { t } = i18n;
   const { title, description } = describeRecord(i18n, record);
+  const { hasLargeText } = useLayout();
+  const restoreButton = (
+    <Button label={t('settings.deleted.restore')} variant="tonal" isCompact onPress={onRestore} />
+  );
   return (
-    <Card>
+    <Card style={{ gap: 12 }}>
       <Row gap={12}>
         <IconBadge icon={ICONS[record.entity]} tone="neutral" size={40} />
         <Column fill>
@@ -45,13 +50,9 @@ export function DeletedRecordRow({
             {t('settings.deleted.remainingDays', { count: record.remainingDays })}
           </Text>
         </Column>
-        <Button
-          label={t('settings.deleted.restore')}
-          variant="tonal"
-          isCompact
-          onPress={onRestore}
-        />
+        {!hasLargeText && restoreButton}
       </Row>
+      {hasLargeText && restoreButton}
     </Card>
   );
 }

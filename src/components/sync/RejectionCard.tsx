@@ -68,7 +68,7 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactNod
           ))}
         </Column>
       )}
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         <Button
           label={t('sync.rejections.discard')}
           icon="trash-outline"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
-import { RADIUS } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { type Action, Button } from './Button';
 import { createStyles } from './createStyles';
 import { IconButton } from './IconButton';
@@ -34,11 +34,21 @@ export function ActionBarFrame({
     <Row style={styles.bar}>
       <IconButton icon="close" {...dismissAction} color="onNavigation" background={null} />
       <Column fill>
-        <Text variant="bodyStrong" color="onNavigation" numberOfLines={2}>
+        <Text
+          variant="bodyStrong"
+          color="onNavigation"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="navigationInactive" numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color="onFloatingBarMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -55,7 +65,7 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     alignSelf: 'center',
     padding: 8,
     borderRadius: TAB_BAR_HEIGHT / 2,
-    backgroundColor: colors.navigation,
+    backgroundColor: colors.floatingBar,
     boxShadow: shadow,
   },
   action: { maxWidth: '45%', borderRadius: RADIUS.round },

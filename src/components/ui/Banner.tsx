@@ -27,7 +27,7 @@ export function Banner({ icon, tone, message, actions = [] }: BannerProps): Reac
         </Text>
       </Row>
       {actions.length > 0 && (
-        <Row align="stretch">
+        <Row align="stretch" wrap>
           {actions.map((action) => (
             <Button key={action.label} {...action} variant="outlined" isCompact fill />
           ))}

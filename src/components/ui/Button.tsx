@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { ColorName } from '@/constants/colors';
 import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useLayout } from '@/hooks/useLayout';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,7 +36,7 @@ export interface Action {
 
 interface Props extends Action {
   variant?: keyof typeof VARIANTS;
-  /** Shares the width of a `Row` with the other filling buttons. */
+  /** Shares the width of a `Row` with the other filling buttons. Large text can wrap the row. */
   fill?: boolean;
   isCompact?: boolean;
   isLoading?: boolean;
@@ -52,6 +53,7 @@ export function Button({
   ...props
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const { content, background, border }: ButtonColors = VARIANTS[variant];
   return (
     <Touchable
@@ -64,13 +66,13 @@ export function Button({
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
         props.isCompact && styles.compact,
-        props.fill && styles.fill,
+        props.fill && (hasLargeText ? styles.fillFromContent : styles.fill),
         disabled && styles.disabled,
         props.style,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={16} color={colors[content]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={content} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} size={18} color={content} />}
       <Text
         variant={props.isCompact ? 'secondaryStrong' : 'bodyStrong'}
         color={content}
@@ -96,5 +98,6 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET, gap: 4, paddingHorizontal: 12 },
   fill: { flex: 1 },
+  fillFromContent: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },
 });

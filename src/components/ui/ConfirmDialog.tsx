@@ -32,7 +32,7 @@ export function ConfirmDialog({ title, message, onAnswer, ...props }: Props): Re
           </Text>
           <Text color="textMuted">{message}</Text>
         </ScrollView>
-        <Row align="stretch">
+        <Row align="stretch" wrap>
           <Button
             label={props.cancelLabel ?? t('common.cancel')}
             variant="outlined"

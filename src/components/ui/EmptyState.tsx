@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useI18n } from '@/context/I18nContext';
+import { useLayout } from '@/hooks/useLayout';
 import { type Action, Button } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge, type Tone } from './IconBadge';
@@ -24,7 +25,8 @@ export function EmptyState({
   action,
   secondaryAction,
 }: Props): ReactNode {
-  return (
+  const { hasLargeText } = useLayout();
+  const content = (
     <Column align="center" justify="center" gap={16} style={styles.container}>
       <IconBadge icon={icon} tone={tone} size={64} />
       <Column gap={4} style={styles.text}>
@@ -42,6 +44,13 @@ export function EmptyState({
         {secondaryAction && <Button {...secondaryAction} variant="text" />}
       </Column>
     </Column>
+  );
+  return hasLargeText ? (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      {content}
+    </ScrollView>
+  ) : (
+    content
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FONTS, RADIUS } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { createStyles } from './createStyles';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -9,7 +10,7 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Shares the width of a `Row` with the other filling fields. */
+  /** Shares the width of a `Row` with the other filling fields. Large text can wrap the row. */
   fill?: boolean;
 }
 
@@ -21,8 +22,9 @@ interface Props extends FieldProps {
 /** The label, frame and message that every form control shares. */
 export function Field({ label, hint, error, fill, isFocused, children }: Props): ReactNode {
   const styles = useInputStyles();
+  const { hasLargeText } = useLayout();
   return (
-    <Column gap={4} fill={fill}>
+    <Column gap={4} fill={fill} style={fill && hasLargeText && { flexBasis: '100%' }}>
       <Text variant="secondaryStrong" color="textMuted" aria-hidden>
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { type ReactNode, useEffect } from 'react';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector, usePanelInfo } from '@/context/InspectorContext';
 import { Button } from './Button';
@@ -48,6 +49,7 @@ export function FormPanel({ submitLabel, children, ...header }: Props): ReactNod
           variant="secondaryStrong"
           color="error"
           align="center"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={{ paddingTop: 8 }}
         >
           {t('common.validation.summary')}

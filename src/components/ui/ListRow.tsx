@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useLayout } from '@/hooks/useLayout';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
@@ -10,8 +11,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
-  /** The current value of a setting, shown on the right. */
-  value?: string;
+  /** The current value of a setting, on the right or, with large text, below the title. */
+  value?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -29,6 +30,18 @@ export function ListRow({
   onPress,
   ...props
 }: Props): ReactNode {
+  const { hasLargeText } = useLayout();
+  const valueView = value ? (
+    <View style={hasLargeText ? styles.valueBelow : styles.valueBeside}>
+      {typeof value === 'string' ? (
+        <Text color="textMuted" align={hasLargeText ? 'left' : 'right'}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+    </View>
+  ) : null;
   const content = (
     <>
       {props.leading}
@@ -40,12 +53,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && valueView}
       </Column>
-      {value ? (
-        <Text color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && valueView}
       {props.trailing}
       {props.hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </>
@@ -87,7 +97,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  value: { maxWidth: '50%' },
+  valueBeside: { maxWidth: '50%' },
+  valueBelow: { alignItems: 'flex-start' },
   group: { padding: 0, overflow: 'hidden' },
   divider: { marginLeft: 16 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { createStyles } from './createStyles';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -33,7 +33,11 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
       style={[styles.card, isHero && styles.hero, isCompact && styles.compact]}
     >
       {isHero && !isCompact && <View style={styles.ring} />}
-      <Text variant="secondaryStrong" color={mutedColor}>
+      <Text
+        variant="secondaryStrong"
+        color={mutedColor}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+      >
         {label}
       </Text>
       <View style={styles.values}>
@@ -50,6 +54,7 @@ export function MetricCard({ label, values, isHero, isCompact }: Props): ReactNo
             key={value}
             variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
             color={mutedColor}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           >
             {value}
           </Text>

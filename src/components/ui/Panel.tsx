@@ -1,8 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector, usePanelInfo } from '@/context/InspectorContext';
+import { useLayout } from '@/hooks/useLayout';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 import { QueryView } from './QueryView';
@@ -10,6 +12,9 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 export const PANEL_PADDING = 20;
+
+/** A title with more characters is shown one text size smaller. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 36;
 
 interface Props {
   title?: string;
@@ -34,6 +39,7 @@ export function Panel({
   const { t } = useI18n();
   const inspector = useInspector();
   const { hasPanelBelow, presentation } = usePanelInfo();
+  const { hasLargeText } = useLayout();
   const hasBackButton = hasPanelBelow || presentation === 'screen';
   return (
     <Column fill>
@@ -45,16 +51,26 @@ export function Panel({
             onPress={inspector.closeTopPanel}
           />
         ) : (
-          leading
+          !hasLargeText && leading
         )}
         <Column fill>
           {title ? (
-            <Text role="heading" variant="title" numberOfLines={5}>
+            <Text
+              role="heading"
+              variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'bodyStrong' : 'title'}
+              numberOfLines={5}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="secondary" color="textMuted" numberOfLines={2}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -68,7 +84,7 @@ export function Panel({
       </Row>
       <Column fill>{children}</Column>
       {footer && (
-        <Row align="stretch" style={styles.footer}>
+        <Row align="stretch" justify="center" wrap style={styles.footer}>
           {footer}
         </Row>
       )}

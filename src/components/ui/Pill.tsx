@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
+import { useLayout } from '@/hooks/useLayout';
 import { Text } from './Text';
 import { getTint } from './tint';
+
+export const MAX_STATUS_PILL_WIDTH = 140;
 
 export function ColorDot({ color, size = 8 }: { color: string; size?: number }): ReactNode {
   return (
@@ -21,12 +24,14 @@ interface Props {
 }
 
 export function Pill({ label, color, variant = 'status' }: Props): ReactNode {
+  const { hasLargeText } = useLayout();
   const tint = getTint(color, useTheme());
   return (
     <View
       style={[
         styles.pill,
         styles[variant],
+        hasLargeText && styles.unlimited,
         { backgroundColor: tint.background, borderColor: tint.border },
       ]}
     >
@@ -46,6 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 3,
   },
-  status: { maxWidth: 140, borderWidth: 1, borderRadius: RADIUS.round },
+  status: { maxWidth: MAX_STATUS_PILL_WIDTH, borderWidth: 1, borderRadius: RADIUS.round },
   badge: { maxWidth: '100%', borderRadius: RADIUS.badge },
+  unlimited: { maxWidth: '100%' },
 });

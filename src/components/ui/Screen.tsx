@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { READABLE_WIDTH } from '@/constants/layout';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -18,24 +20,37 @@ interface Props {
   title: string;
   subtitle?: string;
   headerActions?: ReactNode;
+  /** Without it, the header has the width of `ScreenBody`. It defaults to true for a `tab`. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ kind, title, subtitle, headerActions, children }: Props): ReactNode {
+export function Screen({
+  kind,
+  title,
+  subtitle,
+  headerActions,
+  isFullWidth = kind === 'tab',
+  children,
+}: Props): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const { isPhone, gutter } = useLayout();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const hasBackButton = kind === 'detail' || (kind === 'more' && isPhone);
   // On a tablet the shell applies the insets; on a phone the tab bar applies the bottom one.
   const safeArea = isPhone && {
     paddingTop: insets.top + 8,
-    paddingBottom: kind === 'tab' ? 0 : insets.bottom,
+    paddingBottom: kind === 'tab' ? 0 : bottomInset,
   };
 
   return (
     <Column fill style={safeArea}>
-      <Row gap={12} style={[styles.header, { paddingHorizontal: gutter }]}>
+      <Row
+        gap={12}
+        style={[styles.header, !isFullWidth && styles.column, { paddingHorizontal: gutter }]}
+      >
         {hasBackButton && (
           <IconButton
             icon="arrow-back"
@@ -49,7 +64,11 @@ export function Screen({ kind, title, subtitle, headerActions, children }: Props
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="textMuted">
+            <Text
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
           ) : null}
@@ -67,7 +86,7 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, { paddingHorizontal: gutter }]}
+      contentContainerStyle={[styles.column, styles.body, { paddingHorizontal: gutter }]}
     >
       {children}
     </ScrollView>
@@ -78,7 +97,10 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactNode {
 export function ReadableColumn({ children }: { children: ReactNode }): ReactNode {
   const { gutter } = useLayout();
   return (
-    <Column fill style={[styles.body, { paddingHorizontal: gutter, paddingBottom: 0 }]}>
+    <Column
+      fill
+      style={[styles.column, styles.body, { paddingHorizontal: gutter, paddingBottom: 0 }]}
+    >
       {children}
     </Column>
   );
@@ -87,13 +109,6 @@ export function ReadableColumn({ children }: { children: ReactNode }): ReactNode
 const styles = StyleSheet.create({
   header: { minHeight: 68, paddingVertical: 8 },
   subtitleAboveTitle: { flexDirection: 'column-reverse' },
-  body: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
-    gap: 16,
-    paddingTop: 4,
-    paddingBottom: 24,
-  },
+  column: { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' },
+  body: { flexGrow: 1, gap: 16, paddingTop: 4, paddingBottom: 24 },
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { MAX_TEXT_LENGTH } from '@/domain/records';
@@ -43,6 +44,7 @@ export function SearchField({
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         autoCapitalize="none"

@@ -13,8 +13,8 @@ interface HeaderProps {
 
 export function SectionHeader({ title, color = 'textMuted', action }: HeaderProps): ReactNode {
   return (
-    <Row style={styles.header}>
-      <Text role="heading" variant="sectionLabel" color={color} fill>
+    <Row justify="space-between" wrap style={styles.header}>
+      <Text role="heading" variant="sectionLabel" color={color} shrink>
         {title}
       </Text>
       {action && <Button {...action} variant="text" isCompact style={styles.action} />}
@@ -33,5 +33,5 @@ export function Section({ children, ...header }: HeaderProps & { children: React
 
 const styles = StyleSheet.create({
   header: { minHeight: 28 },
-  action: { marginVertical: -8, marginRight: -12 },
+  action: { marginVertical: -8, marginHorizontal: -12 },
 });

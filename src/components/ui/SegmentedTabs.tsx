@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from './createStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -37,6 +37,7 @@ export function SegmentedTabs<Value extends string | number>({
                 variant="secondaryStrong"
                 color={isSelected ? 'primary' : 'textMuted'}
                 align="center"
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               >
                 {option.label}
               </Text>
@@ -69,5 +70,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 12,
     borderRadius: RADIUS.button,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceHigh },
 }));

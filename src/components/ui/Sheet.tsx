@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useLayout } from '@/hooks/useLayout';
 import { createStyles } from './createStyles';
 import { EnterTransition } from './EnterTransition';
@@ -10,6 +11,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { hideToast } from './toast';
 
 interface Props {
   title: string;
@@ -26,7 +28,10 @@ export function Sheet({ title, isTall, footer, children, onClose }: Props): Reac
   const { t } = useI18n();
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const styles = useStyles();
+  // An earlier toast would cover the sheet's controls.
+  useEffect(() => hideToast(), []);
   return (
     <Overlay
       onClose={onClose}
@@ -42,7 +47,7 @@ export function Sheet({ title, isTall, footer, children, onClose }: Props): Reac
         style={[
           styles.sheet,
           isTall && styles.tall,
-          isPhone ? [styles.phoneSheet, { paddingBottom: insets.bottom }] : styles.tabletSheet,
+          isPhone ? [styles.phoneSheet, { paddingBottom: bottomInset }] : styles.tabletSheet,
         ]}
       >
         <Row style={styles.header}>
@@ -53,7 +58,7 @@ export function Sheet({ title, isTall, footer, children, onClose }: Props): Reac
         </Row>
         {children}
         {footer && (
-          <Row align="stretch" style={styles.footer}>
+          <Row align="stretch" justify="center" wrap style={styles.footer}>
             {footer}
           </Row>
         )}

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import {
+  HEADING_MAX_FONT_SCALES,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 interface Props extends TextProps {
@@ -26,7 +31,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={HEADING_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         TYPOGRAPHY[variant],

@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useTheme } from '@/context/ThemeContext';
 import { sanitizeLine, sanitizeText } from '@/domain/sanitizeText';
@@ -28,6 +29,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         // The number pads of iOS have no return key; this label adds a button above them.

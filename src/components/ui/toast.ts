@@ -19,6 +19,10 @@ export function showErrorToast(message: string, action?: Action): void {
   presentToast({ message, action, isError: true });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function presentToast(content: ToastContent): void {
   const visibilityTime = content.action || content.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type: 'message', props: content, visibilityTime });

@@ -27,13 +27,12 @@ export function MemberList(): ReactNode {
                 leading={<Avatar name={member.name} />}
                 title={member.name}
                 subtitle={member.email}
-                trailing={
-                  member.role === 'owner' ? (
+                value={
+                  member.role === 'owner' && (
                     <Pill label={t('workspaces.members.owner')} color={colors.primary} />
-                  ) : (
-                    <MemberMenu member={member} />
                   )
                 }
+                trailing={member.role !== 'owner' && <MemberMenu member={member} />}
               />
             ))}
           </ListGroup>

@@ -107,7 +107,7 @@ function WorkspaceOption({ summary }: { summary: WorkspaceSummary }): ReactNode 
   ) : (
     <WorkspaceRow
       summary={summary}
-      trailing={
+      value={
         count > 0 && (
           <Pill label={t('workspaces.summary.unsent', { count })} color={colors.warning} />
         )

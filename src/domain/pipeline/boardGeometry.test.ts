@@ -2,6 +2,7 @@ import {
   type BoardOptions,
   calculateAutoScrollOffset,
   calculateBoardGeometry,
+  calculateOffsetForColumn,
   findTargetIndex,
 } from './boardGeometry';
 
@@ -60,5 +61,25 @@ describe('calculateAutoScrollOffset', () => {
     const result = calculateAutoScrollOffset(buildGeometry(), { startX, pointerX }, offset, 100);
 
     expect(result).toBeCloseTo(expected);
+  });
+});
+
+describe('calculateOffsetForColumn', () => {
+  test('keeps the offset for a column that is in view', () => {
+    expect(calculateOffsetForColumn(buildGeometry(), 1, 100)).toBe(100);
+  });
+
+  test('aligns a later column with the right edge', () => {
+    expect(calculateOffsetForColumn(buildGeometry(), 3, 0)).toBe(280);
+  });
+
+  test('aligns an earlier column with the left edge', () => {
+    expect(calculateOffsetForColumn(buildGeometry(), 1, 500)).toBe(244);
+  });
+
+  test('returns the start of the page when paged', () => {
+    const geometry = buildGeometry({ viewportWidth: 390, padding: 16, isPaged: true });
+
+    expect(calculateOffsetForColumn(geometry, 2, 0)).toBe(700);
   });
 });

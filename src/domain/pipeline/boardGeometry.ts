@@ -26,6 +26,8 @@ export interface BoardGeometry extends BoardOptions {
   /** The distance from the start of one column to the start of the next. */
   columnInterval: number;
   maxScrollOffset: number;
+  /** The number of columns of which at least half is in view. */
+  visibleColumnCount: number;
 }
 
 export function calculateBoardGeometry(options: BoardOptions): BoardGeometry {
@@ -37,7 +39,19 @@ export function calculateBoardGeometry(options: BoardOptions): BoardGeometry {
     : Math.max(Math.min(equalShare, MAX_COLUMN_WIDTH), MIN_COLUMN_WIDTH * Math.min(fontScale, 2));
   const columnInterval = columnWidth + COLUMN_GAP;
   const maxScrollOffset = Math.max(0, columnCount * columnInterval - COLUMN_GAP - innerWidth);
-  return { ...options, columnWidth, columnInterval, maxScrollOffset };
+  const visibleColumnCount = Math.max(1, Math.round(innerWidth / columnInterval));
+  return { ...options, columnWidth, columnInterval, maxScrollOffset, visibleColumnCount };
+}
+
+/** Returns the offset nearest to `scrollOffset` at which the column at `index` is in view. */
+export function calculateOffsetForColumn(
+  { viewportWidth, padding, columnWidth, columnInterval, isPaged, maxScrollOffset }: BoardGeometry,
+  index: number,
+  scrollOffset: number,
+): number {
+  const startOffset = Math.min(index * columnInterval, maxScrollOffset);
+  const endOffset = index * columnInterval + columnWidth + 2 * padding - viewportWidth;
+  return isPaged ? startOffset : Math.min(startOffset, Math.max(endOffset, scrollOffset));
 }
 
 /** `pointer` is relative to the board's viewport. Above the board there is no target. */

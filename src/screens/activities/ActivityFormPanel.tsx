@@ -71,10 +71,7 @@ export function ActivityFormPanel({ activity, titleKey, onSaved, ...preset }: Pr
           )
         }
       >
-        <ActivityFormFields
-          activityId={activity?.id ?? null}
-          hasContactField={initialValues.contactId === ''}
-        />
+        <ActivityFormFields activityId={activity?.id ?? null} />
       </FormPanel>
     </Form>
   );

@@ -18,12 +18,16 @@ import { useInspectedId, useInspector } from '@/context/InspectorContext';
 import { useContactListQuery } from '@/hooks/useContactListQuery';
 import { useContactCount, useContactList } from '@/hooks/useContacts';
 import { useLayout } from '@/hooks/useLayout';
+import { useViewWidth } from '@/hooks/useViewWidth';
 import type { ContactSummary } from '@/services/database/repositories/contactList';
 import { playSelectionHaptic } from '@/services/device/haptics';
 
+const MIN_WIDTH_FOR_ADDRESS_COLUMN = 780;
+
 export function ContactsScreen(): ReactNode {
   const { t } = useI18n();
-  const { gutter } = useLayout();
+  const { hasLargeText, gutter } = useLayout();
+  const [width, measureWidth] = useViewWidth();
   const inspector = useInspector();
   const inspectedId = useInspectedId('contactId');
   const { query, setSearch, setTagIds, setSortOrder, clearFilters } = useContactListQuery();
@@ -60,7 +64,7 @@ export function ContactsScreen(): ReactNode {
         />
       }
     >
-      <Column gap={6} style={styles.filters}>
+      <Column gap={6} style={styles.filters} onLayout={measureWidth}>
         <View style={{ paddingHorizontal: gutter }}>
           <SearchField
             label={t('contacts.search')}
@@ -84,6 +88,7 @@ export function ContactsScreen(): ReactNode {
             contact={contact}
             isSelected={contact.id === inspectedId}
             isChecked={checkedIds?.includes(contact.id)}
+            hasAddressColumn={width >= MIN_WIDTH_FOR_ADDRESS_COLUMN && !hasLargeText}
             onPress={handlePress}
             onLongPress={toggleContact}
           />

@@ -26,7 +26,7 @@ export function ImportPreviewScreen(): ReactNode {
 
 function FilePreview({ file }: { file: ImportFile }): ReactNode {
   const { t } = useI18n();
-  const { isPhone, gutter } = useLayout();
+  const { isPhone, hasInspectorColumn, gutter } = useLayout();
   const [choices, updateChoices] = useImportChoices();
   const { data: preview, error, isPlaceholderData } = useImportPreview(file, choices);
   const header = {
@@ -42,7 +42,7 @@ function FilePreview({ file }: { file: ImportFile }): ReactNode {
     <ImportButton request={{ fileName: file.name, preview }} isStale={isPlaceholderData} />
   );
   return (
-    <Screen {...header} headerActions={!isPhone && importButton}>
+    <Screen {...header} isFullWidth={hasInspectorColumn} headerActions={!isPhone && importButton}>
       <PreviewContent preview={preview} choices={choices} onChange={updateChoices} />
       {isPhone && (
         <View style={{ paddingHorizontal: gutter, paddingVertical: 12 }}>{importButton}</View>

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { ExportDealsButton } from '@/components/fileExport/ExportDealsButton';
 import { FilterButton } from '@/components/filters/FilterButton';
 import { PipelineContent } from '@/components/pipeline/PipelineContent';
 import { PipelineFrame } from '@/components/pipeline/PipelineFrame';
@@ -43,14 +44,18 @@ export function PipelineScreen(): ReactNode {
       isSearchable={!showsInsights}
       search={view.search}
       onSearchChange={(search) => changeView({ search })}
-      renderFilterButton={(hasLabel) => (
-        <FilterButton
-          hasLabel={hasLabel}
-          filter={view.filter}
-          resultCount={resultCount}
-          onChange={(filter) => changeView({ filter })}
-        />
-      )}
+      renderTabAction={(hasLabel) =>
+        showsInsights ? (
+          <ExportDealsButton hasLabel={hasLabel} />
+        ) : (
+          <FilterButton
+            hasLabel={hasLabel}
+            filter={view.filter}
+            resultCount={resultCount}
+            onChange={(filter) => changeView({ filter })}
+          />
+        )
+      }
     >
       {(width) =>
         showsInsights ? (

@@ -20,16 +20,6 @@ export function SettingsScreen(): ReactNode {
       <ScreenBody>
         <AccountSection />
         <WorkspaceSection />
-        <DisplaySettings />
-        <Section title={t('today.reminders.title')}>
-          <ReminderSettings />
-        </Section>
-        <Section title={t('deviceContacts.title')}>
-          <ListGroup>
-            <DeviceImportRow />
-            <WriteBackSettingRow />
-          </ListGroup>
-        </Section>
         <Section title={t('settings.sections.data')}>
           <ListGroup>
             <SyncSettingsRow />
@@ -46,6 +36,16 @@ export function SettingsScreen(): ReactNode {
               hasChevron
               onPress={() => navigate('RecentlyDeleted')}
             />
+          </ListGroup>
+        </Section>
+        <DisplaySettings />
+        <Section title={t('today.reminders.title')}>
+          <ReminderSettings />
+        </Section>
+        <Section title={t('deviceContacts.title')}>
+          <ListGroup>
+            <DeviceImportRow />
+            <WriteBackSettingRow />
           </ListGroup>
         </Section>
         <ListGroup>

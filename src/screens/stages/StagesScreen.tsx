@@ -4,8 +4,7 @@ import { StageDeletionSheet } from '@/components/stages/StageDeletionSheet';
 import { StageFormSheet } from '@/components/stages/StageFormSheet';
 import { StageRow } from '@/components/stages/StageRow';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { HeaderAddButton } from '@/components/ui/HeaderAddButton';
 import { ListGroup } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { ReadableColumn, Screen, ScreenBody } from '@/components/ui/Screen';
@@ -36,19 +35,14 @@ export function StagesScreen(): ReactNode {
     }
   }
 
-  const addAction = { label: t('stages.add'), onPress: addStage };
-
   return (
     <Screen
       kind="detail"
       title={t('stages.title')}
       headerActions={
-        isOwner &&
-        (isPhone ? (
-          <IconButton {...addAction} icon="add" color="onPrimary" background="primary" />
-        ) : (
-          <Button {...addAction} icon="add" />
-        ))
+        isOwner && (
+          <HeaderAddButton label={t('stages.add')} hasLabel={!isPhone} onPress={addStage} />
+        )
       }
     >
       <QueryView query={stagesQuery}>

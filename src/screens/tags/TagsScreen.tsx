@@ -1,18 +1,21 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 import { TagFormSheet } from '@/components/tags/TagFormSheet';
-import { type Action, Button } from '@/components/ui/Button';
+import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderAddButton } from '@/components/ui/HeaderAddButton';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ColorDot } from '@/components/ui/Pill';
 import { QueryView } from '@/components/ui/QueryView';
 import { ReadableColumn, Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/context/I18nContext';
 import type { Tag } from '@/domain/tags/tag';
+import { useLayout } from '@/hooks/useLayout';
 import { useContactCountsByTag, useTags } from '@/hooks/useTags';
 
 export function TagsScreen(): ReactNode {
   const { t } = useI18n();
+  const { isPhone } = useLayout();
   const tagsQuery = useTags();
   const contactCounts = useContactCountsByTag().data;
   const [openForm, setOpenForm] = useState<{ tag?: Tag } | null>(null);
@@ -22,7 +25,9 @@ export function TagsScreen(): ReactNode {
     <Screen
       kind="detail"
       title={t('tags.title')}
-      headerActions={Boolean(tagsQuery.data?.length) && <Button {...addTag} />}
+      headerActions={
+        Boolean(tagsQuery.data?.length) && <HeaderAddButton {...addTag} hasLabel={!isPhone} />
+      }
     >
       <ReadableColumn>
         <QueryView query={tagsQuery}>

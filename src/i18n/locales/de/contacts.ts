@@ -12,6 +12,8 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: 'Jeder Kontakt mit Adresse wird zu einem Pin auf Ihrer Karte.',
   noContacts: 'Noch keine Kontakte',
   notFound: 'Dieser Kontakt wurde gelöscht',
+  deletedWhileEditing:
+    'Dieser Kontakt wurde gelöscht. Stellen Sie ihn wieder her oder wählen Sie einen anderen.',
   sort: {
     title: 'Sortieren nach',
     name: 'Name',

@@ -27,5 +27,6 @@ export const pipeline: Catalog['pipeline'] = {
       message: 'Hier erscheinen Deals, die Sie als verloren markieren.',
     },
   },
+  importDeals: 'Deals importieren',
   noOpenDeals: 'Keine offenen Deals',
 };

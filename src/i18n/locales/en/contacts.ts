@@ -7,6 +7,7 @@ export const contacts = {
   emptyMessage: 'Every contact with an address becomes a pin on your map.',
   noContacts: 'No contacts yet',
   notFound: 'This contact has been deleted',
+  deletedWhileEditing: 'This contact has been deleted. Restore it or choose another one.',
   sort: {
     title: 'Sort by',
     name: 'Name',

@@ -16,5 +16,6 @@ export const pipeline = {
     won: { title: 'No won deals yet', message: 'Deals that you mark as won appear here.' },
     lost: { title: 'No lost deals', message: 'Deals that you mark as lost appear here.' },
   },
+  importDeals: 'Import deals',
   noOpenDeals: 'No open deals',
 } as const;

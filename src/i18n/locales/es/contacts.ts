@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: 'Cada contacto con dirección se convierte en un marcador de tu mapa.',
   noContacts: 'Aún no hay contactos',
   notFound: 'Este contacto se ha eliminado',
+  deletedWhileEditing: 'Este contacto se ha eliminado. Restáuralo o elige otro.',
   sort: {
     title: 'Ordenar por',
     name: 'Nombre',

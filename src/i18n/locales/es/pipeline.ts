@@ -27,5 +27,6 @@ export const pipeline: Catalog['pipeline'] = {
       message: 'Aquí aparecen las oportunidades que marques como perdidas.',
     },
   },
+  importDeals: 'Importar oportunidades',
   noOpenDeals: 'No hay oportunidades abiertas',
 };

@@ -12,6 +12,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: 'Chaque contact doté d’une adresse devient un repère sur votre carte.',
   noContacts: 'Aucun contact pour l’instant',
   notFound: 'Ce contact a été supprimé',
+  deletedWhileEditing: 'Ce contact a été supprimé. Restaurez-le ou choisissez-en un autre.',
   sort: {
     title: 'Trier par',
     name: 'Nom',

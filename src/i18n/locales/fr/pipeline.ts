@@ -27,5 +27,6 @@ export const pipeline: Catalog['pipeline'] = {
       message: 'Les affaires que vous marquez comme perdues s’affichent ici.',
     },
   },
+  importDeals: 'Importer des affaires',
   noOpenDeals: 'Aucune affaire en cours',
 };

@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: 'Ogni contatto con un indirizzo diventa un segnaposto sulla mappa.',
   noContacts: 'Ancora nessun contatto',
   notFound: 'Questo contatto è stato eliminato',
+  deletedWhileEditing: 'Questo contatto è stato eliminato. Ripristinalo o scegline un altro.',
   sort: {
     title: 'Ordina per',
     name: 'Nome',

@@ -27,5 +27,6 @@ export const pipeline: Catalog['pipeline'] = {
       message: 'Qui compaiono le trattative che segni come perse.',
     },
   },
+  importDeals: 'Importa trattative',
   noOpenDeals: 'Nessuna trattativa aperta',
 };

@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: '住所のある連絡先は地図に表示されます。',
   noContacts: '連絡先はまだありません',
   notFound: 'この連絡先は削除されました',
+  deletedWhileEditing: 'この連絡先は削除されました。復元するか、別の連絡先を選択してください。',
   sort: {
     title: '並べ替え',
     name: '名前',

@@ -21,5 +21,6 @@ export const pipeline: Catalog['pipeline'] = {
     won: { title: '受注した商談はまだありません', message: '受注にした商談がここに表示されます。' },
     lost: { title: '失注した商談はありません', message: '失注にした商談がここに表示されます。' },
   },
+  importDeals: '商談をインポート',
   noOpenDeals: '進行中の商談はありません',
 };

@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: '주소가 있는 연락처는 지도에 핀으로 표시됩니다.',
   noContacts: '아직 연락처가 없습니다',
   notFound: '삭제된 연락처입니다',
+  deletedWhileEditing: '삭제된 연락처입니다. 복원하거나 다른 연락처를 선택하세요.',
   sort: {
     title: '정렬 기준',
     name: '이름',

@@ -21,5 +21,6 @@ export const pipeline: Catalog['pipeline'] = {
     won: { title: '아직 수주한 거래가 없습니다', message: '수주 처리한 거래가 여기에 표시됩니다.' },
     lost: { title: '실주한 거래가 없습니다', message: '실주 처리한 거래가 여기에 표시됩니다.' },
   },
+  importDeals: '거래 가져오기',
   noOpenDeals: '진행 중인 거래 없음',
 };

@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: 'Elk contact met een adres wordt een pin op je kaart.',
   noContacts: 'Nog geen contacten',
   notFound: 'Dit contact is verwijderd',
+  deletedWhileEditing: 'Dit contact is verwijderd. Herstel het of kies een ander contact.',
   sort: {
     title: 'Sorteren op',
     name: 'Naam',

@@ -27,5 +27,6 @@ export const pipeline: Catalog['pipeline'] = {
       message: 'Deals die je als verloren markeert, verschijnen hier.',
     },
   },
+  importDeals: 'Deals importeren',
   noOpenDeals: 'Geen open deals',
 };

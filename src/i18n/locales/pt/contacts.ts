@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: 'Cada contato com endereço vira um marcador no seu mapa.',
   noContacts: 'Nenhum contato ainda',
   notFound: 'Este contato foi excluído',
+  deletedWhileEditing: 'Este contato foi excluído. Restaure-o ou escolha outro.',
   sort: {
     title: 'Ordenar por',
     name: 'Nome',

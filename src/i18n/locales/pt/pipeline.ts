@@ -27,5 +27,6 @@ export const pipeline: Catalog['pipeline'] = {
       message: 'Os negócios que você marcar como perdidos aparecem aqui.',
     },
   },
+  importDeals: 'Importar negócios',
   noOpenDeals: 'Nenhum negócio aberto',
 };

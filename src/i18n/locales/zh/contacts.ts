@@ -9,6 +9,7 @@ export const contacts: Catalog['contacts'] = {
   emptyMessage: '有地址的联系人都会以图钉显示在地图上。',
   noContacts: '暂无联系人',
   notFound: '此联系人已被删除',
+  deletedWhileEditing: '此联系人已被删除。请恢复或选择其他联系人。',
   sort: {
     title: '排序方式',
     name: '姓名',

@@ -18,5 +18,6 @@ export const pipeline: Catalog['pipeline'] = {
     won: { title: '暂无赢单', message: '标记为赢单的商机会显示在这里。' },
     lost: { title: '没有输单', message: '标记为输单的商机会显示在这里。' },
   },
+  importDeals: '导入商机',
   noOpenDeals: '没有进行中的商机',
 };
