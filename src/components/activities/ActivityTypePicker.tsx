@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { ACTIVITY_TYPES, type ActivityType } from '@/domain/activities/activity';
+import { useLayout } from '@/hooks/useLayout';
 import { ACTIVITY_ICONS } from './activityIcons';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function ActivityTypePicker({ value, onChange }: Props): ReactNode {
   const { t } = useI18n();
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
 
   return (
     <Row role="radiogroup" aria-label={t('activities.form.type')} align="stretch" gap={6} wrap>
@@ -29,7 +31,11 @@ export function ActivityTypePicker({ value, onChange }: Props): ReactNode {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(type)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[
+              styles.option,
+              hasLargeText && styles.wideOption,
+              isSelected && styles.selected,
+            ]}
           >
             <Icon name={ACTIVITY_ICONS[type]} color={color} />
             <Text variant="caption" color={color}>
@@ -54,5 +60,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.input,
     backgroundColor: colors.primaryContainer,
   },
+  wideOption: { minWidth: '30%' },
   selected: { backgroundColor: colors.primary },
 }));

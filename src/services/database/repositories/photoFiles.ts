@@ -1,11 +1,10 @@
-import { and, eq, notExists, notInArray } from 'drizzle-orm';
+import { and, notExists } from 'drizzle-orm';
 import { isInWorkspace, isOneOf } from '../conditions';
 import type { Database } from '../database';
 import { replaceRows } from '../replaceRows';
 import { photoFiles, photos } from '../schema/photos';
-import { syncOps, syncRejections } from '../schema/syncOps';
 import type { WorkspaceStore } from '../workspaceStore';
-import { IS_FILE_OF_PHOTO } from './photos';
+import { hasNoPhotoOp, IS_FILE_OF_PHOTO } from './photos';
 
 export type PhotoFile = typeof photoFiles.$inferSelect;
 
@@ -37,16 +36,11 @@ export async function unregisterFiles(database: Database, fileNames: string[]): 
 /** Unregisters the files whose photo has no record and no op, and returns their names. */
 export async function unregisterOrphanedFiles({ orm }: Database): Promise<string[]> {
   // While another account has claimed the workspace, an unsent photo exists only as its op.
-  const hasNoOp = [syncOps, syncRejections].map((table) =>
-    notInArray(
-      photoFiles.photoId,
-      orm.select({ id: table.entityId }).from(table).where(eq(table.entity, 'photo')),
-    ),
-  );
+  const hasNoOp = hasNoPhotoOp(orm, photoFiles.photoId);
   const hasNoRecord = notExists(orm.select({ id: photos.id }).from(photos).where(IS_FILE_OF_PHOTO));
   const rows = await orm
     .delete(photoFiles)
-    .where(and(hasNoRecord, ...hasNoOp))
+    .where(and(hasNoRecord, hasNoOp))
     .returning({ fileName: photoFiles.fileName });
   return rows.map((row) => row.fileName);
 }

@@ -1,6 +1,7 @@
 import {
   and,
   asc,
+  type Column,
   count,
   desc,
   eq,
@@ -82,6 +83,17 @@ export async function findNextTransfer(
   return (await findNewest(NEEDS_UPLOAD)) ?? findNewest(NEEDS_DOWNLOAD);
 }
 
+/** Matches the rows whose `photoId` has no queued or rejected op of any account. */
+export function hasNoPhotoOp(orm: Database['orm'], photoId: Column): SQL | undefined {
+  const conditions = [syncOps, syncRejections].map((table) =>
+    notInArray(
+      photoId,
+      orm.select({ id: table.entityId }).from(table).where(eq(table.entity, 'photo')),
+    ),
+  );
+  return and(...conditions);
+}
+
 /** Counts the photos in the upload queue of a shared workspace. */
 export function countPendingUploads(store: WorkspaceStore): Promise<number> {
   return countUnsentPhotos(store.database, and(isInWorkspace(store, photos), NEEDS_UPLOAD));
@@ -95,17 +107,18 @@ export async function countUnsentPhotos(
   { orm }: Database,
   condition: SQL | undefined,
 ): Promise<number> {
-  const hasNoOp = [syncOps, syncRejections].map((table) =>
-    notInArray(
-      photos.id,
-      orm.select({ id: table.entityId }).from(table).where(eq(table.entity, 'photo')),
-    ),
-  );
   const row = await orm
     .select({ photoCount: count() })
     .from(photos)
     .innerJoin(photoFiles, IS_FILE_OF_PHOTO)
-    .where(and(condition, eq(photos.isUploaded, false), eq(photos.deleted, false), ...hasNoOp))
+    .where(
+      and(
+        condition,
+        eq(photos.isUploaded, false),
+        eq(photos.deleted, false),
+        hasNoPhotoOp(orm, photos.id),
+      ),
+    )
     .get();
   return row?.photoCount ?? 0;
 }
