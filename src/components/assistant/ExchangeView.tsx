@@ -28,14 +28,14 @@ export function ExchangeView({ exchange, index, onChange, ...exampleProps }: Pro
           {text}
         </Text>
       </View>
-      {questions.map((question, position) => (
+      {questions.map((question, questionIndex) => (
         <QuestionBubble
-          key={position}
+          key={questionIndex}
           question={question}
           index={index}
-          selectedChoice={choices[position]}
+          selectedChoice={choices[questionIndex]}
           disabled={outcome !== null}
-          onSelect={(choice) => onChange({ choices: [...choices.slice(0, position), choice] })}
+          onSelect={(choice) => onChange({ choices: [...choices.slice(0, questionIndex), choice] })}
         />
       ))}
       {proposal?.intent === 'unknown' ? (

@@ -3,6 +3,8 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
+export const REPLY_MAX_WIDTH = 520;
+
 export function ReplyBubble({
   message,
   children,
@@ -19,4 +21,6 @@ export function ReplyBubble({
   );
 }
 
-const styles = StyleSheet.create({ bubble: { width: '90%', maxWidth: 460, gap: 8, padding: 14 } });
+const styles = StyleSheet.create({
+  bubble: { width: '90%', maxWidth: REPLY_MAX_WIDTH, gap: 8, padding: 16 },
+});

@@ -23,16 +23,18 @@ interface Props {
   bars: DealBar[];
   /** Decides the length of the bars. */
   measure: 'value' | 'dealCount';
+  /** Spreads the bars over the height of the card. */
+  fill?: boolean;
 }
 
 /** A horizontal bar chart with each figure's count and value. */
-export function DealBarList({ bars, measure }: Props): ReactNode {
+export function DealBarList({ bars, measure, fill }: Props): ReactNode {
   const { t, formatMoney } = useI18n();
   const { colors } = useTheme();
   const { getDealButtonProps } = useFigures();
   const scaleMeasure = createScale(bars.map(({ figure }) => figure[measure]));
   return (
-    <Column style={styles.list}>
+    <Column style={[styles.list, fill && styles.fill]}>
       {bars.map(({ label, color, figure }, index) => {
         const valueText = formatMoney(figure.value, figure.criteria.currency);
         const countText = t('deals.count', { count: figure.dealCount });
@@ -65,7 +67,8 @@ export function DealBarList({ bars, measure }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, marginHorizontal: -8 },
+  list: { marginHorizontal: -8 },
+  fill: { flexGrow: 1 },
   bar: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,

@@ -84,8 +84,8 @@ function UnchartedTiles({ figures }: { figures: Forecast['uncharted'] }): ReactN
 const useStyles = createStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 96,
-    paddingHorizontal: 12,
+    minWidth: 80,
+    paddingHorizontal: 10,
     paddingVertical: 8,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surfaceVariant,

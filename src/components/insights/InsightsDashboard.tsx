@@ -1,11 +1,12 @@
+import { Column } from '@/components/ui/Stack';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChipRow } from '@/components/ui/Chip';
+import { useOwnerOptions } from '@/components/workspaces/OwnerField';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';
 import { type InsightsFilter, resolveCurrency } from '@/domain/insights/insightsFilter';
 import { useLayout } from '@/hooks/useLayout';
-import { useMembers } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useToday';
 import { FilterMenu } from './FilterMenu';
 import { OpenDealsSection } from './OpenDealsSection';
@@ -23,11 +24,7 @@ interface Props extends InsightsFilterProps {
 export function InsightsDashboard({ filter, dealCurrencies, onFilterChange }: Props): ReactNode {
   const { t } = useI18n();
   const { gutter } = useLayout();
-  const members = useMembers().data ?? [];
-  const owners = members.map(({ userId, name, email }) => ({
-    value: userId,
-    label: name || email,
-  }));
+  const owners = useOwnerOptions();
   // The selected owner may have left the workspace since.
   const owner = owners.find(({ value }) => value === filter.ownerId);
   const allOwners = { value: null, label: t('insights.filters.allOwners') };
@@ -35,7 +32,7 @@ export function InsightsDashboard({ filter, dealCurrencies, onFilterChange }: Pr
   const scope = { currency, ownerId: owner?.value ?? null, today: useToday() };
 
   return (
-    <>
+    <ScrollView>
       <ChipRow inset={gutter}>
         {owners.length > 0 && (
           <FilterMenu
@@ -56,15 +53,15 @@ export function InsightsDashboard({ filter, dealCurrencies, onFilterChange }: Pr
           />
         )}
       </ChipRow>
-      <ScrollView contentContainerStyle={[styles.sections, { paddingHorizontal: gutter }]}>
+      <Column style={[styles.sections, { paddingHorizontal: gutter }]}>
         <OpenDealsSection scope={scope} />
         <ResultsSection
           scope={scope}
           period={filter.period}
           onPeriodChange={(period) => onFilterChange({ ...filter, period })}
         />
-      </ScrollView>
-    </>
+      </Column>
+    </ScrollView>
   );
 }
 

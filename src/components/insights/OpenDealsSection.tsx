@@ -29,6 +29,7 @@ export function OpenDealsSection({ scope }: { scope: DealScope }): ReactNode {
               <ChartCard title={t('insights.stages.title')}>
                 <DealBarList
                   measure="value"
+                  fill
                   bars={insights.stages.map((figure) => ({
                     label: figure.stage.name,
                     color: figure.stage.color,

@@ -10,9 +10,9 @@ import { joinNonEmpty } from '@/domain/text';
 import { ChartLabel } from './ChartLabel';
 import { useFigures } from './useFigures';
 
-const SIZE = 148;
+const SIZE = 128;
 const CENTER = SIZE / 2;
-const STROKE_WIDTH = 16;
+const STROKE_WIDTH = 12;
 const RING = {
   cx: CENTER,
   cy: CENTER,

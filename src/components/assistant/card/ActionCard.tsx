@@ -10,6 +10,7 @@ import { useI18n } from '@/context/I18nContext';
 import type { Command } from '@/domain/assistant/command';
 import type { CardRecords, Exchange } from '@/domain/assistant/conversation';
 import { useRunCommand } from '@/hooks/useRunCommand';
+import { REPLY_MAX_WIDTH } from '../ReplyBubble';
 import { CommandSummary } from './CommandSummary';
 import { OutcomeRow } from './OutcomeRow';
 import { useCardRecords } from './useCardRecords';
@@ -81,4 +82,4 @@ export function ActionCard({ command, outcome, onSettle }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { maxWidth: 520, padding: 16 } });
+const styles = StyleSheet.create({ card: { maxWidth: REPLY_MAX_WIDTH, padding: 16 } });

@@ -8,7 +8,6 @@ import { useI18n } from '@/context/I18nContext';
 import type { ResultLink } from '@/domain/assistant/conversation';
 import { useOpenLinkedRecord } from '@/hooks/useOpenLinkedRecord';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
-import { Caption } from './summaryParts';
 
 /** `link` is null for a canceled command. */
 export function OutcomeRow({ link }: { link: ResultLink | null }): ReactNode {
@@ -28,7 +27,14 @@ export function OutcomeRow({ link }: { link: ResultLink | null }): ReactNode {
   }
 
   if (!link) {
-    return <Caption text={t('assistant.card.canceled')} />;
+    return (
+      <Row gap={6}>
+        <Icon name="close-circle" color="textMuted" />
+        <Text variant="bodyStrong" color="textMuted" fill>
+          {t('assistant.card.canceled')}
+        </Text>
+      </Row>
+    );
   }
   return (
     <Row wrap justify="space-between">
