@@ -138,7 +138,66 @@ test(
 
     await app.pressButton('Add Harbor Tools to the route');
 
-    await expect(app.getButton('Harbor Tools is on the route')).toBeVisible();
+    await expect(app.getButton('1 stop', app.inspector)).toBeVisible();
+  },
+);
+
+async function addNearestContact(app) {
+  await app.loadDemoTerritory();
+  await app.pressButton('Locate me');
+  await expect(app.map.getByRole('img', { name: 'Your location' })).toBeVisible();
+  await app.pressButton('Nearby');
+  await app
+    .getButton(/^Add .* to the route$/)
+    .first()
+    .click();
+}
+
+test('a second tap in Nearby removes the stop', async ({ app }) => {
+  await addNearestContact(app);
+
+  await app.pressButton(/^Remove .* from the route$/);
+
+  await expect(app.getButton('Plan route')).toBeHidden();
+});
+
+test('Undo restores a draft whose only stop was removed', async ({ app }) => {
+  await addNearestContact(app);
+  await app.pressButton(/^Remove .* from the route$/);
+  await expect(app.getButton('Plan route')).toBeHidden();
+
+  await app.pressButton('Undo', app.toast);
+
+  await expect(app.main.getByText('Route draft · 1 stop')).toBeVisible();
+});
+
+test('Show all pins brings every pin into view', async ({ app, page }) => {
+  await app.loadDemoTerritory();
+  await app.pressButton('Nearby');
+  await app.closeInspector();
+
+  await app.pressButton('Layers');
+  await app.selectMenuItem('Show all pins');
+
+  await app.pressButton('Lasso');
+  await app.pressButton('Select visible');
+  await expect(page.getByText('245 selected')).toBeVisible();
+});
+
+test(
+  'the first fit keeps the clusters left of the buttons',
+  { tag: '@phone-only' },
+  async ({ app }) => {
+    await app.loadDemoTerritory();
+    const clusters = app.getButton(/^Group of/, app.map);
+    await expect(clusters.nth(2)).toBeVisible();
+
+    const rightEdges = await clusters.evaluateAll((elements) =>
+      elements.map((element) => element.getBoundingClientRect().right),
+    );
+
+    const buttonBox = await app.getButton('Layers').boundingBox();
+    expect(Math.max(...rightEdges)).toBeLessThan(buttonBox.x);
   },
 );
 

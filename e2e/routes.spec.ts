@@ -131,6 +131,20 @@ test('Check in logs a visit and advances to the next stop', { tag: '@phone' }, a
   await expect(app.inspector).toContainText('Left the new catalog');
 });
 
+test('a nearby contact joins the route that is under way', { tag: '@phone' }, async ({ app }) => {
+  await app.loadDemoTerritory();
+  await app.openDestination('Today');
+  await app.pressButton('Start route');
+  await new RouteDriver(app).selectDrivingAction('Find someone nearby');
+
+  await app
+    .getButton(/^Add .* to the route$/, app.inspector)
+    .first()
+    .click();
+
+  await expect(app.getButton('6 stops', app.inspector)).toBeVisible();
+});
+
 test('Directions hands the next stop to the maps app', async ({ app }) => {
   const route = new RouteDriver(app);
   await route.openDemoRoute('Today');

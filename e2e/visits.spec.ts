@@ -53,6 +53,15 @@ test('an interval set on a selection puts its contacts on Today', async ({ app }
   await expect(app.main).toContainText('Visit due · 2');
 });
 
+test('Visit due on Today opens the planner', async ({ app }) => {
+  await addOverdueContact(app);
+  await app.openDestination('Today');
+
+  await app.pressButton('Plan my week');
+
+  await expect(app.getButton('Propose routes')).toBeEnabled();
+});
+
 test('a contact along the way is inserted between its neighbors', async ({ app }) => {
   const route = new RouteDriver(app);
   await addOverdueContact(app);

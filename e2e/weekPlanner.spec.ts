@@ -36,12 +36,63 @@ test('the Week view opens the planner', async ({ app }) => {
   await expect(app.main).toContainText('Working days');
 });
 
-test('a discarded proposal saves nothing', async ({ app }) => {
+test('Back returns from the planner to Routes', async ({ app }) => {
+  await app.startOffline();
+  await openPlanner(app);
+
+  await app.pressButton('Back');
+
+  await expect(app.getButton('New route')).toBeVisible();
+});
+
+test('Back returns to the Week view that opened the planner', async ({ app }) => {
+  await app.startOffline();
+  await app.openDestination('Routes');
+  await app.pressButton('Week view');
+  await app.pressButton('Plan my week');
+
+  await app.pressButton('Back');
+
+  await expect(app.main.getByRole('heading', { name: 'Week view' })).toBeVisible();
+});
+
+test('Back returns from an unedited proposal to the settings', async ({ app }) => {
   await openDemoPlanner(app);
   await proposeRoutes(app);
 
   await app.pressButton('Back');
+
+  await expect(app.getButton('Propose routes')).toBeVisible();
+});
+
+test('Back asks before it discards an edited proposal', async ({ app }) => {
+  await openDemoPlanner(app);
+  await proposeRoutes(app);
+  await getMovableStops(app, 'Wednesday').first().click();
+  await app.pressButton('Remove stop');
+
+  await app.pressButton('Back');
+
+  await expect(app.getButton('Discard', app.dialog)).toBeVisible();
+});
+
+test('the planner moves to the next week', async ({ app }) => {
+  await setClockToTuesdayMorning(app);
+  await app.startOffline();
+  await openPlanner(app);
+
+  await app.pressButton('Next week');
+
+  await expect(app.main.getByRole('checkbox', { name: 'Monday, January 18' })).toBeChecked();
+});
+
+test('a discarded proposal saves nothing', async ({ app }) => {
+  await openDemoPlanner(app);
+  await proposeRoutes(app);
+
+  await app.openDestination('Routes');
   await app.pressButton('Discard');
+  await app.pressButton('Week view');
 
   await expect(getDaySection(app, 'Wednesday')).toContainText('Route with 5 stops');
   await expect(app.getButton(/^Route with/, getDaySection(app, 'Thursday'))).toHaveCount(0);
@@ -60,7 +111,6 @@ test('a move beyond the working hours is flagged', async ({ app }) => {
   await app.pressButton('Propose routes');
   await app.pressButton('A point on the map');
   await app.pressButton('Start here');
-  await proposeRoutes(app);
 
   await getMovableStops(app, 'Thursday').click();
   await app.pressButton(/^Wednesday/, app.sheet);

@@ -1,3 +1,4 @@
+import { setClockToTuesdayMorning } from '../support/activitySteps';
 import { expect, test } from '../support/fixtures';
 import { RouteDriver } from '../support/RouteDriver';
 
@@ -52,6 +53,7 @@ test('route editor and Week view', async ({ app, page, context }) => {
   await page.route('**/route', (request) => request.abort());
   await route.openStop(0);
   await app.pressButton('Remove stop');
+  await app.getButton('Retry').scrollIntoViewIfNeeded();
   await app.saveScreenshot('route-error');
   await context.setOffline(true);
   await app.saveScreenshot('route-offline');
@@ -85,6 +87,7 @@ test('unreachable stop and late appointment', async ({ app }) => {
 
 test('driving', async ({ app }) => {
   const route = new RouteDriver(app);
+  await setClockToTuesdayMorning(app);
   await app.loadDemoTerritory();
   await app.openDestination('Today');
   await app.pressButton('Start route');
@@ -97,6 +100,7 @@ test('driving', async ({ app }) => {
   await app.pressButton(/^Next stop/);
   await app.saveScreenshot('route-driving');
   await route.selectDrivingAction('Finish route');
+  await expect(route.drivingCard).toContainText('Route done');
   await app.saveScreenshot('route-done');
 });
 

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { clamp } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
@@ -17,6 +18,8 @@ const NEIGHBORHOOD_DELTA = 0.03;
 const MAX_REGIONAL_DELTA = 3;
 /** The central part of the viewport that stays visible when the inspector column opens. */
 const CENTRAL_SCALE = 0.6;
+/** The width of the map's buttons in a narrow window, relative to the rest of the map. */
+const CONTROLS_WIDTH_FRACTION = 0.22;
 
 export interface MapCamera {
   attachMap: (map: MapHandle | null) => void;
@@ -45,8 +48,11 @@ export function useMapCamera(points: Coordinates[]): MapCamera {
   const zoomToPoint = (point: Coordinates): void =>
     map?.showRegion(fitRegion([point], NEIGHBORHOOD_DELTA));
 
+  const avoidControls = (region: Region): Region =>
+    hasInspectorColumn ? region : extendEastward(region, CONTROLS_WIDTH_FRACTION);
+
   const fitFirstPoints = useEffectEvent(() => {
-    const region = fitRegion(points, NEIGHBORHOOD_DELTA);
+    const region = avoidControls(fitRegion(points, NEIGHBORHOOD_DELTA));
     storeViewport(region);
     map?.showRegion(region);
   });
@@ -73,7 +79,7 @@ export function useMapCamera(points: Coordinates[]): MapCamera {
     attachMap,
     viewport,
     unprojectPath: async (path) => (map ? Promise.all(path.map(map.unprojectPoint)) : []),
-    fitPoints: (targetPoints) => map?.showRegion(fitRegion(targetPoints)),
+    fitPoints: (targetPoints) => map?.showRegion(avoidControls(fitRegion(targetPoints))),
     setViewport(region) {
       setCurrentViewport(region);
       if (storedViewport) {
@@ -94,4 +100,11 @@ export function useMapCamera(points: Coordinates[]): MapCamera {
       }
     },
   };
+}
+
+/** Widens `region` by `fraction` on its east side, at most to the antimeridian. */
+function extendEastward(region: Region, fraction: number): Region {
+  const eastLng = region.lng + region.lngDelta / 2;
+  const addedDelta = clamp(180 - eastLng, 0, region.lngDelta * fraction);
+  return { ...region, lng: region.lng + addedDelta / 2, lngDelta: region.lngDelta + addedDelta };
 }

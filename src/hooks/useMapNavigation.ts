@@ -10,6 +10,7 @@ import { useStoreMutation } from './useStoreMutation';
 export interface MapNavigation {
   showOnMap: (coordinates: Coordinates) => void;
   showNearby: (contact: Contact, coordinates: Coordinates) => Promise<void>;
+  showNearbyUser: () => Promise<void>;
   startPinPlacement: (placement: PinPlacement) => Promise<void>;
 }
 
@@ -29,6 +30,12 @@ export function useMapNavigation(): MapNavigation {
       if (await inspector.closeAllPanels()) {
         openMap();
         inspector.pushPanel('Nearby', { contactId: contact.id, contact: originContact });
+      }
+    },
+    async showNearbyUser() {
+      if (await inspector.closeAllPanels()) {
+        openMap();
+        inspector.pushPanel('Nearby', {});
       }
     },
     async startPinPlacement(placement) {

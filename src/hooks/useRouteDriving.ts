@@ -69,6 +69,7 @@ export function useRouteDriving(plan: RoutePlan): RouteDriving {
       applyUndoableEdit({
         changes: updateStop(plan, contactId, { status: 'skipped' }),
         message: t('routes.driving.skipped', { name }),
+        undoEdit: (current) => updateStop(current, contactId, { status: 'pending' }),
       }),
   };
 }

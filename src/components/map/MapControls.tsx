@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { QuickAddButton } from '@/components/quickAdd/QuickAddButton';
 import type { Action } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Menu } from '@/components/ui/Menu';
+import { Menu, type MenuItem } from '@/components/ui/Menu';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
@@ -11,11 +11,27 @@ import { useLocateUser } from '@/hooks/useUserLocation';
 import { LassoButton } from './LassoButton';
 import { overlayStyles } from './overlayStyles';
 
-export function MapControls({ hasPins }: { hasPins: boolean }): ReactNode {
+interface Props {
+  hasPins: boolean;
+  onShowAllPins: () => void;
+}
+
+export function MapControls({ hasPins, onShowAllPins }: Props): ReactNode {
   const { t } = useI18n();
   const locateUser = useLocateUser();
   const currentLayer = useMapState('layer');
   const setMapState = useSetMapState();
+  const layerItems = MAP_LAYERS.map((layer): MenuItem => ({
+    label: t(`map.layers.${layer}`),
+    icon: layer === 'deals' ? 'briefcase-outline' : 'people-outline',
+    isSelected: layer === currentLayer,
+    onPress: () => setMapState({ layer }),
+  }));
+  const showAllItem: MenuItem = {
+    label: t('map.layers.showAllPins'),
+    icon: 'scan-outline',
+    onPress: onShowAllPins,
+  };
 
   function showUserLocation(): void {
     locateUser.mutate(undefined, { onSuccess: (cameraTarget) => setMapState({ cameraTarget }) });
@@ -25,12 +41,7 @@ export function MapControls({ hasPins }: { hasPins: boolean }): ReactNode {
     <Column gap={12} align="center" style={overlayStyles.passThrough}>
       {hasPins && <LassoButton />}
       <Menu
-        items={MAP_LAYERS.map((layer) => ({
-          label: t(`map.layers.${layer}`),
-          icon: layer === 'deals' ? 'briefcase-outline' : 'people-outline',
-          isSelected: layer === currentLayer,
-          onPress: () => setMapState({ layer }),
-        }))}
+        items={hasPins ? [...layerItems, showAllItem] : layerItems}
         renderAnchor={(openMenu) => (
           <ControlButton icon="layers-outline" label={t('map.layers.title')} onPress={openMenu} />
         )}

@@ -68,7 +68,7 @@ export const MapToolbar = memo(function MapToolbar({ resultCount, isCollapsed }:
       )}
       {!isSearching && !isCollapsed && (
         <Row wrap style={[overlayStyles.passThrough, styles.chips]}>
-          {!isPhone && <FilterChips {...filterProps} />}
+          {hasContacts && !isPhone && <FilterChips {...filterProps} />}
           {hasContacts && (
             <Chip
               label={t('map.nearby.title')}

@@ -11,8 +11,7 @@ import { useInspector } from '@/context/InspectorContext';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
 import { calculateDistanceMeters, type Coordinates } from '@/domain/geo/coordinates';
 import { joinNonEmpty } from '@/domain/text';
-import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
-import { useRouteDraft } from '@/hooks/useRoutes';
+import { useTargetStop } from '@/hooks/useTargetRoute';
 import type { NearbyContact } from '@/services/database/repositories/nearbyContacts';
 
 interface Props {
@@ -23,8 +22,8 @@ interface Props {
 export function NearbyCard({ contact, center }: Props): ReactNode {
   const { t, formatDistance } = useI18n();
   const inspector = useInspector();
-  const addToRouteDraft = useAddToRouteDraft();
-  const isStop = useRouteDraft().data?.stops.some((stop) => stop.contactId === contact.id);
+  // A toast would cover the next rows on a phone, so the button itself confirms an addition.
+  const { stop, addStop, removeStop } = useTargetStop(contact.id, { showsSuccessToast: false });
   const name = formatContactName(contact);
   const distance = formatDistance(calculateDistanceMeters(center, contact));
   return (
@@ -46,11 +45,12 @@ export function NearbyCard({ contact, center }: Props): ReactNode {
         </Row>
       </Touchable>
       <IconButton
-        icon={isStop ? 'checkmark-circle' : 'add-circle-outline'}
-        label={t(isStop ? 'map.nearby.onRoute' : 'map.nearby.addToRoute', { name })}
+        icon={stop ? 'checkmark-circle' : 'add-circle-outline'}
+        label={t(stop ? 'map.nearby.removeFromRoute' : 'map.nearby.addToRoute', { name })}
         color="primary"
         background={null}
-        onPress={() => addToRouteDraft([contact.id])}
+        disabled={stop && stop.status !== 'pending'}
+        onPress={stop ? removeStop : addStop}
       />
     </Card>
   );

@@ -123,7 +123,13 @@ function useCardContent(plan: RoutePlan): CardContent {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { padding: 16, borderRadius: RADIUS.card, backgroundColor: colors.brand },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    padding: 16,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.brand,
+  },
   heading: { flex: 1, minHeight: TOUCH_TARGET, borderRadius: RADIUS.badge },
   title: { fontSize: 22, lineHeight: 28 },
 }));

@@ -3,13 +3,18 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Menu } from '@/components/ui/Menu';
 import { useI18n } from '@/context/I18nContext';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
+import { useMapNavigation } from '@/hooks/useMapNavigation';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useOptimizeRemainingStops } from '@/hooks/useRouteOptimization';
+import { useLocateUser } from '@/hooks/useUserLocation';
 
 export function NextStopMenu({ plan, stop }: { plan: RoutePlan; stop: PlanStop }): ReactNode {
   const { t } = useI18n();
   const { skipStop, finishRoute } = useRouteDriving(plan);
   const optimization = useOptimizeRemainingStops(plan.id);
+  const locateUser = useLocateUser();
+  const { showNearbyUser } = useMapNavigation();
+  const isBusy = optimization.isPending || locateUser.isPending;
   return (
     <Menu
       items={[
@@ -17,6 +22,11 @@ export function NextStopMenu({ plan, stop }: { plan: RoutePlan; stop: PlanStop }
           label: t('routes.driving.skip'),
           icon: 'play-skip-forward-outline',
           onPress: () => skipStop(stop),
+        },
+        {
+          label: t('routes.driving.findNearby'),
+          icon: 'radio-outline',
+          onPress: () => locateUser.mutate(undefined, { onSettled: showNearbyUser }),
         },
         {
           label: t('routes.optimization.optimizeRemaining'),
@@ -27,11 +37,11 @@ export function NextStopMenu({ plan, stop }: { plan: RoutePlan; stop: PlanStop }
       ]}
       renderAnchor={(openMenu) => (
         <IconButton
-          icon={optimization.isPending ? 'hourglass-outline' : 'ellipsis-horizontal'}
+          icon={isBusy ? 'hourglass-outline' : 'ellipsis-horizontal'}
           label={t('routes.driving.actions')}
           color="onBrand"
           background="brandVariant"
-          disabled={optimization.isPending}
+          disabled={isBusy}
           onPress={openMenu}
         />
       )}

@@ -1,3 +1,4 @@
+import { useLayout } from '@/hooks/useLayout';
 import type { ReactNode } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
@@ -7,12 +8,11 @@ import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useRouteDraft } from '@/hooks/useRoutes';
 import { summarizeStopNames } from './stopNamesText';
 
-const MAX_NAME_COUNT = 2;
-
 /** Renders nothing while the user has no route draft. */
 export function RouteDraftBar(): ReactNode {
   const i18n = useI18n();
   const { t } = i18n;
+  const maxNameCount = useLayout().isPhone ? 1 : 2;
   const draft = useRouteDraft().data;
   const deletion = useRouteDeletion();
   const { openRoute } = useRouteNavigation();
@@ -20,7 +20,7 @@ export function RouteDraftBar(): ReactNode {
     draft && (
       <ActionBar
         title={t('routes.draft.title', { count: draft.stops.length })}
-        subtitle={summarizeStopNames(listStopNames(draft.stops), MAX_NAME_COUNT, i18n)}
+        subtitle={summarizeStopNames(listStopNames(draft.stops), maxNameCount, i18n)}
         action={{ label: t('routes.plan'), onPress: () => openRoute(draft.id) }}
         dismissAction={{ label: t('routes.draft.discard'), onPress: () => deletion.mutate(draft) }}
       />

@@ -1,3 +1,4 @@
+import { findNextStop } from '@/domain/routes/driving';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/components/ui/createStyles';
@@ -43,6 +44,7 @@ export function RouteLayer({
   const theme = useTheme();
   const { Polyline } = useAdapters().map;
   const { points, isStraight } = useMemo(() => getRouteLine(plan), [plan]);
+  const nextStop = findNextStop(plan);
   const badgeSize = isCompact ? COMPACT_BADGE_SIZE : STOP_BADGE_SIZE;
   return (
     <>
@@ -62,7 +64,7 @@ export function RouteLayer({
               key={[stop.contactId, index, stop.status, color].join()}
               coordinates={stop.coordinates}
               label={t('routes.stop.marker', { number: index + 1, name: stop.name })}
-              zIndex={2}
+              zIndex={stop === nextStop ? 3 : 2}
               onPress={() => onPressStop(stop)}
             >
               <StopBadge number={index + 1} status={stop.status} color={color} size={badgeSize} />

@@ -6,10 +6,10 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
-import { fitRegion, type Region, WORLD_REGION } from '@/domain/geo/region';
+import { fitRegion, WORLD_REGION } from '@/domain/geo/region';
 import { useLayout } from '@/hooks/useLayout';
+import { useStoredViewport } from '@/hooks/useMapCamera';
 import { useUserLocation } from '@/hooks/useUserLocation';
-import { useWorkspacePreference } from '@/hooks/useWorkspacePreference';
 import type { MapHandle, MapViewProps } from '@/services/device/map';
 
 const MIN_FIT_DELTA = 0.02;
@@ -27,7 +27,7 @@ export function RouteMap({ points, bar, children, onPress }: Props): ReactNode {
   const { isPhone } = useLayout();
   const insets = useSafeAreaInsets();
   const userLocation = useUserLocation();
-  const [mapViewport] = useWorkspacePreference<Region>('mapViewport');
+  const [mapViewport] = useStoredViewport();
   const [map, attachMap] = useState<MapHandle | null>(null);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
 

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '@/components/ui/createStyles';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,43 +10,50 @@ import { useI18n } from '@/context/I18nContext';
 import { useLayout } from '@/hooks/useLayout';
 
 export const ROUTE_PANEL_PADDING = 16;
-const PHONE_MAP_HEIGHTS = { small: '32%', large: '68%' } as const;
+
+const STACKED_MAP_HEIGHTS = { phone: '32%', tablet: '42%', expanded: '68%' } as const;
 
 interface Props {
   /** A phone may omit it, which gives the panel the whole screen. */
   map: ReactNode;
   /** Floats over the top left corner of the map. */
   mapControl?: ReactNode;
-  phoneMapSize?: keyof typeof PHONE_MAP_HEIGHTS;
+  /** Expands a map that is above the panel, and hides the button that resizes it. */
+  needsExpandedMap?: boolean;
   children: ReactNode;
 }
 
-/** A panel beside a map on a tablet, and below it on a phone. */
-export function RouteMapLayout({
-  map,
-  mapControl,
-  phoneMapSize = 'small',
-  children,
-}: Props): ReactNode {
+/** A panel beside a map, or below it in a narrow portrait window. */
+export function RouteMapLayout({ map, mapControl, needsExpandedMap, children }: Props): ReactNode {
   const { t } = useI18n();
-  const { isPhone } = useLayout();
+  const { isPhone, hasInspectorColumn } = useLayout();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isStacked = isPhone || (!hasInspectorColumn && height > width);
+  const defaultSize = isPhone ? 'phone' : 'tablet';
+  const mapHeight = STACKED_MAP_HEIGHTS[isExpanded || needsExpandedMap ? 'expanded' : defaultSize];
   const phoneInsets = { paddingTop: map ? 0 : insets.top, paddingBottom: insets.bottom };
-  const phoneMapStyle = { height: PHONE_MAP_HEIGHTS[isExpanded ? 'large' : phoneMapSize] };
-
   return (
-    <View style={isPhone ? styles.phone : styles.tablet}>
-      <Column style={isPhone ? [styles.phonePanel, phoneInsets] : styles.tabletPanel}>
+    <View style={[isStacked ? styles.stacked : styles.sideBySide, !isPhone && styles.tablet]}>
+      <Column
+        style={[
+          styles.panel,
+          isStacked ? styles.fill : styles.sidePanel,
+          isPhone ? phoneInsets : styles.tabletPanel,
+        ]}
+      >
         {children}
       </Column>
       {map && (
-        <View style={isPhone ? phoneMapStyle : styles.tabletMap}>
+        <View
+          style={[isStacked ? { height: mapHeight } : styles.fill, !isPhone && styles.tabletMap]}
+        >
           {map}
           <Row justify="space-between" style={[styles.controls, { top: isPhone ? insets.top : 0 }]}>
             <View>{mapControl}</View>
-            {isPhone && phoneMapSize !== 'large' && (
+            {isStacked && !needsExpandedMap && (
               <IconButton
                 icon={isExpanded ? 'contract-outline' : 'expand-outline'}
                 label={t(isExpanded ? 'routes.editor.collapseMap' : 'routes.editor.expandMap')}
@@ -63,20 +70,14 @@ export function RouteMapLayout({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tablet: { flex: 1, flexDirection: 'row', gap: SHELL_GAP },
-  tabletPanel: {
-    width: '50%',
-    minWidth: 392,
-    maxWidth: 420,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: RADIUS.panel,
-    backgroundColor: colors.surface,
-  },
-  tabletMap: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.panel },
-  phone: { flex: 1, flexDirection: 'column-reverse' },
-  phonePanel: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  sideBySide: { flex: 1, flexDirection: 'row' },
+  stacked: { flex: 1, flexDirection: 'column-reverse' },
+  fill: { flex: 1 },
+  panel: { overflow: 'hidden', backgroundColor: colors.surface },
+  sidePanel: { width: '50%', minWidth: 392, maxWidth: 420 },
+  tablet: { gap: SHELL_GAP },
+  tabletPanel: { borderWidth: 1, borderColor: colors.border, borderRadius: RADIUS.panel },
+  tabletMap: { overflow: 'hidden', borderRadius: RADIUS.panel },
   controls: {
     position: 'absolute',
     left: 0,

@@ -1,27 +1,15 @@
 import type { ReactNode } from 'react';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { useI18n } from '@/context/I18nContext';
-import { useRouteNavigation } from '@/hooks/useRouteNavigation';
-import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
-import { useRouteDraft } from '@/hooks/useRoutes';
+import { useTargetStop } from '@/hooks/useTargetRoute';
 
-/** Adds a contact to the route draft, or opens the draft if the contact is in it. */
+/** Adds a contact to the target route, or opens that route if the contact is in it. */
 export function RouteTile({ contactId }: { contactId: string }): ReactNode {
   const { t } = useI18n();
-  const draft = useRouteDraft().data;
-  const addToRouteDraft = useAddToRouteDraft();
-  const { openRoute } = useRouteNavigation();
-  return draft?.stops.some((stop) => stop.contactId === contactId) ? (
-    <ActionTile
-      label={t('routes.tile.added')}
-      icon="checkmark-circle"
-      onPress={() => openRoute(draft.id)}
-    />
+  const { stop, addStop, openTargetRoute } = useTargetStop(contactId);
+  return stop ? (
+    <ActionTile label={t('routes.tile.added')} icon="checkmark-circle" onPress={openTargetRoute} />
   ) : (
-    <ActionTile
-      label={t('routes.tile.add')}
-      icon="add-circle-outline"
-      onPress={() => addToRouteDraft([contactId])}
-    />
+    <ActionTile label={t('routes.tile.add')} icon="add-circle-outline" onPress={addStop} />
   );
 }

@@ -50,6 +50,6 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: 84,
     padding: 10,
     borderRadius: RADIUS.input,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surfaceVariant,
   },
 }));

@@ -8,6 +8,8 @@ import { useI18n } from '@/context/I18nContext';
 import { joinNonEmpty } from '@/domain/text';
 import type { SectionName } from '@/domain/today/agenda';
 import { useLayout } from '@/hooks/useLayout';
+import { useRouteNavigation } from '@/hooks/useRouteNavigation';
+import { useToday } from '@/hooks/useToday';
 import type { Agenda } from '@/services/database/repositories/agenda';
 import { AgendaDealCard } from './AgendaDealCard';
 import { type AgendaRow, buildAgendaRows } from './agendaRows';
@@ -32,6 +34,12 @@ export function AgendaList({
 }: Props): ReactNode {
   const { t, formatNumber } = useI18n();
   const { gutter } = useLayout();
+  const today = useToday();
+  const { openWeek } = useRouteNavigation();
+  const planWeekAction = {
+    label: t('visits.planner.title'),
+    onPress: () => openWeek(today, { opensPlanner: true }),
+  };
 
   function renderRow(row: AgendaRow): ReactNode {
     switch (row.kind) {
@@ -40,6 +48,7 @@ export function AgendaList({
           <SectionHeader
             title={joinNonEmpty([t(`today.sections.${row.section}`), formatNumber(row.totalCount)])}
             color={row.section === 'overdue' ? 'error' : 'textMuted'}
+            action={row.section === 'dueVisits' ? planWeekAction : undefined}
           />
         );
       case 'followUp':

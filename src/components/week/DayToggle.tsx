@@ -51,7 +51,7 @@ export function DayToggle({ date, isChecked, hasDot, disabled, onPress }: Props)
       <Text
         variant="title"
         maxFontSizeMultiplier={1.2}
-        style={[{ color: tint.text }, !isChecked && styles.hidden]}
+        style={[{ color: tint.text }, !isChecked && styles.unchecked]}
       >
         {formatNumber(parseLocalDate(date).getDate())}
       </Text>
@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   },
   withDot: { minHeight: 64 },
   disabled: { opacity: 0.45 },
-  hidden: { textDecorationLine: 'line-through' },
+  unchecked: { textDecorationLine: 'line-through' },
 });

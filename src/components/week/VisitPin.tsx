@@ -11,22 +11,23 @@ interface Props {
   coordinates: Coordinates | null;
   date: LocalDate | null;
   label: string;
+  isFaded?: boolean;
   onPress: () => void;
 }
 
 /** A visit that is not a stop, in its weekday's color, or gray without a date. */
-export function VisitPin({ coordinates, date, label, onPress }: Props): ReactNode {
+export function VisitPin({ coordinates, date, label, isFaded, onPress }: Props): ReactNode {
   const { Marker } = useAdapters().map;
   return (
     coordinates && (
       <Marker
-        key={date}
+        key={`${date},${isFaded}`}
         coordinates={coordinates}
         label={label}
         anchor={PIN_ANCHOR}
         onPress={onPress}
       >
-        <SmallPin color={date ? getWeekdayColor(date) : NO_DEAL_COLOR} />
+        <SmallPin color={date ? getWeekdayColor(date) : NO_DEAL_COLOR} isFaded={isFaded} />
       </Marker>
     )
   );

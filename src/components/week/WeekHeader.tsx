@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { RoutePanelHeader } from '@/components/routes/RoutePanelHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { useI18n } from '@/context/I18nContext';
-import { addLocalDays, type LocalDate } from '@/domain/dates';
-import { DAYS_PER_WEEK } from '@/domain/week/week';
+import type { LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useToday';
 import { useWeekStart } from '@/hooks/useWeek';
+import { WeekStepButtons } from './WeekStepButtons';
 import { describeWeek } from './weekText';
 
 interface Props {
@@ -32,16 +32,7 @@ export function WeekHeader({ firstDate, onChange }: Props): ReactNode {
               onPress={() => onChange(currentWeekStart)}
             />
           )}
-          <IconButton
-            icon="chevron-back"
-            label={t('routes.week.previous')}
-            onPress={() => onChange(addLocalDays(firstDate, -DAYS_PER_WEEK))}
-          />
-          <IconButton
-            icon="chevron-forward"
-            label={t('routes.week.next')}
-            onPress={() => onChange(addLocalDays(firstDate, DAYS_PER_WEEK))}
-          />
+          <WeekStepButtons firstDate={firstDate} onChange={onChange} />
         </>
       }
     />

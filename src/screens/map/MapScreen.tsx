@@ -34,6 +34,7 @@ export function MapScreen(): ReactNode {
   const [barHeight, setBarHeight] = useState(0);
 
   const barSpace = barHeight > 0 && !isCovered ? barHeight + OVERLAY_MARGIN : 0;
+  const hasLegend = records.length > 0 && !(isPhone && barHeight > 0);
   const aboveBar = { ...insets, bottom: insets.bottom + barSpace };
   // On a phone the action bar spans the map's width, so the provider's logo moves above it.
   const padding = { ...(isPhone ? aboveBar : insets), top: insets.top + SEARCH_BAR_HEIGHT };
@@ -45,9 +46,12 @@ export function MapScreen(): ReactNode {
         <>
           <Row align="flex-end" gap={12} style={[styles.layer, aboveBar]}>
             <Row fill style={overlayStyles.passThrough}>
-              {records.length > 0 && <StageLegend />}
+              {hasLegend && <StageLegend />}
             </Row>
-            <MapControls hasPins={records.length > 0} />
+            <MapControls
+              hasPins={records.length > 0}
+              onShowAllPins={() => camera.fitPoints(records)}
+            />
           </Row>
           <Column justify="center" style={[styles.layer, aboveBar]}>
             <MapMessage query={pinQuery} />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { NearbyCard } from '@/components/map/NearbyCard';
 import { NearbyOptions } from '@/components/map/NearbyOptions';
+import { TargetRouteChip } from '@/components/routes/TargetRouteChip';
+import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Panel, PANEL_PADDING, PanelBody } from '@/components/ui/Panel';
@@ -32,19 +34,26 @@ export function NearbyPanel({ contactId, contact }: Props): ReactNode {
     <Panel
       title={t('map.nearby.title')}
       subtitle={count === undefined ? t('common.loading') : t(countKey, { count })}
+      headerActions={<TargetRouteChip />}
     >
       <NearbyOptions area={area} />
       <PagedList
         query={contactList}
         contentStyle={{ paddingHorizontal: PANEL_PADDING }}
-        emptyState={<NobodyNearby area={area} isFiltered={isFiltered} />}
+        emptyState={<NearbyEmptyState area={area} isFiltered={isFiltered} />}
         renderItem={(item) => <NearbyCard contact={item} center={center} />}
       />
     </Panel>
   );
 }
 
-function NobodyNearby({ area, isFiltered }: { area: NearbyArea; isFiltered: boolean }): ReactNode {
+function NearbyEmptyState({
+  area,
+  isFiltered,
+}: {
+  area: NearbyArea;
+  isFiltered: boolean;
+}): ReactNode {
   const { t, formatDistance } = useI18n();
   const setMapState = useSetMapState();
   const [widenAction] = area.radiusOptions
@@ -57,6 +66,14 @@ function NobodyNearby({ area, isFiltered }: { area: NearbyArea; isFiltered: bool
     label: t('map.filters.clear'),
     onPress: () => setMapState({ filter: EMPTY_FILTER }),
   };
+  const locateAction: Action | undefined =
+    area.origin === 'mapCenter'
+      ? {
+          label: t('map.nearby.user'),
+          icon: 'locate-outline',
+          onPress: () => area.selectOrigin('user'),
+        }
+      : undefined;
   return (
     <PanelBody>
       <EmptyState
@@ -64,7 +81,7 @@ function NobodyNearby({ area, isFiltered }: { area: NearbyArea; isFiltered: bool
         tone="neutral"
         title={t('map.nearby.empty')}
         action={widenAction}
-        secondaryAction={isFiltered ? clearAction : undefined}
+        secondaryAction={isFiltered ? clearAction : locateAction}
       />
     </PanelBody>
   );

@@ -1,4 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { updateStop } from '@/domain/routes/stopEdits';
+import { listRecords } from '@/services/database/recordReads';
+import { updateRoute } from '@/services/database/repositories/routes';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { members } from '@/services/database/schema/workspaces';
 import { renderApp } from '@dev/testing/renderApp';
@@ -10,10 +13,13 @@ beforeEach(() => {
 });
 
 async function openRouteOffline(fields) {
-  await renderApp({ seedRecords: (store) => addRoute(store, [9, 1], fields) });
+  const store = await renderApp({
+    seedRecords: (seedStore) => addRoute(seedStore, [9, 1], fields),
+  });
   fireEvent.press(screen.getByRole('tab', { name: 'Routes' }));
   fireEvent.press(await screen.findByText('2 stops'));
   await screen.findByText(/^Route unavailable offline/);
+  return store;
 }
 
 test('offline, an arranged order is kept and drawn with straight lines', async () => {
@@ -49,4 +55,25 @@ test('a teammate’s route is read-only', async () => {
 
   await screen.findByText('Only Luis Ortega can change this route.');
   expect(screen.queryByRole('button', { name: /Optimize order|Start route|Add stop/ })).toBeNull();
+});
+
+test('undoing a skip keeps a later change to another stop', async () => {
+  const store = await openRouteOffline({ startedAt: new Date().toISOString() });
+  fireEvent.press(screen.getByRole('button', { name: 'Route actions' }));
+  fireEvent.press(await screen.findByText('Skip this stop'));
+  const undoButton = await screen.findByText('Undo');
+  const [{ id, stops }] = await listRecords(store, 'route');
+  await act(() =>
+    updateRoute(store, {
+      id,
+      edit: (plan) => updateStop(plan, stops[1].contactId, { dwellMinutes: 90 }),
+    }),
+  );
+
+  fireEvent.press(undoButton);
+
+  await screen.findByText(/^Next stop · 1 of 2/);
+  expect(await listRecords(store, 'route')).toMatchObject([
+    { stops: [{ status: 'pending' }, { dwellMinutes: 90 }] },
+  ]);
 });

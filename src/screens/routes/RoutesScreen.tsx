@@ -47,7 +47,7 @@ export function RoutesScreen(): ReactNode {
         icon="navigate-outline"
         title={t('routes.list.emptyTitle')}
         message={t('routes.list.emptyMessage')}
-        action={{
+        secondaryAction={{
           label: t('routes.list.openMap'),
           icon: 'map-outline',
           onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),

@@ -10,18 +10,24 @@ export function WeekScreen({
   route,
   navigation,
 }: NativeStackScreenProps<AppParamList, 'Week'>): ReactNode {
-  const [isPlanning, setIsPlanning] = useState(route.params.opensPlanner ?? false);
+  const [isOverviewCovered, setIsOverviewCovered] = useState(false);
   const weekProps = {
     firstDate: useWeekStart(route.params.date),
     onChangeWeek: (date: LocalDate) => navigation.setParams({ date }),
   };
-  return isPlanning ? (
-    <WeekPlanner {...weekProps} onClose={() => setIsPlanning(false)} />
+
+  function showOverview(): void {
+    setIsOverviewCovered(false);
+    navigation.setParams({ opensPlanner: false });
+  }
+
+  return route.params.opensPlanner || isOverviewCovered ? (
+    <WeekPlanner {...weekProps} coversOverview={isOverviewCovered} onShowOverview={showOverview} />
   ) : (
     <WeekOverview
       {...weekProps}
       coversEditor={navigation.getState().routes.at(-2)?.name === 'RouteEditor'}
-      onPlanWeek={() => setIsPlanning(true)}
+      onPlanWeek={() => setIsOverviewCovered(true)}
     />
   );
 }

@@ -24,7 +24,7 @@ export function CandidatePin({ record, isSelected, onPress }: Props): ReactNode 
       anchor={PIN_ANCHOR}
       onPress={onPress}
     >
-      {isSelected ? <PinShape color={color} /> : <SmallPin color={color} opacity={0.55} />}
+      {isSelected ? <PinShape color={color} /> : <SmallPin color={color} isFaded />}
     </Marker>
   );
 }

@@ -67,7 +67,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
 
   function optimizeOrder(): void {
     if (isOnline && !getStartCoordinates(plan)) {
-      startPicker.openPicker(optimization.mutate);
+      startPicker.openPicker(() => optimization.mutate());
     } else {
       optimization.mutate();
     }
@@ -78,7 +78,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
     <RouteMapLayout
       map={<EditorMap plan={plan} startPicker={startPicker} onPressStop={openStop} />}
       mapControl={<RouteViewTabs value="day" onSwitch={() => openWeek(plan.date)} />}
-      phoneMapSize={startPicker.step === 'map' ? 'large' : 'small'}
+      needsExpandedMap={startPicker.step === 'map'}
     >
       <EditorHeader plan={plan} schedule={schedule} />
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.body}>

@@ -1,3 +1,4 @@
+import { useStopRemoval } from '@/hooks/useStopRemoval';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -6,10 +7,9 @@ import { showErrorToast } from '@/components/ui/toast';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
-import { removeStops, updateStop } from '@/domain/routes/stopEdits';
+import { updateStop } from '@/domain/routes/stopEdits';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useUpdateRoute } from '@/hooks/useRoutes';
-import { useUndoableRouteEdit } from '@/hooks/useUndoableRouteEdit';
 
 interface Props {
   plan: RoutePlan;
@@ -23,29 +23,26 @@ export function StopActions({ plan, stop, onClose }: Props): ReactNode {
   const inspector = useInspector();
   const driving = useRouteDriving(plan);
   const routeUpdate = useUpdateRoute(plan.id);
-  const applyUndoableEdit = useUndoableRouteEdit(plan);
-  const { contactId, name } = stop;
+  const stopRemoval = useStopRemoval();
+  const { contactId } = stop;
   const isPending = stop.status === 'pending';
-  const isAhead = isPending && plan.startedAt !== null;
+  const canCheckIn = isPending && plan.startedAt !== null;
 
   function removeStop(): void {
     if (plan.stops.length === 1) {
       showErrorToast(t('routes.stop.lastStop'));
     } else {
-      applyUndoableEdit({
-        changes: removeStops(plan, [contactId]),
-        message: t('routes.stop.removed', { name }),
-      });
+      stopRemoval.mutate({ plan, stop });
     }
   }
 
   const items = compact<MenuItem | false>([
-    isAhead && {
+    canCheckIn && {
       label: t('routes.driving.checkIn'),
       icon: 'checkmark',
       onPress: () => driving.checkIn(stop),
     },
-    isAhead && {
+    canCheckIn && {
       label: t('routes.driving.skip'),
       icon: 'play-skip-forward-outline',
       onPress: () => driving.skipStop(stop),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { StartPointSheets } from '@/components/routes/editor/StartPointSheets';
 import { ROUTE_PANEL_PADDING, RouteMapLayout } from '@/components/routes/RouteMapLayout';
 import { RoutePanelFooter } from '@/components/routes/RoutePanelFooter';
@@ -10,7 +11,7 @@ import { MetricCard } from '@/components/ui/MetricCard';
 import { Column, Row } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
 import { addLocalDays, type LocalDate } from '@/domain/dates';
-import type { StartFields } from '@/domain/routes/route';
+import type { StartFields, StartPoint } from '@/domain/routes/route';
 import { getStartCoordinates } from '@/domain/routes/routePlan';
 import type { WeekProposal } from '@/domain/week/proposal';
 import { DAYS_PER_WEEK } from '@/domain/week/week';
@@ -18,10 +19,11 @@ import { listScheduledVisits, listWeekVisits } from '@/domain/week/weekRequest';
 import { hasValidHours, listWorkingDays } from '@/domain/week/workingDays';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStartPointPicker } from '@/hooks/useStartPointPicker';
-import { useCurrentMinute } from '@/hooks/useToday';
+import { useCurrentMinute, useToday } from '@/hooks/useToday';
 import { useProposeWeek } from '@/hooks/useWeekProposal';
 import { type PlannerRecords, usePlannerSettings } from '@/hooks/useWeekSetup';
 import { translateError } from '@/i18n/errorMessages';
+import { WeekStepButtons } from '../WeekStepButtons';
 import { describeWeek } from '../weekText';
 import { PlannerFields } from './PlannerFields';
 import { SetupMap } from './SetupMap';
@@ -40,6 +42,7 @@ export function PlannerSetup({ firstDate, records, start, ...props }: Props): Re
   const i18n = useI18n();
   const { t, formatNumber } = i18n;
   const isOnline = useIsOnline();
+  const today = useToday();
   const proposeWeek = useProposeWeek();
   const [settings] = usePlannerSettings();
   const days = listWorkingDays(firstDate, settings, new Date(useCurrentMinute()));
@@ -56,32 +59,43 @@ export function PlannerSetup({ firstDate, records, start, ...props }: Props): Re
     },
   });
 
-  function requestProposal(): void {
-    if (!startCoordinates) {
-      startPicker.openPicker();
-      return;
-    }
-    const { startLabel: label, returnToStart } = start;
+  // The picker calls this in a later render, in which `returnToStart` may have changed.
+  const proposeFromStart = useLatestCallback((startPoint: StartPoint) =>
     proposeWeek.mutate(
-      { ...week, start: { ...startCoordinates, label }, returnToStart },
+      { ...week, start: startPoint, returnToStart: start.returnToStart },
       { onSuccess: (proposal) => props.onProposed(proposal) },
-    );
+    ),
+  );
+
+  function requestProposal(): void {
+    if (startCoordinates) {
+      proposeFromStart({ ...startCoordinates, label: start.startLabel });
+    } else {
+      startPicker.openPicker(proposeFromStart);
+    }
+  }
+
+  function changeWeek(nextFirstDate: LocalDate): void {
+    // Drops a pending request, whose proposal would be for `firstDate`.
+    proposeWeek.reset();
+    props.onChangeWeek(nextFirstDate);
   }
 
   return (
     <RouteMapLayout
       map={<SetupMap visits={visits} start={startCoordinates} startPicker={startPicker} />}
-      phoneMapSize={startPicker.step === 'map' ? 'large' : 'small'}
+      needsExpandedMap={startPicker.step === 'map'}
     >
       <RoutePanelHeader
         title={t('visits.planner.title')}
         subtitle={describeWeek(firstDate, i18n)}
+        actions={<WeekStepButtons firstDate={firstDate} minDate={today} onChange={changeWeek} />}
       />
       <ScrollView contentContainerStyle={styles.body}>
         <SetupNotice
           isWeekOver={days.length === 0 && hasValidHours(settings)}
           isNothingDue={records.dueContacts.totalCount === 0}
-          onPlanNextWeek={() => props.onChangeWeek(addLocalDays(firstDate, DAYS_PER_WEEK))}
+          onPlanNextWeek={() => changeWeek(addLocalDays(firstDate, DAYS_PER_WEEK))}
         />
         <Row align="stretch">
           <MetricCard

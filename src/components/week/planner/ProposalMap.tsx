@@ -31,6 +31,7 @@ export function ProposalMap({
           key={index}
           coordinates={visit.stop.coordinates}
           date={null}
+          isFaded={plans.length > 0}
           label={t('visits.unplanned.marker', { name: visit.stop.name })}
           onPress={() => onPressVisit(visit)}
         />

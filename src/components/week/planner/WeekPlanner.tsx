@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { RouteMap } from '@/components/routes/RouteMap';
 import { RouteMapLayout } from '@/components/routes/RouteMapLayout';
@@ -17,45 +17,63 @@ import { ProposalReview } from './ProposalReview';
 
 interface Props {
   firstDate: LocalDate;
+  /** True if going back returns to Week view instead of the previous screen. */
+  coversOverview: boolean;
   onChangeWeek: (firstDate: LocalDate) => void;
-  onClose: () => void;
+  onShowOverview: () => void;
 }
 
 /** Plan my week: the settings, and then the proposal, which exists only in this state. */
-export function WeekPlanner({ firstDate, onChangeWeek, onClose }: Props): ReactNode {
+export function WeekPlanner({
+  firstDate,
+  coversOverview,
+  onChangeWeek,
+  onShowOverview,
+}: Props): ReactNode {
   const { t } = useI18n();
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const { data: records, error, refetch } = usePlannerRecords(firstDate);
   const [startChanges, setStartChanges] = useState<Partial<StartFields>>({});
   const [proposal, setProposal] = useState<WeekProposal | null>(null);
+  const [editedProposal, setEditedProposal] = useState<WeekProposal | null>(null);
 
-  usePreventRemove(true, async ({ data: { action } }) => {
-    if (proposal && !(await confirmDiscard())) {
-      return;
-    }
-    if (isBackAction(action)) {
-      onClose();
-    } else {
-      navigation.dispatch(action);
-    }
-  });
+  function discardProposal(): void {
+    setProposal(null);
+    setEditedProposal(null);
+  }
 
   async function returnToSettings(): Promise<void> {
-    if (await confirmDiscard()) {
-      setProposal(null);
+    if (!editedProposal || (await confirmDiscard())) {
+      discardProposal();
     }
   }
+
+  async function leaveScreen(action: NavigationAction): Promise<void> {
+    if (!proposal || (await confirmDiscard())) {
+      navigation.dispatch(action);
+    }
+  }
+
+  usePreventRemove(proposal !== null || coversOverview, ({ data: { action } }) => {
+    if (!isBackAction(action)) {
+      void leaveScreen(action);
+    } else if (proposal) {
+      void returnToSettings();
+    } else {
+      onShowOverview();
+    }
+  });
 
   if (proposal) {
     return (
       <ProposalReview
         firstDate={firstDate}
-        proposal={proposal}
-        onChange={setProposal}
+        proposal={editedProposal ?? proposal}
+        onChange={setEditedProposal}
         onAdjust={returnToSettings}
-        onOutdated={() => setProposal(null)}
-        onSaved={onClose}
+        onOutdated={discardProposal}
+        onSaved={onShowOverview}
       />
     );
   }

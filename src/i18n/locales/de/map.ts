@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: 'Deals',
     noDeals: 'Keine offenen Deals auf der Karte',
     showContacts: 'Kontakte anzeigen',
+    showAllPins: 'Alle Pins zeigen',
   },
   legend: { title: 'Pin-Farben', noDeal: 'Kein Deal' },
   nearby: {
@@ -33,7 +34,7 @@ export const map: Catalog['map'] = {
     empty: 'Keine Kontakte in dieser Gegend',
     widen: 'Im Umkreis von %{distance} suchen',
     addToRoute: '%{name} zur Route hinzufügen',
-    onRoute: '%{name} ist auf der Route',
+    removeFromRoute: '%{name} aus der Route entfernen',
   },
   lasso: {
     start: 'Lasso',

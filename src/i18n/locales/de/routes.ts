@@ -158,6 +158,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'Einchecken',
     skip: 'Stopp überspringen',
     skipped: '%{name} übersprungen',
+    findNearby: 'In der Nähe suchen',
     finish: 'Route beenden',
     finished: 'Route beendet',
     nextStop: 'Nächster Stopp',

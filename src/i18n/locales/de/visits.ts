@@ -25,7 +25,7 @@ export const visits: Catalog['visits'] = {
     onDate: 'Fällig: %{date}',
     overdue: { one: '%{count} Tag überfällig', other: '%{count} Tage überfällig' },
     addToRoute: '%{name} zur Route hinzufügen',
-    inRoute: '%{name} ist im Routenentwurf',
+    inRoute: '%{name} ist auf der Route',
   },
   alongTheWay: {
     title: 'Auf dem Weg',

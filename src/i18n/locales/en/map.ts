@@ -17,6 +17,7 @@ export const map = {
     deals: 'Deals',
     noDeals: 'No open deals on the map',
     showContacts: 'Show contacts',
+    showAllPins: 'Show all pins',
   },
   legend: { title: 'Pin colors', noDeal: 'No deal' },
   nearby: {
@@ -31,7 +32,7 @@ export const map = {
     empty: 'No contacts in this area',
     widen: 'Search within %{distance}',
     addToRoute: 'Add %{name} to the route',
-    onRoute: '%{name} is on the route',
+    removeFromRoute: 'Remove %{name} from the route',
   },
   lasso: {
     start: 'Lasso',

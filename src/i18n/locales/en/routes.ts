@@ -150,6 +150,7 @@ export const routes = {
     checkIn: 'Check in',
     skip: 'Skip this stop',
     skipped: '%{name} skipped',
+    findNearby: 'Find someone nearby',
     finish: 'Finish route',
     finished: 'Route done',
     nextStop: 'Next stop',

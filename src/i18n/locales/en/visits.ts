@@ -23,7 +23,7 @@ export const visits = {
     onDate: 'Due: %{date}',
     overdue: { one: '%{count} day overdue', other: '%{count} days overdue' },
     addToRoute: 'Add %{name} to the route',
-    inRoute: '%{name} is in the route draft',
+    inRoute: '%{name} is on the route',
   },
   alongTheWay: {
     title: 'Along the way',

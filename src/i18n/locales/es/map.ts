@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: 'Oportunidades',
     noDeals: 'No hay oportunidades abiertas en el mapa',
     showContacts: 'Ver contactos',
+    showAllPins: 'Mostrar todos los marcadores',
   },
   legend: { title: 'Colores de los marcadores', noDeal: 'Sin oportunidad' },
   nearby: {
@@ -33,7 +34,7 @@ export const map: Catalog['map'] = {
     empty: 'No hay contactos en esta zona',
     widen: 'Buscar en un radio de %{distance}',
     addToRoute: 'Añadir a %{name} a la ruta',
-    onRoute: '%{name} está en la ruta',
+    removeFromRoute: 'Quitar a %{name} de la ruta',
   },
   lasso: {
     start: 'Lazo',

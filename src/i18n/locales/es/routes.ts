@@ -162,6 +162,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'He llegado',
     skip: 'Omitir esta parada',
     skipped: 'Parada omitida: %{name}',
+    findNearby: 'Buscar a alguien cerca',
     finish: 'Terminar ruta',
     finished: 'Ruta terminada',
     nextStop: 'Próxima parada',

@@ -25,7 +25,7 @@ export const visits: Catalog['visits'] = {
     onDate: 'Vence: %{date}',
     overdue: { one: '%{count} día de retraso', other: '%{count} días de retraso' },
     addToRoute: 'Añadir a %{name} a la ruta',
-    inRoute: '%{name} está en el borrador de ruta',
+    inRoute: '%{name} está en la ruta',
   },
   alongTheWay: {
     title: 'De camino',

@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: 'Affaires',
     noDeals: 'Aucune affaire en cours sur la carte',
     showContacts: 'Voir les contacts',
+    showAllPins: 'Voir tous les repères',
   },
   legend: { title: 'Couleurs des repères', noDeal: 'Sans affaire' },
   nearby: {
@@ -33,7 +34,7 @@ export const map: Catalog['map'] = {
     empty: 'Aucun contact dans cette zone',
     widen: 'Chercher dans un rayon de %{distance}',
     addToRoute: 'Ajouter %{name} à la tournée',
-    onRoute: '%{name} est dans la tournée',
+    removeFromRoute: 'Retirer %{name} de la tournée',
   },
   lasso: {
     start: 'Lasso',

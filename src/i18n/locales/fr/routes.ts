@@ -166,6 +166,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'Pointer',
     skip: 'Ignorer cet arrêt',
     skipped: 'Arrêt ignoré : %{name}',
+    findNearby: 'Chercher à proximité',
     finish: 'Terminer la tournée',
     finished: 'Tournée terminée',
     nextStop: 'Prochain arrêt',

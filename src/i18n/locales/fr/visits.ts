@@ -25,7 +25,7 @@ export const visits: Catalog['visits'] = {
     onDate: 'Échéance : %{date}',
     overdue: { one: '%{count} jour de retard', other: '%{count} jours de retard' },
     addToRoute: 'Ajouter %{name} à la tournée',
-    inRoute: '%{name} est dans le brouillon de tournée',
+    inRoute: '%{name} est dans la tournée',
   },
   alongTheWay: {
     title: 'Sur le trajet',

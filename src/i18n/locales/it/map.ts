@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: 'Trattative',
     noDeals: 'Nessuna trattativa aperta sulla mappa',
     showContacts: 'Mostra contatti',
+    showAllPins: 'Mostra tutti i segnaposto',
   },
   legend: { title: 'Colori dei segnaposto', noDeal: 'Nessuna trattativa' },
   nearby: {
@@ -33,7 +34,7 @@ export const map: Catalog['map'] = {
     empty: 'Nessun contatto in questa zona',
     widen: 'Cerca entro %{distance}',
     addToRoute: 'Aggiungi %{name} al percorso',
-    onRoute: '%{name} è nel percorso',
+    removeFromRoute: 'Rimuovi %{name} dal percorso',
   },
   lasso: {
     start: 'Lazo',

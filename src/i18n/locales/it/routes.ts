@@ -162,6 +162,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'Check-in',
     skip: 'Salta questa tappa',
     skipped: 'Tappa saltata: %{name}',
+    findNearby: 'Cerca nelle vicinanze',
     finish: 'Concludi percorso',
     finished: 'Percorso concluso',
     nextStop: 'Prossima tappa',

@@ -25,7 +25,7 @@ export const visits: Catalog['visits'] = {
     onDate: 'Scadenza: %{date}',
     overdue: { one: '%{count} giorno di ritardo', other: '%{count} giorni di ritardo' },
     addToRoute: 'Aggiungi %{name} al percorso',
-    inRoute: '%{name} è nella bozza di percorso',
+    inRoute: '%{name} è nel percorso',
   },
   alongTheWay: {
     title: 'Lungo la strada',

@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: '商談',
     noDeals: '地図上に進行中の商談はありません',
     showContacts: '連絡先を表示',
+    showAllPins: 'すべてのピンを表示',
   },
   legend: { title: 'ピンの色', noDeal: '商談なし' },
   nearby: {
@@ -30,7 +31,7 @@ export const map: Catalog['map'] = {
     empty: 'このエリアに連絡先はありません',
     widen: '%{distance}以内を検索',
     addToRoute: '%{name}をルートに追加',
-    onRoute: '%{name}はルートに追加済み',
+    removeFromRoute: '%{name}をルートから削除',
   },
   lasso: {
     start: '囲んで選択',

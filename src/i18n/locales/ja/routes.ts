@@ -141,6 +141,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'チェックイン',
     skip: 'この訪問先をスキップ',
     skipped: '%{name}をスキップしました',
+    findNearby: '周辺の連絡先を探す',
     finish: 'ルートを終了',
     finished: 'ルートを完了しました',
     nextStop: '次の訪問先',

@@ -22,7 +22,7 @@ export const visits: Catalog['visits'] = {
     onDate: '期限：%{date}',
     overdue: { other: '%{count}日超過' },
     addToRoute: '%{name}をルートに追加',
-    inRoute: '%{name}はルートの下書きに追加済み',
+    inRoute: '%{name}はルートに追加済み',
   },
   alongTheWay: {
     title: '立ち寄り候補',

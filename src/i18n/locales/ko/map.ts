@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: '거래',
     noDeals: '지도에 진행 중인 거래가 없습니다',
     showContacts: '연락처 보기',
+    showAllPins: '모든 핀 보기',
   },
   legend: { title: '핀 색상', noDeal: '거래 없음' },
   nearby: {
@@ -30,7 +31,7 @@ export const map: Catalog['map'] = {
     empty: '이 지역에 연락처가 없습니다',
     widen: '%{distance} 이내에서 검색',
     addToRoute: '경로에 %{name} 추가',
-    onRoute: '경로에 추가됨: %{name}',
+    removeFromRoute: '경로에서 %{name} 제거',
   },
   lasso: {
     start: '영역 선택',

@@ -139,6 +139,7 @@ export const routes: Catalog['routes'] = {
     checkIn: '체크인',
     skip: '이 방문지 건너뛰기',
     skipped: '건너뜀: %{name}',
+    findNearby: '주변 연락처 찾기',
     finish: '경로 종료',
     finished: '경로를 완료했습니다',
     nextStop: '다음 방문지',

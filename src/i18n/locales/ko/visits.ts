@@ -22,7 +22,7 @@ export const visits: Catalog['visits'] = {
     onDate: '기한: %{date}',
     overdue: { other: '%{count}일 지남' },
     addToRoute: '경로에 %{name} 추가',
-    inRoute: '경로 초안에 추가됨: %{name}',
+    inRoute: '경로에 추가됨: %{name}',
   },
   alongTheWay: {
     title: '가는 길에',

@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: 'Deals',
     noDeals: 'Geen open deals op de kaart',
     showContacts: 'Contacten tonen',
+    showAllPins: 'Alle pins tonen',
   },
   legend: { title: 'Pinkleuren', noDeal: 'Geen deal' },
   nearby: {
@@ -33,7 +34,7 @@ export const map: Catalog['map'] = {
     empty: 'Geen contacten in dit gebied',
     widen: 'Zoeken binnen %{distance}',
     addToRoute: '%{name} aan de route toevoegen',
-    onRoute: '%{name} staat in de route',
+    removeFromRoute: '%{name} uit de route verwijderen',
   },
   lasso: {
     start: 'Lasso',

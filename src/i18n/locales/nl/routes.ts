@@ -159,6 +159,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'Inchecken',
     skip: 'Stop overslaan',
     skipped: '%{name} overgeslagen',
+    findNearby: 'Iemand in de buurt zoeken',
     finish: 'Route afronden',
     finished: 'Route afgerond',
     nextStop: 'Volgende stop',

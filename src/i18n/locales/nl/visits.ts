@@ -25,7 +25,7 @@ export const visits: Catalog['visits'] = {
     onDate: 'Uiterlijk: %{date}',
     overdue: { one: '%{count} dag te laat', other: '%{count} dagen te laat' },
     addToRoute: '%{name} aan de route toevoegen',
-    inRoute: '%{name} staat in de conceptroute',
+    inRoute: '%{name} staat in de route',
   },
   alongTheWay: {
     title: 'Langs de route',

@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: 'Negócios',
     noDeals: 'Nenhum negócio aberto no mapa',
     showContacts: 'Ver contatos',
+    showAllPins: 'Mostrar todos os marcadores',
   },
   legend: { title: 'Cores dos marcadores', noDeal: 'Sem negócio' },
   nearby: {
@@ -33,7 +34,7 @@ export const map: Catalog['map'] = {
     empty: 'Nenhum contato nesta área',
     widen: 'Buscar em um raio de %{distance}',
     addToRoute: 'Adicionar %{name} à rota',
-    onRoute: '%{name} está na rota',
+    removeFromRoute: 'Remover %{name} da rota',
   },
   lasso: {
     start: 'Laço',

@@ -160,6 +160,7 @@ export const routes: Catalog['routes'] = {
     checkIn: 'Check-in',
     skip: 'Pular esta parada',
     skipped: 'Parada pulada: %{name}',
+    findNearby: 'Buscar alguém por perto',
     finish: 'Concluir rota',
     finished: 'Rota concluída',
     nextStop: 'Próxima parada',

@@ -25,7 +25,7 @@ export const visits: Catalog['visits'] = {
     onDate: 'Prazo: %{date}',
     overdue: { one: '%{count} dia de atraso', other: '%{count} dias de atraso' },
     addToRoute: 'Adicionar %{name} à rota',
-    inRoute: '%{name} está no rascunho de rota',
+    inRoute: '%{name} está na rota',
   },
   alongTheWay: {
     title: 'No caminho',

@@ -19,6 +19,7 @@ export const map: Catalog['map'] = {
     deals: '商机',
     noDeals: '地图上没有进行中的商机',
     showContacts: '显示联系人',
+    showAllPins: '显示所有图钉',
   },
   legend: { title: '图钉颜色', noDeal: '无商机' },
   nearby: {
@@ -30,7 +31,7 @@ export const map: Catalog['map'] = {
     empty: '此区域没有联系人',
     widen: '在 %{distance}内搜索',
     addToRoute: '将%{name}加入路线',
-    onRoute: '%{name}已在路线中',
+    removeFromRoute: '将%{name}从路线中移除',
   },
   lasso: {
     start: '圈选',

@@ -133,6 +133,7 @@ export const routes: Catalog['routes'] = {
     checkIn: '签到',
     skip: '跳过此站',
     skipped: '已跳过%{name}',
+    findNearby: '查找附近的联系人',
     finish: '结束路线',
     finished: '路线已完成',
     nextStop: '下一站',

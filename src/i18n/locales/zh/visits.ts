@@ -22,7 +22,7 @@ export const visits: Catalog['visits'] = {
     onDate: '到期：%{date}',
     overdue: { other: '已逾期 %{count} 天' },
     addToRoute: '将%{name}加入路线',
-    inRoute: '%{name}已在路线草稿中',
+    inRoute: '%{name}已在路线中',
   },
   alongTheWay: {
     title: '顺路拜访',
