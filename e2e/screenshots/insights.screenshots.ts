@@ -40,6 +40,7 @@ test('insights of a solo workspace', async ({ app, pipeline }) => {
   await app.saveScreenshot('insights-solo');
   await app.pressButton('Currency: USD');
   await app.selectMenuItem('EUR');
+  await pipeline.getGroup('Loss reasons').scrollIntoViewIfNeeded();
   await app.saveScreenshot('insights-no-results');
 });
 

@@ -19,10 +19,8 @@ test('map', async ({ app, page }) => {
   await app.saveScreenshot('map');
   await page.getByRole('searchbox').fill('san francisco');
   await app.saveScreenshot('map-search');
-  await app
-    .getButton(/San Francisco (Negotiation|Proposal|Qualified)/)
-    .first()
-    .click();
+  await page.getByRole('searchbox').fill('Camilla Schuppe');
+  await app.pressButton(/^Camilla Schuppe .* San Francisco/);
   await app.saveScreenshot('map-selection');
   await app.closeInspector();
   await app.pressButton(/^Unplaced/);

@@ -40,6 +40,8 @@ test('route editor and Week view', async ({ app, page, context }) => {
   await route.setAppointment(2, '12:30');
   await route.optimizeOrder();
   await app.saveScreenshot('route-editor');
+  await route.stops.last().scrollIntoViewIfNeeded();
+  await app.saveScreenshot('route-stops');
   await app.main.getByRole('tab', { name: 'Week view' }).click();
   await expect(route.distance).toContainText(/\d/);
   await app.saveScreenshot('week');
@@ -102,6 +104,8 @@ test('driving', async ({ app }) => {
   await route.selectDrivingAction('Finish route');
   await expect(route.drivingCard).toContainText('Route done');
   await app.saveScreenshot('route-done');
+  await app.pressButton('Back');
+  await app.saveScreenshot('today-route-done');
 });
 
 test('no routes', async ({ app }) => {

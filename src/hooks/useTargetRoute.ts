@@ -1,4 +1,3 @@
-import { useStopRemoval } from './useStopRemoval';
 import { getRoutePhase } from '@/domain/routes/driving';
 import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { hasRefusals } from '@/domain/routes/stopAddition';
@@ -9,6 +8,7 @@ import {
 import { useAdditionToast } from './useAdditionToast';
 import { useRouteNavigation } from './useRouteNavigation';
 import { useCurrentRoute, useRouteDraft } from './useRoutes';
+import { useStopRemoval } from './useStopRemoval';
 import { useStoreMutation } from './useStoreMutation';
 import { useToday } from './useToday';
 

@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 import { useInputStyles } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
-import { RADIUS } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 interface Props {
@@ -47,6 +47,7 @@ export function CommandInput({
           aria-label={label}
           value={value}
           maxLength={maxLength}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           placeholder={label}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}

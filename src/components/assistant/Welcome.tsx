@@ -17,7 +17,8 @@ export interface ExampleProps {
 
 export function Welcome({ examples, onSelectExample }: ExampleProps): ReactNode {
   const { t } = useI18n();
-  const { isPhone } = useLayout();
+  const { isPhone, hasLargeText } = useLayout();
+  const isList = isPhone || hasLargeText;
   return (
     <ScreenBody>
       <Column gap={20} style={styles.content}>
@@ -30,15 +31,15 @@ export function Welcome({ examples, onSelectExample }: ExampleProps): ReactNode 
             {t('assistant.welcome.message')}
           </Text>
         </Column>
-        <Row wrap gap={isPhone ? 8 : 12} align="stretch">
+        <Row wrap gap={isList ? 8 : 12} align="stretch">
           {examples.map(({ intent, text }) => (
             <Card
               key={intent}
-              style={isPhone ? styles.row : styles.tile}
+              style={isList ? styles.row : styles.tile}
               onPress={() => onSelectExample(text)}
             >
               <IconBadge icon={INTENT_ICONS[intent]} />
-              <Column gap={2} fill={isPhone}>
+              <Column gap={2} fill={isList}>
                 <Text variant="bodyStrong">{t(`assistant.suggestions.${intent}`)}</Text>
                 <Text variant="secondary" color="textMuted">
                   {text}

@@ -45,7 +45,7 @@ export function ValueRangeSheet({
           submitLabel={t('map.filters.value.apply')}
           onClose={onClose}
         >
-          <Row gap={12} align="flex-start">
+          <Row gap={12} align="flex-start" wrap>
             <FormTextField
               {...amountProps}
               name="min"

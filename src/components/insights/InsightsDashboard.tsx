@@ -1,7 +1,7 @@
-import { Column } from '@/components/ui/Stack';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChipRow } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Stack';
 import { useOwnerOptions } from '@/components/workspaces/OwnerField';
 import { useI18n } from '@/context/I18nContext';
 import { useWorkspace } from '@/context/WorkspaceContext';

@@ -26,7 +26,7 @@ interface Props {
 
 export const MapToolbar = memo(function MapToolbar({ resultCount, isCollapsed }: Props): ReactNode {
   const { t } = useI18n();
-  const { isPhone } = useLayout();
+  const { isPhone, hasLargeText } = useLayout();
   const inspector = useInspector();
   const setMapState = useSetMapState();
   const [search, setSearch] = useState('');
@@ -44,7 +44,7 @@ export const MapToolbar = memo(function MapToolbar({ resultCount, isCollapsed }:
         <Column fill style={!isPhone && styles.search}>
           <SearchField
             label={t('map.search')}
-            placeholder={t(hasFilterButton ? 'common.search' : 'map.search')}
+            placeholder={t(hasFilterButton || hasLargeText ? 'common.search' : 'map.search')}
             value={search}
             isFloating
             onChange={setSearch}

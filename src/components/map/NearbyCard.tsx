@@ -11,6 +11,7 @@ import { useInspector } from '@/context/InspectorContext';
 import { formatContactName, getSecondaryName } from '@/domain/contacts/names';
 import { calculateDistanceMeters, type Coordinates } from '@/domain/geo/coordinates';
 import { joinNonEmpty } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 import { useTargetStop } from '@/hooks/useTargetRoute';
 import type { NearbyContact } from '@/services/database/repositories/nearbyContacts';
 
@@ -24,6 +25,9 @@ export function NearbyCard({ contact, center }: Props): ReactNode {
   const inspector = useInspector();
   // A toast would cover the next rows on a phone, so the button itself confirms an addition.
   const { stop, addStop, removeStop } = useTargetStop(contact.id, { showsSuccessToast: false });
+  const { hasLargeText } = useLayout();
+  const maxLineCount = hasLargeText ? 2 : 1;
+  const stagePill = <StagePill stageId={contact.stageId} />;
   const name = formatContactName(contact);
   const distance = formatDistance(calculateDistanceMeters(center, contact));
   return (
@@ -34,14 +38,15 @@ export function NearbyCard({ contact, center }: Props): ReactNode {
       >
         <Row>
           <Column fill>
-            <Text variant="bodyStrong" numberOfLines={1}>
+            <Text variant="bodyStrong" numberOfLines={maxLineCount}>
               {name}
             </Text>
-            <Text variant="secondary" color="textMuted" numberOfLines={1}>
+            <Text variant="secondary" color="textMuted" numberOfLines={maxLineCount}>
               {joinNonEmpty([distance, getSecondaryName(contact)])}
             </Text>
+            {hasLargeText && <Row>{stagePill}</Row>}
           </Column>
-          <StagePill stageId={contact.stageId} />
+          {!hasLargeText && stagePill}
         </Row>
       </Touchable>
       <IconButton

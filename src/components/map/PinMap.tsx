@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useInspector } from '@/context/InspectorContext';
 import { useMapState, useSetMapState } from '@/context/MapStateContext';
@@ -14,6 +14,7 @@ import { useOpenRecord } from '@/hooks/useOpenRecord';
 import { useAddToRouteDraft } from '@/hooks/useRoutePlanning';
 import { useStages } from '@/hooks/useStages';
 import { useUserLocation } from '@/hooks/useUserLocation';
+import { useViewWidth } from '@/hooks/useViewWidth';
 import type { MapViewProps, MarkerDrag } from '@/services/device/map';
 import { AreaOutlines } from './AreaOutlines';
 import { ClusteredPinMap } from './ClusteredPinMap';
@@ -38,7 +39,7 @@ export function PinMap({ records, camera, padding }: Props): ReactNode {
   const lassoSelection = useMapState('lassoSelection');
   const setMapState = useSetMapState();
   const addToRouteDraft = useAddToRouteDraft();
-  const [mapWidth, setMapWidth] = useState(useWindowDimensions().width);
+  const [mapWidth, measureWidth] = useViewWidth();
   const { attachMap, viewport } = camera;
 
   const revealSelection = useEffectEvent(() => selection && camera.revealPoint(selection.record));
@@ -81,10 +82,7 @@ export function PinMap({ records, camera, padding }: Props): ReactNode {
   const pinProps = { stages, onPinPress, onPinDragEnd };
 
   return (
-    <View
-      style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent }) => setMapWidth(nativeEvent.layout.width)}
-    >
+    <View style={StyleSheet.absoluteFill} onLayout={measureWidth}>
       <ClusteredPinMap
         {...pinProps}
         ref={attachMap}

@@ -43,6 +43,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexShrink: 1,
     paddingHorizontal: 14,
     borderRadius: RADIUS.round,
-    backgroundColor: colors.navigation,
+    backgroundColor: colors.floatingBar,
   },
 }));

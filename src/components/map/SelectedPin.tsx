@@ -45,6 +45,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: RADIUS.button,
-    backgroundColor: colors.navigation,
+    backgroundColor: colors.floatingBar,
   },
 }));

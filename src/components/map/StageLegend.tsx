@@ -5,6 +5,7 @@ import { ColorDot } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { NO_DEAL_COLOR } from '@/constants/colors';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { useMapState } from '@/context/MapStateContext';
 import { useStages } from '@/hooks/useStages';
@@ -36,7 +37,12 @@ function LegendEntry({ label, color }: { label: string; color: string }): ReactN
   return (
     <Row role="listitem" gap={5} style={styles.entry}>
       <ColorDot color={color} />
-      <Text variant="caption" numberOfLines={1} shrink>
+      <Text
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        shrink
+      >
         {label}
       </Text>
     </Row>

@@ -57,7 +57,7 @@ export function PhotosField({ activityId }: { activityId: string | null }): Reac
         pendingCount={picker.pendingCount}
         onDelete={(photoId) => editChanges((changes) => removePhoto(changes, photoId))}
       />
-      <Row gap={6} align="stretch">
+      <Row gap={6} align="stretch" wrap>
         <Button
           {...buttonProps}
           label={t('photos.takePhoto')}

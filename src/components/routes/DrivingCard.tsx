@@ -54,7 +54,7 @@ export function DrivingCard({ plan, onPress }: Props): ReactNode {
       </Row>
       <RouteProgress stops={plan.stops} />
       {actions.length > 0 && (
-        <Row align="stretch">
+        <Row align="stretch" wrap>
           {actions.map((action, index) => (
             <Button
               key={action.label}

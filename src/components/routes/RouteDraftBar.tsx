@@ -1,8 +1,8 @@
-import { useLayout } from '@/hooks/useLayout';
 import type { ReactNode } from 'react';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useI18n } from '@/context/I18nContext';
 import { listStopNames } from '@/domain/routes/routePlan';
+import { useLayout } from '@/hooks/useLayout';
 import { useRouteDeletion } from '@/hooks/useRouteDeletion';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useRouteDraft } from '@/hooks/useRoutes';

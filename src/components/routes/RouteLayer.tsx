@@ -1,4 +1,3 @@
-import { findNextStop } from '@/domain/routes/driving';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '@/components/ui/createStyles';
@@ -8,6 +7,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useAdapters } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { Coordinates } from '@/domain/geo/coordinates';
+import { findNextStop } from '@/domain/routes/driving';
 import { getRouteLine } from '@/domain/routes/routePath';
 import {
   getStartCoordinates,

@@ -11,7 +11,12 @@ import { useLayout } from '@/hooks/useLayout';
 
 export const ROUTE_PANEL_PADDING = 16;
 
-const STACKED_MAP_HEIGHTS = { phone: '32%', tablet: '42%', expanded: '68%' } as const;
+const STACKED_MAP_HEIGHTS = {
+  largeText: '24%',
+  phone: '32%',
+  tablet: '42%',
+  expanded: '68%',
+} as const;
 
 interface Props {
   /** A phone may omit it, which gives the panel the whole screen. */
@@ -26,13 +31,14 @@ interface Props {
 /** A panel beside a map, or below it in a narrow portrait window. */
 export function RouteMapLayout({ map, mapControl, needsExpandedMap, children }: Props): ReactNode {
   const { t } = useI18n();
-  const { isPhone, hasInspectorColumn } = useLayout();
+  const { isPhone, hasInspectorColumn, hasLargeText } = useLayout();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const isStacked = isPhone || (!hasInspectorColumn && height > width);
-  const defaultSize = isPhone ? 'phone' : 'tablet';
+  const deviceSize = isPhone ? 'phone' : 'tablet';
+  const defaultSize = hasLargeText ? 'largeText' : deviceSize;
   const mapHeight = STACKED_MAP_HEIGHTS[isExpanded || needsExpandedMap ? 'expanded' : defaultSize];
   const phoneInsets = { paddingTop: map ? 0 : insets.top, paddingBottom: insets.bottom };
   return (

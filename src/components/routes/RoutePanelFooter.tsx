@@ -5,7 +5,7 @@ import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
 
 export function RoutePanelFooter({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row align="stretch" style={styles.footer}>
+    <Row align="stretch" wrap style={styles.footer}>
       {children}
     </Row>
   );

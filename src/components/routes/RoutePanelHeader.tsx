@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import { useI18n } from '@/context/I18nContext';
 import { ROUTE_PANEL_PADDING } from './RouteMapLayout';
 
@@ -34,13 +35,17 @@ export function RoutePanelHeader({
         <Text
           role="heading"
           variant={hasBackButton ? 'title' : 'largeTitle'}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
           <Row wrap style={styles.subtitle}>
-            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {subtitle}
             </Text>
             {badge}

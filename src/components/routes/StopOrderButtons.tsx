@@ -12,7 +12,7 @@ interface Props {
 export function StopOrderButtons({ index, stopCount, onMove }: Props): ReactNode {
   const { t } = useI18n();
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap>
       <Button
         label={t('routes.stop.moveUp')}
         icon="arrow-up"

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useI18n } from '@/context/I18nContext';
 import type { PlanFields, PlanStop } from '@/domain/routes/routePlan';
 import { getLateMinutes, getVisitStart, type Schedule } from '@/domain/routes/schedule';
+import { useLayout } from '@/hooks/useLayout';
 
 interface Props {
   plan: PlanFields;
@@ -18,9 +19,10 @@ export function StopTimes({ plan, stop, schedule }: Props): ReactNode {
   const { t, formatDuration, formatTime } = useI18n();
   const visitStart = getVisitStart(plan, schedule, stop);
   const lateMinutes = getLateMinutes(schedule, stop);
+  const { hasLargeText } = useLayout();
   const isLate = lateMinutes > 0;
   return (
-    <Column align="flex-end" style={styles.times}>
+    <Column align={hasLargeText ? 'flex-start' : 'flex-end'}>
       {visitStart && (
         <Row gap={4}>
           {stop.appointmentTime !== null && (
@@ -33,7 +35,11 @@ export function StopTimes({ plan, stop, schedule }: Props): ReactNode {
           </Text>
         </Row>
       )}
-      <Text variant="secondary" color={isLate ? 'warning' : 'textMuted'} align="right">
+      <Text
+        variant="secondary"
+        color={isLate ? 'warning' : 'textMuted'}
+        align={hasLargeText ? 'left' : 'right'}
+      >
         {isLate
           ? t('routes.stop.late', { duration: formatDuration(lateMinutes * 60) })
           : formatDuration(stop.dwellMinutes * 60)}
@@ -41,5 +47,3 @@ export function StopTimes({ plan, stop, schedule }: Props): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ times: { maxWidth: '40%' } });

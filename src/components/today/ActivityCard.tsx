@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -8,6 +8,7 @@ import { useInspectedId } from '@/context/InspectorContext';
 import { useWorkspaceStore } from '@/context/WorkspaceContext';
 import { type ActivitySummary, getLinkedRecord } from '@/domain/activities/activity';
 import { joinNonEmpty } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 import { useMemberName } from '@/hooks/useMembers';
 import { useOpenLinkedRecord } from '@/hooks/useOpenLinkedRecord';
 
@@ -24,6 +25,7 @@ export function ActivityCard({ activity, title, details, leading, trailing }: Pr
   const { userId } = useWorkspaceStore();
   const authorName = useMemberName(activity.authorId);
   const openLinkedRecord = useOpenLinkedRecord();
+  const { hasLargeText } = useLayout();
   const record = getLinkedRecord(activity);
   const inspectedId = useInspectedId(`${record.entity}Id`);
 
@@ -31,19 +33,20 @@ export function ActivityCard({ activity, title, details, leading, trailing }: Pr
     <Card isSelected={record.id === inspectedId} style={styles.card}>
       {leading}
       <Touchable onPress={() => openLinkedRecord(record)} style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={hasLargeText ? 3 : 2}>
           {title}
         </Text>
         <Text variant="secondary" color="textMuted" numberOfLines={3}>
           {joinNonEmpty([...details, activity.authorId === userId ? null : authorName])}
         </Text>
       </Touchable>
-      {trailing}
+      <View style={!hasLargeText && styles.trailingRow}>{trailing}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingHorizontal: 4 },
+  trailingRow: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, paddingVertical: 12, paddingHorizontal: 2, borderRadius: RADIUS.badge },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { NextStopCard } from '@/components/routes/NextStopCard';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,6 +7,7 @@ import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
 import type { AgendaFilter, SectionName } from '@/domain/today/agenda';
 import { useLayout } from '@/hooks/useLayout';
+import { useViewWidth } from '@/hooks/useViewWidth';
 import type { Agenda } from '@/services/database/repositories/agenda';
 import { AgendaList } from './AgendaList';
 import { DaySummaryCard } from './DaySummaryCard';
@@ -25,8 +26,8 @@ export function AgendaView({ filter, ...listProps }: Props): ReactNode {
   const { t } = useI18n();
   const { gutter } = useLayout();
   const inspector = useInspector();
-  const { width: windowWidth, height, fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(windowWidth);
+  const { height, fontScale } = useWindowDimensions();
+  const [width, measureWidth] = useViewWidth();
   const hasTwoColumns =
     width >= TWO_COLUMN_MIN_SIZE.width * fontScale &&
     height >= TWO_COLUMN_MIN_SIZE.height * fontScale;
@@ -45,10 +46,7 @@ export function AgendaView({ filter, ...listProps }: Props): ReactNode {
   );
 
   return (
-    <Column
-      fill
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <Column fill onLayout={measureWidth}>
       {hasTwoColumns && (
         <Row
           align="stretch"

@@ -9,6 +9,7 @@ import { type ActivitySummary, getNoteTitle, isPlanned } from '@/domain/activiti
 import { getDirectionsDestination } from '@/domain/contacts/links';
 import { formatCustomerName } from '@/domain/contacts/names';
 import { useExternalLinks } from '@/hooks/useExternalLinks';
+import { useLayout } from '@/hooks/useLayout';
 import { useCurrentMinute } from '@/hooks/useToday';
 import { ActivityCard } from './ActivityCard';
 import { ContactChannelButton } from './ContactChannelButton';
@@ -19,13 +20,19 @@ export function AppointmentCard({ appointment }: { appointment: ActivitySummary 
   const isUpcoming = isPlanned(appointment, useCurrentMinute());
   const { type, contact } = appointment;
   const name = formatCustomerName(contact);
+  const { hasLargeText } = useLayout();
+  const time = formatTime(new Date(appointment.at));
   const destination = type === 'call' ? null : getDirectionsDestination(contact);
 
   return (
     <ActivityCard
       activity={appointment}
       title={name}
-      details={[t(`activities.types.${type}`), getNoteTitle(appointment)]}
+      details={[
+        hasLargeText ? time : null,
+        t(`activities.types.${type}`),
+        getNoteTitle(appointment),
+      ]}
       leading={
         <View style={styles.badge}>
           <IconBadge icon={ACTIVITY_ICONS[type]} tone={isUpcoming ? 'primary' : 'neutral'} />
@@ -33,13 +40,15 @@ export function AppointmentCard({ appointment }: { appointment: ActivitySummary 
       }
       trailing={
         <>
-          <Text
-            variant="secondaryStrong"
-            color={isUpcoming ? 'text' : 'textMuted'}
-            style={styles.time}
-          >
-            {formatTime(new Date(appointment.at))}
-          </Text>
+          {!hasLargeText && (
+            <Text
+              variant="secondaryStrong"
+              color={isUpcoming ? 'text' : 'textMuted'}
+              style={styles.time}
+            >
+              {time}
+            </Text>
+          )}
           {destination ? (
             <IconButton
               icon="navigate-outline"
@@ -59,5 +68,5 @@ export function AppointmentCard({ appointment }: { appointment: ActivitySummary 
 
 const styles = StyleSheet.create({
   badge: { paddingLeft: 8, paddingRight: 10 },
-  time: { maxWidth: '25%', paddingLeft: 8 },
+  time: { paddingLeft: 8 },
 });

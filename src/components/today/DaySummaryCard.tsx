@@ -56,7 +56,7 @@ export function DaySummaryCard({ agenda }: { agenda: Agenda }): ReactNode {
             : t('today.summary.noAppointment')}
         </Text>
       </Column>
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         {hasOwnVisits && (
           <Button
             label={t('today.summary.planRoute')}

@@ -40,7 +40,7 @@ export function DaySection({ day }: { day: WeekDay }): ReactNode {
               formatTime(parseLocalDate(plan.date, plan.startTime)),
               i18n.formatList(listStopCities(plan.stops)),
             ])}
-            trailing={<RoutePhasePill route={plan} />}
+            value={<RoutePhasePill route={plan} />}
             onPress={() => openRoute(plan.id)}
           />
         ))}

@@ -17,7 +17,7 @@ import { useLayout } from '@/hooks/useLayout';
 
 export function AssistantScreen(): ReactNode {
   const { t, language } = useI18n();
-  const { gutter, isPhone } = useLayout();
+  const { gutter, isPhone, hasLargeText } = useLayout();
   const { exchanges, index, submitText, updateExchange, clearExchanges } = useConversation();
   const [draft, setDraft] = useState('');
   const [isSending, setIsSending] = useState(false);
@@ -88,7 +88,7 @@ export function AssistantScreen(): ReactNode {
       )}
       <View style={[styles.column, styles.footer]}>
         {hasExchanges &&
-          (isPhone ? (
+          (isPhone || hasLargeText ? (
             <ChipRow inset={gutter}>{chips}</ChipRow>
           ) : (
             <Row wrap style={{ paddingHorizontal: gutter, rowGap: 0 }}>

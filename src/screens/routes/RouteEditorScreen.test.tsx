@@ -1,8 +1,8 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { updateStop } from '@/domain/routes/stopEdits';
 import { listRecords } from '@/services/database/recordReads';
 import { updateRoute } from '@/services/database/repositories/routes';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
 import { members } from '@/services/database/schema/workspaces';
 import { renderApp } from '@dev/testing/renderApp';
 import { addRoute, buildRoadPoint } from '@dev/testing/testRoutes';
@@ -59,7 +59,7 @@ test('a teammate’s route is read-only', async () => {
 
 test('undoing a skip keeps a later change to another stop', async () => {
   const store = await openRouteOffline({ startedAt: new Date().toISOString() });
-  fireEvent.press(screen.getByRole('button', { name: 'Route actions' }));
+  fireEvent.press(screen.getByText(/^Next stop/));
   fireEvent.press(await screen.findByText('Skip this stop'));
   const undoButton = await screen.findByText('Undo');
   const [{ id, stops }] = await listRecords(store, 'route');

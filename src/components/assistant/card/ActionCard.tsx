@@ -60,7 +60,7 @@ export function ActionCard({ command, outcome, onSettle }: Props): ReactNode {
         {outcome ? (
           <OutcomeRow link={outcome.link} />
         ) : (
-          <Row align="stretch">
+          <Row align="stretch" wrap>
             <Button
               label={t('common.cancel')}
               variant="outlined"

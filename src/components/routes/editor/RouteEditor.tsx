@@ -54,6 +54,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [selectedContactId, setSelectedContactId] = useState<string>();
   const selectedStop = plan.stops.find((stop) => stop.contactId === selectedContactId);
+  const isChoosingStart = startPicker.step === 'map';
   const nextStop = findNextStop(plan);
   useStraightLineOrder(plan);
 
@@ -78,7 +79,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
     <RouteMapLayout
       map={<EditorMap plan={plan} startPicker={startPicker} onPressStop={openStop} />}
       mapControl={<RouteViewTabs value="day" onSwitch={() => openWeek(plan.date)} />}
-      needsExpandedMap={startPicker.step === 'map'}
+      needsExpandedMap={isChoosingStart}
     >
       <EditorHeader plan={plan} schedule={schedule} />
       <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.body}>
@@ -107,7 +108,7 @@ export function RouteEditor({ storedPlan }: { storedPlan: RoutePlan }): ReactNod
         />
         <AlongTheWay plan={plan} />
       </Animated.ScrollView>
-      {isOwnRoute && (
+      {isOwnRoute && !isChoosingStart && (
         <EditorFooter
           plan={plan}
           isOptimizing={optimization.isPending}

@@ -70,7 +70,7 @@ export function StartAddressSheet({ countryCode, onFound, onClose }: Props): Rea
           autoCapitalize="words"
           autoComplete="address-line1"
         />
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           <FormTextField
             name="city"
             nextName="postalCode"

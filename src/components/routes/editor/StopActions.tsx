@@ -1,4 +1,3 @@
-import { useStopRemoval } from '@/hooks/useStopRemoval';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -10,6 +9,7 @@ import type { PlanStop, RoutePlan } from '@/domain/routes/routePlan';
 import { updateStop } from '@/domain/routes/stopEdits';
 import { useRouteDriving } from '@/hooks/useRouteDriving';
 import { useUpdateRoute } from '@/hooks/useRoutes';
+import { useStopRemoval } from '@/hooks/useStopRemoval';
 
 interface Props {
   plan: RoutePlan;

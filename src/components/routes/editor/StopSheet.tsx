@@ -38,7 +38,7 @@ export function StopSheet({ plan, stop, schedule, onClose }: Props): ReactNode {
       <SheetBody>
         {stop.status === 'pending' && (
           <>
-            <Row align="flex-end">
+            <Row align="flex-end" wrap>
               <DwellField
                 value={stop.dwellMinutes}
                 fill

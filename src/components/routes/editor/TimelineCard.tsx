@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 export const TIMELINE_CARD_PADDING = 12;
 
@@ -13,7 +14,7 @@ interface Props {
   title: string;
   subtitle?: string;
   hasWarning?: boolean;
-  /** Shown on the right, inside the area that `onPress` covers. */
+  /** On the right or, with large text, below the subtitle. `onPress` covers it. */
   details?: ReactNode;
   /** A separate control at the right edge. */
   control?: ReactNode;
@@ -29,21 +30,28 @@ export function TimelineCard({
   control,
   onPress,
 }: Props): ReactNode {
+  const { hasLargeText } = useLayout();
+  const maxLineCount = hasLargeText ? 4 : 2;
   const contentStyle = [styles.content, Boolean(control) && styles.besideControl];
   const content = (
     <>
       {badge}
       <Column fill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color={hasWarning ? 'warning' : 'textMuted'} numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color={hasWarning ? 'warning' : 'textMuted'}
+            numberOfLines={maxLineCount}
+          >
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && details}
       </Column>
-      {details}
+      {!hasLargeText && details && <View style={styles.details}>{details}</View>}
     </>
   );
   return (
@@ -70,5 +78,6 @@ const styles = StyleSheet.create({
     padding: TIMELINE_CARD_PADDING,
     borderRadius: RADIUS.card,
   },
+  details: { maxWidth: '40%' },
   besideControl: { paddingRight: 0 },
 });

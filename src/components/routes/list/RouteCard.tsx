@@ -10,6 +10,7 @@ import { useI18n } from '@/context/I18nContext';
 import { getCurrentPath, listWaypoints } from '@/domain/routes/routePath';
 import { listStopNames, type RoutePlan } from '@/domain/routes/routePlan';
 import { joinNonEmpty } from '@/domain/text';
+import { useLayout } from '@/hooks/useLayout';
 import { useMemberName } from '@/hooks/useMembers';
 import { useRouteNavigation } from '@/hooks/useRouteNavigation';
 import { useMeasuredRoute } from '@/hooks/useRoutePaths';
@@ -26,12 +27,15 @@ export function RouteCard({ storedPlan }: { storedPlan: RoutePlan }): ReactNode 
   const i18n = useI18n();
   const { plan } = useMeasuredRoute(storedPlan);
   const { openRoute } = useRouteNavigation();
+  const { hasLargeText } = useLayout();
   const isOwnRoute = useIsOwnRoute(plan);
   const ownerName = useMemberName(plan.ownerId);
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openRoute(plan.id)} style={styles.content}>
-        <RouteThumbnail points={listWaypoints(plan)} color={getWeekdayColor(plan.date)} />
+        {!hasLargeText && (
+          <RouteThumbnail points={listWaypoints(plan)} color={getWeekdayColor(plan.date)} />
+        )}
         <Column fill>
           <Row wrap style={styles.heading}>
             <Text variant="bodyStrong">

@@ -54,7 +54,7 @@ export function PlannerFields({ firstDate, start, onPressStart }: Props): ReactN
           })}
         </Row>
       </Column>
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <TimeField
           label={t('visits.planner.startTime')}
           value={settings.startTime}

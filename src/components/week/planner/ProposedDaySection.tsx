@@ -80,7 +80,7 @@ export function ProposedDaySection({ day, onPressStop }: Props): ReactNode {
                       size={BADGE_SIZE}
                     />
                   }
-                  trailing={<StopTimes plan={plan} stop={stop} schedule={schedule} />}
+                  value={<StopTimes plan={plan} stop={stop} schedule={schedule} />}
                   onPress={() => onPressStop({ stop, date })}
                 />
               </View>
