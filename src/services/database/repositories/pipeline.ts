@@ -78,14 +78,18 @@ function matchesPipelineQuery(store: WorkspaceStore, query: PipelineQuery): SQL 
     status && eq(deals.status, status),
     stageId ? isInColumn(store, stageId) : undefined,
     closedSince ? gte(deals.closedAt, closedSince) : undefined,
-    matchesDealFilter(store, { ...filter, tagIds: [], hasOpenFollowUp: false }),
+    matchesDealFilter(store, { ...filter, tagIds: [], hasOpenFollowUp: false, isVisitDue: false }),
     // One index lookup per deal; the shared condition would list every follow-up for each column.
     sql`${NEXT_FOLLOW_UP_DUE} IS NOT NULL`.if(filter.hasOpenFollowUp),
     hasActiveContact(
       store,
       and(
         matchesDealSearch(search),
-        matchesDealFilter(store, { ...EMPTY_FILTER, tagIds: filter.tagIds }),
+        matchesDealFilter(store, {
+          ...EMPTY_FILTER,
+          tagIds: filter.tagIds,
+          isVisitDue: filter.isVisitDue,
+        }),
       ),
     ),
   );
