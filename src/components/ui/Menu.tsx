@@ -33,8 +33,15 @@ export function Menu({ items, style, renderAnchor }: Props): ReactNode {
   const windowSize = useWindowDimensions();
   const [anchorView, setAnchorView] = useState<View | null>(null);
   const [anchorFrame, setAnchorFrame] = useState<LayoutRectangle | null>(null);
+  // An item that appears in an open menu goes last, so that none moves under the user's finger.
+  const [initialItems, setInitialItems] = useState(items);
+  const orderedItems = compact([
+    ...items.filter((_, index) => initialItems[index]),
+    ...items.filter((_, index) => !initialItems[index]),
+  ]);
 
   function openMenu(): void {
+    setInitialItems(items);
     anchorView?.measure((_x, _y, width, height, x, y) => setAnchorFrame({ x, y, width, height }));
   }
 
@@ -45,7 +52,7 @@ export function Menu({ items, style, renderAnchor }: Props): ReactNode {
         <Overlay isDimmed={false} onClose={() => setAnchorFrame(null)}>
           <View style={[styles.menu, calculateMenuPosition(anchorFrame, windowSize)]}>
             <ScrollView role="menu" style={styles.items}>
-              {compact(items).map((item, index) => (
+              {orderedItems.map((item, index) => (
                 <ListRow
                   key={index}
                   role="menuitem"
