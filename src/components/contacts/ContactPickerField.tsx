@@ -31,7 +31,7 @@ export function ContactPickerField({ contactId, onChange, onCreate, ...field }: 
       {isOpen && (
         <ContactPickerSheet
           title={field.label}
-          selectedIds={contactId ? [contactId] : []}
+          selectedId={contactId}
           footer={
             onCreate && (
               <Button

@@ -12,7 +12,9 @@ import { ContactCard } from './ContactCard';
 
 interface Props {
   title: string;
-  selectedIds?: string[];
+  selectedId?: string | null;
+  /** Gives each row a checkbox. */
+  checkedIds?: string[];
   footer?: ReactNode;
   /** The sheet stays open, so a caller can collect several contacts. */
   onSelect: (contact: ContactSummary) => void;
@@ -21,7 +23,8 @@ interface Props {
 
 export function ContactPickerSheet({
   title,
-  selectedIds,
+  selectedId,
+  checkedIds,
   footer,
   onSelect,
   onClose,
@@ -48,7 +51,8 @@ export function ContactPickerSheet({
           renderItem={(contact) => (
             <ContactCard
               contact={contact}
-              isSelected={selectedIds?.includes(contact.id)}
+              isSelected={contact.id === selectedId}
+              isChecked={checkedIds?.includes(contact.id)}
               onPress={onSelect}
             />
           )}

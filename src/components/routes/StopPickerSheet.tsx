@@ -16,7 +16,7 @@ export function StopPickerSheet({ onAdd, onClose }: Props): ReactNode {
   return (
     <ContactPickerSheet
       title={t('routes.editor.chooseStops')}
-      selectedIds={contactIds}
+      checkedIds={contactIds}
       footer={
         <Button
           label={count > 0 ? t('routes.editor.addStops', { count }) : t('common.add')}

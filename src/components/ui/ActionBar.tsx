@@ -18,7 +18,12 @@ export function ActionBar({ action, ...props }: Props & { action: Action }): Rea
   const styles = useStyles();
   return (
     <ActionBarFrame {...props}>
-      <Button {...action} variant="inverse" style={styles.action} />
+      <Button
+        {...action}
+        variant="inverse"
+        maxFontScale={COMPACT_MAX_FONT_SCALE}
+        style={styles.action}
+      />
     </ActionBarFrame>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import type { ColorName } from '@/constants/colors';
-import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import { Icon, type IconName } from './Icon';
@@ -41,6 +41,7 @@ interface Props extends Action {
   isCompact?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -78,6 +79,7 @@ export function Button({
         color={content}
         align="center"
         shrink
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
       >
         {label}
       </Text>
