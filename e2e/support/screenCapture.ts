@@ -41,9 +41,7 @@ export async function captureVariants(page: Page, stateName: string) {
 
 async function applyVariant(page: Page, variantName: VariantName) {
   const { colorScheme, locale, fontScale } = VARIANTS[variantName];
-  await page.emulateMedia({ colorScheme });
-  // The change event fires on the next frame, unless a render reads the media query before it.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await applyColorScheme(page, colorScheme);
   await page.evaluate((language) => {
     if (navigator.languages[0] !== language) {
       Object.defineProperty(navigator, 'languages', { value: [language], configurable: true });
@@ -56,6 +54,16 @@ async function applyVariant(page: Page, variantName: VariantName) {
       window.visualViewport!.dispatchEvent(new Event('resize'));
     }
   }, String(fontScale));
+}
+
+/** Waits for the change event, which the app misses if a render reads the media query before it. */
+async function applyColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  const schemeChange = await page.evaluateHandle((scheme) => {
+    const query = matchMedia(`(prefers-color-scheme: ${scheme})`);
+    return { event: query.matches || new Promise((resolve) => (query.onchange = resolve)) };
+  }, colorScheme);
+  await page.emulateMedia({ colorScheme });
+  await schemeChange.evaluate(({ event }) => event);
 }
 
 async function listSeriousViolations(page: Page) {
