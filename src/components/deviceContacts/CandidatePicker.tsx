@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { NoResults } from '@/components/ui/EmptyState';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
@@ -55,12 +55,11 @@ export function CandidatePicker({ candidates, links, checkedIds, onChange }: Pro
       {results.length === 0 ? (
         <NoResults onClear={() => setSearch('')} />
       ) : (
-        <FlashList
+        <RecyclingList
           data={results}
           keyExtractor={(candidate) => candidate.deviceContactId}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: candidate }) => (
             <CandidateCard
               candidate={candidate}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { SectionHeader } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -26,11 +26,10 @@ export function RejectionList({ rejections, header }: Props): ReactNode {
   };
 
   return (
-    <FlashList
+    <RecyclingList
       data={rejections}
       keyExtractor={(rejection) => rejection.id}
       renderItem={({ item }) => <RejectionCard rejection={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Column gap={16}>
           {header}

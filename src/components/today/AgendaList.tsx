@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { SectionHeader } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { useI18n } from '@/context/I18nContext';
@@ -74,7 +74,7 @@ export function AgendaList({
 
   return (
     <Column fill>
-      <FlashList
+      <RecyclingList
         data={buildAgendaRows(agenda, sections)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
@@ -82,7 +82,6 @@ export function AgendaList({
         ListHeaderComponent={header}
         ListEmptyComponent={<View style={styles.emptyState}>{emptyState}</View>}
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: 24 }}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Column>
   );

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { PagedQueryResult } from '@/hooks/useStoreQuery';
 import { QueryView } from './QueryView';
+import { RecyclingList } from './RecyclingList';
 
 interface Props<Item> {
   query: PagedQueryResult<Item>;
@@ -24,14 +24,13 @@ export function PagedList<Item extends { id: string }>({
         items.length === 0 ? (
           emptyState
         ) : (
-          <FlashList
+          <RecyclingList
             data={items}
             keyExtractor={(item) => item.id}
             renderItem={({ item }) => <View style={{ paddingBottom: 8 }}>{renderItem(item)}</View>}
             contentContainerStyle={contentStyle}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            maintainVisibleContentPosition={{ disabled: true }}
             onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
             onEndReachedThreshold={2}
           />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { DuplicatePairCard } from '@/components/duplicates/DuplicatePairCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
+import { RecyclingList } from '@/components/ui/RecyclingList';
 import { ReadableColumn, Screen } from '@/components/ui/Screen';
 import { useI18n } from '@/context/I18nContext';
 import { useInspector } from '@/context/InspectorContext';
@@ -34,10 +34,9 @@ export function DuplicatesScreen(): ReactNode {
                 action={{ label: t('common.done'), onPress: navigation.goBack }}
               />
             ) : (
-              <FlashList
+              <RecyclingList
                 data={pairs}
                 keyExtractor={(pair) => pair.id}
-                maintainVisibleContentPosition={{ disabled: true }}
                 renderItem={({ item: pair }) => (
                   <DuplicatePairCard
                     pair={pair}
