@@ -1,23 +1,29 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
-import { listRecords } from '@/services/database/recordReads';
-import { updateRecords } from '@/services/database/recordWrites';
-import { renderApp } from '@dev/testing/renderApp';
-import { addContact } from '@dev/testing/testStore';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+import { Text, View } from 'react-native';
+import { Menu } from './Menu';
+import { OverlayHost } from './OverlayHost';
 
-const POSITION = { lat: 52.5, lng: 13.4, geocodeStatus: 'manual' } as const;
+function buildMenu({ hasPosition }: { hasPosition: boolean }) {
+  return (
+    <OverlayHost>
+      <Menu
+        items={[
+          hasPosition && { label: 'Show on map', onPress: noop },
+          { label: 'Delete', onPress: noop },
+        ]}
+        renderAnchor={(openMenu) => <Text onPress={openMenu}>More</Text>}
+      />
+    </OverlayHost>
+  );
+}
 
-test('an open menu keeps its items in position when more become available', async () => {
+test('an item that appears while the menu is open goes last', async () => {
   jest.spyOn(View.prototype, 'measure').mockImplementation((report) => report(0, 0, 44, 44, 0, 0));
-  const store = await renderApp({ seedRecords: addContact });
-  const [{ id }] = await listRecords(store, 'contact');
-  fireEvent.press(screen.getByRole('tab', { name: 'Contacts' }));
-  fireEvent.press(await screen.findByText('Dana Reyes'));
-  fireEvent.press(await screen.findByRole('button', { name: 'More actions' }));
-  const deleteIndex = (await screen.findAllByRole('menuitem')).length - 1;
+  render(buildMenu({ hasPosition: false }));
+  fireEvent.press(screen.getByText('More'));
 
-  await act(() => updateRecords(store, 'contact', [id], POSITION));
-  await screen.findByRole('menuitem', { name: 'Show on map' });
+  screen.rerender(buildMenu({ hasPosition: true }));
 
-  expect(screen.getAllByRole('menuitem')[deleteIndex]).toHaveTextContent(/Delete/);
+  expect((await screen.findAllByRole('menuitem')).at(-1)).toHaveTextContent('Show on map');
 });
