@@ -42,7 +42,7 @@ export function ActionBarFrame({
         <Text
           variant="bodyStrong"
           color="onNavigation"
-          numberOfLines={2}
+          numberOfLines={subtitle ? 2 : 4}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         >
           {title}

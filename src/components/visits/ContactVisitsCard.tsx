@@ -8,6 +8,7 @@ import { useI18n } from '@/context/I18nContext';
 import type { Contact } from '@/domain/contacts/contact';
 import { toLocalDate } from '@/domain/dates';
 import { calculateDueDate } from '@/domain/visits/dueDate';
+import { useLayout } from '@/hooks/useLayout';
 import { useToday } from '@/hooks/useToday';
 import { useContactVisits } from '@/hooks/useVisits';
 import type { ContactVisits } from '@/services/database/repositories/contactVisits';
@@ -80,7 +81,7 @@ function VisitDates({
   }
 
   return (
-    <Row align="flex-start" gap={12} style={styles.dates}>
+    <Row align="flex-start" gap={12} wrap style={styles.dates}>
       <VisitDate label={t('visits.lastVisit')} {...describeLastVisit()} />
       <VisitDate label={t('visits.nextVisit')} {...describeNextVisit()} />
     </Row>
@@ -88,8 +89,9 @@ function VisitDates({
 }
 
 function VisitDate({ label, text, color }: DateText & { label: string }): ReactNode {
+  const { hasLargeText } = useLayout();
   return (
-    <Column role="group" aria-label={label} fill>
+    <Column role="group" aria-label={label} fill style={hasLargeText && styles.fullWidth}>
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
@@ -100,4 +102,7 @@ function VisitDate({ label, text, color }: DateText & { label: string }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ dates: { paddingHorizontal: 16, paddingVertical: 10 } });
+const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
+  dates: { paddingHorizontal: 16, paddingVertical: 10 },
+});
