@@ -135,6 +135,7 @@ it.each([
   ['a later version', VERSION_1_BACKUP.replace('"version":1', '"version":2'), 'newer_version'],
   ['an unknown entity', VERSION_1_BACKUP.replace('"route"', '"invoice"'), 'newer_version'],
   ['a missing line', VERSION_1_BACKUP.replace(/.*"entity":"deal".*\n/, ''), 'damaged'],
+  ['a repeated line', VERSION_1_BACKUP.replace(/.*"entity":"deal".*\n/, '$&$&'), 'damaged'],
   ['a value of the wrong type', VERSION_1_BACKUP.replace('1234.56', '"1234.56"'), 'damaged'],
   ['an invalid list', VERSION_1_BACKUP.replace('["t1"]', '{}'), 'damaged'],
   ['an invalid date', VERSION_1_BACKUP.replace('2027-03-01', 'March'), 'damaged'],

@@ -50,6 +50,7 @@ function restoreWorkspace(
     let store: WorkspaceStore | undefined;
     let recordCount = 0;
     let expectedCount: unknown;
+    const storedKeys = new Set<string>();
 
     await readLines(file, async (texts) => {
       const lines = texts.map(parseBackupLine);
@@ -62,7 +63,7 @@ function restoreWorkspace(
         expectedCount = lines.pop()?.recordCount;
       }
       const [photoLines, recordLines] = partition(lines, isPhotoLine);
-      await storeRecordLines(store, recordLines);
+      await storeRecordLines(store, recordLines, storedKeys);
       for (const line of photoLines) {
         await storePhotoFile(store, photoStorage, parsePhotoLine(line));
       }
@@ -82,10 +83,18 @@ function restoreWorkspace(
 async function storeRecordLines(
   store: WorkspaceStore,
   lines: Record<string, unknown>[],
+  storedKeys: Set<string>,
 ): Promise<void> {
   const parsedLines = lines.map((line) => parseRecord(line, store));
+  for (const { entity, record } of parsedLines) {
+    const key = `${entity} ${record.id}`;
+    if (storedKeys.has(key)) {
+      throw new BackupError('damaged', `${key} occurs more than once`);
+    }
+    storedKeys.add(key);
+  }
   for (const entity of ENTITY_NAMES) {
     const records = parsedLines.filter((line) => line.entity === entity).map((line) => line.record);
-    await storeRecords(store.database, entity, records);
+    await storeRecords(store.database, entity, records, 'FAIL');
   }
 }

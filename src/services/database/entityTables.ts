@@ -6,7 +6,7 @@ import { buildSortKey } from '@/domain/sortKey';
 import { normalizeText } from '@/domain/text';
 import type { Database } from './database';
 import { prepareQuery } from './preparedQuery';
-import { replaceRows } from './replaceRows';
+import { type ConflictResolution, insertRows } from './replaceRows';
 import { activities } from './schema/activities';
 import { collation } from './schema/collation';
 import { contacts } from './schema/contacts';
@@ -56,16 +56,18 @@ export async function storeRecords<Name extends EntityName>(
   database: Database,
   entity: Name,
   records: EntityRecord<Name>[],
+  onConflict: ConflictResolution = 'REPLACE',
 ): Promise<void> {
   if (records.length === 0) {
     return;
   }
   const deriveColumns = COLUMN_DERIVERS[entity];
   const language = await getSortLanguage(database);
-  await replaceRows(
+  await insertRows(
     database,
     ENTITY_TABLES[entity],
     records,
+    onConflict,
     deriveColumns && ((record) => deriveColumns(record, language)),
   );
   database.publishChange(entity);

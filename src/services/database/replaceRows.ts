@@ -10,13 +10,25 @@ export const ROWS_PER_STATEMENT = 250;
 type ColumnValues = Record<string, unknown>;
 
 /**
- * Inserts `rows`, replacing those with the same key; a missing column becomes NULL. The statement
- * is built here because Drizzle's insert builder allocates several objects per value.
+ * `FAIL` is for new rows inside a transaction. It is faster, because SQLite does not copy each page
+ * that the statement changes in order to undo it.
  */
-export async function replaceRows<Row extends object>(
+export type ConflictResolution = 'REPLACE' | 'FAIL';
+
+/** Inserts `rows`, replacing those with the same key. */
+export function replaceRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
+  return insertRows(database, table, rows, 'REPLACE');
+}
+
+/**
+ * A missing column becomes NULL. The statement is built here because Drizzle's insert builder
+ * allocates several objects per value.
+ */
+export async function insertRows<Row extends object>(
   database: Database,
   table: SQLiteTable,
   rows: Row[],
+  onConflict: ConflictResolution,
   deriveColumns?: (row: Row) => ColumnValues,
 ): Promise<void> {
   const columns = Object.entries(getTableColumns(table));
@@ -35,7 +47,7 @@ export async function replaceRows<Row extends object>(
     }
     const placeholders = batch.map(() => rowPlaceholders).join(',');
     await database.execute(
-      `INSERT OR REPLACE INTO ${getTableName(table)} (${columnNames}) VALUES ${placeholders}`,
+      `INSERT OR ${onConflict} INTO ${getTableName(table)} (${columnNames}) VALUES ${placeholders}`,
       parameters,
     );
   }
